@@ -1,0 +1,18 @@
+import { spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+
+export const findOnPath = (name) =>
+  process.env.PATH.split(path.delimiter)
+    .map((folder) => path.join(folder, name))
+    .find((file) => fs.existsSync(file));
+
+/** The system's Chromium. Without one, Playwright uses its own. */
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH ?? findOnPath('chromium') ?? findOnPath('google-chrome');
+
+/** The folder of PostgreSQL's server programs, if they are installed. */
+export function findPostgres() {
+  const folder = spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim();
+  return folder && fs.existsSync(path.join(folder, 'initdb')) ? folder : undefined;
+}

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { defineConfig } from 'vitest/config';
+
+const folder = (name) => path.join(import.meta.dirname, name);
+const project = (name, test) => ({ extends: true, test: { name, ...test } });
+
+export default defineConfig({
+  resolve: {
+    alias: {
+      '@': folder('mobile/src'),
+      '#domain': folder('domain'),
+      '#testing': folder('testing'),
+    },
+  },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
+    projects: [
+      project('unit', {
+        include: ['domain/**/*.test.js', 'mobile/src/**/*.test.js'],
+        exclude: ['**/*.phone.test.js', '**/*.postgres.test.js'],
+      }),
+      project('embedded', {
+        include: ['server/**/*.test.js'],
+        exclude: ['**/*.postgres.test.js'],
+      }),
+      project('postgres', {
+        include: ['server/**/*.test.js', '{mobile/src,simulation}/**/*.postgres.test.js'],
+        exclude: ['**/*.embedded.test.js'],
+        globalSetup: 'testing/postgres-setup.js',
+      }),
+    ],
+  },
+});
