@@ -1,0 +1,13 @@
+/** Leaves out 0, O, 1, I and L, which people confuse when they read a code aloud or type it. */
+export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const TICKET_CODE_LENGTH = 16;
+export const INVITE_CODE_LENGTH = 6;
+
+const TICKET_CODE = new RegExp(`^[${CODE_ALPHABET}]{${TICKET_CODE_LENGTH}}$`);
+
+// Phones and mail clients turn hyphens into all manner of dashes.
+export const cleanCode = (typed) => typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+
+export const isTicketCode = (code) => TICKET_CODE.test(code);
+
+export const groupedCode = (code) => code.match(/.{1,4}/g).join('-');

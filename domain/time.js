@@ -1,0 +1,117 @@
+// Company time. Instants are ISO strings in UTC, dates are YYYY-MM-DD and times are HH:mm,
+// so that each kind compares as text.
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+import memoize from 'lodash/memoize.js';
+
+dayjs.extend(utc);
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** In the order of a week, numbered as JavaScript numbers them. */
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((label, index) => ({
+  label,
+  value: (index + 1) % 7,
+}));
+
+// Plain digits are the only output of Intl that is the same on Hermes, in browsers and in Node.
+const digitsIn = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    }),
+);
+
+function wallMillis(instant, timeZone) {
+  const digits = digitsIn(timeZone).format(new Date(instant)).match(/\d+/g);
+  const [month, day, year, hour, minute] = digits.map(Number);
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+export const toIso = (instant) => new Date(instant).toISOString();
+const asDate = (day) => day.format('YYYY-MM-DD');
+
+export function isTimeZone(name) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+export function wallClock(instant, timeZone) {
+  const wall = toIso(wallMillis(instant, timeZone));
+  return { date: wall.slice(0, 10), time: wall.slice(11, 16) };
+}
+
+/** Null for a time that a clock change skips; the first for one that it repeats. */
+export function toInstant(date, time, timeZone) {
+  const wall = Date.parse(`${date}T${time}:00Z`);
+  const instant = [wall - DAY, wall + DAY]
+    .map((nearby) => wall - (wallMillis(nearby, timeZone) - nearby))
+    .find((candidate) => wallMillis(candidate, timeZone) === wall);
+  return instant === undefined ? null : toIso(instant);
+}
+
+// Chile and Cuba change their clocks at midnight, so a day can begin at 01:00.
+export const startOfDay = (date, timeZone) =>
+  toInstant(date, '00:00', timeZone) ?? toInstant(date, '01:00', timeZone);
+
+/** Every time that follows from a local start and a duration, or null if the start is skipped. */
+export function tripSpan({ date, time, durationMin }, timeZone) {
+  const startAt = toInstant(date, time, timeZone);
+  if (!startAt) return null;
+  const end = Date.parse(startAt) + durationMin * MINUTE;
+  const endDate = wallClock(end - MINUTE, timeZone).date;
+  const endTime = wallClock(end, timeZone).time.replace('00:00', '24:00');
+  const closesAt = startOfDay(addDays(endDate, 1), timeZone);
+  return { date, time, startAt, endAt: toIso(end), endDate, endTime, closesAt };
+}
+
+/** Back-to-back spans do not overlap. A null endAt means until further notice. */
+export const overlaps = (a, b) =>
+  (b.endAt === null || a.startAt < b.endAt) && (a.endAt === null || b.startAt < a.endAt);
+
+export const runsBetween = (trip, from, to) => trip.date <= to && trip.endDate >= from;
+export const runsOn = (trip, date) => runsBetween(trip, date, date);
+export const minutesOf = (span) => (Date.parse(span.endAt) - Date.parse(span.startAt)) / MINUTE;
+
+/** A device's clock may run ahead, but nothing has happened in the future. */
+export const noLaterThan = (now, claimed = now) =>
+  toIso(Math.min(new Date(now), new Date(claimed)));
+
+export const addDays = (date, days) => asDate(dayjs.utc(date).add(days, 'day'));
+export const addMonths = (date, months) => asDate(dayjs.utc(date).add(months, 'month'));
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+export const weekdayOf = (date) => new Date(date).getUTCDay();
+
+export const datesBetween = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
+
+export function weekOf(date) {
+  const from = addDays(date, -((weekdayOf(date) + 6) % 7));
+  return { from, to: addDays(from, 6) };
+}
+
+export const monthOf = (date) => ({
+  from: asDate(dayjs.utc(date).startOf('month')),
+  to: asDate(dayjs.utc(date).endOf('month')),
+});
+
+/** The first date, and after it each chosen weekday up to `until`. */
+export const repeatDates = ({ date, weekdays, until }) =>
+  datesBetween(date, until).filter((day) => day === date || weekdays.includes(weekdayOf(day)));
+
+export const formatDay = (date) => dayjs.utc(date).format('ddd D MMM');
+export const formatDate = (date) => dayjs.utc(date).format('ddd D MMM YYYY');
+export const formatMonth = (date) => dayjs.utc(date).format('MMMM YYYY');
+export const formatWhen = ({ date, time }) => `${formatDay(date)}, ${time}`;
+export const formatInstant = (instant, timeZone) => formatWhen(wallClock(instant, timeZone));

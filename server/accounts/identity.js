@@ -1,0 +1,20 @@
+import { getCompany } from '../company/queries.js';
+import { getMember } from '../members/queries.js';
+import { openSession } from './sessions.js';
+
+/** Who is signed in, and what this server can do for them. */
+export const describeSession = async (ctx) => ({
+  member: await getMember(ctx, ctx.member.id),
+  company: await getCompany(ctx),
+  server: {
+    mailReady: Boolean(ctx.parts.mailer),
+    liveForecast: ctx.parts.weather.live,
+    publicUrl: ctx.parts.settings.PUBLIC_URL ?? null,
+  },
+});
+
+/** From here on the request is that member's. */
+export async function signInAs(ctx, member) {
+  Object.assign(ctx, { member, company: { id: member.companyId } });
+  return { token: await openSession(ctx.db, member), ...(await describeSession(ctx)) };
+}

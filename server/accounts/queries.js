@@ -1,0 +1,26 @@
+export const insertCompany = (db, { name, timeZone, replyEmail }) =>
+  db.row('insert into companies (name, time_zone, reply_email) values ($1, $2, $3) returning id', [
+    name,
+    timeZone,
+    replyEmail,
+  ]);
+
+export const findLogin = (db, email) =>
+  db.row('select id, company_id, password_hash from members where email = $1', [email]);
+
+export const redeemInvite = (db, code) =>
+  db.row(
+    `update invite_codes set used = true
+     where code = $1 and not used and expires_at > now()
+     returning company_id, role, member_id`,
+    [code],
+  );
+
+/** Gives a casual crew member's record its login, unless it has one or has been removed. */
+export const claimMember = (db, memberId, { name, email, passwordHash }) =>
+  db.row(
+    `update members set name = $2, email = $3, password_hash = $4
+     where id = $1 and active and email is null
+     returning id, company_id`,
+    [memberId, name, email, passwordHash],
+  );

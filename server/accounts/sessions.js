@@ -1,0 +1,45 @@
+import DataLoader from 'dataloader';
+import keyBy from 'lodash/keyBy.js';
+import { digest, randomToken } from './secrets.js';
+
+const FIND = `
+  select s.token_hash, s.used_at < now() - interval '1 day' as stale,
+    json_build_object('id', m.id, 'name', m.name, 'role', m.role) as member,
+    json_build_object('id', c.id, 'name', c.name, 'timeZone', c.time_zone, 'entitlement',
+      json_build_object('active', c.plan_active, 'expiresAt', iso(c.plan_expires_at))) as company
+  from sessions s
+  join members m on m.id = s.member_id
+  join companies c on c.id = s.company_id
+  where s.token_hash = any($1) and m.active and s.used_at > now() - interval '90 days'`;
+
+export function createSessions(db) {
+  // Requests that arrive together share one look-up. Nothing is remembered between them, so a
+  // removal or a change of role holds from the next request.
+  const loader = new DataLoader(
+    async (hashes) => {
+      const sessions = await db.rows(FIND, [[...new Set(hashes)]]);
+      for (const { tokenHash } of sessions.filter((session) => session.stale)) {
+        await db.rows('update sessions set used_at = now() where token_hash = $1', [tokenHash]);
+      }
+      const byHash = keyBy(sessions, 'tokenHash');
+      return hashes.map((hash) => byHash[hash]);
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+  return {
+    find: async (token) => (typeof token === 'string' ? loader.load(digest(token)) : undefined),
+  };
+}
+
+export async function openSession(db, member) {
+  const token = randomToken();
+  await db.rows('insert into sessions (token_hash, company_id, member_id) values ($1, $2, $3)', [
+    digest(token),
+    member.companyId,
+    member.id,
+  ]);
+  return token;
+}
+
+export const endSession = (db, tokenHash) =>
+  db.rows('delete from sessions where token_hash = $1', [tokenHash]);

@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { createSessions } from './accounts/sessions.js';
+import { jobs, routes } from './areas.js';
+import { openDatabase } from './db/database.js';
+import { migrate } from './db/migrate.js';
+import { createExpressApp } from './http/express-app.js';
+import { createLimits } from './http/limits.js';
+import { createLive } from './http/live.js';
+import { createLog } from './log.js';
+import { createMailer } from './messages/mailer.js';
+import { startJobs } from './scheduler.js';
+import { localWeather } from './weather/local-source.js';
+
+const SHUTDOWN_GRACE_MS = 3000;
+
+/** Wires the parts together, migrates and listens. */
+export async function startServer(
+  settings,
+  { log = createLog(settings), weather = localWeather(settings) } = {},
+) {
+  const db = await openDatabase(settings, log);
+  await migrate(db);
+
+  const parts = {
+    settings,
+    log,
+    db,
+    weather,
+    sessions: createSessions(db),
+    mailer: createMailer(settings),
+  };
+  parts.limits = createLimits(parts);
+  parts.live = createLive(parts);
+
+  const server = http.createServer({ keepAliveTimeout: 65_000 }, createExpressApp(routes, parts));
+  parts.live.attach(server);
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
+  const stopJobs = startJobs(jobs, parts);
+
+  const { address, family, port } = server.address();
+  return {
+    url: `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`,
+    parts,
+    /** Lets requests and mail that are under way finish. */
+    async stop() {
+      const impatience = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await Promise.all([parts.live.close(), stopJobs()]);
+      clearTimeout(impatience);
+      await db.close();
+    },
+  };
+}

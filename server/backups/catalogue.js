@@ -1,0 +1,14 @@
+export const FORMAT = 'boat-tours backup 1';
+
+/** Every table, each after those that its foreign keys point at. */
+export async function listTables(db) {
+  const tables = await db.rows(`
+    with recursive depths as (
+      select oid, 0 as depth from pg_class
+      where relkind = 'r' and relnamespace = current_schema()::regnamespace
+      union
+      select conrelid, depth + 1 from pg_constraint join depths on confrelid = depths.oid
+    )
+    select oid::regclass::text as name from depths group by oid order by max(depth), name`);
+  return tables.map(({ name }) => name);
+}

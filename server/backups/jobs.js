@@ -1,0 +1,26 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { HOUR } from '#domain/time.js';
+import { writeBackup } from './write.js';
+
+const KEPT = 7;
+
+async function backUpDaily({ db, settings }) {
+  const folder = path.join(settings.DATA_DIR, 'backups');
+  const file = path.join(folder, `daily-${new Date().toISOString().slice(0, 10)}.backup`);
+  if (fs.existsSync(file) || !(await db.row('select 1 from companies limit 1'))) return;
+  fs.mkdirSync(folder, { recursive: true });
+  await writeBackup(db, file);
+
+  const daily = fs.readdirSync(folder).filter((name) => /^daily-[\d-]+\.backup/.test(name));
+  for (const name of daily.sort().slice(0, -KEPT)) fs.rmSync(path.join(folder, name));
+}
+
+export const jobs = [
+  {
+    name: 'Back up the embedded database',
+    every: HOUR,
+    when: (settings) => !settings.DATABASE_URL,
+    run: backUpDaily,
+  },
+];

@@ -1,0 +1,34 @@
+// A Booking as the API gives it.
+import { withCheckins } from '#domain/boarding.js';
+import { found } from '../http/refusals.js';
+
+export const BOOKING_COLUMNS = `b.id, b.departure_id, b.boat_id, b.ticket_code, b.guest_name,
+  b.guest_email, b.guest_phone, b.party_size, b.notes, b.status, b.no_show, b.last_reminder_at`;
+
+/** The check-ins `c` that stand on a departure `d`, and how they are listed. */
+export const STANDING_CHECKINS = `checkins c
+  where c.departure_id = d.id and not c.undone and c.checked_in_at >= d.boarding_from`;
+export const CHECKIN_LIST = `json_agg(json_build_object('id', c.id, 'guests', c.guests,
+  'checkedInAt', iso(c.checked_in_at), 'memberId', c.member_id,
+  'memberName', (select name from members where id = c.member_id)))`;
+
+const SELECT = `
+  select ${BOOKING_COLUMNS},
+    (select ${CHECKIN_LIST} from ${STANDING_CHECKINS} and c.booking_id = b.id) as checkins
+  from bookings b join departures d on d.id = b.departure_id
+  where b.company_id = $1`;
+
+async function selectBookings({ db, company }, rest, value) {
+  const rows = await db.rows(`${SELECT} and ${rest}`, [company.id, value]);
+  return rows.map((booking) => withCheckins(booking, booking.checkins));
+}
+
+export const findBooking = async (ctx, id) => (await selectBookings(ctx, 'b.id = $2', id))[0];
+export const getBooking = async (ctx, id) => found(await findBooking(ctx, id));
+export const getBookings = (ctx, ids) => selectBookings(ctx, 'b.id = any($2)', ids);
+
+export const findByTicket = async (ctx, code) =>
+  (await selectBookings(ctx, 'b.ticket_code = $2', code))[0];
+
+export const listBookings = (ctx, departureId) =>
+  selectBookings(ctx, 'b.departure_id = $2 order by b.search_text, b.id', departureId);

@@ -1,0 +1,35 @@
+import { selectDepartures } from '../departures/view.js';
+
+export const insertPlaces = ({ db, company }, assignments) =>
+  db.rows(
+    `insert into crew_places (company_id, departure_id, boat_id, member_id, post)
+     select $1, * from json_to_recordset($2)
+       as place("departureId" uuid, "boatId" uuid, "memberId" uuid, post text)`,
+    [company.id, JSON.stringify(assignments)],
+  );
+
+export const deletePlaces = ({ db }, departureId, boatId) =>
+  db.rows('delete from crew_places where departure_id = $1 and boat_id = $2', [
+    departureId,
+    boatId,
+  ]);
+
+export const movePlaces = ({ db }, departureId, fromBoatId, toBoatId) =>
+  db.rows('update crew_places set boat_id = $3 where departure_id = $1 and boat_id = $2', [
+    departureId,
+    fromBoatId,
+    toBoatId,
+  ]);
+
+/** The departures themselves, and every other that overlaps one of them. */
+export const listTripsAround = (ctx, departureIds) =>
+  selectDepartures(
+    ctx,
+    `d.id = any(array(
+       select near.id from departures own
+       join departures near on near.company_id = $1 and near.date between own.date - 2 and own.end_date
+         and near.start_at < own.end_at and own.start_at < near.end_at
+       where own.company_id = $1 and own.id = any($2)))
+     order by d.start_at, d.id`,
+    [departureIds],
+  );

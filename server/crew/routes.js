@@ -1,0 +1,123 @@
+import difference from 'lodash/difference.js';
+import { proposeCrew } from '#domain/crew-proposal.js';
+import { personWarnings } from '#domain/crew-warnings.js';
+import { buildRoster, canSkipper, crewOf } from '#domain/roster.js';
+import { assignments, boatCrew } from '#domain/schemas/crew.js';
+import { dateRange, LIMITS, optionalRange } from '#domain/schemas/fields.js';
+import { listBoats } from '../boats/queries.js';
+import { getRecords, updateRecord } from '../db/records.js';
+import { requireOpen } from '../departures/scheduling.js';
+import { comingDays, getDeparture } from '../departures/view.js';
+import { conflict, found, invalid } from '../http/refusals.js';
+import { placesOf, tellAssigned, tellTakenOff } from './assigning.js';
+import { deletePlaces, insertPlaces } from './queries.js';
+import { rotaAround, rotaBetween } from './rota.js';
+import { boatOn } from '#domain/seats.js';
+
+const postsOf = (crew) =>
+  crewOf(crew).map((memberId) => ({
+    memberId,
+    post: memberId === crew.captainId ? 'captain' : 'deckhand',
+  }));
+
+/** What no confirmation can override. */
+async function requireEligible(ctx, posts) {
+  const members = await getRecords(
+    ctx,
+    'members',
+    posts.map(({ memberId }) => memberId),
+  );
+  for (const { memberId, post } of posts) {
+    const member = found(members.find(({ id, active }) => id === memberId && active));
+    if (post === 'captain' && !canSkipper(member))
+      throw invalid({ captainId: `${member.name} is a deckhand and cannot skipper` });
+  }
+}
+
+/** Saves first and then looks, so that the new places are also checked against each other. */
+async function assign(ctx, wanted, { confirm }) {
+  if (wanted.length === 0) return [];
+  await requireEligible(ctx, wanted);
+  const departureIds = wanted.map(({ departureId }) => departureId);
+  await getRecords(ctx, 'departures', departureIds);
+  await insertPlaces(ctx, wanted);
+  const rota = await rotaAround(ctx, departureIds);
+  const roster = buildRoster(rota);
+  const places = placesOf(wanted, rota);
+  for (const { trip } of places) requireOpen(trip);
+
+  const warnings = places.flatMap((place) => personWarnings(roster.get(place.memberId), place));
+  if (warnings.length === 0 || confirm) return places;
+  throw conflict('crew_conflict', `${warnings[0].message}.`, { warnings });
+}
+
+export const routes = [
+  {
+    call: 'PUT /departures/:id/boats/:boatId/crew',
+    summary: 'Set a boat’s crew. Warnings about a person need `confirm`',
+    access: 'owner',
+    body: boatCrew,
+    async handle(ctx) {
+      const { id, boatId } = ctx.params;
+      const trip = requireOpen(await getDeparture(ctx, id));
+      const boat = found(boatOn(trip, boatId));
+      const before = postsOf(boat);
+      const isNew = (place) =>
+        !before.some(({ memberId, post }) => memberId === place.memberId && post === place.post);
+
+      await deletePlaces(ctx, id, boatId);
+      const wanted = postsOf(ctx.body).map((post) => ({ ...post, departureId: id, boatId }));
+      await tellAssigned(ctx, (await assign(ctx, wanted, ctx.body)).filter(isNew));
+      await tellTakenOff(ctx, difference(crewOf(boat), crewOf(ctx.body)), trip, boat);
+      ctx.announce('departure', { id });
+      return getDeparture(ctx, id);
+    },
+  },
+  {
+    call: 'PUT /boats/:id/usual-crew',
+    summary: 'Set who is put on a boat’s new trips when free',
+    access: 'owner',
+    body: boatCrew,
+    async handle(ctx) {
+      const { captainId, deckhandIds } = ctx.body;
+      await requireEligible(ctx, postsOf(ctx.body));
+      ctx.announce('boat', ctx.params);
+      return updateRecord(ctx, 'boats', ctx.params.id, {
+        usualCaptainId: captainId,
+        usualDeckhandIds: deckhandIds,
+      });
+    },
+  },
+  {
+    call: 'GET /rota',
+    summary: 'People, trips, days off and certificates for a range of dates; by default 8 days',
+    access: 'member',
+    query: optionalRange(LIMITS.rotaDays),
+    handle: (ctx) => rotaBetween(ctx, ctx.query.from ? ctx.query : comingDays(ctx, 8)),
+  },
+  {
+    call: 'GET /rota/proposal',
+    summary: 'Propose crew for the empty places, and say why any stays empty',
+    access: 'owner',
+    query: dateRange(7),
+    handle: async (ctx) =>
+      proposeCrew(await rotaBetween(ctx, ctx.query), await listBoats(ctx), {
+        ...ctx.query,
+        now: ctx.now,
+      }),
+  },
+  {
+    call: 'POST /rota/assignments',
+    summary: 'Apply a proposal, all or none. Refused if it now makes a conflict',
+    access: 'owner',
+    body: assignments,
+    bodyLimit: '1mb',
+    async handle(ctx) {
+      const places = await assign(ctx, ctx.body.assignments, { confirm: false });
+      await tellAssigned(ctx, places);
+      for (const id of new Set(places.map(({ departureId }) => departureId)))
+        ctx.announce('departure', { id });
+      return { assigned: places.length };
+    },
+  },
+];

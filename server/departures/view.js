@@ -1,0 +1,57 @@
+// A Departure as the API gives it.
+import { withTotals } from '#domain/seats.js';
+import { addDays, wallClock } from '#domain/time.js';
+import { found, invalid } from '../http/refusals.js';
+
+const MOST_LISTED = 8000;
+
+const SELECT = `
+  select d.id, d.activity_id, d.activity_name, d.meeting_point, d.start_at, d.end_at, d.date, d.time,
+    d.end_date, d.end_time, d.closes_at, d.boarding_from, d.postponed_from, d.postpone_reason,
+    d.weather_flag,
+    case when d.cancelled then 'cancelled' when d.closes_at <= now() then 'completed'
+      else 'scheduled' end as status,
+    (select json_agg(json_build_object(
+        'boatId', b.id, 'name', b.name, 'active', s.capacity > 0, 'minCrew', b.min_crew,
+        'capacity', s.capacity, 'seatsBooked', s.seats_booked,
+        'captainId', crew.captains[1], 'deckhandIds', coalesce(crew.deckhands, '{}'),
+        'outOfService', (select reason from downtime_during(s.boat_id, s.during) limit 1),
+        'lastLeg', (select leg from head_counts h
+          where h.departure_id = d.id and h.boat_id = s.boat_id and h.counted_at >= d.boarding_from
+          order by h.counted_at desc limit 1)
+      ) order by b.name, b.id)
+     from departure_boats s
+     join boats b on b.id = s.boat_id
+     cross join lateral (
+       select array_agg(member_id) filter (where post = 'captain') as captains,
+         array_agg(member_id) filter (where post = 'deckhand') as deckhands
+       from crew_places p where p.departure_id = s.departure_id and p.boat_id = s.boat_id
+     ) crew
+     where s.departure_id = d.id) as boats
+  from departures d
+  where d.company_id = $1`;
+
+/** `rest` goes on from the where clause, and its values from $2. */
+export async function selectDepartures({ db, company }, rest, values = []) {
+  return (await db.rows(`${SELECT} and ${rest}`, [company.id, ...values])).map(withTotals);
+}
+
+export const getDeparture = async (ctx, id) =>
+  found((await selectDepartures(ctx, 'd.id = $2', [id]))[0]);
+
+export const getDepartures = (ctx, ids) =>
+  selectDepartures(ctx, 'd.id = any($2) order by d.start_at, d.id', [ids]);
+
+/** Holds for a departure `d` that runs on any date from $2 to $3. None spans over three dates. */
+export const RUNS_IN_RANGE = 'd.date between $2::date - 2 and $3 and d.end_date >= $2';
+
+export async function listDepartures(ctx, { from, to }) {
+  const rest = `${RUNS_IN_RANGE} order by d.start_at, d.id limit ${MOST_LISTED + 1}`;
+  const departures = await selectDepartures(ctx, rest, [from, to]);
+  if (departures.length <= MOST_LISTED) return departures;
+  throw invalid({ to: `More than ${MOST_LISTED} departures match. Ask for fewer days` });
+}
+
+export const today = ({ now, company }) => wallClock(now, company.timeZone).date;
+
+export const comingDays = (ctx, days) => ({ from: today(ctx), to: addDays(today(ctx), days - 1) });

@@ -1,0 +1,65 @@
+import groupBy from 'lodash/groupBy.js';
+import { z } from 'zod';
+import { planAllows } from '#domain/plan.js';
+import { publicLink } from '#domain/schemas/accounts.js';
+import { text } from '#domain/schemas/fields.js';
+import { formatDay, formatInstant } from '#domain/time.js';
+import { randomCode } from '../accounts/secrets.js';
+import { comingDays } from '../departures/view.js';
+import { notFound } from '../http/refusals.js';
+import { sendPage, template } from '../pages/render.js';
+import { requirePlan } from '../plan/allowance.js';
+import { findPublishedCompany, listSlots, setPublished, setSlug } from './queries.js';
+
+const DAYS_AHEAD = 60;
+const UNAVAILABLE = 'Calendar unavailable';
+
+const page = template(new URL('./page.hbs', import.meta.url));
+const newSlug = () => randomCode(26).toLowerCase();
+
+export const routes = [
+  {
+    call: 'GET /public/:slug',
+    summary: 'Seats left over the next 60 days: a list, or a page for a browser',
+    access: 'anyone',
+    params: z.object({ slug: text(2000) }),
+    async handle({ db, params, req, res, now }) {
+      const wantsPage = req.accepts('json', 'html') === 'html';
+      const company = await findPublishedCompany(db, params.slug);
+      if (!company || !planAllows(company, now, 'publicLink')) {
+        if (!wantsPage) throw notFound(UNAVAILABLE);
+        return sendPage(res.status(404), { title: UNAVAILABLE });
+      }
+
+      const slots = await listSlots({ db, company }, comingDays({ now, company }, 1 + DAYS_AHEAD));
+      if (!wantsPage) return slots;
+      const days = Object.entries(groupBy(slots, 'date')).map(([date, own]) => ({
+        label: formatDay(date),
+        slots: own,
+      }));
+      const content = page({ days, asOf: formatInstant(now, company.timeZone) });
+      sendPage(res, { caption: 'Seats left', title: company.name, content });
+    },
+  },
+  {
+    call: 'PUT /public-link',
+    summary: 'Turn the public calendar on or off',
+    access: 'owner',
+    body: publicLink,
+    async handle(ctx) {
+      if (ctx.body.enabled) await requirePlan(ctx, 'publicLink');
+      ctx.announce('company');
+      return setPublished(ctx, ctx.body.enabled, newSlug());
+    },
+  },
+  {
+    call: 'POST /public-link/regenerate',
+    summary: 'Replace the link. The old one stops working',
+    access: 'owner',
+    async handle(ctx) {
+      await requirePlan(ctx, 'publicLink');
+      ctx.announce('company');
+      return setSlug(ctx, newSlug());
+    },
+  },
+];
