@@ -12,3 +12,13 @@ export async function listTables(db) {
     select oid::regclass::text as name from depths group by oid order by max(depth), name`);
   return tables.map(({ name }) => name);
 }
+
+/** A table's columns, less those that the database works out itself. */
+export async function storedColumns(db, table) {
+  const columns = await db.rows(
+    `select quote_ident(attname) as name from pg_attribute
+     where attrelid = $1::regclass and attnum > 0 and not attisdropped and attgenerated = ''`,
+    [table],
+  );
+  return columns.map(({ name }) => name);
+}

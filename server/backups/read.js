@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { migrate, MIGRATIONS } from '../db/migrate.js';
-import { FORMAT, listTables } from './catalogue.js';
+import { FORMAT, listTables, storedColumns } from './catalogue.js';
 
 const damaged = (file) =>
   new Error(`${file} is not a whole boat-tours backup. Nothing was changed.`);
@@ -58,8 +58,9 @@ export async function readBackup(database, file, { replace = false } = {}) {
     for await (const { table, rows, total } of entries) {
       expected = total;
       if (!tables.includes(table)) continue;
+      const columns = await storedColumns(db, table);
       await db.run(
-        `insert into ${table} select * from json_populate_recordset(null::${table}, $1)`,
+        `insert into ${table} (${columns}) select ${columns} from json_populate_recordset(null::${table}, $1)`,
         [JSON.stringify(rows)],
       );
       count += rows.length;

@@ -1,0 +1,167 @@
+import { expect, test } from 'vitest';
+import { addMonths } from '#domain/time.js';
+import { boatPath, bookingFor, refused, signUp } from '#testing/company.js';
+import { testServer } from '#testing/server.js';
+
+const { url } = await testServer();
+const owner = await signUp(url);
+
+test('capacity cannot strand guests, and ended trips keep the capacity that they ran with', async () => {
+  const boat = await owner.addBoat();
+  const [ended, coming] = [
+    await owner.addTrip({ boats: [boat], time: '01:00' }),
+    await owner.addTrip({ boats: [boat] }),
+  ];
+  await owner.book(ended, 9);
+  await owner.book(coming, 6);
+  for (const change of [{ capacity: 5 }, { active: false }]) {
+    expect(await owner.request(`PATCH /boats/${boat.id}`, change)).toMatchObject(
+      refused(409, 'has_bookings', { departures: [{ id: coming.id }] }),
+    );
+  }
+  await owner.call(`PATCH /boats/${boat.id}`, { capacity: 6 });
+  expect([(await owner.reload(ended)).capacity, (await owner.reload(coming)).capacity]).toEqual([
+    10, 6,
+  ]);
+  const later = { date: owner.day(1), time: '09:00', reason: 'weather' };
+  expect(await owner.request(`POST /departures/${ended.id}/postpone`, later)).toMatchObject(
+    refused(409, 'boat_full'),
+  );
+});
+
+test('an inactive boat gives no seats, and one with history is never deleted', async () => {
+  const trip = await owner.addTrip({ boats: [12, 8] });
+  const { boatId } = trip.boats[0];
+  await owner.call(`PATCH /boats/${boatId}`, { active: false });
+  expect((await owner.reload(trip)).capacity).toBe(8);
+  expect((await owner.request('POST /bookings', bookingFor(trip))).status).toBe(409);
+  expect(await owner.request(`DELETE /boats/${boatId}`)).toMatchObject(refused(409, 'has_history'));
+  expect((await owner.request(`DELETE /boats/${(await owner.addBoat()).id}`)).status).toBe(200);
+});
+
+test('downtime from 08:00 to 12:00 flags the 09:00 trip and leaves the 14:00 alone', async () => {
+  const company = await signUp(url);
+  const boat = await company.addBoat();
+  const [morning, afternoon] = [
+    await company.addTrip({ boats: [boat] }),
+    await company.addTrip({ boats: [boat], time: '14:00' }),
+  ];
+  const booking = await company.book(morning, 4);
+  const { publicSlug } = await company.call('PUT /public-link', { enabled: true });
+  const at = (time) => ({ date: company.today, time });
+  const downtime = await company.call('POST /downtimes', {
+    boatId: boat.id,
+    reason: 'Engine',
+    from: at('08:00'),
+    until: at('12:00'),
+  });
+
+  expect(await company.call('GET /stranded-trips')).toMatchObject([
+    { id: morning.id, boats: [{ outOfService: 'Engine' }] },
+  ]);
+  expect(await company.request('POST /bookings', bookingFor(morning))).toMatchObject(
+    refused(409, 'boat_out_of_service'),
+  );
+  expect((await company.request(`PATCH /bookings/${booking.id}`, { partySize: 3 })).status).toBe(
+    200,
+  );
+  await company.book(afternoon);
+  expect(await company.call(`GET /public/${publicSlug}`)).toMatchObject([
+    { seatsLeft: 0 },
+    { seatsLeft: 8 },
+  ]);
+  await company.call(`POST /downtimes/${downtime.id}/end`);
+  expect(await company.call('GET /stranded-trips')).toEqual([]);
+});
+
+test('a swap moves parties and crew in one step, unless the bookings changed since the preview', async () => {
+  const trip = await owner.addTrip({ boats: [24] });
+  const captain = await owner.addCasual('captain');
+  await owner.call(`PUT ${boatPath(trip)}/crew`, { captainId: captain.id, deckhandIds: [] });
+  const booking = await owner.book(trip, 5);
+  const { id: replacementId } = await owner.addBoat();
+  const preview = () =>
+    owner.call(`GET ${boatPath(trip)}/reseating?replacementId=${replacementId}`);
+  const confirm = ({ fingerprint }) =>
+    owner.request(`POST ${boatPath(trip)}/reseating`, { replacementId, fingerprint });
+
+  const stale = await preview();
+  await owner.book(trip, 4);
+  expect(await confirm(stale)).toMatchObject(refused(409, 'bookings_changed'));
+  expect((await confirm(await preview())).body.boats).toMatchObject([
+    { boatId: replacementId, seatsBooked: 9, captainId: captain.id },
+  ]);
+  expect(await owner.call('POST /checkins', { code: booking.ticketCode })).toMatchObject({
+    result: 'green',
+    booking: { boatId: replacementId },
+  });
+});
+
+test('emptying a boat leaves a party that fits nowhere booked where it was', async () => {
+  const trip = await owner.addTrip({ boats: [24, 6] });
+  const [large, small] = [await owner.book(trip, 7), await owner.book(trip, 4)];
+  const plan = await owner.call(`GET ${boatPath(trip)}/reseating`);
+  expect(plan).toMatchObject({ moves: [{ id: small.id }], unseated: [{ id: large.id }] });
+  expect((await owner.call(`POST ${boatPath(trip)}/reseating`, plan)).boats).toMatchObject([
+    { seatsBooked: 7 },
+    { seatsBooked: 4 },
+  ]);
+});
+
+test('a boat’s page counts 30 days of use, and its logbook has past trips with head counts', async () => {
+  const boat = await owner.addBoat();
+  const past = await owner.addTrip({ boats: [boat], date: owner.day(-2) });
+  const coming = await owner.addTrip({ boats: [boat] });
+  await owner.addTrip({ boats: [boat], date: owner.day(-30) });
+  await owner.book(past, 7, { createdAt: past.startAt });
+  await owner.call(`POST ${boatPath(past)}/head-counts`, {
+    leg: 'out',
+    guests: 6,
+    crew: 1,
+    countedAt: past.startAt,
+  });
+
+  const page = await owner.call(`GET /boats/${boat.id}`);
+  expect(page.comingTrips).toEqual([coming]);
+  expect(page.days).toHaveLength(30);
+  expect(page.days.filter(({ trips }) => trips)).toEqual([
+    { date: past.date, trips: 1, guests: 7, seats: 10 },
+  ]);
+  expect(await owner.call(`GET /boats/${boat.id}/logbook`)).toMatchObject([
+    { id: past.id, headCounts: [{ guests: 6 }] },
+    { headCounts: [] },
+  ]);
+  expect(await owner.call(`GET /boats/${boat.id}/logbook?before=${past.endAt}`)).toHaveLength(1);
+});
+
+test('any crew member reports a fault, and the Owner is told and resolves it', async () => {
+  const deckhand = await owner.addStaff('deckhand');
+  const fault = await deckhand.call('POST /faults', {
+    boatId: (await owner.addBoat()).id,
+    description: 'No steering',
+    canSail: false,
+  });
+  expect(await owner.call('GET /notices')).toMatchObject([{ title: 'Sea Breeze cannot sail' }]);
+  await owner.call(`POST /faults/${fault.id}/resolve`);
+  expect(await deckhand.call('GET /faults')).toMatchObject([
+    { memberName: 'Sam deckhand', resolvedAt: expect.any(String) },
+  ]);
+});
+
+test('marking a recurring item done, even twice, keeps its history and sets one next date', async () => {
+  const boat = await owner.addBoat();
+  const item = await owner.call('POST /dated-items', {
+    boatId: boat.id,
+    title: 'Insurance',
+    dueOn: owner.day(10),
+    repeatMonths: 12,
+  });
+  await owner.call(`POST /dated-items/${item.id}/done`);
+  await owner.call(`POST /dated-items/${item.id}/done`);
+  expect(await owner.call('GET /dated-items')).toMatchObject([
+    { title: 'Insurance', dueOn: addMonths(owner.day(10), 12) },
+  ]);
+  expect(await owner.call(`GET /boats/${boat.id}/done-items`)).toMatchObject([
+    { id: item.id, doneOn: owner.today },
+  ]);
+});

@@ -1,0 +1,208 @@
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { PNG } from 'pngjs';
+import { afterAll, expect, test } from 'vitest';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
+import { testServer } from '#testing/server.js';
+import { startSmtp } from '#testing/smtp.js';
+import { createLog } from '../log.js';
+
+const smtp = await startSmtp();
+afterAll(() => smtp.stop());
+const logged = [];
+const log = createLog({ LOG_LEVEL: 'debug' }, { write: (line) => logged.push(line) });
+const { url, sql } = await testServer(
+  { SMTP_URL: smtp.url, PUBLIC_URL: 'https://tours.example/' },
+  { log },
+);
+const owner = await signUp(url);
+
+const drained = () =>
+  expect.poll(() => sql('select id from messages where due_at is not null')).toEqual([]);
+const subjects = ({ guestEmail }) =>
+  smtp.mailTo(guestEmail).map(({ subject }) => subject.split(':')[0]);
+const logOf = (trip) => owner.call(`GET /message-logs?departureId=${trip.id}`);
+const guestOn = (trip, fields) => owner.book(trip, 2, { guestEmail: newEmail(), ...fields });
+
+test('a ticket has the trip’s facts and an inline QR that decodes on black', async () => {
+  const trip = await owner.addTrip();
+  const { guestEmail, ticketCode } = await guestOn(trip);
+  await drained();
+  const [mail] = smtp.mailTo(guestEmail);
+  expect(mail.replyTo.text).toBe('desk@example.com');
+  for (const fact of [
+    ticketCode,
+    '09:00',
+    'Boat A',
+    'Main jetty',
+    `https://tours.example/t/${ticketCode}`,
+  ]) {
+    expect(mail.text).toContain(fact);
+    expect(mail.html).toContain(fact);
+  }
+  expect(mail.html).toContain(`cid:${mail.attachments[0].cid}`);
+  expect(await logOf(trip)).toMatchObject([{ kind: 'ticket', result: 'sent' }]);
+
+  const qr = PNG.sync.read(mail.attachments[0].content);
+  const dark = new PNG({ width: 600, height: 600 });
+  dark.data.fill(Buffer.from([0, 0, 0, 255]));
+  PNG.bitblt(qr, dark, 0, 0, qr.width, qr.height, 150, 150);
+  const wasmBinary = fs.readFileSync(
+    createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'),
+  );
+  prepareZXingModule({ overrides: { wasmBinary } });
+  expect(await readBarcodes(PNG.sync.write(dark))).toMatchObject([{ text: ticketCode }]);
+});
+
+test('HTML, quotes and line breaks stay text in emails and pages', async () => {
+  const name = '<img src=x> "Bo"\r\nBcc: thief@example.com';
+  const company = await signUp(url, { name });
+  const trip = await company.addTrip({
+    activityId: (await company.addActivity({ name, meetingPoint: name })).id,
+    boats: [await company.addBoat({ name })],
+  });
+  const booking = await company.book(trip, 1, { guestName: name, guestEmail: newEmail() });
+  const { publicSlug } = await company.call('PUT /public-link', { enabled: true });
+  const pages = [
+    await company.call(`GET /t/${booking.ticketCode}`),
+    await company.call(`GET /public/${publicSlug}`, undefined, { Accept: 'text/html' }),
+  ];
+  await company.call(`POST /departures/${trip.id}/postpone`, {
+    date: company.day(1),
+    time: '10:00',
+    reason: 'other',
+  });
+  await company.call(`POST /departures/${trip.id}/reminders`);
+  await drained();
+  await company.call(`POST /departures/${trip.id}/cancel`);
+  await drained();
+
+  const mails = smtp.mailTo(booking.guestEmail);
+  expect(mails).toHaveLength(4);
+  for (const mail of mails)
+    expect([mail.bcc, mail.to.value.length, mail.from.value.length]).toEqual([undefined, 1, 1]);
+  for (const html of [...pages, ...mails.map((mail) => mail.html)]) {
+    expect(html).toContain('&lt;img src&#x3D;x&gt; &quot;Bo&quot;');
+    expect(html).not.toContain('<img src=x>');
+  }
+});
+
+test('the ticket page follows the trip, and has no contact details or notes', async () => {
+  const trip = await owner.addTrip();
+  const { ticketCode, guestEmail } = await guestOn(trip, {
+    guestPhone: '555 0199',
+    notes: 'Diabetic',
+  });
+  const page = () => owner.call(`GET /t/${ticketCode}`);
+  await owner.call(`POST /departures/${trip.id}/postpone`, {
+    date: owner.day(1),
+    time: '16:45',
+    reason: 'weather',
+  });
+  expect(await page()).toMatch(/Postponed from[^]*16:45/);
+  expect(await page()).not.toMatch(new RegExp(`555 0199|Diabetic|${guestEmail}`));
+  await owner.call(`POST /departures/${trip.id}/cancel`);
+  expect(await page()).toContain('This trip is cancelled.');
+});
+
+test('reminders go once in 12 hours, even for two taps at once, and list whom to call', async () => {
+  const trip = await owner.addTrip();
+  const [guest, cancelled] = [await guestOn(trip), await guestOn(trip)];
+  await owner.book(trip, 1, { guestName: 'No Mail', guestPhone: '555' });
+  await owner.call(`PATCH /bookings/${cancelled.id}`, { status: 'cancelled' });
+  await drained();
+  const remind = () => owner.call(`POST /departures/${trip.id}/reminders`);
+
+  expect(await owner.call(`GET /departures/${trip.id}/reminders`)).toMatchObject({
+    recipients: 1,
+    skipped: 0,
+    toCall: [{ guestName: 'No Mail', guestPhone: '555' }],
+  });
+  await Promise.all([remind(), remind()]);
+  await drained();
+  expect(await remind()).toMatchObject({ recipients: 0, skipped: 1 });
+  expect(subjects(guest)).toEqual(['Your ticket', 'Reminder']);
+  await sql(
+    `update bookings set last_reminder_at = last_reminder_at - interval '12 hours' where id = $1`,
+    [guest.id],
+  );
+  expect((await remind()).recipients).toBe(1);
+});
+
+test('postponing and cancelling twice tell a guest once, and postponing resets the reminder', async () => {
+  const trip = await owner.addTrip();
+  const guest = await guestOn(trip);
+  const postponement = { date: owner.day(1), time: '10:00', reason: 'weather' };
+  for (const action of ['reminders', 'postpone', 'reminders', 'cancel']) {
+    await drained();
+    await owner.call(`POST /departures/${trip.id}/${action}`, postponement);
+    await owner.call(`POST /departures/${trip.id}/${action}`, postponement);
+  }
+  await drained();
+  expect(subjects(guest)).toEqual([
+    'Your ticket',
+    'Reminder',
+    'Postponed',
+    'Reminder',
+    'Cancelled',
+  ]);
+  expect(smtp.mailTo(guest.guestEmail)[2].text).toMatch(
+    /09:00 is postponed because of the weather[^]*10:00/,
+  );
+});
+
+test('with SMTP down mail waits and then goes out, less a reminder for a cancelled booking', async () => {
+  await smtp.stop();
+  const trip = await owner.addTrip();
+  const [staying, leaving] = [await guestOn(trip), await guestOn(trip)];
+  await owner.call(`POST /departures/${trip.id}/reminders`);
+  await expect
+    .poll(() => logOf(trip))
+    .toMatchObject(Array(4).fill({ result: 'failed', retrying: true }));
+  await owner.call(`PATCH /bookings/${leaving.id}`, { status: 'cancelled' });
+  await smtp.start();
+  await drained();
+  expect([subjects(staying).sort(), subjects(leaving)]).toEqual([
+    ['Reminder', 'Your ticket'],
+    ['Cancelled'],
+  ]);
+});
+
+test('a rejected reminder does not start the 12 hours, can be retried, and is logged with no address', async () => {
+  const trip = await owner.addTrip();
+  const { id } = await guestOn(trip, { guestEmail: 'typo@nowhere.example' });
+  await owner.call(`POST /departures/${trip.id}/reminders`);
+  await drained();
+  expect(await owner.call(`GET /departures/${trip.id}/reminders`)).toMatchObject({
+    recipients: 1,
+    toCall: [{ id }],
+  });
+  expect(logged.join()).toContain('An email was not sent');
+  expect(logged.join()).not.toContain('typo');
+
+  const mended = await owner.call(`PATCH /bookings/${id}`, { guestEmail: newEmail() });
+  const failed = (await logOf(trip)).find(({ kind }) => kind === 'reminder');
+  expect(failed).toMatchObject({ result: 'failed', problem: 'rejected', retrying: false });
+  await owner.call(`POST /message-logs/${failed.id}/retry`);
+  await drained();
+  expect(subjects(mended).sort()).toEqual(['Reminder', 'Your ticket']);
+});
+
+test('an emailed code resets a password once, and ends the old sign-ins', async () => {
+  const old = await signUp(url);
+  const { email } = old.member;
+  expect(await old.request('POST /auth/reset-code', { email })).toEqual(
+    await old.request('POST /auth/reset-code', { email: newEmail() }),
+  );
+  await expect.poll(() => smtp.mailTo(email)).toHaveLength(1);
+  const reset = {
+    email,
+    code: /code is (\w+)/.exec(smtp.mailTo(email)[0].text)[1],
+    password: 'a new password',
+  };
+  expect((await old.enter('reset', reset)).member.email).toBe(email);
+  expect(await old.request('POST /auth/reset', reset)).toMatchObject(refused(400, 'invalid'));
+  expect((await old.request('GET /boats')).status).toBe(401);
+  expect((await old.request('POST /auth/login', { email, password: PASSWORD })).status).toBe(401);
+});

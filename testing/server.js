@@ -1,0 +1,28 @@
+import { afterAll, inject } from 'vitest';
+import { startServer } from '#server/app.js';
+import { readSettings } from '#server/settings.js';
+import { createDatabase } from './postgres.js';
+import { removeScratchFolders, scratchFolder } from './scratch.js';
+
+const running = [];
+afterAll(async () => {
+  await Promise.all(running.map((server) => server.stop()));
+  removeScratchFolders();
+});
+
+/** The settings of an empty database, of the kind that this test project runs on. */
+export async function emptyDatabase() {
+  const cluster = inject('clusterUrl');
+  return cluster ? { DATABASE_URL: await createDatabase(cluster) } : { DATA_DIR: scratchFolder() };
+}
+
+/** A server in this process, which stops when the test file ends. */
+export async function testServer(settings = {}, replacements = {}) {
+  const database = settings.DATABASE_URL || settings.DATA_DIR ? {} : await emptyDatabase();
+  const server = await startServer(
+    readSettings({ PORT: 0, LOG_LEVEL: 'error', ...database, ...settings }),
+    replacements,
+  );
+  running.push(server);
+  return { ...server, sql: server.parts.db.rows };
+}
