@@ -5,6 +5,10 @@ import { overlaps } from './time.js';
 
 export const BOAT_TYPES = ['catamaran', 'fishing', 'speedboat', 'other'];
 
+export const LOGBOOK_PAGE = 20;
+
+export const groundsBoat = (fault) => !fault.canSail && !fault.resolvedAt;
+
 const covers = (span, now) => span.startAt <= now && (span.endAt === null || now < span.endAt);
 
 export const tripsOf = (boatId, departures) =>

@@ -10,6 +10,9 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** How many days, from today, every device keeps for use with no signal. */
+export const KEPT_DAYS = { manifests: 2, rota: 8 };
+
 /** In the order of a week, numbered as JavaScript numbers them. */
 export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((label, index) => ({
   label,

@@ -23,12 +23,12 @@ export const insertDaysOff = ({ db, company }, { memberId, dates, fromTime, toTi
 export const deleteDaysOff = ({ db }, { memberId, dates }) =>
   db.rows('delete from unavailability where member_id = $1 and date = any($2)', [memberId, dates]);
 
-export const listRosteredTrips = ({ db }, { memberId, dates }) =>
+export const listRosteredTrips = ({ db, company }, memberId) =>
   db.rows(
     `select distinct d.id, d.activity_name, d.date, d.time, d.end_date, d.end_time
      from crew_places p join departures d on d.id = p.departure_id
-     where p.member_id = $1 and (d.date = any($2) or d.end_date = any($2))
+     where p.member_id = $1 and d.company_id = $2 and d.date >= current_date - 3
        and not d.cancelled and d.closes_at > now()
      order by d.date, d.time`,
-    [memberId, dates],
+    [memberId, company.id],
   );

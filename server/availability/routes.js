@@ -22,8 +22,7 @@ async function memberToChange(ctx, id) {
 }
 
 async function tellOfClashes(ctx, member, absences) {
-  const dates = absences.map(({ date }) => date);
-  const trips = await queries.listRosteredTrips(ctx, { memberId: member.id, dates });
+  const trips = await queries.listRosteredTrips(ctx, member.id);
   const clashes = trips.filter((trip) => absences.some((absence) => absentDuring(trip, absence)));
   if (clashes.length === 0) return;
   await notifyOwners(ctx, {
@@ -56,6 +55,12 @@ export const routes = [
       const { id } = await getMember(ctx, ctx.params.id);
       return queries.listDaysOff(ctx, { from: today(ctx), to: 'infinity' }, id);
     },
+  },
+  {
+    call: 'GET /members/:id/trips',
+    summary: 'The times of every coming trip that a member is rostered on',
+    access: 'member',
+    handle: async (ctx) => queries.listRosteredTrips(ctx, (await getMember(ctx, ctx.params.id)).id),
   },
   {
     call: 'POST /unavailability',

@@ -1,6 +1,5 @@
+import { LOGBOOK_PAGE } from '#domain/fleet.js';
 import { selectDepartures } from '../departures/view.js';
-
-const PAGE = 20;
 
 export const listBoats = ({ db, company }) =>
   db.rows('select * from boats where company_id = $1 order by not active, lower(name)', [
@@ -41,7 +40,7 @@ const tripsOfBoat = (when, order) => (ctx, boatId, instant) =>
   selectDepartures(
     ctx,
     `d.id = any(array(select departure_id from departure_boats
-       where boat_id = $2 and upper(during) ${when} $3 order by upper(during) ${order} limit ${PAGE}))
+       where boat_id = $2 and upper(during) ${when} $3 order by upper(during) ${order} limit ${LOGBOOK_PAGE}))
      order by d.start_at ${order}`,
     [boatId, instant],
   );

@@ -4,6 +4,8 @@ import { personWarnings } from '#domain/crew-warnings.js';
 import { buildRoster, canSkipper, crewOf } from '#domain/roster.js';
 import { assignments, boatCrew } from '#domain/schemas/crew.js';
 import { dateRange, LIMITS, optionalRange } from '#domain/schemas/fields.js';
+import { boatOn } from '#domain/seats.js';
+import { KEPT_DAYS } from '#domain/time.js';
 import { listBoats } from '../boats/queries.js';
 import { getRecords, updateRecord } from '../db/records.js';
 import { requireOpen } from '../departures/scheduling.js';
@@ -12,7 +14,6 @@ import { conflict, found, invalid } from '../http/refusals.js';
 import { placesOf, tellAssigned, tellTakenOff } from './assigning.js';
 import { deletePlaces, insertPlaces } from './queries.js';
 import { rotaAround, rotaBetween } from './rota.js';
-import { boatOn } from '#domain/seats.js';
 
 const postsOf = (crew) =>
   crewOf(crew).map((memberId) => ({
@@ -93,7 +94,7 @@ export const routes = [
     summary: 'People, trips, days off and certificates for a range of dates; by default 8 days',
     access: 'member',
     query: optionalRange(LIMITS.rotaDays),
-    handle: (ctx) => rotaBetween(ctx, ctx.query.from ? ctx.query : comingDays(ctx, 8)),
+    handle: (ctx) => rotaBetween(ctx, ctx.query.from ? ctx.query : comingDays(ctx, KEPT_DAYS.rota)),
   },
   {
     call: 'GET /rota/proposal',

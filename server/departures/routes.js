@@ -1,6 +1,6 @@
 import * as schemas from '#domain/schemas/departures.js';
 import { dateRange, LIMITS, optionalRange } from '#domain/schemas/fields.js';
-import { repeatDates } from '#domain/time.js';
+import { KEPT_DAYS, repeatDates } from '#domain/time.js';
 import { beginMove, cancelDeparture, finishMove } from './postponing.js';
 import { summariseDays } from './queries.js';
 import { changeBoats, createDepartures, lockDeparture, requireOpen } from './scheduling.js';
@@ -32,7 +32,8 @@ export const routes = [
     summary: 'List the departures that run on a range of dates; by default today and tomorrow',
     access: 'member',
     query: optionalRange(LIMITS.rangeDays),
-    handle: (ctx) => listDepartures(ctx, ctx.query.from ? ctx.query : comingDays(ctx, 2)),
+    handle: (ctx) =>
+      listDepartures(ctx, ctx.query.from ? ctx.query : comingDays(ctx, KEPT_DAYS.manifests)),
   },
   {
     call: 'GET /departures/:id',

@@ -30,9 +30,8 @@ test('only these routes are open to visitors, and only these writes to staff', (
       "GET /t/:code",
     ]
   `);
-  expect(
-    calls(({ access, method }) => access === 'member' && method !== 'get'),
-  ).toMatchInlineSnapshot(`
+  expect(calls(({ access, method }) => access === 'member' && method !== 'get'))
+    .toMatchInlineSnapshot(`
     [
       "POST /auth/logout",
       "POST /unavailability",
@@ -129,8 +128,8 @@ test.each(where((route) => route.body || route.query || route.params))(
   '%s is 400 for malformed input, never 500',
   async (_, route) => {
     // An oddity that became the company's name would go on to confirm its deletion.
-await own.owner.call('PATCH /company', { name: 'Own' });
-const valid = sampleRequest(route, own.rows);
+    await own.owner.call('PATCH /company', { name: 'Own' });
+    const valid = sampleRequest(route, own.rows);
     const spoil = (part, field, value) =>
       send(own.owner, route, { ...valid, [part]: { ...valid[part], [field]: value } });
     const fieldsOf = (part) => Object.keys(route[part]?.shape ?? {});

@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { Button } from './buttons';
+
+/** The first few of a list within a page, with a button for more. */
+export function Capped({ items, render, most = 5 }) {
+  const [shown, setShown] = useState(most);
+  const hidden = items.length - shown;
+  return (
+    <>
+      {items.slice(0, shown).map(render)}
+      {hidden > 0 && (
+        <Button
+          kind="bare"
+          icon="chevron-down"
+          label={`${hidden} more`}
+          onPress={() => setShown(shown + 20)}
+        />
+      )}
+    </>
+  );
+}

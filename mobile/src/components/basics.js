@@ -1,0 +1,57 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Pressable, StyleSheet, Text as NativeText, View } from 'react-native';
+import { lettering, palette, space, tones } from './theme';
+
+const textStyles = StyleSheet.create(lettering);
+
+/** `kind` is one of the theme's letterings. */
+export const Text = ({ kind = 'body', tone, centre, style, ...rest }) => (
+  <NativeText
+    maxFontSizeMultiplier={1.6}
+    style={[
+      styles.text,
+      textStyles[kind],
+      tone && { color: tones[tone].ink },
+      centre && styles.centre,
+      style,
+    ]}
+    {...rest}
+  />
+);
+
+export const Icon = ({ name, size = 20, tone, color = tones[tone]?.ink ?? palette.ink }) => (
+  <Ionicons aria-hidden name={name} size={size} color={color} />
+);
+
+/** Anything that can be tapped, and shows that it was. */
+export const Touch = ({ style, role = 'button', disabled, ...rest }) => (
+  <Pressable
+    role={role}
+    disabled={disabled}
+    style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
+    {...rest}
+  />
+);
+
+export const Stack = ({ gap = 'gap', grow, style, ...rest }) => (
+  <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />
+);
+
+export const Row = ({ gap = 'tight', wrap, top, spread, style, ...rest }) => (
+  <Stack
+    gap={gap}
+    style={[styles.row, wrap && styles.wrap, top && styles.top, spread && styles.spread, style]}
+    {...rest}
+  />
+);
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centre: { textAlign: 'center' },
+  dimmed: { opacity: 0.55 },
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  wrap: { flexWrap: 'wrap' },
+  top: { alignItems: 'flex-start' },
+  spread: { justifyContent: 'space-between' },
+});

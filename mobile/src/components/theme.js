@@ -1,0 +1,70 @@
+export const palette = {
+  page: '#F8F9FA',
+  card: '#FFFFFF',
+  inset: '#F1F3F5',
+  line: '#E5E7EB',
+  // The edge of a control must show in glare, which `line` does not.
+  edge: '#868E99',
+  ink: '#0A0A0A',
+  quiet: '#4B5563',
+  accent: '#0033A0',
+  scrim: 'rgba(10, 10, 10, 0.6)',
+};
+
+export const tones = {
+  green: { ink: '#047857', fill: '#ECFDF5', icon: 'checkmark-circle' },
+  amber: { ink: '#92400E', fill: '#FFFBEB', icon: 'warning' },
+  red: { ink: '#B91C1C', fill: '#FEF2F2', icon: 'close-circle' },
+  blue: { ink: '#1D4ED8', fill: '#EFF6FF', icon: 'information-circle' },
+  grey: { ink: palette.quiet, fill: palette.inset, icon: 'information-circle-outline' },
+  light: { ink: palette.card, fill: palette.ink },
+};
+
+/** A verdict is read at arm's length, where the amber and red inks look alike. */
+export const signals = {
+  green: { ink: palette.card, fill: tones.green.ink },
+  amber: { ink: palette.ink, fill: '#FBBF24' },
+  red: { ink: palette.card, fill: tones.red.ink },
+};
+
+export const space = { hair: 4, tight: 8, gap: 12, gutter: 16, wide: 24 };
+export const corner = { badge: 4, control: 8, card: 12 };
+export const TARGET = 48;
+export const COLUMN = 560;
+
+export const typefaces = {
+  PlexRegular: require('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf'),
+  PlexBold: require('@expo-google-fonts/ibm-plex-sans/700Bold/IBMPlexSans_700Bold.ttf'),
+  MonoBold: require('@expo-google-fonts/jetbrains-mono/700Bold/JetBrainsMono_700Bold.ttf'),
+};
+
+const face = (fontFamily, fontSize, lineHeight, more) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  color: palette.ink,
+  ...more,
+});
+
+export const lettering = {
+  title: face('PlexBold', 28, 34, { letterSpacing: -0.5 }),
+  heading: face('PlexBold', 18, 24),
+  strong: face('PlexBold', 16, 22),
+  body: face('PlexRegular', 16, 22),
+  aside: face('PlexRegular', 14, 20, { color: palette.quiet }),
+  caption: face('PlexBold', 12, 16, {
+    color: palette.quiet,
+    letterSpacing: 1.2,
+    textTransform: 'uppercase',
+  }),
+  figure: face('MonoBold', 26, 32),
+  mono: face('MonoBold', 16, 22),
+  tiny: face('MonoBold', 12, 16, { color: palette.quiet }),
+};
+
+export const outline = (borderColor, borderRadius) => ({
+  borderWidth: 1,
+  borderColor,
+  borderRadius,
+});
+export const centred = { alignItems: 'center', justifyContent: 'center' };

@@ -1,0 +1,62 @@
+import { useQueries } from '@tanstack/react-query';
+import sumBy from 'lodash/sumBy.js';
+import { use } from 'react';
+import { tally } from '#domain/boarding.js';
+import { addDays, KEPT_DAYS, runsBetween, wallClock } from '#domain/time.js';
+import { shareCsv } from '@/platform/share';
+import * as departures from '@/services/departures';
+import { derived, InView, online, useRead, useWrites } from './behaviours';
+import { device, useSession, useWorkspace } from './device';
+
+/** Reads the days that the device keeps anyway if they cover the range, or else `ranged`. */
+export function useKeptDays({ kept, days, ranged }, { from, to }) {
+  const { timeZone, today } = useSession();
+  const standing = useRead(kept);
+  const first = standing.fetchedAt ? wallClock(standing.fetchedAt, timeZone).date : today;
+  const covered = from >= first && to < addDays(first, days);
+  const other = useRead(ranged, { enabled: !covered });
+  return covered ? standing : other;
+}
+
+export function useDepartures(range) {
+  const { view } = useWorkspace();
+  const reads = {
+    kept: departures.schedule(),
+    days: KEPT_DAYS.manifests,
+    ranged: departures.between(range),
+  };
+  const written = new Set(
+    useWrites().flatMap((write) => write.changes.map(({ departureId }) => departureId)),
+  );
+  // Only a manifest can say which queued bookings the server's count has taken in.
+  const withQueued = (trip) =>
+    (written.has(trip.id) && view(departures.manifest(trip.id))?.departure) || trip;
+  return derived(useKeptDays(reads, range), (trips) =>
+    trips.filter((trip) => runsBetween(trip, range.from, range.to)).map(withQueued),
+  );
+}
+
+export const useDeparturesOn = (date) => useDepartures({ from: date, to: date });
+export const useCalendar = (range) => useRead(departures.calendar(range));
+export const useManifest = (id) => useRead(departures.manifest(id), { enabled: Boolean(id) });
+
+/** How many guests have boarded these trips. */
+export function useAboard(trips) {
+  const { cache, view } = useWorkspace();
+  const reads = trips.map(({ id }) => departures.manifest(id));
+  useQueries({ queries: reads.map(cache.optionsFor), subscribed: use(InView) }, cache.client);
+  useWrites();
+  return sumBy(reads.map(view).filter(Boolean), (manifest) => tally(manifest).aboard);
+}
+
+export const addDeparture = online(departures.add);
+export const editDeparture = online(departures.edit);
+export const postponeDeparture = online(departures.postpone);
+export const cancelDeparture = online(departures.cancel);
+
+export async function exportManifest({ id, date, time }) {
+  await shareCsv(
+    `manifest-${date}-${time.replace(':', '')}.csv`,
+    await device.send(departures.manifestCsv(id)),
+  );
+}

@@ -1,0 +1,74 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues } from 'expo-crypto';
+import { createContext, use, useEffect } from 'react';
+import { v4 as uuid } from 'uuid';
+import { create, useStore } from 'zustand';
+import { isOwner } from '#domain/roster.js';
+import { toIso, wallClock } from '#domain/time.js';
+import { createDevice } from '@/offline/device';
+import { keepAppOffline, onOtherTabWrite } from '@/platform/browser-shell';
+import { serverUrl } from '@/platform/server-address';
+import { tokenStore } from '@/platform/token-store';
+import { onWakeUp } from '@/platform/wake-ups';
+import { standingReads } from '@/services/standing-reads';
+
+// Not randomUUID, which a browser withholds from a plain HTTP address on the jetty's own network.
+const newId = () => uuid({ random: getRandomValues(new Uint8Array(16)) });
+
+export const device = createDevice({
+  serverUrl,
+  storage: AsyncStorage,
+  tokenStore,
+  newId,
+  standingReads,
+});
+
+const useClock = create(() => ({ now: device.now() }));
+const tick = () => useClock.setState({ now: device.now() });
+
+/** Starts the device, for the root of the app. Gives `{ started, identity, workspace }`. */
+export function useDevice() {
+  useEffect(() => {
+    device.start().then(tick).then(keepAppOffline);
+    const ticking = setInterval(tick, 30_000);
+    const endings = [
+      () => clearInterval(ticking),
+      onOtherTabWrite(device.noticeOtherTab),
+      onWakeUp(() => {
+        tick();
+        device.state.getState().workspace?.catchUp();
+      }),
+      device.close,
+    ];
+    return () => endings.forEach((end) => end());
+  }, []);
+  return useStore(device.state);
+}
+
+/** Hands down the device's state, so that no screen is drawn between a sign-out and its removal. */
+export const SignedIn = createContext(null);
+
+export const useWorkspace = () => use(SignedIn).workspace;
+
+/** The server's time. It runs a little ahead, so that what was just saved as "now" has begun. */
+export function useNow() {
+  useClock();
+  return toIso(Date.parse(device.now()) + 2000);
+}
+
+export function useSession() {
+  const { member, company, server } = use(SignedIn).identity;
+  const { timeZone } = company;
+  const today = useClock(({ now }) => wallClock(now, timeZone).date);
+  return {
+    member,
+    company,
+    server,
+    timeZone,
+    today,
+    owner: isOwner(member),
+    publicUrl: server.publicUrl ?? serverUrl,
+  };
+}
+
+export const useSessionExpired = () => useStore(device.state, (state) => state.expired);

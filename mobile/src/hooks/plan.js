@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { isSubscribed, planAllows } from '#domain/plan.js';
+import { createBilling } from '@/platform/billing';
+import * as account from '@/services/account';
+import { online, useRead } from './behaviours';
+import { device, useNow, useSession } from './device';
+import { showPaywall } from './feedback';
+import { useReachable } from './sync';
+
+const report = online(account.reportEntitlement);
+const billingOf = (companyId) => createBilling({ companyId, now: device.now });
+
+export const useUsage = () => useRead(account.usage());
+
+export function usePlan() {
+  const { id, entitlement } = useSession().company;
+  const now = useNow();
+  return {
+    entitlement,
+    subscribed: isSubscribed(entitlement, now),
+
+    /** Does `proceed` if the company may have `total` of a thing, or else shows the paywall. */
+    within: (thing, total, proceed) =>
+      planAllows(entitlement, now, thing, total) ? proceed() : showPaywall(thing),
+
+    purchase: async () => report(await billingOf(id).purchase()),
+
+    async restore() {
+      const restored = await billingOf(id).restore();
+      if (!isSubscribed(restored, now))
+        throw new Error('This device has no current purchase to restore.');
+      return report(restored);
+    },
+  };
+}
+
+/** Reports a purchase that was made while the server could not be told. */
+export function usePurchaseReport() {
+  const { company, owner } = useSession();
+  const reachable = useReachable();
+  const { active, expiresAt } = company.entitlement;
+  const unlimited = active && !expiresAt;
+
+  useEffect(() => {
+    if (!owner || !reachable || unlimited) return;
+    billingOf(company.id)
+      .getEntitlement()
+      .then((own) => own.active && own.expiresAt > (expiresAt ?? '') && report(own))
+      // It is tried again when the server next comes within reach.
+      .catch(() => {});
+  }, [owner, reachable, unlimited, company.id, expiresAt]);
+}

@@ -1,0 +1,57 @@
+import { use, useEffect, useRef, useState } from 'react';
+import { signalVerdict, standByForScans } from '@/platform/scan-signals';
+import { InView } from './behaviours';
+import { admit, scan } from './boarding';
+
+// A code that the camera has not seen for this long was taken away, not just blurred by a wave.
+const OUT_OF_SIGHT_MS = 2000;
+const SCANS_KEPT = 6;
+
+/** The latest scans, newest first, and the three ways to make one. */
+export function useScanner(gangway) {
+  const [scans, setScans] = useState([]);
+  const lastSeen = useRef(new Map());
+  const turns = useRef(0);
+
+  const inView = use(InView);
+  useEffect(() => (inView ? standByForScans() : undefined), [inView]);
+
+  // In order of showing, so that a slow answer about one guest cannot cover the next one's card.
+  function show(outcome) {
+    setScans((earlier) =>
+      [outcome, ...earlier.filter(({ turn }) => turn !== outcome.turn)]
+        .sort((a, b) => b.turn - a.turn)
+        .slice(0, SCANS_KEPT),
+    );
+    if (outcome.result) signalVerdict(outcome.result);
+  }
+
+  async function present(judging) {
+    const turn = ++turns.current;
+    // While the server is asked, the last guest's green must not pass for this one's.
+    const waiting = setTimeout(() => show({ turn }));
+    const outcome = { ...(await judging), turn };
+    clearTimeout(waiting);
+    show(outcome);
+    outcome.stored.then(
+      () =>
+        setScans((shown) =>
+          shown.map((each) => (each === outcome ? { ...each, settled: true } : each)),
+        ),
+      () => show({ ...outcome, result: 'red', reason: 'not_stored' }),
+    );
+  }
+
+  return {
+    scans,
+    type: (text) => present(scan(text, gangway)),
+    choose: (ticket, at = gangway) => present(admit(ticket, at)),
+    /** For the camera, which reports a code again and again while it is in view. True if it is new. */
+    see(text) {
+      const held = Date.now() - lastSeen.current.get(text) < OUT_OF_SIGHT_MS;
+      lastSeen.current.set(text, Date.now());
+      if (!held) present(scan(text, gangway));
+      return !held;
+    },
+  };
+}

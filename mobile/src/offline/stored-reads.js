@@ -1,0 +1,60 @@
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { createStore } from 'zustand/vanilla';
+import { DAY } from '#domain/time.js';
+
+// Android's AsyncStorage holds 6 MB, in rows of up to 2 MB. These count characters, and leave room
+// for longer encodings and for the write queue.
+const MOST_IN_ALL = 3_500_000;
+const MOST_IN_A_ROW = 1_500_000;
+const KEPT_MS = 3 * DAY;
+
+/** The cache's copy in storage, a row for each answer. What `isNeeded` is never pruned. */
+export function createStoredReads({ shelf, isNeeded }) {
+  const state = createStore(() => ({ unstored: [] }));
+  const rows = new Map();
+  const remember = ({ path, fetchedAt }, json) =>
+    rows.set(path, { path, fetchedAt, size: json.length });
+
+  async function prune(now) {
+    let size = sumBy([...rows.values()], 'size');
+    for (const row of sortBy([...rows.values()], 'fetchedAt')) {
+      const recent = Date.parse(now) - Date.parse(row.fetchedAt) < KEPT_MS;
+      if (isNeeded(row.path) || (recent && size <= MOST_IN_ALL)) continue;
+      size -= row.size;
+      rows.delete(row.path);
+      await shelf.remove(row.path);
+    }
+  }
+
+  async function write(answer) {
+    const json = JSON.stringify(answer);
+    if (json.length > MOST_IN_A_ROW) return false;
+    remember(answer, json);
+    await Promise.all([
+      prune(answer.fetchedAt),
+      rows.has(answer.path) && shelf.put(answer.path, json),
+    ]);
+    return true;
+  }
+
+  return {
+    state,
+
+    async load() {
+      return (await shelf.readAll()).map((json) => {
+        const answer = JSON.parse(json);
+        remember(answer, json);
+        return answer;
+      });
+    },
+
+    /** Gives whether it was stored. A needed answer that was not stays listed in `unstored`. */
+    async save(answer) {
+      const saved = await write(answer).catch(() => false);
+      const others = state.getState().unstored.filter((path) => path !== answer.path);
+      state.setState({ unstored: (saved ? others : [...others, answer.path]).filter(isNeeded) });
+      return saved;
+    },
+  };
+}

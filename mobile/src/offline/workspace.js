@@ -1,0 +1,116 @@
+import { createReadCache, overlaid } from './read-cache';
+import { createSequence } from './sequence';
+import { createShelf } from './shelf';
+import { createWriteQueue } from './write-queue';
+
+// Longer than this, and a queue of guests is better served by "Pending".
+const ANSWER_WAIT_MS = 2000;
+
+export const cacheShelf = (storage) => createShelf(storage, 'cache:');
+
+/** One signed-in person's cache, queue and live updates, and what makes them act on each other. */
+export async function openWorkspace(setup, { connection, send, token, member, onAnswer }) {
+  const { storage, serverUrl, newId, standingReads, connectLive, retryMs, pauseMs } = setup;
+  const sequence = createSequence(setup.clock);
+  const queueShelf = createShelf(storage, `queue:${member.id}:`);
+  const writes = () => queue.state.getState().writes;
+  let closed = false;
+
+  const cache = createReadCache({
+    companyId: member.companyId,
+    shelf: cacheShelf(storage),
+    send,
+    sequence,
+    pauseMs,
+    now: connection.now,
+    onStored(answer) {
+      if (closed) return;
+      onAnswer(answer);
+      keepStandingReads();
+      for (const write of writes().filter(
+        (each) => each.state === 'accepted' && cache.hasCaughtUp(each),
+      )) {
+        // A failure shows in the banner, and the next answer tries again.
+        queue.remove(write.id).catch(() => {});
+      }
+    },
+  });
+  const queue = createWriteQueue({
+    shelf: queueShelf,
+    send,
+    sequence,
+    newId,
+    retryMs,
+    onAnswer: (write) => cache.refresh(write.changes),
+  });
+
+  const keepStandingReads = () =>
+    cache.keep(
+      standingReads({ member, writes: writes(), bodyOf: (read) => cache.answerTo(read)?.body }),
+    );
+
+  function catchUp() {
+    queue.flush();
+    return cache.refresh();
+  }
+
+  // Its answer, or its silence, sets `reachable`, and a 401 signs the person out.
+  const probe = () => send({ call: 'GET /session' }).catch(() => {});
+
+  await Promise.all([cache.load(), queue.load()]);
+  keepStandingReads();
+  queue.flush();
+
+  const probing = setInterval(() => connection.state.getState().reachable || probe(), 3 * retryMs);
+  const endings = [
+    () => clearInterval(probing),
+    queue.state.subscribe(keepStandingReads),
+    connection.state.subscribe((now, before) => now.reachable && !before.reachable && catchUp()),
+    connectLive({
+      serverUrl,
+      token,
+      onChange: (change) => cache.refresh([change]),
+      onMissedChanges: catchUp,
+      onDrop: probe,
+    }),
+    queue.stop,
+    cache.stop,
+  ];
+
+  return {
+    cache,
+    queue,
+    catchUp,
+
+    /** What a screen would show for a read just now, if it is cached. */
+    view(read) {
+      const answer = cache.answerTo(read);
+      return answer && overlaid(read, answer, writes());
+    },
+
+    /** Queues a write, and gives it once the server has answered or is plainly not about to. */
+    async submit(draft, replacesId) {
+      const id = await queue.add(draft, replacesId);
+      return new Promise((resolve) => {
+        const check = () =>
+          (queue.find(id)?.state !== 'waiting' || !connection.state.getState().reachable) &&
+          finish();
+        const watching = [queue.state.subscribe(check), connection.state.subscribe(check)];
+        const timer = setTimeout(finish, ANSWER_WAIT_MS);
+        function finish() {
+          clearTimeout(timer);
+          watching.forEach((stop) => stop());
+          resolve(queue.find(id) ?? { id, state: 'accepted' });
+        }
+        check();
+      });
+    },
+
+    noticeOtherTab: (key) => queueShelf.holds(key) && queue.load(),
+
+    close() {
+      closed = true;
+      endings.forEach((end) => end());
+    },
+  };
+}

@@ -1,0 +1,104 @@
+import omit from 'lodash/omit.js';
+import sortBy from 'lodash/sortBy.js';
+import { createStore } from 'zustand/vanilla';
+
+const MOST_DOUBLINGS = 4;
+
+export const STORAGE_FULL = 'This device could not store that. Free some space and try again.';
+
+/**
+ * One person's writes: stored first, then sent one at a time, in order, until the server answers.
+ * A write is `waiting`, then `refused` until someone dismisses it, or `accepted` until the cache has
+ * caught up with it. "Being sent" is never stored, so a crash cannot strand a write.
+ */
+export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnswer }) {
+  const state = createStore(() => ({ writes: [], storageFailed: false }));
+  const find = (id) => state.getState().writes.find((write) => write.id === id);
+  const nextWaiting = () => state.getState().writes.find((write) => write.state === 'waiting');
+  const without = (id) => state.getState().writes.filter((write) => write.id !== id);
+  const show = (writes) =>
+    state.setState({ writes: sortBy(writes, 'order', 'id'), storageFailed: false });
+
+  let lastTurn = Promise.resolve();
+  /** Storage work takes turns, so that memory and storage change in the same order. */
+  function inTurn(work) {
+    const turn = lastTurn.then(work).catch((cause) => {
+      state.setState({ storageFailed: true });
+      throw new Error(STORAGE_FULL, { cause });
+    });
+    lastTurn = turn.catch(() => {});
+    return turn;
+  }
+
+  async function store(write) {
+    await shelf.put(write.id, JSON.stringify(write));
+    show([...without(write.id), write]);
+  }
+
+  async function deliver(write) {
+    const outcome = await send({ call: write.call, body: write.body, key: write.id }).then(
+      (reply) => ({ state: 'accepted', reply, acceptedAt: sequence.next() }),
+      (error) => {
+        if (!error.isFinal) throw error;
+        return { state: 'refused', refusal: { code: error.code, message: error.message } };
+      },
+    );
+    if (stopped) return;
+    // Another tab may have dealt with it meanwhile.
+    await inTurn(() => find(write.id)?.state === 'waiting' && store({ ...write, ...outcome }));
+    onAnswer(write);
+  }
+
+  let stopped = false;
+  let sending = false;
+  let failures = 0;
+  let retry;
+
+  async function flush() {
+    if (sending) return;
+    sending = true;
+    clearTimeout(retry);
+    try {
+      while (!stopped && nextWaiting()) {
+        await deliver(nextWaiting());
+        failures = 0;
+      }
+    } catch {
+      if (!stopped) retry = setTimeout(flush, retryMs * 2 ** Math.min(failures++, MOST_DOUBLINGS));
+    } finally {
+      sending = false;
+    }
+  }
+
+  return {
+    state,
+    find,
+    flush,
+
+    load: () =>
+      inTurn(async () => {
+        const writes = (await shelf.readAll()).map((json) => JSON.parse(json));
+        for (const write of writes) sequence.passed(write.acceptedAt ?? write.order);
+        show(writes);
+      }),
+
+    /** With the id of a refused write, this takes its place, so that what was typed is never lost. */
+    async add(draft, id = newId()) {
+      const order = find(id)?.order ?? sequence.next();
+      await inTurn(() => store({ ...omit(draft, 'refusal'), id, order, state: 'waiting' }));
+      flush();
+      return id;
+    },
+
+    remove: (id) =>
+      inTurn(async () => {
+        await shelf.remove(id);
+        show(without(id));
+      }),
+
+    stop() {
+      stopped = true;
+      clearTimeout(retry);
+    },
+  };
+}

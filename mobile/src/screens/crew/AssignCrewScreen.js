@@ -1,0 +1,50 @@
+import { personWarnings } from '#domain/crew-warnings.js';
+import { activePeople } from '#domain/roster.js';
+import { boatCrew } from '#domain/schemas/crew.js';
+import { tripName } from '#domain/words.js';
+import { Fact, FormPage, PageOnce } from '@/components';
+import { setCrew, useRotaFor } from '@/hooks/crew';
+import { ask } from '@/hooks/feedback';
+import { useSchemaForm } from '@/hooks/form';
+import { tripBoatScreen } from '../departures/with-manifest';
+import { CrewPicker } from './CrewPicker';
+
+function Assigning({ departure: trip, boat, roster, params, navigation }) {
+  const stillCrew = (id) => roster.get(id)?.active;
+  const form = useSchemaForm({
+    schema: boatCrew,
+    values: {
+      captainId: stillCrew(boat.captainId) ? boat.captainId : null,
+      deckhandIds: boat.deckhandIds.filter(stillCrew),
+    },
+    async save(crew) {
+      try {
+        await setCrew(params, crew);
+      } catch (error) {
+        if (error.code !== 'crew_conflict') throw error;
+        const body = error.warnings.map(({ message }) => `${message}.`).join('\n');
+        if (!(await ask({ title: 'Crew warning', body, yes: 'Assign anyway' }))) return;
+        await setCrew(params, { ...crew, confirm: true });
+      }
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormPage form={form} title={`Crew for ${boat.name}`} subtitle={tripName(trip)}>
+      <Fact icon="people-outline">{`Needs at least ${boat.minCrew}, the captain included.`}</Fact>
+      <CrewPicker
+        form={form}
+        people={activePeople(roster)}
+        warningsFor={(person, post) => personWarnings(person, { trip, boat, post })}
+      />
+    </FormPage>
+  );
+}
+
+const AssignCrew = (props) => (
+  <PageOnce loaded={useRotaFor(props.departure)} title="Assign crew">
+    {({ roster }) => <Assigning {...props} roster={roster} />}
+  </PageOnce>
+);
+
+export const AssignCrewScreen = tripBoatScreen('Assign crew', AssignCrew);

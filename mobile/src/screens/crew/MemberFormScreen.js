@@ -1,0 +1,42 @@
+import { ROLES, STAFF_ROLES } from '#domain/roster.js';
+import { memberChanges, newMember } from '#domain/schemas/crew.js';
+import { ChipsField, FormPage, Text, TextField } from '@/components';
+import { saveMember, saveOwnDetails, useMember } from '@/hooks/crew';
+import { useSession } from '@/hooks/device';
+import { useSchemaForm } from '@/hooks/form';
+import { recordForm } from '../record-form';
+import { roleOptions } from './MemberHeadline';
+
+function MemberForm({ record: person, navigation }) {
+  const { owner } = useSession();
+  const form = useSchemaForm({
+    schema: person ? memberChanges : newMember,
+    values: person ?? { name: '', phone: '', role: 'deckhand' },
+    async save(values, changed) {
+      await (owner ? saveMember(person?.id, person ? changed : values) : saveOwnDetails(changed));
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormPage form={form} title={person ? 'Edit details' : 'Add casual crew'}>
+      {!person && (
+        <Text kind="aside">
+          Casual crew can be rostered with no login, and can claim this record later with an invite.
+        </Text>
+      )}
+      <TextField form={form} name="name" label="Name" kind="name" />
+      <TextField form={form} name="phone" label="Phone (optional)" kind="phone" />
+      {owner && (
+        <ChipsField
+          form={form}
+          name="role"
+          label="Role"
+          options={roleOptions(person?.email ? ROLES : STAFF_ROLES)}
+          hint="Captains and Owners may skipper. Owners can change everything."
+        />
+      )}
+    </FormPage>
+  );
+}
+
+export const MemberFormScreen = recordForm('Edit details', useMember, MemberForm);

@@ -1,0 +1,130 @@
+import sumBy from 'lodash/sumBy.js';
+import { tripsOf } from '#domain/fleet.js';
+import { boatOn } from '#domain/seats.js';
+import {
+  Age,
+  Button,
+  Capped,
+  Card,
+  FactRow,
+  Figures,
+  LinkRow,
+  Loaded,
+  Page,
+  PageOnce,
+  Section,
+  Text,
+} from '@/components';
+import { SeatChart } from '@/components/SeatChart';
+import { together } from '@/hooks/behaviours';
+import { useNames, useRota } from '@/hooks/crew';
+import { useNow, useSession } from '@/hooks/device';
+import { useBoat, useBoatUse, useFleet } from '@/hooks/fleet';
+import { CrewFacts } from '../crew/CrewFacts';
+import { TripCard } from '../departures/TripCard';
+import { BoatCondition } from './BoatCondition';
+import { BoatHeadline } from './BoatHeadline';
+import { DatedItems } from './DatedItems';
+
+function Use({ days }) {
+  const [trips, guests, seats] = ['trips', 'guests', 'seats'].map((figure) => sumBy(days, figure));
+  return (
+    <Card>
+      <Figures
+        inset
+        figures={{
+          Trips: trips,
+          Guests: guests,
+          Filled: `${Math.round((100 * guests) / (seats || 1))}%`,
+        }}
+      />
+      <SeatChart days={days} />
+    </Card>
+  );
+}
+
+function Boat({ boat, fleet, loaded, navigate }) {
+  const { id } = boat;
+  const { owner, today } = useSession();
+  const now = useNow();
+  const nameOf = useNames();
+  const usage = useBoatUse(id);
+  const weekAhead = useRota({ from: today, to: today }).data?.departures ?? [];
+  const coming =
+    usage.data?.comingTrips ?? tripsOf(id, weekAhead).filter((trip) => trip.endAt > now);
+  const usualCrew = [boat.usualCaptainId, ...boat.usualDeckhandIds]
+    .filter(Boolean)
+    .map(nameOf)
+    .join(', ');
+
+  const tripCard = (trip) => (
+    <TripCard key={trip.id} trip={trip} boat={boatOn(trip, id)} dated>
+      <CrewFacts trip={trip} boat={boatOn(trip, id)} />
+    </TripCard>
+  );
+
+  return (
+    <Page
+      title={boat.name}
+      actions={
+        owner && (
+          <Button
+            iconOnly
+            icon="create-outline"
+            label="Edit boat"
+            onPress={() => navigate('BoatForm', { id })}
+          />
+        )
+      }
+    >
+      <Age of={loaded} />
+      <Card>
+        <BoatHeadline boat={boat} fleet={fleet} />
+        <FactRow label="Crew">{`At least ${boat.minCrew}`}</FactRow>
+        <FactRow label="Usual crew">{usualCrew}</FactRow>
+        <FactRow label="Registration">{boat.registration}</FactRow>
+        <FactRow label="Notes">{boat.notes}</FactRow>
+      </Card>
+      <BoatCondition boat={boat} fleet={fleet} />
+      <Section title="Coming trips">
+        <Capped items={coming} most={3} render={tripCard} />
+        {coming.length === 0 && <Text kind="aside">None are scheduled.</Text>}
+      </Section>
+      <Section title="Last 30 days">
+        <Loaded of={usage}>{({ days }) => <Use days={days} />}</Loaded>
+      </Section>
+      <DatedItems
+        title="Services and papers"
+        holder={{ boatId: id }}
+        addLabel="Add a service or paper"
+      />
+      <LinkRow
+        icon="book-outline"
+        label="Logbook"
+        detail="Past trips, crew and head counts"
+        onPress={() => navigate('Logbook', { id })}
+      />
+      {owner && (
+        <LinkRow
+          icon="people-outline"
+          label="Set the usual crew"
+          detail="Put on new trips when free"
+          onPress={() => navigate('UsualCrew', { id })}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function BoatScreen({ route, navigation }) {
+  const { today } = useSession();
+  const loaded = together({
+    boat: useBoat(route.params.id),
+    fleet: useFleet({ from: today, to: today }),
+  });
+  return (
+    <PageOnce loaded={loaded} title="Boat">
+      {(data) => <Boat {...data} loaded={loaded} navigate={navigation.navigate} />}
+    </PageOnce>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { gapsBetween, tripsOf } from '#domain/fleet.js';
+import { boatOn } from '#domain/seats.js';
+import { addDays, HOUR, minutesOf, overlaps, startOfDay, toIso, wallClock } from '#domain/time.js';
+import { Loaded, Page, Pager, Text } from '@/components';
+import { Timeline } from '@/components/Timeline';
+import { useSession } from '@/hooks/device';
+import { useFleet } from '@/hooks/fleet';
+
+function hoursOf(day, timeZone) {
+  const after = (hours) => toIso(Date.parse(day.startAt) + hours * HOUR);
+  return Array.from({ length: Math.ceil(minutesOf(day) / 60) }, (_, hour) => ({
+    startAt: after(hour),
+    endAt: after(hour + 1),
+    label: wallClock(after(hour), timeZone).time,
+  }));
+}
+
+export function DayBoardScreen({ navigation: { navigate } }) {
+  const { today, timeZone, owner } = useSession();
+  const [date, setDate] = useState(today);
+  const day = {
+    startAt: startOfDay(date, timeZone),
+    endAt: startOfDay(addDays(date, 1), timeZone),
+  };
+  const hours = hoursOf(day, timeZone);
+
+  function laneOf({ id, name }, { departures, downtimes }) {
+    const stops = downtimes
+      .filter((down) => down.boatId === id && overlaps(down, day))
+      .map((down) => ({
+        ...down,
+        tone: 'grey',
+        label: down.reason,
+        detail: 'Out of service',
+        spoken: `${name} out of service: ${down.reason}`,
+        onPress: () => navigate('Boat', { id }),
+      }));
+    const trips = tripsOf(id, departures).map((trip) => {
+      const { seatsBooked, capacity, outOfService } = boatOn(trip, id);
+      return {
+        ...trip,
+        tone: outOfService ? 'red' : 'blue',
+        label: trip.activityName,
+        detail: `${seatsBooked}/${capacity}${outOfService ? ' !' : ''}`,
+        spoken: `${name}, ${trip.time} ${trip.activityName}`,
+        onPress: () => navigate('Departure', { id: trip.id }),
+      };
+    });
+    const busy = [...stops, ...trips];
+    const gaps = (owner ? hours : []).flatMap((hour) =>
+      gapsBetween(busy, hour).map((gap) => {
+        const time =
+          gap.startAt === hour.startAt ? hour.label : wallClock(gap.startAt, timeZone).time;
+        return {
+          ...gap,
+          spoken: `Add a departure on ${name} at ${time}`,
+          onPress: () => navigate('DepartureForm', { date, time, boatId: id }),
+        };
+      }),
+    );
+    return { id, name, bars: [...gaps, ...busy] };
+  }
+
+  return (
+    <Page title="Day board" pinned={<Pager period="day" date={date} onChange={setDate} />}>
+      <Loaded of={useFleet({ from: date, to: date })}>
+        {(fleet) => (
+          <Timeline
+            span={day}
+            hours={hours}
+            openAt={hours[7].startAt}
+            lanes={fleet.boats.filter(({ active }) => active).map((boat) => laneOf(boat, fleet))}
+          />
+        )}
+      </Loaded>
+      <Text kind="aside">
+        Swipe sideways for other hours.{owner && ' Tap a gap to start a departure there.'}
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import { wallClock } from '#domain/time.js';
+import { Button, Row, Stack, Text } from '@/components';
+import { setAboard } from '@/hooks/boarding';
+
+export const firstCheckin = ({ checkins: [first] }, timeZone) =>
+  `Checked in at ${wallClock(first.checkedInAt, timeZone).time} by ${first.memberName}`;
+
+/** For a party of whom some are aboard: lower the count, board the rest, or undo. */
+export function AboardControls({ party }) {
+  const { guestsAboard, partySize } = party;
+  return (
+    <>
+      <Row>
+        <Stack grow>
+          <Text
+            kind="heading"
+            testID="aboard-count"
+          >{`${guestsAboard} of ${partySize} aboard`}</Text>
+        </Stack>
+        {guestsAboard > 1 && (
+          <Button
+            iconOnly
+            icon="remove"
+            label="One fewer aboard"
+            onPress={() => setAboard(party, guestsAboard - 1)}
+          />
+        )}
+        <Button label="Undo" onPress={() => setAboard(party, 0)} />
+      </Row>
+      {guestsAboard < partySize && (
+        <Button
+          kind="main"
+          label={`Board the other ${partySize - guestsAboard}`}
+          onPress={() => setAboard(party, partySize)}
+        />
+      )}
+    </>
+  );
+}

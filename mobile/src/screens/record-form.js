@@ -1,0 +1,15 @@
+import { PageOnce } from '@/components';
+
+/** Makes a screen that adds a record or, given an `id`, edits the one that `useRecord` finds. */
+export const recordForm = (title, useRecord, Form) =>
+  function RecordFormScreen({ route: { params = {} }, navigation }) {
+    const loaded = useRecord(params.id);
+    const form = (record) => <Form {...{ record, params, navigation }} />;
+    return params.id ? (
+      <PageOnce loaded={loaded} title={title}>
+        {form}
+      </PageOnce>
+    ) : (
+      form()
+    );
+  };

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { boatOn } from '#domain/seats.js';
+import { wallClock } from '#domain/time.js';
+import { count } from '#domain/words.js';
+import { Button, Callout, Fact, Stack, Text } from '@/components';
+import { VerdictCard } from '@/components/VerdictCard';
+import { useManifest } from '@/hooks/departures';
+import { useSession } from '@/hooks/device';
+import { AboardControls } from '../manifest/AboardControls';
+import { adviceFor, VERDICT_WORDS } from './verdict-words';
+
+const BOARDED = ['valid', 'already_aboard', 'partly_aboard'];
+
+const reasonOf = (scan) => (scan.unanswered ? 'not_listed' : scan.reason);
+
+function useOpenBooking(booking) {
+  const { navigate } = useNavigation();
+  return (
+    booking && (() => navigate('Booking', { id: booking.id, departureId: booking.departureId }))
+  );
+}
+
+/** The verdict stays as it was given, while the count on it follows the manifest. */
+export function ScanResult({ scan, onAdmit }) {
+  const { booking, departure } = scan;
+  const { timeZone } = useSession();
+  const openBooking = useOpenBooking(booking);
+  const party = useManifest(departure?.id).data?.bookings.find(({ id }) => id === booking?.id);
+
+  const boarded = BOARDED.includes(scan.reason);
+  const undone = boarded && scan.settled && party?.guestsAboard === 0;
+  const reason = undone ? 'undone' : reasonOf(scan);
+  const advice = adviceFor({ ...scan, reason, timeZone });
+
+  return (
+    <VerdictCard result={undone ? 'amber' : scan.result} word={VERDICT_WORDS[reason]}>
+      {booking && (
+        <Stack gap="hair">
+          <Text kind="title" numberOfLines={2}>
+            {booking.guestName}
+          </Text>
+          <Text
+            kind="figure"
+            numberOfLines={2}
+          >{`${departure.time} ${boatOn(departure, booking.boatId)?.name ?? ''}`}</Text>
+          <Text kind="heading">{`${count(booking.partySize, 'guest')} · ${departure.activityName}`}</Text>
+          <Fact icon="document-text-outline">{booking.notes}</Fact>
+        </Stack>
+      )}
+      {advice && <Text>{advice}</Text>}
+      {boarded && party?.guestsAboard > 0 && <AboardControls party={party} />}
+      {undone && (
+        <Button
+          kind="main"
+          label="Check in again"
+          onPress={() => onAdmit({ booking: party, departure })}
+        />
+      )}
+      {booking && !boarded && <Button label="Open the booking" onPress={openBooking} />}
+    </VerdictCard>
+  );
+}
+
+export const EarlierScan = memo(function EarlierScan({ scan }) {
+  const { time } = wallClock(scan.at, useSession().timeZone);
+  return (
+    <Callout
+      tone={scan.result}
+      title={scan.booking?.guestName ?? 'Unknown code'}
+      detail={`${time} · ${VERDICT_WORDS[reasonOf(scan)]}`}
+      onPress={useOpenBooking(scan.booking)}
+    />
+  );
+});

@@ -1,0 +1,6 @@
+import { changing, read } from './requests';
+
+const change = changing('activity');
+
+export const list = () => read('/activities', ['activity', 'boat']);
+export const save = (id, body) => change(id ? `PATCH /activities/${id}` : 'POST /activities', body);

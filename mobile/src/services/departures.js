@@ -1,0 +1,24 @@
+import { overlayManifest } from '@/offline/manifest-overlay';
+import { changing, read, within } from './requests';
+
+export const SEAT_TOPICS = ['departure', 'booking', 'boat'];
+const change = changing('departure');
+
+/** Today and tomorrow. The path names no date, so the stored answer still serves after midnight. */
+export const schedule = () => read('/departures', SEAT_TOPICS);
+export const between = (range) => read(`/departures${within(range)}`, SEAT_TOPICS);
+export const calendar = (range) => read(`/calendar${within(range)}`, SEAT_TOPICS);
+export const manifest = (departureId) =>
+  read(`/departures/${departureId}/manifest`, SEAT_TOPICS, {
+    departureId,
+    overlay: overlayManifest,
+  });
+
+export const manifestCsv = (id) => ({ call: `GET /departures/${id}/manifest.csv`, bytes: true });
+
+// No cached manifest belongs to a new departure, so none is refetched.
+export const add = (body) =>
+  change(body.until ? 'POST /departure-series' : 'POST /departures', body, 'new');
+export const edit = (id, body) => change(`PATCH /departures/${id}`, body, id);
+export const postpone = (id, body) => change(`POST /departures/${id}/postpone`, body, id);
+export const cancel = (id) => change(`POST /departures/${id}/cancel`, undefined, id);

@@ -1,0 +1,47 @@
+import { overlayFaults } from '@/offline/list-overlays';
+import { SEAT_TOPICS } from './departures';
+import { changing, read } from './requests';
+
+const change = changing('boat');
+const upkeep = changing('upkeep');
+const reseatingPath = ({ departureId, boatId }) =>
+  `/departures/${departureId}/boats/${boatId}/reseating`;
+
+export const boats = () => read('/boats', ['boat', 'member']);
+export const boatUse = (id) => read(`/boats/${id}`, SEAT_TOPICS);
+export const logbook = (id, before) =>
+  read(`/boats/${id}/logbook${before ? `?before=${before}` : ''}`, SEAT_TOPICS);
+export const saveBoat = (id, body) => change(id ? `PATCH /boats/${id}` : 'POST /boats', body);
+export const deleteBoat = (id) => change(`DELETE /boats/${id}`);
+export const setUsualCrew = (id, body) => change(`PUT /boats/${id}/usual-crew`, body);
+
+export const downtimes = () => read('/downtimes', ['boat']);
+export const strandedTrips = () => read('/stranded-trips', SEAT_TOPICS);
+export const addDowntime = (body) => change('POST /downtimes', body);
+export const endDowntime = (id) => change(`POST /downtimes/${id}/end`);
+
+export const reseating = (place, replacementId) =>
+  read(
+    reseatingPath(place) + (replacementId ? `?replacementId=${replacementId}` : ''),
+    SEAT_TOPICS,
+    { departureId: place.departureId, passing: true },
+  );
+export const reseat = (place, body) =>
+  changing('departure')(`POST ${reseatingPath(place)}`, body, place.departureId);
+
+export const faults = () => read('/faults', ['upkeep'], { overlay: overlayFaults });
+export const resolveFault = (id) => upkeep(`POST /faults/${id}/resolve`);
+export const reportFault = (body, member) => ({
+  ...upkeep('POST /faults', body),
+  kind: 'fault',
+  label: `Report a fault: ${body.description}`,
+  fault: { ...body, memberName: member.name },
+});
+
+export const datedItems = () => read('/dated-items', ['upkeep', 'member']);
+export const doneItems = ({ boatId, memberId }) =>
+  read(`${boatId ? `/boats/${boatId}` : `/members/${memberId}`}/done-items`, ['upkeep']);
+export const saveDatedItem = (id, body) =>
+  upkeep(id ? `PATCH /dated-items/${id}` : 'POST /dated-items', body);
+export const markItemDone = (id) => upkeep(`POST /dated-items/${id}/done`);
+export const deleteDatedItem = (id) => upkeep(`DELETE /dated-items/${id}`);

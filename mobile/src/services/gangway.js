@@ -1,0 +1,89 @@
+// Boarding on a device: from a scanned code to a verdict and a queued check-in.
+import min from 'lodash/min.js';
+import sortBy from 'lodash/sortBy.js';
+import { typedTicketCode } from '#domain/search.js';
+import { judgeScan } from '#domain/verdict.js';
+import { overlaid } from '@/offline/read-cache';
+import * as boarding from './boarding';
+import * as departures from './departures';
+
+export function createGangway(device) {
+  const workspace = () => device.state.getState().workspace;
+  const identity = () => device.state.getState().identity;
+
+  /** Freshest first, since a party that has moved may still be on an older list. */
+  function cachedManifests() {
+    const { cache, view } = workspace();
+    const reads = cache.standingReads().filter((read) => read.departureId && cache.answerTo(read));
+    return sortBy(reads, (read) => -cache.answerTo(read).askedAt).map(view);
+  }
+
+  function oldestList() {
+    const { cache } = workspace();
+    const lists = [
+      departures.schedule(),
+      ...cache.standingReads().filter((read) => read.departureId),
+    ];
+    return min(lists.map((read) => cache.answerTo(read)?.fetchedAt));
+  }
+
+  function findCached(code) {
+    for (const { departure, bookings } of cachedManifests()) {
+      const booking = bookings.find(({ ticketCode }) => ticketCode === code);
+      if (booking) return { booking, departure };
+    }
+  }
+
+  async function askServer(code) {
+    try {
+      const { booking, departure } = await device.send(boarding.lookUpTicket(code));
+      const body = { departure, bookings: [booking], unlisted: [], headCounts: [] };
+      const { writes } = workspace().queue.state.getState();
+      const { bookings } = overlaid(departures.manifest(departure.id), { body }, writes);
+      return { departure, booking: bookings.find(({ id }) => id === booking.id) };
+    } catch (error) {
+      return error.isFinal ? {} : { unanswered: true, listedAt: oldestList() };
+    }
+  }
+
+  /** Says how many of a party are aboard in all. None undoes its check-ins. */
+  async function setAboard(party, guests, at = device.now()) {
+    const { queue } = workspace();
+    const tooHigh = party.checkins.filter((checkin) => checkin.guests > guests);
+    // A lower count corrects the first check-in that was too high, and keeps its time.
+    const corrected = guests > 0 ? tooHigh.shift() : undefined;
+    if (guests > 0) {
+      const checkin = {
+        id: device.newId(),
+        member: identity().member,
+        guests,
+        replaces: corrected?.id,
+        checkedInAt: corrected?.checkedInAt ?? at,
+      };
+      await queue.add(boarding.checkIn(party, checkin));
+    }
+    for (const { id } of tooHigh) await queue.add(boarding.undoCheckin(party, id));
+  }
+
+  /** The verdict is given at once; `stored` settles when a green's check-in is in the queue. */
+  function admit(ticket, gangway) {
+    const at = device.now();
+    const verdict = judgeScan({ ...ticket, at, gangway, timeZone: identity().company.timeZone });
+    const stored =
+      verdict.result === 'green'
+        ? setAboard(ticket.booking, ticket.booking.partySize, at)
+        : Promise.resolve();
+    return { ...ticket, ...verdict, at, stored };
+  }
+
+  return {
+    cachedManifests,
+    setAboard,
+    admit,
+    /** Only a well-formed code that is not cached asks the server. */
+    async scan(text, gangway) {
+      const code = typedTicketCode(text);
+      return admit(code ? (findCached(code) ?? (await askServer(code))) : {}, gangway);
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import { changing, read } from './requests';
+
+const change = changing('notice');
+
+export const list = () => read('/notices', ['notice']);
+export const deliver = () => change('POST /notices/deliver');
+export const markRead = (ids) => change('POST /notices/read', { ids });
