@@ -10,15 +10,13 @@ const ANY = { value: 'any', label: 'Any trip today', gangway: {} };
 export function ScanScreen() {
   const trips = useDeparturesOn(useSession().today).data ?? [];
   const [choice, setChoice] = useState(ANY.value);
-  const boats = trips
-    .filter(isOpen)
-    .flatMap((trip) =>
-      trip.boats.map(({ boatId, name }) => ({
-        value: trip.id + boatId,
-        label: `${trip.time} ${name}`,
-        gangway: { departureId: trip.id, boatId },
-      })),
-    );
+  const boats = trips.filter(isOpen).flatMap((trip) =>
+    trip.boats.map(({ boatId, name }) => ({
+      value: trip.id + boatId,
+      label: `${trip.time} ${name}`,
+      gangway: { departureId: trip.id, boatId },
+    })),
+  );
   const { value, gangway } = boats.find((boat) => boat.value === choice) ?? ANY;
   return (
     <ScanDesk

@@ -1,0 +1,78 @@
+import QRCode from 'qrcode';
+import { findChromium } from '../../scripts/programs.js';
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+};
+
+// Runs in the page: the camera films a canvas, on which a test can hold up a picture.
+function filmCanvas() {
+  if (!navigator.mediaDevices) return;
+  navigator.mediaDevices.getUserMedia = async () => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 360 });
+    const pen = canvas.getContext('2d');
+    setInterval(() => {
+      pen.fillRect(0, 0, 480, 360);
+      if (window.heldUp?.complete) pen.drawImage(window.heldUp, 90, 30, 300, 300);
+    }, 50);
+    return canvas.captureStream(20);
+  };
+}
+
+function storedSession({ url, token, member, company, server }) {
+  const items = { token, identity: JSON.stringify({ member, company, server }) };
+  const localStorage = Object.entries(items).map(([name, value]) => ({ name, value }));
+  return { cookies: [], origins: [{ origin: url, localStorage }] };
+}
+
+/** A browser context that stands for one phone. `person` has a `url` and, if signed in, a session. */
+export async function newPhone(browser, person, { camera = true, ...options } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    // Far from every test company's zone, so that a time shown in the device's own stands out.
+    timezoneId: 'Pacific/Marquesas',
+    permissions: camera ? ['camera', 'clipboard-read', 'clipboard-write'] : [],
+    storageState: person.token && storedSession(person),
+    ...options,
+  });
+  if (camera) await context.addInitScript(filmCanvas);
+  const page = await context.newPage();
+
+  // Screens that are covered stay in the document.
+  const uncovered = page.locator(':not([aria-hidden="true"] *)');
+  const seen = (locator) => locator.and(uncovered).filter({ visible: true });
+  const named = (role, name, within = page) => within.getByRole(role, { name, exact: true });
+
+  const phone = {
+    page,
+    context,
+    go: (path = '') => page.goto(`${person.url}/app/${path}`),
+    text: (text) => seen(page.getByText(text)).first(),
+    id: (testId, hasText) => seen(page.getByTestId(testId)).filter({ hasText }),
+    field: (label) => seen(page.getByLabel(label, { exact: true })),
+    button: (name, within) => named('button', name, within),
+    tap: (name, within) => phone.button(name, within).first().click(),
+    choose: (name, within) =>
+      named('radio', name, within)
+        .or(named('checkbox', name, within))
+        .first()
+        .click(),
+    tab: (name) => named('tab', name).click(),
+    dialog: page.getByRole('dialog'),
+    agree: (name) => phone.tap(name, phone.dialog),
+    async fill(fields) {
+      for (const [label, value] of Object.entries(fields))
+        await phone.field(label).fill(String(value));
+    },
+    /** Holds a PNG in front of the camera, or with nothing takes it away. */
+    holdUp: (png) =>
+      page.evaluate((data) => {
+        window.heldUp =
+          data && Object.assign(new Image(), { src: `data:image/png;base64,${data}` });
+      }, png?.toString('base64')),
+    showCode: async (text) => phone.holdUp(await QRCode.toBuffer(text, { width: 300 })),
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+  };
+  return phone;
+}
