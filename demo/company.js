@@ -62,7 +62,7 @@ async function inTurn(items, work) {
 async function fillTrip({ call }, trip, seed) {
   const over = trip.endAt < toIso(Date.now());
   const createdAt = toIso(Date.parse(trip.startAt) - DAY);
-  for (let n = 0; n < 3 + (seed % 4); n++) {
+  for (let n = 0; n < trip.capacity / 5 + (seed % 3); n++) {
     const partySize = 1 + ((seed + n * 3) % 5);
     const boat = suggestBoat(trip.boats, partySize);
     if (!boat) continue;

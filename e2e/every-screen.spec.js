@@ -53,6 +53,8 @@ async function demo({ url }) {
     timeZone: zoneWhereItIs(6),
     domain: `${randomUUID().slice(0, 4)}.example`,
   });
+  // Their toasts would cover the first screen.
+  for (const person of Object.values(people)) await person.call('POST /notices/deliver');
   const trip = (await people.owner.call('GET /departures'))[1];
   const { bookings } = await people.owner.call(`GET /departures/${trip.id}/manifest`);
   const { boatId } = trip.boats[1];
@@ -107,7 +109,6 @@ test('booking screens', async ({ open, server }) => {
 
 test('boarding screens', async ({ open, server }) => {
   const { captain, tripPath, boatPath, bookings } = await demo(server);
-  await captain.call('POST /notices/deliver');
   const phone = await open(captain);
   await tour(phone, { 'my-trips': '', inbox: 'inbox', scan: 'scan', scanner: `${tripPath}/scan` });
   await captain.call('POST /checkins', { bookingId: bookings[1].id });

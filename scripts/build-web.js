@@ -19,6 +19,7 @@ await generateSW({
   maximumFileSizeToCacheInBytes: 10_000_000,
   swDest: path.join(output, 'service-worker.js'),
   navigateFallback: 'index.html',
+  navigateFallbackAllowlist: [/^\/(app\b|$)/],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   skipWaiting: true,

@@ -37,6 +37,10 @@ export async function newPhone(browser, person, { camera = true, ...options } = 
     ...options,
   });
   if (camera) await context.addInitScript(filmCanvas);
+  return newTab(context, person.url);
+}
+
+async function newTab(context, url) {
   const page = await context.newPage();
 
   // Screens that are covered stay in the document.
@@ -47,7 +51,8 @@ export async function newPhone(browser, person, { camera = true, ...options } = 
   const phone = {
     page,
     context,
-    go: (path = '') => page.goto(`${person.url}/app/${path}`),
+    go: (path = '') => page.goto(`${url}/app/${path}`),
+    newTab: () => newTab(context, url),
     text: (text) => seen(page.getByText(text)).first(),
     id: (testId, hasText) => seen(page.getByTestId(testId)).filter({ hasText }),
     field: (label) => seen(page.getByLabel(label, { exact: true })),

@@ -21,7 +21,9 @@ const browserGuards = helmet({
   },
 });
 
-function cacheHashedFiles(res, file) {
+function describeAppFile(res, file) {
+  // So that the bare address, which people type, also opens with no signal.
+  res.setHeader('Service-Worker-Allowed', '/');
   const hashed = /[0-9a-f]{32}/.test(path.basename(file));
   res.setHeader('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
 }
@@ -54,7 +56,7 @@ export function createExpressApp(routes, parts) {
 
   app.get('/', (_req, res) => res.redirect('/app/'));
   app.use('/pages', express.static(PAGE_ASSETS));
-  app.use('/app', express.static(WEB_APP, { setHeaders: cacheHashedFiles }));
+  app.use('/app', express.static(WEB_APP, { setHeaders: describeAppFile }));
   app.get(/^\/app\/[^.]*$/, (_req, res) => res.sendFile('index.html', { root: WEB_APP }));
 
   app.use(() => {

@@ -33,7 +33,7 @@ function InnerHeader({ title, subtitle, actions }) {
           {title}
         </Text>
         {subtitle ? (
-          <Text kind="aside" centre numberOfLines={1}>
+          <Text kind="aside" centre numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

@@ -3,9 +3,9 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HOUR } from '#domain/time.js';
 import { Text, Touch } from './basics';
-import { corner, outline, palette, space, tones } from './theme';
+import { corner, outline, palette, space, TARGET, tones } from './theme';
 
-const HOUR_WIDTH = 52;
+const HOUR_WIDTH = TARGET;
 const LANE = 60;
 const RULER = 24;
 
@@ -26,7 +26,12 @@ export function Timeline({ span, hours, lanes, openAt }) {
       { borderColor: tones[tone].ink, backgroundColor: tones[tone].fill },
     ];
     return (
-      <Touch key={index} aria-label={spoken} onPress={onPress} style={[styles.bar, place, look]}>
+      <Touch
+        key={index}
+        aria-label={tone ? `${label} ${detail}: ${spoken}` : spoken}
+        onPress={onPress}
+        style={[styles.bar, place, look]}
+      >
         {tone && (
           <Text kind="aside" tone={tone} numberOfLines={1}>
             {label}

@@ -33,7 +33,7 @@ function LiveCamera({ onCode }) {
   const [present, setPresent] = useState(true);
   const [torch, setTorch] = useState(false);
   // Short enough that the verdict below it is in view without scrolling.
-  const height = Math.max(88, (useWindowDimensions().height - 500) / 2);
+  const height = Math.max(88, (useWindowDimensions().height - 500) * 0.6);
 
   // In a browser the camera keeps the first callback that it is given.
   const latest = useRef(onCode);

@@ -53,7 +53,7 @@ export function DayCell({ text, note, spoken, tone, chosen, ringed, ...touch }) 
   const ink = chosen ? 'light' : tone;
   return (
     <Touch
-      aria-label={`${spoken}${chosen ? ', chosen' : ''}`}
+      aria-label={`${text} ${note ?? ''}: ${spoken}${chosen ? ', chosen' : ''}`}
       style={[
         styles.cell,
         styles.day,

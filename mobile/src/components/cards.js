@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Stack, Text, Touch } from './basics';
-import { corner, outline, palette, space, TARGET, tones } from './theme';
+import { centred, corner, outline, palette, space, TARGET, tones } from './theme';
 
 export function Card(props) {
   const Frame = props.onPress ? Touch : View;
@@ -181,7 +181,13 @@ const styles = StyleSheet.create({
   track: { flex: 1, height: 6, borderRadius: 3, backgroundColor: palette.line, overflow: 'hidden' },
   level: { height: 6, backgroundColor: palette.ink },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: { ...surface, flexGrow: 1, paddingVertical: space.tight, paddingHorizontal: 10 },
+  tile: {
+    ...surface,
+    ...centred,
+    flexGrow: 1,
+    paddingVertical: space.tight,
+    paddingHorizontal: space.hair,
+  },
   insetTile: { borderWidth: 0, borderRadius: corner.control, backgroundColor: palette.inset },
   callout: { borderWidth: 1, borderRadius: corner.control },
   calloutBody: {

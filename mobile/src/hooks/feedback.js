@@ -5,7 +5,14 @@ import { create } from 'zustand';
 export const navigationRef = createNavigationContainerRef();
 export const toastRef = createRef();
 
-export const toast = (message, options) => toastRef.current?.show(message, options);
+let lastToast = Promise.resolve();
+/** Toasts take turns, because the library keeps only one of those shown in the same frame. */
+export function toast(message, options) {
+  lastToast = lastToast.then(() => {
+    toastRef.current?.show(message, options);
+    return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 100)));
+  });
+}
 
 export const useQuestion = create(() => ({ question: null }));
 

@@ -9,7 +9,7 @@ export function onOtherTabWrite(callback) {
 export function keepAppOffline() {
   // This also looks for a new release. With no network it fails, and the stored release stays.
   navigator.serviceWorker
-    ?.register('/app/service-worker.js')
+    ?.register('/app/service-worker.js', { scope: '/' })
     .then((registration) => registration.update())
     .catch(() => {});
   // Asks the browser not to evict unsent work when space is short.

@@ -33,7 +33,7 @@ export function DayBoardScreen({ navigation: { navigate } }) {
         tone: 'grey',
         label: down.reason,
         detail: 'Out of service',
-        spoken: `${name} out of service: ${down.reason}`,
+        spoken: name,
         onPress: () => navigate('Boat', { id }),
       }));
     const trips = tripsOf(id, departures).map((trip) => {
@@ -43,7 +43,7 @@ export function DayBoardScreen({ navigation: { navigate } }) {
         tone: outOfService ? 'red' : 'blue',
         label: trip.activityName,
         detail: `${seatsBooked}/${capacity}${outOfService ? ' !' : ''}`,
-        spoken: `${name}, ${trip.time} ${trip.activityName}`,
+        spoken: `${name}, ${trip.time}`,
         onPress: () => navigate('Departure', { id: trip.id }),
       };
     });

@@ -49,7 +49,8 @@ export function PaywallScreen({ route, navigation }) {
     navigation.goBack();
   }
 
-  const footer = owner && (
+  const unlimited = subscribed && !entitlement.expiresAt;
+  const footer = owner && !unlimited && (
     <>
       <Button
         kind="main"

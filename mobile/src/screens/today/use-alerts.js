@@ -54,10 +54,10 @@ function crewAlerts({ departures, certificates, roster }, { now, today, navigate
       crewWarnings(roster, trip, boat)
         .filter(({ memberId }) => memberId)
         .slice(0, 1)
-        .map(({ message }) => ({
+        .map(({ memberId }) => ({
           id: `crew ${trip.id} ${boat.boatId}`,
-          title: message,
-          detail: `${tripName(trip)} · ${boat.name}`,
+          title: `${roster.get(memberId).name} cannot crew ${boat.name}`,
+          detail: tripName(trip),
           onPress: () => navigate('AssignCrew', { departureId: trip.id, boatId: boat.boatId }),
         })),
     ),
