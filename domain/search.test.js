@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { bookingMatcher, typedTicketCode } from './search.js';
+
+test.each([
+  ['diaz', { guestName: 'Ana Díaz' }],
+  ['DÍAZ, ana', { guestName: 'Ana Di\u0301az' }],
+  ['soren', { guestName: 'Søren' }],
+  ['lukasz', { guestName: 'Łukasz' }],
+  ['strauss', { guestName: 'Strauß' }],
+  ["o'brien", { guestName: 'Tom O’Brien' }],
+  ['ΝΙΚΟΣ', { guestName: 'Νίκος' }],
+  ['李', { guestName: '李明' }],
+  ['07700 900123', { guestName: 'A', guestPhone: '+44 7700-900123' }],
+  ['ANA@example', { guestName: 'B', guestEmail: 'ana@example.com' }],
+  ['abcd-ef', { guestName: 'C', ticketCode: 'ABCDEFGH23456789' }],
+])('%s finds %j and nobody else', (typed, booking) => {
+  expect([booking, { guestName: 'Bo Lind' }].filter(bookingMatcher(typed))).toEqual([booking]);
+});
+
+test('a typed code ignores case, spaces and dashes, and nothing else', () => {
+  expect(typedTicketCode(' abcd–efgh 2345-6789\r\n')).toBe('ABCDEFGH23456789');
+  expect(typedTicketCode('ABCDEFGH2345678O')).toBeNull();
+  expect(typedTicketCode('ABCDEFGH234567892')).toBeNull();
+});

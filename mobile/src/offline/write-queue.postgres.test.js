@@ -1,0 +1,135 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { PASSWORD, signUp } from '#testing/company.js';
+import { bookings, never, noSignal, until } from '#testing/device.js';
+import { testServer } from '#testing/server.js';
+import { testDevice } from '#testing/test-device.js';
+import { STORAGE_FULL } from './write-queue';
+
+const { url } = await testServer();
+
+async function jetty(boats = [10]) {
+  const owner = await signUp(url);
+  const trip = await owner.addTrip({ boats });
+  return { owner, trip, phone: await testDevice(owner) };
+}
+
+const fromOurServer = (status) => async () =>
+  Response.json({ code: 'any', message: 'No' }, { status, headers: { 'Server-Time': Date.now() } });
+
+test.each([
+  ['no signal', noSignal],
+  ['a Wi-Fi sign-in page', async () => new Response('<html>Welcome</html>')],
+  ['a portal that answers JSON', async () => Response.json({ ok: true })],
+  ['a proxy’s 404', async () => Response.json({}, { status: 404 })],
+  ['a proxy’s 401', async () => Response.json({}, { status: 401 })],
+  ['a 500', fromOurServer(500)],
+  ['a 429', fromOurServer(429)],
+])('a write outlasts %s, and the cache stays whole', async (_name, trouble) => {
+  const { owner, trip, phone } = await jetty();
+  let tries = 0;
+  phone.fetch = (_url, { method }) => ((tries += method === 'POST'), trouble());
+  await phone.book(trip, 3);
+  await phone.workspace().catchUp();
+  await until(() => tries > 3, 'it has been retried');
+  expect(phone.manifest(trip)).toMatchObject({
+    departure: { seatsBooked: 3 },
+    bookings: [{ pending: true }],
+  });
+
+  phone.fetch = fetch;
+  await expect.poll(async () => (await owner.reload(trip)).seatsBooked).toBe(3);
+});
+
+test('a refusal stays through a restart, holds no seats and holds up nothing', async () => {
+  const { trip, phone } = await jetty();
+  for (const partySize of [8, 3, 2]) await phone.book(trip, partySize, `Party of ${partySize}`);
+  await phone.settle();
+  await phone.restart();
+  expect(phone.writes()).toMatchObject([
+    { refusal: { code: 'boat_full' }, body: { guestName: 'Party of 3' } },
+  ]);
+  expect(phone.manifest(trip).departure.seatsBooked).toBe(10);
+});
+
+test('an accepted write stays in view until the cache holds it', async () => {
+  const { trip, phone } = await jetty();
+  phone.fetch = (to, request) => (request.method === 'GET' ? noSignal() : fetch(to, request));
+  await phone.book(trip, 2);
+  await until(() => phone.writes()[0].state === 'accepted', 'it is accepted');
+  await phone.restart();
+  expect(phone.manifest(trip).bookings).toMatchObject([
+    { pending: false, ticketCode: expect.any(String) },
+  ]);
+});
+
+test('a 401 signs out and wipes the cache, and the write waits for its maker', async () => {
+  const { owner, trip, phone } = await jetty();
+  phone.fetch = noSignal;
+  await phone.book(trip, 2);
+  await owner.call('POST /auth/logout');
+  phone.fetch = fetch;
+  await expect.poll(() => [...phone.rows.keys()]).toEqual([expect.stringMatching(/^queue:/)]);
+  expect(phone.device.state.getState()).toMatchObject({ identity: null, expired: true });
+
+  await phone.device.enter({
+    call: 'POST /auth/login',
+    body: { email: owner.member.email, password: PASSWORD },
+  });
+  await phone.settle();
+  expect(phone.manifest(trip).bookings).toMatchObject([{ ticketCode: expect.any(String) }]);
+});
+
+test('a write that cannot be stored fails aloud and is not sent', async () => {
+  const { owner, trip, phone } = await jetty();
+  phone.storageFull = true;
+  await expect(phone.book(trip, 2)).rejects.toThrow(STORAGE_FULL);
+  await phone.settle();
+  expect(phone.workspace().cache.state.getState().unstored).toContain('/departures');
+  expect((await owner.reload(trip)).seatsBooked).toBe(0);
+});
+
+test('under lost requests, lost replies and crashes, every write applies once and in order', async () => {
+  const { owner, trip, phone } = await jetty([300]);
+  const crash = () => phone.restart().then(never);
+  const FATES = {
+    answered: (send) => send(),
+    lostRequest: noSignal,
+    lostReply: (send) => send().then(noSignal),
+    sentTwice: (send) => send().then(send),
+    crashBefore: crash,
+    crashAfter: (send) => send().then(crash),
+    clockPutBack: () => ((phone.skew -= 60_000), crash()),
+  };
+
+  async function check(fates, edits) {
+    let open = false;
+    const left = [...fates];
+    phone.fetch = async (to, request) => {
+      if (!open) return noSignal();
+      await sleep(1);
+      return FATES[(request.method !== 'GET' && left.shift()) || 'answered'](() =>
+        fetch(to, request),
+      );
+    };
+    const id = await phone.book(trip, 1);
+    const notes = Array.from({ length: edits }, (_, index) => `Edit ${index}`);
+    for (const note of notes)
+      await phone.enqueue(bookings.edit({ id, departureId: trip.id }, { notes: note }));
+    open = true;
+    await until(
+      () => ![...phone.rows.keys()].some((key) => key.startsWith('queue:')),
+      'all is sent',
+    );
+
+    const [, ...history] = await owner.call(`GET /bookings/${id}/history`);
+    expect(history.map(({ changes }) => changes.notes.to)).toEqual(notes);
+  }
+  const anyFates = fc.array(fc.constantFrom(...Object.keys(FATES)));
+  await fc.assert(fc.asyncProperty(anyFates, fc.integer({ min: 1, max: 6 }), check), {
+    seed: 1,
+    numRuns: 15,
+  });
+  expect((await owner.reload(trip)).seatsBooked).toBe(15);
+});

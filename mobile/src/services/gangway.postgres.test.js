@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import pick from 'lodash/pick.js';
+import { expect, test } from 'vitest';
+import { tally } from '#domain/boarding.js';
+import { DAY } from '#domain/time.js';
+import { signUp } from '#testing/company.js';
+import { hang, noSignal } from '#testing/device.js';
+import { scanCases } from '#testing/scan-cases.js';
+import { testServer } from '#testing/server.js';
+import { testDevice } from '#testing/test-device.js';
+
+const { url } = await testServer();
+
+test.each([
+  ['online', fetch],
+  ['offline', noSignal],
+])('%s, a device gives the server’s verdicts', async (_name, network) => {
+  const owner = await signUp(url);
+  const cases = await scanCases(owner);
+  const phone = await testDevice(owner);
+  phone.fetch = network;
+  await phone.restart();
+  for (const { code, gangway, verdict } of cases)
+    expect(pick(await phone.gangway.scan(code, gangway), 'result', 'reason')).toEqual(verdict);
+
+  phone.fetch = fetch;
+  await phone.settle();
+  expect(await owner.call('GET /flags'), 'the server agrees with every green').toEqual([]);
+});
+
+test('a cached ticket is green before any timer fires, while requests hang', async () => {
+  const owner = await signUp(url);
+  const { ticketCode } = await owner.book(await owner.addTrip());
+  const phone = await testDevice(owner);
+  phone.fetch = hang;
+  expect(
+    await Promise.race([phone.gangway.scan(ticketCode), new Promise(setImmediate)]),
+  ).toMatchObject({ result: 'green' });
+});
+
+test('only a code that is not cached asks the server', async () => {
+  const owner = await signUp(url);
+  const { ticketCode } = await owner.book(await owner.addTrip({ date: owner.day(9) }));
+  const phone = await testDevice(owner);
+  expect(await phone.gangway.scan(ticketCode)).toMatchObject({ reason: 'other_date' });
+  phone.fetch = noSignal;
+  expect(await phone.gangway.scan(ticketCode)).toMatchObject({ result: 'red', unanswered: true });
+});
+
+test('a clock that is days wrong is corrected, after an offline restart too', async () => {
+  const owner = await signUp(url);
+  const { ticketCode } = await owner.book(await owner.addTrip());
+  const phone = await testDevice(owner);
+  phone.skew = -3 * DAY;
+  await phone.settle();
+  phone.fetch = noSignal;
+  await phone.restart();
+  expect(await phone.gangway.scan(ticketCode)).toMatchObject({ result: 'green' });
+});
+
+test('two offline devices end with the same counts, in any order of replay', async () => {
+  const owner = await signUp(url);
+  const people = [owner, await owner.addStaff('deckhand')];
+  const phones = await Promise.all(people.map(testDevice));
+  const SIZES = [1, 2, 4, 8];
+
+  async function check(boarded, undone, cancelled, order) {
+    const trip = await owner.addTrip({ boats: [20] });
+    const parties = await Promise.all(SIZES.map((size) => owner.book(trip, size)));
+    for (const [index, phone] of phones.entries()) {
+      await phone.settle();
+      phone.fetch = noSignal;
+      for (const party of boarded[index])
+        await (
+          await phone.gangway.scan(parties[party].ticketCode)
+        ).stored;
+    }
+    await phones[0].gangway.setAboard(
+      phones[0].manifest(trip).bookings.find(({ id }) => id === parties[undone].id),
+      0,
+    );
+
+    // Each turn lets one stored write through, or the cancellation. The devices then send all again.
+    const turns = [
+      ...phones.map((phone, index) =>
+        phone.writes().map(
+          ({ call, body, id }) =>
+            () =>
+              people[index].call(call, body, { 'Idempotency-Key': id }),
+        ),
+      ),
+      [() => owner.call(`PATCH /bookings/${parties[cancelled].id}`, { status: 'cancelled' })],
+    ];
+    for (const turn of [...order, 2]) await turns[turn].shift()?.();
+    for (const phone of phones) phone.fetch = fetch;
+    for (const phone of [...phones, phones[0]]) await phone.settle();
+
+    const aboard = new Set([...boarded[0].filter((party) => party !== undone), ...boarded[1]]);
+    const onServer = await owner.manifest(trip);
+    expect(tally(onServer).aboard).toBe([...aboard].reduce((sum, party) => sum + SIZES[party], 0));
+    for (const phone of phones) expect(phone.manifest(trip)).toEqual(onServer);
+  }
+  const some = fc.shuffledSubarray([0, 1, 2, 3], { minLength: 2 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.tuple(some, some),
+      fc.nat(3),
+      fc.nat(3),
+      fc.array(fc.nat(2), { minLength: 6 }),
+      check,
+    ),
+    { seed: 1, numRuns: 12 },
+  );
+});

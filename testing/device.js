@@ -1,0 +1,114 @@
+// The app's own queue, cache and gangway, with no screen. Needs the `@/` alias.
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createDevice } from '@/offline/device';
+import * as bookings from '@/services/bookings';
+import * as departures from '@/services/departures';
+import { createGangway } from '@/services/gangway';
+import { standingReads } from '@/services/standing-reads';
+
+export { bookings };
+
+export const never = () => new Promise(() => {});
+
+/** A network on which no request is ever answered. */
+export const hang = (_url, { signal }) =>
+  new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+
+export const noSignal = () => Promise.reject(new TypeError('Network request failed'));
+
+export async function until(condition, what, seconds = 30) {
+  for (const deadline = Date.now() + seconds * 1000; !(await condition()); await sleep(5))
+    if (Date.now() > deadline) throw new Error(`Gave up waiting until ${what}.`);
+}
+
+/**
+ * A signed-in device. `fetch`, `skew` and `storageFull` can be changed as it runs, and `rows` is its
+ * storage, which alone outlives a `restart`.
+ */
+export async function openDevice({ url, token, member, company }, { rows, ...setup } = {}) {
+  let life;
+  const self = {
+    rows:
+      rows ??
+      new Map([
+        ['token', token],
+        ['identity', JSON.stringify({ member, company })],
+      ]),
+    fetch: setup.fetch ?? fetch,
+    skew: 0,
+    storageFull: false,
+
+    workspace: () => self.device.state.getState().workspace,
+    writes: () => self.workspace().queue.state.getState().writes,
+    manifest: (trip) => self.workspace().view(departures.manifest(trip.id)),
+    enqueue: (draft, id) => self.workspace().queue.add(draft, id),
+
+    /** Queues a booking, and gives its id. */
+    async book(departure, partySize, guestName = 'Walk-up') {
+      const parts = [{ id: randomUUID(), boatId: departure.boats[0].boatId, partySize }];
+      await self.enqueue(
+        bookings.book({
+          departure,
+          guest: { guestName, partySize },
+          parts,
+          createdAt: self.device.now(),
+        }),
+      );
+      return parts[0].id;
+    },
+
+    /** Waits until only refusals are left in the queue, and the cache is whole and fresh. */
+    async settle() {
+      const { cache, catchUp } = self.workspace();
+      await catchUp();
+      await until(
+        () => self.writes().every((write) => write.refusal) && !cache.client.isFetching(),
+        'the queue is empty',
+      );
+    },
+
+    /** As a crash does: whatever was under way never goes on. */
+    stop() {
+      life = undefined;
+      self.device?.close();
+    },
+
+    async restart() {
+      self.stop();
+      const own = (life = {});
+      const alive =
+        (work) =>
+        async (...args) => {
+          if (life !== own) return never();
+          const result = await work(...args);
+          return life === own ? result : never();
+        };
+      const storage = {
+        getItem: alive((key) => self.rows.get(key) ?? null),
+        setItem: alive((key, value) =>
+          self.storageFull ? Promise.reject(new Error('Disk full')) : self.rows.set(key, value),
+        ),
+        removeItem: alive((key) => self.rows.delete(key)),
+        getAllKeys: alive(() => [...self.rows.keys()]),
+        multiGet: alive((keys) => keys.map((key) => [key, self.rows.get(key)])),
+      };
+      self.device = createDevice({
+        serverUrl: url,
+        storage,
+        tokenStore: storage,
+        newId: randomUUID,
+        standingReads,
+        retryMs: 10,
+        pauseMs: 5,
+        clock: () => Date.now() + self.skew,
+        ...setup,
+        fetch: alive((...args) => self.fetch(...args)),
+      });
+      self.gangway = createGangway(self.device);
+      await self.device.start();
+    },
+  };
+  await self.restart();
+  return self;
+}

@@ -1,0 +1,10 @@
+import { onTestFinished } from 'vitest';
+import { openDevice } from './device.js';
+
+/** A device with a full cache, which stops when the test ends. */
+export async function testDevice(person) {
+  const phone = await openDevice(person);
+  onTestFinished(phone.stop);
+  await phone.settle();
+  return phone;
+}
