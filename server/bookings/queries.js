@@ -10,14 +10,15 @@ const INSERT = `
   with b as (
     insert into bookings (id, company_id, departure_id, boat_id, ticket_code, guest_name,
       guest_email, guest_phone, search_text, party_size, notes, created_by, created_at)
-    values ($3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+    select $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15
+    where not exists (select from applied_writes where member_id = $14 and key = $16)
     on conflict (id, company_id) do nothing
     returning *
   ), mail as (${queueMailSql('b')})
   select ${BOOKING_COLUMNS} from b`;
 
-/** Seats, booking, ticket and email in one statement. Gives nothing for an id that is taken. */
-export async function insertBooking({ db, company, member, parts }, booking) {
+/** Seats, booking, ticket and email in one statement. Gives nothing for a repeated request. */
+export async function insertBooking({ db, company, member, parts, writeKey }, booking) {
   const row = await db.row(INSERT, [
     'ticket',
     Boolean(parts.mailer),
@@ -34,6 +35,7 @@ export async function insertBooking({ db, company, member, parts }, booking) {
     booking.notes ?? '',
     member.id,
     booking.createdAt,
+    writeKey,
   ]);
   return row && withCheckins(row, []);
 }

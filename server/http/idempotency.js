@@ -1,22 +1,46 @@
+// A repeated Idempotency-Key is answered as it was the first time.
 import { digest } from '../accounts/secrets.js';
+import { asRefusal } from './refusals.js';
 
-/** Answers a repeated Idempotency-Key as the first time. Runs in the write's own transaction. */
-export async function onlyOnce({ db, company, member }, req, write) {
-  const header = req.get('Idempotency-Key');
-  if (!header) return write();
+const KEEP = `insert into applied_writes (company_id, member_id, key, status, reply)
+  values ($1, $2, $3, $4, $5)`;
 
-  const key = digest(`${req.method} ${req.path} ${header}`);
-  const earlier = await db.row(
+const valuesOf = ({ company, member, writeKey }, { status, reply }) => [
+  company.id,
+  member.id,
+  writeKey,
+  status,
+  JSON.stringify(reply),
+];
+
+export function writeKeyOf({ headers, session, method, path }) {
+  const header = headers['idempotency-key'];
+  return header && session && method !== 'GET' ? digest(`${method} ${path} ${header}`) : null;
+}
+
+/** Runs in the write's own transaction. */
+export async function onlyOnce(ctx, write) {
+  if (!ctx.writeKey) return write();
+  const earlier = await ctx.db.row(
     'select status, reply from applied_writes where member_id = $1 and key = $2',
-    [member.id, key],
+    [ctx.member.id, ctx.writeKey],
   );
   if (earlier) return earlier;
 
   const answer = await write();
-  await db.rows(
-    `insert into applied_writes (company_id, member_id, key, status, reply)
-     values ($1, $2, $3, $4, $5)`,
-    [company.id, member.id, key, answer.status, JSON.stringify(answer.reply)],
-  );
+  await ctx.db.rows(KEEP, valuesOf(ctx, answer));
   return answer;
+}
+
+/**
+ * Runs after the rollback. Without it, a copy of a refused write that the network had delayed could
+ * succeed after its maker had been told no. If a copy got in first, that one's answer is given.
+ */
+export function keepRefusal(ctx, error) {
+  const refusal = ctx.writeKey && asRefusal(error);
+  if (!refusal || refusal.status === 429) throw error;
+  return ctx.parts.db.row(
+    `${KEEP} on conflict (member_id, key) do update set key = excluded.key returning status, reply`,
+    valuesOf(ctx, { status: refusal.status, reply: refusal.body }),
+  );
 }

@@ -4,7 +4,7 @@ import express from 'express';
 import { z } from 'zod';
 import { isOwner } from '#domain/roster.js';
 import { id } from '#domain/schemas/fields.js';
-import { onlyOnce } from './idempotency.js';
+import { keepRefusal, onlyOnce, writeKeyOf } from './idempotency.js';
 import { forbidden, invalid, unauthenticated } from './refusals.js';
 
 /** Fills in what a description leaves out. Parts of a path are ids unless it says otherwise. */
@@ -44,7 +44,7 @@ const admit =
     next();
   };
 
-function perform(route, ctx, req) {
+function perform(route, ctx) {
   const answer = async (db) => {
     ctx.db = db;
     const reply = await route.handle(ctx);
@@ -56,7 +56,7 @@ function perform(route, ctx, req) {
   // A company's writes take turns, so that what one of them reads still holds when it commits.
   return ctx.db.transaction(async (db) => {
     await db.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [ctx.company.id]);
-    return onlyOnce({ ...ctx, db }, req, () => answer(db));
+    return onlyOnce({ ...ctx, db }, () => answer(db));
   });
 }
 
@@ -72,13 +72,14 @@ const respond = (route, parts) => async (req, res) => {
     query: route.query && validate(route.query, req.query),
     body: validate(route.body, req.body),
     status: route.status,
+    writeKey: writeKeyOf(req),
     announce: (topic, payload = {}) => changes.push({ topic, payload }),
     req,
     res,
   };
-  const { status, reply } = await perform(route, ctx, req);
+  const { status, reply } = await perform(route, ctx).catch((error) => keepRefusal(ctx, error));
   if (!res.headersSent) res.status(status).json(reply ?? {});
-  if (changes.length) parts.live.publish(ctx.company.id, changes);
+  if (changes.length && status < 400) parts.live.publish(ctx.company.id, changes);
 };
 
 export function mountRoute(app, route, parts) {

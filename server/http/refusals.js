@@ -48,7 +48,7 @@ const BY_CONSTRAINT = {
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-function asRefusal(error) {
+export function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.constraint in BY_CONSTRAINT) return BY_CONSTRAINT[error.constraint]();
   if (error.code === FOREIGN_KEY_VIOLATION) return notFound();

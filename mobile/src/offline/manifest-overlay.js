@@ -90,3 +90,7 @@ export function overlayManifest({ departure, bookings, unlisted, headCounts }, w
     headCounts: draft.headCounts,
   };
 }
+
+/** Two copies of a booking can reach the server together, just as a seat comes free. */
+export const savedAfterAll = (refused, manifest) =>
+  refused.bookings?.every(({ id }) => manifest.bookings?.some((booking) => booking.id === id));

@@ -1,3 +1,4 @@
+import { savedAfterAll } from './manifest-overlay';
 import { createReadCache, overlaid } from './read-cache';
 import { createSequence } from './sequence';
 import { createShelf } from './shelf';
@@ -27,9 +28,11 @@ export async function openWorkspace(setup, { connection, send, token, member, on
       if (closed) return;
       onAnswer(answer);
       keepStandingReads();
-      for (const write of writes().filter(
-        (each) => each.state === 'accepted' && cache.hasCaughtUp(each),
-      )) {
+      const isDone = (write) =>
+        write.refusal
+          ? savedAfterAll(write, answer.body)
+          : write.state === 'accepted' && cache.hasCaughtUp(write);
+      for (const write of writes().filter(isDone)) {
         // A failure shows in the banner, and the next answer tries again.
         queue.remove(write.id).catch(() => {});
       }

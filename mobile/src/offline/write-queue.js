@@ -36,7 +36,7 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnsw
   }
 
   async function deliver(write) {
-    const outcome = await send({ call: write.call, body: write.body, key: write.id }).then(
+    const outcome = await send({ call: write.call, body: write.body, key: write.key }).then(
       (reply) => ({ state: 'accepted', reply, acceptedAt: sequence.next() }),
       (error) => {
         if (!error.isFinal) throw error;
@@ -85,7 +85,9 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnsw
     /** With the id of a refused write, this takes its place, so that what was typed is never lost. */
     async add(draft, id = newId()) {
       const order = find(id)?.order ?? sequence.next();
-      await inTurn(() => store({ ...omit(draft, 'refusal'), id, order, state: 'waiting' }));
+      // A new key, or the server would repeat its refusal.
+      const write = { ...omit(draft, 'refusal'), id, key: newId(), order, state: 'waiting' };
+      await inTurn(() => store(write));
       flush();
       return id;
     },

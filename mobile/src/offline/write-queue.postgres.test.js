@@ -53,6 +53,32 @@ test('a refusal stays through a restart, holds no seats and holds up nothing', a
   expect(phone.manifest(trip).departure.seatsBooked).toBe(10);
 });
 
+test('a late copy of a refused write is refused too, but a person’s second try is not', async () => {
+  const { owner, trip, phone } = await jetty();
+  const [small, large] = [await owner.book(trip, 1), await owner.book(trip, 9)];
+  await phone.book(trip, 2);
+  await phone.enqueue(bookings.edit(small, { partySize: 3 }));
+  await phone.settle();
+  await owner.call(`PATCH /bookings/${large.id}`, { status: 'cancelled' });
+
+  for (const write of phone.writes()) {
+    const copy = await owner.request(write.call, write.body, { 'Idempotency-Key': write.key });
+    expect(copy).toMatchObject({ status: 409, body: { code: 'boat_full' } });
+    await phone.enqueue(write, write.id);
+  }
+  await phone.settle();
+  expect((await owner.reload(trip)).seatsBooked).toBe(5);
+});
+
+test('a refusal is withdrawn if its booking turns out to be saved', async () => {
+  const { owner, trip, phone } = await jetty();
+  const id = await phone.book(trip, 11);
+  await phone.settle();
+  expect(phone.writes()).toHaveLength(1);
+  await owner.book(trip, 10, { id });
+  await expect.poll(phone.writes).toEqual([]);
+});
+
 test('an accepted write stays in view until the cache holds it', async () => {
   const { trip, phone } = await jetty();
   phone.fetch = (to, request) => (request.method === 'GET' ? noSignal() : fetch(to, request));

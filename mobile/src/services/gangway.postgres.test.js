@@ -84,9 +84,9 @@ test('two offline devices end with the same counts, in any order of replay', asy
     const turns = [
       ...phones.map((phone, index) =>
         phone.writes().map(
-          ({ call, body, id }) =>
+          ({ call, body, key }) =>
             () =>
-              people[index].call(call, body, { 'Idempotency-Key': id }),
+              people[index].call(call, body, { 'Idempotency-Key': key }),
         ),
       ),
       [() => owner.call(`PATCH /bookings/${parties[cancelled].id}`, { status: 'cancelled' })],

@@ -1,0 +1,97 @@
+import sumBy from 'lodash/sumBy.js';
+import { isOwner } from '#domain/roster.js';
+import { MINUTE } from '#domain/time.js';
+import { signUp } from '#testing/company.js';
+import { noSignal, openDevice, until } from '#testing/device.js';
+import { createDice } from '#testing/dice.js';
+import { OWNER_ACTIONS, STAFF_ACTIONS } from './actions.js';
+import { audit } from './audit.js';
+import { createNetwork } from './network.js';
+
+// People work no further ahead of the servers than this, so that they act on each other's changes.
+const MOST_WAITING = 24;
+
+/** A device whose `ledger` has the last stored state of every write that it ever queued. */
+async function watchedDevice(person, network) {
+  const phone = await openDevice(person, { pauseMs: 150 });
+  await phone.settle();
+  const ledger = new Map();
+  const store = phone.rows.set.bind(phone.rows);
+  phone.rows.set = (key, json) => {
+    if (key.startsWith('queue:')) ledger.set(key.split(':')[2], JSON.parse(json));
+    return store(key, json);
+  };
+  const actions = Object.entries(isOwner(person.member) ? OWNER_ACTIONS : STAFF_ACTIONS);
+  return Object.assign(phone, { ledger, actions, network, fetch: network });
+}
+
+async function upset(phone, dice, note) {
+  if (dice.chance(0.01) && note('device crashes')) await phone.restart();
+  if (dice.chance(0.01) && note('clock jumps')) phone.skew = (dice.upTo(60) - 30) * MINUTE;
+  if (dice.chance(0.02) && note('signal losses')) phone.fetch = noSignal;
+  else if (dice.chance(0.1)) phone.fetch = phone.network;
+}
+
+async function dealWithRefusals(phone, dice) {
+  for (const write of phone
+    .writes()
+    .filter(({ refusal }) => refusal)
+    .slice(0, -3)) {
+    phone.ledger.get(write.id).seen = true;
+    await (dice.chance(0.3)
+      ? phone.enqueue(write, write.id)
+      : phone.workspace().queue.remove(write.id));
+  }
+}
+
+/**
+ * One company's day on eight devices. Gives the promises that were broken, and counts what happened
+ * in `counts`. The seed fixes the dice, though not how real processes interleave.
+ */
+export async function simulateDay(harbour, { seed, operations, idempotency = true, counts = {} }) {
+  const note = (what) => (counts[what] = (counts[what] ?? 0) + 1);
+  const dice = createDice(seed);
+  const network = createNetwork({ ...harbour, idempotency, note });
+
+  const owner = await signUp(harbour.urls[0]);
+  const trips = [];
+  const boats = [24, 12].map((seats) => seats + Math.floor(operations / 40));
+  for (const time of ['09:00', '12:00', '15:00']) trips.push(await owner.addTrip({ boats, time }));
+  const people = [owner, await owner.addStaff('captain'), owner, await owner.addStaff('deckhand')];
+  const phones = await Promise.all(
+    [...people, ...people].map((person, index) =>
+      watchedDevice(person, network.fetchWith(createDice([seed, index]))),
+    ),
+  );
+
+  const outages = [
+    () => note('server kills') && harbour.killServer(0),
+    () => note('database restarts') && harbour.restartDatabase(),
+    () => note('server kills') && harbour.killServer(1),
+  ];
+  const waiting = (phone) =>
+    phone.fetch === noSignal ? 0 : phone.writes().filter(({ state }) => state === 'waiting').length;
+
+  try {
+    let mended = Promise.resolve();
+    for (let done = 0; done < operations;) {
+      if (done > operations * (1 - outages.length / 4)) mended = mended.then(outages.shift());
+      const phone = dice.pick(phones);
+      await upset(phone, dice, note);
+      await dealWithRefusals(phone, dice);
+      const [name, act] = dice.pick(phone.actions);
+      if ((await act({ phone, trips, dice })) && note(name)) done++;
+      await until(() => sumBy(phones, waiting) < MOST_WAITING, 'the servers keep up', 60);
+    }
+
+    await mended;
+    await network.calm();
+    for (const phone of phones) phone.fetch = phone.network;
+    // Once for each device's own writes, and once more to hear of the others'.
+    for (const phone of [...phones, ...phones]) await phone.settle();
+    for (const { ledger } of phones) ledger.forEach(({ state }) => note(`${state} writes`));
+    return await audit({ ...harbour, owner, trips, phones });
+  } finally {
+    phones.forEach((phone) => phone.stop());
+  }
+}

@@ -1,0 +1,36 @@
+import { register } from 'node:module';
+import { parseArgs } from 'node:util';
+import { openHarbour } from './harbour.js';
+
+register('#testing/app-modules.js', import.meta.url);
+const { simulateDay } = await import('./day.js');
+
+const A_DAY = 2000;
+
+const { values } = parseArgs({
+  options: {
+    operations: { type: 'string', default: '100000' },
+    seed: { type: 'string', default: '1' },
+    'without-idempotency': { type: 'boolean' },
+  },
+});
+
+const harbour = await openHarbour();
+const counts = {};
+try {
+  for (let day = 1, left = Number(values.operations); left > 0; day++, left -= A_DAY) {
+    const faults = await simulateDay(harbour, {
+      seed: [values.seed, day],
+      operations: Math.min(left, A_DAY),
+      idempotency: !values['without-idempotency'],
+      counts,
+    });
+    console.log(
+      [`Day ${day}: ${faults.length} broken promises`, ...faults.slice(0, 5)].join('\n  '),
+    );
+    if (faults.length) process.exitCode = 1;
+  }
+  console.table(counts);
+} finally {
+  await harbour.close();
+}

@@ -1,0 +1,10 @@
+// Module hooks with which plain Node imports the app's code, as Metro does.
+const ROOT = new URL('..', import.meta.url).href;
+const APP = `${ROOT}mobile/src/`;
+
+export async function resolve(specifier, context, next) {
+  const inApp = context.parentURL?.startsWith(APP);
+  if (inApp && specifier.startsWith('#')) return next(ROOT + specifier.slice(1));
+  if (!specifier.startsWith('@/') && !(inApp && specifier.startsWith('.'))) return next(specifier);
+  return { ...(await next(`${specifier.replace('@/', APP)}.js`)), format: 'module' };
+}

@@ -1,0 +1,7 @@
+import seedrandom from 'seedrandom';
+
+export function createDice(seed) {
+  const random = seedrandom(String(seed));
+  const upTo = (most) => 1 + Math.floor(random() * most);
+  return { upTo, chance: (odds) => random() < odds, pick: (list) => list[upTo(list.length) - 1] };
+}
