@@ -57,6 +57,11 @@ export default defineConfig(
     }),
   },
   layerRules,
+  {
+    files: ['**/*.test.js'],
+    languageOptions: { globals: globals.node },
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
   { files: ['server/**'], rules: forbid(noMobile) },
   { files: ['domain/**'], rules: forbid(noServer, noMobile, noZonePlugin, noEffects) },
   {
