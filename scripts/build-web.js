@@ -1,14 +1,13 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
-import { EXPO_ENV, MOBILE, ROOT, run } from './run.js';
+import { EXPO_ENV, MOBILE, QUIET, ROOT, run } from './run.js';
 
 const output = path.join(ROOT, 'web');
 
-// Progress goes to stderr, so that `npm pack` prints only the name of its file.
 run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', '../web'], {
   cwd: MOBILE,
   env: { ...EXPO_ENV, WEB_BASE_URL: '/app' },
-  stdio: ['ignore', 2, 2],
+  ...QUIET,
 });
 
 // Only the app's own files are listed, so no reply of the API is ever cached.

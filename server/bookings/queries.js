@@ -6,7 +6,7 @@ import { randomCode } from '../accounts/secrets.js';
 import { queueMailSql } from '../messages/queries.js';
 import { BOOKING_COLUMNS } from './view.js';
 
-const INSERT = `
+export const INSERT_BOOKING = `
   with b as (
     insert into bookings (id, company_id, departure_id, boat_id, ticket_code, guest_name,
       guest_email, guest_phone, search_text, party_size, notes, created_by, created_at)
@@ -19,7 +19,7 @@ const INSERT = `
 
 /** Seats, booking, ticket and email in one statement. Gives nothing for a repeated request. */
 export async function insertBooking({ db, company, member, parts, writeKey }, booking) {
-  const row = await db.row(INSERT, [
+  const row = await db.row(INSERT_BOOKING, [
     'ticket',
     Boolean(parts.mailer),
     booking.id ?? randomUUID(),
