@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { createSessions } from './accounts/sessions.js';
 import { jobs, routes } from './areas.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { createExpressApp } from './http/express-app.js';
+import { createHttpServer } from './http/http-server.js';
 import { createLimits } from './http/limits.js';
 import { createLive } from './http/live.js';
 import { createLog } from './log.js';
@@ -33,7 +33,7 @@ export async function startServer(
   parts.limits = createLimits(parts);
   parts.live = createLive(parts);
 
-  const server = http.createServer({ keepAliveTimeout: 65_000 }, createExpressApp(routes, parts));
+  const server = createHttpServer(createExpressApp(routes, parts));
   parts.live.attach(server);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const stopJobs = startJobs(jobs, parts);

@@ -13,7 +13,7 @@ const MOST_WAITING = 24;
 
 /** A device whose `ledger` has the last stored state of every write that it ever queued. */
 async function watchedDevice(person, network) {
-  const phone = await openDevice(person, { pauseMs: 150 });
+  const phone = await openDevice(person, { retryMs: 10 });
   await phone.settle();
   const ledger = new Map();
   const store = phone.rows.set.bind(phone.rows);

@@ -99,8 +99,6 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
         tokenStore: storage,
         newId: randomUUID,
         standingReads,
-        retryMs: 10,
-        pauseMs: 5,
         clock: () => Date.now() + self.skew,
         ...setup,
         fetch: alive((...args) => self.fetch(...args)),

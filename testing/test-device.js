@@ -3,7 +3,7 @@ import { openDevice } from './device.js';
 
 /** A device with a full cache, which stops when the test ends. */
 export async function testDevice(person) {
-  const phone = await openDevice(person);
+  const phone = await openDevice(person, { retryMs: 10, pauseMs: 5 });
   onTestFinished(phone.stop);
   await phone.settle();
   return phone;
