@@ -11,9 +11,18 @@ const RECENT = 10_000;
 // The index works on runs of three letters or digits; without one it would read every booking.
 const INDEXABLE = /[\p{L}\p{N}]{3}/u;
 
+const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
 async function matchingIds({ db, company }, words) {
-  const matches = words.map((_, index) => `search_text like $${index + 2}`).join(' and ');
-  const values = [company.id, ...words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)];
+  // Half of all guests share a mail domain, so the index is asked only for what comes before it.
+  const stems = words.map((word) => word.split('@')[0]);
+  const matches = words
+    .map(
+      (_, index) =>
+        `search_text like $${2 * index + 2} and strpos(search_text, $${2 * index + 3}) > 0`,
+    )
+    .join(' and ');
+  const values = [company.id, ...words.flatMap((word, index) => [containing(stems[index]), word])];
   const ask = (text) => db.rows(text, values, { prepare: false });
 
   // A common name fills the list from the latest bookings, and a rare one is quick by the index.
@@ -22,7 +31,7 @@ async function matchingIds({ db, company }, words) {
        order by created_at desc limit ${RECENT}) latest
      where ${matches} limit ${MOST_FOUND}`,
   );
-  if (recent.length === MOST_FOUND || !words.some((word) => INDEXABLE.test(word))) return recent;
+  if (recent.length === MOST_FOUND || !stems.some((stem) => INDEXABLE.test(stem))) return recent;
   return ask(
     `with hits as materialized (select id, created_at from bookings where company_id = $1 and ${matches})
      select id from hits order by created_at desc limit ${MOST_FOUND}`,

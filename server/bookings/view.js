@@ -12,11 +12,12 @@ export const CHECKIN_LIST = `json_agg(json_build_object('id', c.id, 'guests', c.
   'checkedInAt', iso(c.checked_in_at), 'memberId', c.member_id,
   'memberName', (select name from members where id = c.member_id)))`;
 
+// The company is checked on the departure, or the planner reads the index of all its bookings.
 const SELECT = `
   select ${BOOKING_COLUMNS},
     (select ${CHECKIN_LIST} from ${STANDING_CHECKINS} and c.booking_id = b.id) as checkins
   from bookings b join departures d on d.id = b.departure_id
-  where b.company_id = $1`;
+  where d.company_id = $1`;
 
 async function selectBookings({ db, company }, rest, value) {
   const rows = await db.rows(`${SELECT} and ${rest}`, [company.id, value]);

@@ -42,7 +42,7 @@ export function createExpressApp(routes, parts) {
   // Writes get short JSON replies, which need neither compressing nor a browser's guards.
   const [reads, writes] = partition(routes, { method: 'get' });
   for (const route of writes) mountRoute(app, route, parts);
-  app.use(browserGuards, compression());
+  app.use(browserGuards, compression({ level: 2 }));
   for (const route of reads) mountRoute(app, route, parts);
 
   app.get('/health', async (_req, res) => {

@@ -37,11 +37,12 @@ create table downtimes (
   foreign key (company_id, boat_id) references boats (company_id, id) on delete cascade
 );
 create index on downtimes (company_id, end_at);
-create index on downtimes using gist (boat_id, tstzrange(start_at, end_at));
+create index on downtimes (boat_id, coalesce(end_at, 'infinity'));
 
 create or replace function downtime_during(boat uuid, span tstzrange) returns setof downtimes
 language sql stable as $$
-  select * from downtimes where boat_id = boat and tstzrange(start_at, end_at) && span
+  select * from downtimes
+  where boat_id = boat and coalesce(end_at, 'infinity') > lower(span) and start_at < upper(span)
 $$;
 
 create table faults (
