@@ -33,10 +33,16 @@ const digitsIn = memoize(
     }),
 );
 
+// Intl is slow, and is mostly asked about the present minute.
+let latest = {};
+
 function wallMillis(instant, timeZone) {
+  const asked = `${Math.floor(new Date(instant) / MINUTE)} ${timeZone}`;
+  if (asked === latest.asked) return latest.wall;
   const digits = digitsIn(timeZone).format(new Date(instant)).match(/\d+/g);
   const [month, day, year, hour, minute] = digits.map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute);
+  latest = { asked, wall: Date.UTC(year, month - 1, day, hour % 24, minute) };
+  return latest.wall;
 }
 
 export const toIso = (instant) => new Date(instant).toISOString();

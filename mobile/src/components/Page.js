@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack, Text } from './basics';
@@ -53,23 +53,13 @@ const scrolling = () => ({
 /**
  * The frame of every signed-in screen. A `caption` makes it a tab. `pinned` stays under the header
  * and `footer` above the keyboard. With `list`, the children scroll themselves, as a Rows does.
- * Each new `topKey` scrolls back to the top.
+ * Its `ref` has `toTop()`.
  */
-export function Page({
-  caption,
-  title,
-  subtitle,
-  actions,
-  pinned,
-  footer,
-  list,
-  topKey,
-  children,
-}) {
+export function Page({ caption, title, subtitle, actions, pinned, footer, list, ref, children }) {
   const scroller = useRef();
-  useEffect(() => {
-    if (topKey) scroller.current.scrollTo({ y: 0, animated: false });
-  }, [topKey]);
+  useImperativeHandle(ref, () => ({
+    toTop: () => scroller.current.scrollTo({ y: 0, animated: false }),
+  }));
 
   const insets = useSafeAreaInsets();
   const Header = caption ? TabHeader : InnerHeader;
@@ -99,12 +89,12 @@ export function Page({
   );
 }
 
-/** A long list, drawn as it is scrolled. */
-export const Rows = ({ items, render, header, footer, empty }) => (
+/** A long list, drawn as it is scrolled. `recycled` rows keep no state, and are quicker to filter. */
+export const Rows = ({ items, render, header, footer, empty, recycled }) => (
   <FlatList
     {...scrolling()}
     data={items}
-    keyExtractor={(item) => item.id}
+    keyExtractor={(item, index) => (recycled ? String(index) : item.id)}
     renderItem={({ item }) => render(item)}
     initialNumToRender={6}
     maxToRenderPerBatch={4}

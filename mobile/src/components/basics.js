@@ -1,27 +1,25 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import mapValues from 'lodash/mapValues.js';
+import { memo } from 'react';
 import { Pressable, StyleSheet, Text as NativeText, View } from 'react-native';
 import { lettering, palette, space, tones } from './theme';
 
 const textStyles = StyleSheet.create(lettering);
+const inks = StyleSheet.create(mapValues(tones, ({ ink }) => ({ color: ink })));
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 
 /** `kind` is one of the theme's letterings. */
 export const Text = ({ kind = 'body', tone, centre, style, ...rest }) => (
   <NativeText
     maxFontSizeMultiplier={1.6}
-    style={[
-      styles.text,
-      textStyles[kind],
-      tone && { color: tones[tone].ink },
-      centre && styles.centre,
-      style,
-    ]}
+    style={[styles.text, textStyles[kind], inks[tone], centre && styles.centre, style]}
     {...rest}
   />
 );
 
-export const Icon = ({ name, size = 20, tone, color = tones[tone]?.ink ?? palette.ink }) => (
-  <Ionicons aria-hidden name={name} size={size} color={color} />
-);
+export const Icon = memo(function Icon({ name, size = 20, tone, color = tones[tone]?.ink }) {
+  return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.ink} />;
+});
 
 /** Anything that can be tapped, and shows that it was. */
 export const Touch = ({ style, role = 'button', disabled, ...rest }) => (
@@ -34,7 +32,7 @@ export const Touch = ({ style, role = 'button', disabled, ...rest }) => (
 );
 
 export const Stack = ({ gap = 'gap', grow, style, ...rest }) => (
-  <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />
+  <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />
 );
 
 export const Row = ({ gap = 'tight', wrap, top, spread, style, ...rest }) => (

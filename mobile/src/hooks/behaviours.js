@@ -1,7 +1,7 @@
 // Every action has one of three offline behaviours: it reads from the cache, it is queued, or it
 // needs a connection and says so.
 import { useQuery } from '@tanstack/react-query';
-import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { overlaid } from '@/offline/read-cache';
 import { device, useWorkspace } from './device';
 
@@ -26,9 +26,7 @@ export function useRead(read, options) {
     refetch,
   } = useQuery({ ...cache.optionsFor(read), subscribed: use(InView), ...options }, cache.client);
   const writes = useWrites(Boolean(read.overlay));
-  // An answer belongs to one read, which is made anew on each render.
-  // eslint-disable-next-line react-hooks/exhaustive-deps
-  const data = useMemo(() => answer && overlaid(read, answer, writes), [answer, writes]);
+  const data = answer && overlaid(read, answer, writes);
   return { data, error, fetchedAt: answer?.fetchedAt, retry: refetch };
 }
 

@@ -1,5 +1,8 @@
 import { bookingMatcher } from '#domain/search.js';
+import { isOpen } from '#domain/seats.js';
+import { runsOn } from '#domain/time.js';
 import * as boarding from '@/services/boarding';
+import { schedule } from '@/services/departures';
 import { createGangway } from '@/services/gangway';
 import { online, submit, useRead, useWrites } from './behaviours';
 import { device, useSession } from './device';
@@ -7,6 +10,21 @@ import { device, useSession } from './device';
 const gangway = createGangway(device);
 
 export const { scan, admit, setAboard } = gangway;
+
+/** Each boat of each trip that can board today, as options to choose from. */
+export function useGangways() {
+  const { today } = useSession();
+  const trips = (useRead(schedule()).data ?? []).filter(
+    (trip) => isOpen(trip) && runsOn(trip, today),
+  );
+  return trips.flatMap((trip) =>
+    trip.boats.map(({ boatId, name }) => ({
+      value: trip.id + boatId,
+      label: `${trip.time} ${name}`,
+      gangway: { departureId: trip.id, boatId },
+    })),
+  );
+}
 
 export const useFlags = () => useRead(boarding.flags(), { enabled: useSession().owner });
 export const clearFlag = online(boarding.clearFlag);
@@ -16,7 +34,7 @@ export const countHeads = (place, headCount) =>
 
 /** Matches among the manifests on this device, each as `{ booking, departure }`. */
 export function useCachedGuests(typed) {
-  useWrites();
+  useWrites(typed !== '');
   if (!typed.trim()) return [];
   const matches = bookingMatcher(typed);
   return gangway

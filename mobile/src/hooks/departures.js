@@ -40,6 +40,9 @@ export const useDeparturesOn = (date) => useDepartures({ from: date, to: date })
 export const useCalendar = (range) => useRead(departures.calendar(range));
 export const useManifest = (id) => useRead(departures.manifest(id), { enabled: Boolean(id) });
 
+/** Follows a manifest without ever asking the server for it. */
+export const useCachedManifest = (id) => useRead(departures.manifest(id), { enabled: false }).data;
+
 /** How many guests have boarded these trips. */
 export function useAboard(trips) {
   const { cache, view } = useWorkspace();

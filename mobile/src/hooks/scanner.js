@@ -1,4 +1,5 @@
 import { use, useEffect, useRef, useState } from 'react';
+import { createStore } from 'zustand';
 import { signalVerdict, standByForScans } from '@/platform/scan-signals';
 import { InView } from './behaviours';
 import { admit, scan } from './boarding';
@@ -7,9 +8,10 @@ import { admit, scan } from './boarding';
 const OUT_OF_SIGHT_MS = 2000;
 const SCANS_KEPT = 6;
 
-/** The latest scans, newest first, and the three ways to make one. */
+/** Three ways to scan, and the latest scans, newest first, in a store so that only they redraw. */
 export function useScanner(gangway) {
-  const [scans, setScans] = useState([]);
+  const [scans] = useState(() => createStore(() => []));
+  const setScans = (change) => scans.setState(change, true);
   const lastSeen = useRef(new Map());
   const turns = useRef(0);
 

@@ -1,4 +1,5 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual.js';
 import { createStoredReads } from './stored-reads';
 
 /** A change with no departureId concerns every read of its topic. */
@@ -9,12 +10,18 @@ export const concerns = (read, changes) =>
       (!read.departureId || !departureId || read.departureId === departureId),
   );
 
+const lastOverlays = new WeakMap();
+
 /** The server's last word with the writes that it has not heard of laid over it. */
 export function overlaid(read, answer, writes) {
   const unheard = writes.filter(
     (write) => !(write.acceptedAt < answer.askedAt) && concerns(read, write.changes),
   );
-  return read.overlay && unheard.length ? read.overlay(answer.body, unheard) : answer.body;
+  if (!read.overlay || unheard.length === 0) return answer.body;
+  // A scan on one trip leaves the other trips' manifests as they were.
+  if (!isEqual(lastOverlays.get(answer)?.unheard, unheard))
+    lastOverlays.set(answer, { unheard, view: read.overlay(answer.body, unheard) });
+  return lastOverlays.get(answer).view;
 }
 
 /**
@@ -120,7 +127,6 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
         storedAsOf.set(answer.path, answer.askedAt);
         client.setQueryData(keyOf(answer.path), answer);
       }
-      await client.invalidateQueries();
     },
 
     stop() {

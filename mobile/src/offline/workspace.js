@@ -62,7 +62,8 @@ export async function openWorkspace(setup, { connection, send, token, member, on
 
   await Promise.all([cache.load(), queue.load()]);
   keepStandingReads();
-  queue.flush();
+  // One request first, so that with no signal dozens of them do not delay the first screen.
+  probe().then(() => !closed && connection.state.getState().reachable && catchUp());
 
   const probing = setInterval(() => connection.state.getState().reachable || probe(), 3 * retryMs);
   const endings = [

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { isNoShow, partiesOf, stillToCome } from '#domain/boarding.js';
 import { manifestText } from '#domain/manifest-text.js';
 import { bookingMatcher } from '#domain/search.js';
@@ -9,6 +9,8 @@ import { exportManifest } from '@/hooks/departures';
 import { share } from '@/hooks/sharing';
 import { BoatTally } from './BoatTally';
 import { PartyRow } from './PartyRow';
+
+const ROWS_IN_VIEW = 5;
 
 const FILTERS = [
   { label: 'All', keeps: (party) => party.status !== 'cancelled' || party.guestsAboard > 0 },
@@ -31,6 +33,25 @@ function rowsOf({ departure }, parties, searching) {
   });
   return [...groups, ...removed];
 }
+
+const Exports = memo(function Exports({ manifest }) {
+  return (
+    <Row wrap>
+      <Button
+        grow
+        icon="share-outline"
+        label="Share as text"
+        onPress={() => share(manifestText(manifest))}
+      />
+      <Button
+        grow
+        icon="download-outline"
+        label="Export CSV"
+        onPress={() => exportManifest(manifest.departure)}
+      />
+    </Row>
+  );
+});
 
 export function Manifest({ of }) {
   const manifest = of.data;
@@ -65,21 +86,17 @@ export function Manifest({ of }) {
           title={manifest.bookings.length ? 'No guest matches' : 'No bookings yet'}
         />
       )}
-      <Row wrap>
-        <Button
-          grow
-          icon="share-outline"
-          label="Share as text"
-          onPress={() => share(manifestText(manifest))}
-        />
-        <Button
-          grow
-          icon="download-outline"
-          label="Export CSV"
-          onPress={() => exportManifest(manifest.departure)}
-        />
-      </Row>
+      <Exports manifest={manifest} />
     </>
   );
-  return <Rows items={rowsOf(manifest, parties, searching)} {...{ render, header, footer }} />;
+  const rows = rowsOf(manifest, parties, searching);
+  // A keystroke draws the rows that are in view, and the others follow.
+  const typing = useDeferredValue(typed) !== typed;
+  return (
+    <Rows
+      recycled
+      items={typing ? rows.slice(0, ROWS_IN_VIEW) : rows}
+      {...{ render, header, footer }}
+    />
+  );
 }

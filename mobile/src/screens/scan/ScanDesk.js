@@ -1,16 +1,16 @@
 import sortBy from 'lodash/sortBy.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { tally } from '#domain/boarding.js';
 import { typedTicketCode } from '#domain/search.js';
 import { runsOn } from '#domain/time.js';
-import { Callout, Capped, Empty, Meter, Page, SearchBox, Section, Text } from '@/components';
+import { Capped, Meter, Page, SearchBox, Section, Text } from '@/components';
 import { Viewfinder } from '@/components/Viewfinder';
 import { useCachedGuests } from '@/hooks/boarding';
 import { useManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { useScanner } from '@/hooks/scanner';
 import { GuestHit } from '../bookings/GuestHit';
-import { EarlierScan, ScanResult } from './ScanResult';
+import { Scans } from './Scans';
 
 function AboardMeter({ departureId, boatId }) {
   const { data } = useManifest(departureId);
@@ -30,22 +30,25 @@ export function ScanDesk({ gangway, chooser, ...heading }) {
     ({ departure }) => !runsOn(departure, today),
     'departure.startAt',
   );
-  const [latest, ...earlier] = scanner.scans;
+  const page = useRef();
+
+  // A verdict must never be hidden behind a search that was left open, or scrolled away.
+  function search(text) {
+    setTyped(text);
+    page.current.toTop();
+  }
 
   function choose(ticket) {
-    setTyped('');
+    search('');
     scanner.choose(ticket);
   }
 
   // A keyboard-type scanner types the code and then Enter. Enter after a name boards nobody.
   function enter() {
     if (!typed.trim() || (matches.length > 0 && !typedTicketCode(typed))) return;
-    setTyped('');
+    search('');
     scanner.type(typed);
   }
-
-  // A verdict must never be hidden behind a search that was left open.
-  const see = (code) => scanner.see(code) && setTyped('');
 
   const pinned = (
     <>
@@ -53,11 +56,11 @@ export function ScanDesk({ gangway, chooser, ...heading }) {
       {gangway.departureId && <AboardMeter {...gangway} />}
     </>
   );
-  const search = (
+  const footer = (
     <SearchBox
       label="Name or ticket code"
       value={typed}
-      onChange={setTyped}
+      onChange={search}
       onSubmitEditing={enter}
       submitBehavior="submit"
       blurOnSubmit={false}
@@ -65,7 +68,7 @@ export function ScanDesk({ gangway, chooser, ...heading }) {
   );
 
   return (
-    <Page {...heading} pinned={pinned} footer={search} topKey={typed ? 'search' : latest?.turn}>
+    <Page {...heading} pinned={pinned} footer={footer} ref={page}>
       {typed.trim() ? (
         <Section title="Tap a guest to check in">
           <Capped
@@ -80,29 +83,8 @@ export function ScanDesk({ gangway, chooser, ...heading }) {
           )}
         </Section>
       ) : null}
-      <Viewfinder onCode={see} />
-      {!latest && (
-        <Empty
-          icon="qr-code-outline"
-          title="Ready for the first ticket"
-          detail="Hold each ticket in front of the camera. There is nothing to tap."
-        />
-      )}
-      {latest && !latest.result && (
-        <Callout tone="grey" icon="hourglass-outline" title="Asking the server…" />
-      )}
-      {latest?.result && (
-        <ScanResult scan={latest} onAdmit={(ticket) => scanner.choose(ticket, {})} />
-      )}
-      {earlier.length > 0 && (
-        <Section title="Last scans" testID="last-scans">
-          {earlier
-            .filter(({ result }) => result)
-            .map((scan) => (
-              <EarlierScan key={scan.turn} scan={scan} />
-            ))}
-        </Section>
-      )}
+      <Viewfinder onCode={(code) => scanner.see(code) && search('')} />
+      <Scans scanner={scanner} />
     </Page>
   );
 }

@@ -1,37 +1,28 @@
-import { useState } from 'react';
-import { isOpen } from '#domain/seats.js';
+import { memo, useEffect, useState } from 'react';
 import { Chips } from '@/components';
-import { useDeparturesOn } from '@/hooks/departures';
-import { useSession } from '@/hooks/device';
+import { useGangways } from '@/hooks/boarding';
 import { ScanDesk } from './ScanDesk';
 
 const ANY = { value: 'any', label: 'Any trip today', gangway: {} };
 
+const Chooser = memo(function Chooser({ value, onChange }) {
+  const options = [ANY, ...useGangways()];
+  const gone = !options.some((option) => option.value === value);
+  useEffect(() => {
+    if (gone) onChange(ANY);
+  }, [gone, onChange]);
+  const choose = (next) => onChange(options.find((option) => option.value === next));
+  return <Chips scroll label="Boarding" options={options} value={value} onChange={choose} />;
+});
+
 export function ScanScreen() {
-  const trips = useDeparturesOn(useSession().today).data ?? [];
-  const [choice, setChoice] = useState(ANY.value);
-  const boats = trips.filter(isOpen).flatMap((trip) =>
-    trip.boats.map(({ boatId, name }) => ({
-      value: trip.id + boatId,
-      label: `${trip.time} ${name}`,
-      gangway: { departureId: trip.id, boatId },
-    })),
-  );
-  const { value, gangway } = boats.find((boat) => boat.value === choice) ?? ANY;
+  const [{ value, gangway }, setChoice] = useState(ANY);
   return (
     <ScanDesk
       caption="Check-in"
       title="Scan"
       gangway={gangway}
-      chooser={
-        <Chips
-          scroll
-          label="Boarding"
-          options={[ANY, ...boats]}
-          value={value}
-          onChange={setChoice}
-        />
-      }
+      chooser={<Chooser value={value} onChange={setChoice} />}
     />
   );
 }

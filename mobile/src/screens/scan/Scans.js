@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
+import { useStore } from 'zustand';
 import { boatOn } from '#domain/seats.js';
 import { wallClock } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Button, Callout, Fact, Stack, Text } from '@/components';
+import { Button, Callout, Empty, Fact, Section, Stack, Text } from '@/components';
 import { VerdictCard } from '@/components/VerdictCard';
-import { useManifest } from '@/hooks/departures';
+import { useCachedManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { AboardControls } from '../manifest/AboardControls';
 import { adviceFor, VERDICT_WORDS } from './verdict-words';
@@ -22,11 +23,11 @@ function useOpenBooking(booking) {
 }
 
 /** The verdict stays as it was given, while the count on it follows the manifest. */
-export function ScanResult({ scan, onAdmit }) {
+function ScanResult({ scan, onAdmit }) {
   const { booking, departure } = scan;
   const { timeZone } = useSession();
   const openBooking = useOpenBooking(booking);
-  const party = useManifest(departure?.id).data?.bookings.find(({ id }) => id === booking?.id);
+  const party = useCachedManifest(departure?.id)?.bookings.find(({ id }) => id === booking?.id);
 
   const boarded = BOARDED.includes(scan.reason);
   const undone = boarded && scan.settled && party?.guestsAboard === 0;
@@ -62,7 +63,7 @@ export function ScanResult({ scan, onAdmit }) {
   );
 }
 
-export const EarlierScan = memo(function EarlierScan({ scan }) {
+const EarlierScan = memo(function EarlierScan({ scan }) {
   const { time } = wallClock(scan.at, useSession().timeZone);
   return (
     <Callout
@@ -73,3 +74,40 @@ export const EarlierScan = memo(function EarlierScan({ scan }) {
     />
   );
 });
+
+const EarlierScans = memo(function EarlierScans({ scans }) {
+  const judged = scans.slice(1).filter(({ result }) => result);
+  if (judged.length === 0) return null;
+  return (
+    <Section title="Last scans" testID="last-scans">
+      {judged.map((scan) => (
+        <EarlierScan key={scan.turn} scan={scan} />
+      ))}
+    </Section>
+  );
+});
+
+export function Scans({ scanner }) {
+  const scans = useStore(scanner.scans);
+  // The verdict is drawn first.
+  const listed = useDeferredValue(scans);
+  const [latest] = scans;
+  if (!latest)
+    return (
+      <Empty
+        icon="qr-code-outline"
+        title="Ready for the first ticket"
+        detail="Hold each ticket in front of the camera. There is nothing to tap."
+      />
+    );
+  return (
+    <>
+      {latest.result ? (
+        <ScanResult scan={latest} onAdmit={(ticket) => scanner.choose(ticket, {})} />
+      ) : (
+        <Callout tone="grey" icon="hourglass-outline" title="Asking the server…" />
+      )}
+      <EarlierScans scans={listed} />
+    </>
+  );
+}
