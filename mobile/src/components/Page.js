@@ -44,7 +44,7 @@ function InnerHeader({ title, subtitle, actions }) {
 }
 
 // The tabIndex lets a keyboard scroll a page that has nothing else to focus.
-const scrolling = () => ({
+export const scrolling = () => ({
   tabIndex: 0,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: styles.content,
@@ -57,8 +57,10 @@ const scrolling = () => ({
  */
 export function Page({ caption, title, subtitle, actions, pinned, footer, list, ref, children }) {
   const scroller = useRef();
+  const offset = useRef(0);
+  const follow = ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y);
   useImperativeHandle(ref, () => ({
-    toTop: () => scroller.current.scrollTo({ y: 0, animated: false }),
+    toTop: () => offset.current > 0 && scroller.current.scrollTo({ y: 0, animated: false }),
   }));
 
   const insets = useSafeAreaInsets();
@@ -74,7 +76,7 @@ export function Page({ caption, title, subtitle, actions, pinned, footer, list, 
         {list ? (
           children
         ) : (
-          <ScrollView ref={scroller} {...scrolling()}>
+          <ScrollView ref={scroller} onScroll={follow} scrollEventThrottle={100} {...scrolling()}>
             {children}
           </ScrollView>
         )}
@@ -89,14 +91,14 @@ export function Page({ caption, title, subtitle, actions, pinned, footer, list, 
   );
 }
 
-/** A long list, drawn as it is scrolled. `recycled` rows keep no state, and are quicker to filter. */
-export const Rows = ({ items, render, header, footer, empty, recycled }) => (
+/** A long list, drawn as it is scrolled. */
+export const Rows = ({ items, render, header, footer, empty }) => (
   <FlatList
     {...scrolling()}
     data={items}
-    keyExtractor={(item, index) => (recycled ? String(index) : item.id)}
+    keyExtractor={(item) => item.id}
     renderItem={({ item }) => render(item)}
-    initialNumToRender={6}
+    initialNumToRender={4}
     maxToRenderPerBatch={4}
     windowSize={3}
     ListHeaderComponent={header ? <Stack>{header}</Stack> : null}

@@ -95,6 +95,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
     /** Queues a write, and gives it once the server has answered or is plainly not about to. */
     async submit(draft, replacesId) {
       const id = await queue.add(draft, replacesId);
+      queue.flush();
       return new Promise((resolve) => {
         const check = () =>
           (queue.find(id)?.state !== 'waiting' || !connection.state.getState().reachable) &&

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { createStore } from 'zustand/vanilla';
 
 const MOST_DOUBLINGS = 4;
-const FRAME_MS = 16;
+const DRAWING_MS = 60;
 
 export const STORAGE_FULL = 'This device could not store that. Free some space and try again.';
 
@@ -89,8 +89,8 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnsw
       // A new key, or the server would repeat its refusal.
       const write = { ...omit(draft, 'refusal'), id, key: newId(), order, state: 'waiting' };
       await inTurn(() => store(write));
-      // The screen shows the write before the network is woken for it.
-      setTimeout(flush, FRAME_MS);
+      // A scan's verdict is drawn before the network is woken for it.
+      setTimeout(flush, DRAWING_MS);
       return id;
     },
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { wallClock } from '#domain/time.js';
 import { Button, Row, Stack, Text } from '@/components';
 import { setAboard } from '@/hooks/boarding';
@@ -6,7 +7,7 @@ export const firstCheckin = ({ checkins: [first] }, timeZone) =>
   `Checked in at ${wallClock(first.checkedInAt, timeZone).time} by ${first.memberName}`;
 
 /** For a party of whom some are aboard: lower the count, board the rest, or undo. */
-export function AboardControls({ party }) {
+export const AboardControls = memo(function AboardControls({ party }) {
   const { guestsAboard, partySize } = party;
   return (
     <>
@@ -36,4 +37,4 @@ export function AboardControls({ party }) {
       )}
     </>
   );
-}
+});

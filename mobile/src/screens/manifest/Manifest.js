@@ -1,16 +1,15 @@
 import groupBy from 'lodash/groupBy.js';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { isNoShow, partiesOf, stillToCome } from '#domain/boarding.js';
 import { manifestText } from '#domain/manifest-text.js';
 import { bookingMatcher } from '#domain/search.js';
 import { boatOn } from '#domain/seats.js';
-import { Age, Button, Chips, Empty, Row, Rows, SearchBox, Text } from '@/components';
+import { Age, Button, Capped, Chips, Empty, Row, Rows, Text } from '@/components';
+import { Searchable } from '@/components/Searchable';
 import { exportManifest } from '@/hooks/departures';
 import { share } from '@/hooks/sharing';
 import { BoatTally } from './BoatTally';
 import { PartyRow } from './PartyRow';
-
-const ROWS_IN_VIEW = 5;
 
 const FILTERS = [
   { label: 'All', keeps: (party) => party.status !== 'cancelled' || party.guestsAboard > 0 },
@@ -20,83 +19,79 @@ const FILTERS = [
   { label: 'Cancelled', keeps: (party) => party.status === 'cancelled' },
 ].map((filter, value) => ({ ...filter, value }));
 
-/** Each boat's heading followed by its parties. A search leaves out the boats with no match. */
-function rowsOf({ departure }, parties, searching) {
+/** Each boat's heading followed by its parties. */
+function rowsOf({ departure }, parties) {
   const byBoat = groupBy(parties, ({ boatId }) => (boatOn(departure, boatId) ? boatId : 'removed'));
-  const removed = byBoat.removed
-    ? [{ id: 'removed', caption: 'Boat taken off this trip' }, ...byBoat.removed]
-    : [];
-  const groups = departure.boats.flatMap((boat) => {
-    const own = byBoat[boat.boatId] ?? [];
-    if (!searching) return [{ id: boat.boatId, boat }, ...own];
-    return own.length ? [{ id: boat.boatId, caption: boat.name }, ...own] : [];
-  });
-  return [...groups, ...removed];
+  return [
+    ...departure.boats.flatMap((boat) => [
+      { id: boat.boatId, boat },
+      ...(byBoat[boat.boatId] ?? []),
+    ]),
+    ...(byBoat.removed ? [{ id: 'removed' }, ...byBoat.removed] : []),
+  ];
 }
 
-const Exports = memo(function Exports({ manifest }) {
+const Nobody = memo(function Nobody({ manifest }) {
   return (
-    <Row wrap>
-      <Button
-        grow
-        icon="share-outline"
-        label="Share as text"
-        onPress={() => share(manifestText(manifest))}
-      />
-      <Button
-        grow
-        icon="download-outline"
-        label="Export CSV"
-        onPress={() => exportManifest(manifest.departure)}
-      />
-    </Row>
+    <Empty
+      icon="people-outline"
+      title={manifest.bookings.length ? 'No guest matches' : 'No bookings yet'}
+    />
   );
 });
 
 export function Manifest({ of }) {
   const manifest = of.data;
-  const [typed, setTyped] = useState('');
+  const { departure } = manifest;
   const [filter, setFilter] = useState(0);
-  const searching = typed.trim() !== '';
+  const parties = partiesOf(manifest).filter(FILTERS[filter].keeps);
+
   // A guest at the gangway must be found whichever filter was left on.
-  const parties = partiesOf(manifest).filter(
-    searching ? bookingMatcher(typed) : FILTERS[filter].keeps,
-  );
+  function resultsFor(typed) {
+    const matches = partiesOf(manifest).filter(bookingMatcher(typed));
+    // Keyed by place, because changing a row's words is quicker than making a new row.
+    const row = (party, place) => <PartyRow key={place} namesBoat {...{ party, departure }} />;
+    return matches.length ? (
+      <Capped items={matches} most={3} render={row} />
+    ) : (
+      <Nobody manifest={manifest} />
+    );
+  }
 
   function render(row) {
-    if (row.caption) return <Text kind="caption">{row.caption}</Text>;
+    if (row.id === 'removed') return <Text kind="caption">Boat taken off this trip</Text>;
     if (row.boat) return <BoatTally manifest={manifest} boat={row.boat} />;
-    return <PartyRow party={row} departure={manifest.departure} />;
+    return <PartyRow party={row} departure={departure} />;
   }
 
   const header = (
     <>
-      <SearchBox label="Search by name" value={typed} onChange={setTyped} />
-      {!searching && (
-        <Chips scroll label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-      )}
+      <Chips scroll label="Show" options={FILTERS} value={filter} onChange={setFilter} />
       <Age of={of} />
     </>
   );
   const footer = (
     <>
-      {parties.length === 0 && (
-        <Empty
-          icon="people-outline"
-          title={manifest.bookings.length ? 'No guest matches' : 'No bookings yet'}
+      {parties.length === 0 && <Nobody manifest={manifest} />}
+      <Row wrap>
+        <Button
+          grow
+          icon="share-outline"
+          label="Share as text"
+          onPress={() => share(manifestText(manifest))}
         />
-      )}
-      <Exports manifest={manifest} />
+        <Button
+          grow
+          icon="download-outline"
+          label="Export CSV"
+          onPress={() => exportManifest(departure)}
+        />
+      </Row>
     </>
   );
-  const rows = rowsOf(manifest, parties, searching);
-  // A keystroke draws the rows that are in view, and the others follow.
-  const typing = useDeferredValue(typed) !== typed;
   return (
-    <Rows
-      recycled
-      items={typing ? rows.slice(0, ROWS_IN_VIEW) : rows}
-      {...{ render, header, footer }}
-    />
+    <Searchable label="Search by name" resultsFor={resultsFor}>
+      <Rows items={rowsOf(manifest, parties)} {...{ render, header, footer }} />
+    </Searchable>
   );
 }

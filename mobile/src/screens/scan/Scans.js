@@ -22,6 +22,22 @@ function useOpenBooking(booking) {
   );
 }
 
+const Ticket = memo(function Ticket({ booking, departure }) {
+  return (
+    <Stack gap="hair">
+      <Text kind="title" numberOfLines={2}>
+        {booking.guestName}
+      </Text>
+      <Text
+        kind="figure"
+        numberOfLines={2}
+      >{`${departure.time} ${boatOn(departure, booking.boatId)?.name ?? ''}`}</Text>
+      <Text kind="heading">{`${count(booking.partySize, 'guest')} · ${departure.activityName}`}</Text>
+      <Fact icon="document-text-outline">{booking.notes}</Fact>
+    </Stack>
+  );
+});
+
 /** The verdict stays as it was given, while the count on it follows the manifest. */
 function ScanResult({ scan, onAdmit }) {
   const { booking, departure } = scan;
@@ -36,19 +52,7 @@ function ScanResult({ scan, onAdmit }) {
 
   return (
     <VerdictCard result={undone ? 'amber' : scan.result} word={VERDICT_WORDS[reason]}>
-      {booking && (
-        <Stack gap="hair">
-          <Text kind="title" numberOfLines={2}>
-            {booking.guestName}
-          </Text>
-          <Text
-            kind="figure"
-            numberOfLines={2}
-          >{`${departure.time} ${boatOn(departure, booking.boatId)?.name ?? ''}`}</Text>
-          <Text kind="heading">{`${count(booking.partySize, 'guest')} · ${departure.activityName}`}</Text>
-          <Fact icon="document-text-outline">{booking.notes}</Fact>
-        </Stack>
-      )}
+      {booking && <Ticket booking={booking} departure={departure} />}
       {advice && <Text>{advice}</Text>}
       {boarded && party?.guestsAboard > 0 && <AboardControls party={party} />}
       {undone && (
