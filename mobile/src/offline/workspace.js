@@ -32,10 +32,9 @@ export async function openWorkspace(setup, { connection, send, token, member, on
         write.refusal
           ? savedAfterAll(write, answer.body)
           : write.state === 'accepted' && cache.hasCaughtUp(write);
-      for (const write of writes().filter(isDone)) {
-        // A failure shows in the banner, and the next answer tries again.
-        queue.remove(write.id).catch(() => {});
-      }
+      const done = writes().filter(isDone);
+      // A failure shows in the banner, and the next answer tries again.
+      if (done.length) queue.remove(...done.map(({ id }) => id)).catch(() => {});
     },
   });
   const queue = createWriteQueue({
@@ -44,10 +43,12 @@ export async function openWorkspace(setup, { connection, send, token, member, on
     sequence,
     newId,
     retryMs,
+    onAdded: () => keepStandingReads(),
     onAnswer: (write) => cache.refresh(write.changes),
   });
 
   const keepStandingReads = () =>
+    closed ||
     cache.keep(
       standingReads({ member, writes: writes(), bodyOf: (read) => cache.answerTo(read)?.body }),
     );
@@ -68,7 +69,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
   const probing = setInterval(() => connection.state.getState().reachable || probe(), 3 * retryMs);
   const endings = [
     () => clearInterval(probing),
-    queue.state.subscribe(keepStandingReads),
+
     connection.state.subscribe((now, before) => now.reachable && !before.reachable && catchUp()),
     connectLive({
       serverUrl,
@@ -111,7 +112,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
       });
     },
 
-    noticeOtherTab: (key) => queueShelf.holds(key) && queue.load(),
+    noticeOtherTab: (key) => queueShelf.holds(key) && queue.load().then(keepStandingReads),
 
     close() {
       closed = true;

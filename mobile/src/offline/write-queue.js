@@ -12,13 +12,12 @@ export const STORAGE_FULL = 'This device could not store that. Free some space a
  * A write is `waiting`, then `refused` until someone dismisses it, or `accepted` until the cache has
  * caught up with it. "Being sent" is never stored, so a crash cannot strand a write.
  */
-export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnswer }) {
+export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAdded, onAnswer }) {
   const state = createStore(() => ({ writes: [], storageFailed: false }));
-  const find = (id) => state.getState().writes.find((write) => write.id === id);
+  let inOrder = new Map();
+  const find = (id) => inOrder.get(id);
   const nextWaiting = () => state.getState().writes.find((write) => write.state === 'waiting');
-  const without = (id) => state.getState().writes.filter((write) => write.id !== id);
-  const show = (writes) =>
-    state.setState({ writes: sortBy(writes, 'order', 'id'), storageFailed: false });
+  const show = () => state.setState({ writes: [...inOrder.values()], storageFailed: false });
 
   let lastTurn = Promise.resolve();
   /** Storage work takes turns, so that memory and storage change in the same order. */
@@ -33,7 +32,8 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnsw
 
   async function store(write) {
     await shelf.put(write.id, JSON.stringify(write));
-    show([...without(write.id), write]);
+    inOrder.set(write.id, write);
+    show();
   }
 
   async function deliver(write) {
@@ -80,7 +80,8 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnsw
       inTurn(async () => {
         const writes = (await shelf.readAll()).map((json) => JSON.parse(json));
         for (const write of writes) sequence.passed(write.acceptedAt ?? write.order);
-        show(writes);
+        inOrder = new Map(sortBy(writes, 'order', 'id').map((write) => [write.id, write]));
+        show();
       }),
 
     /** With the id of a refused write, this takes its place, so that what was typed is never lost. */
@@ -89,15 +90,17 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAnsw
       // A new key, or the server would repeat its refusal.
       const write = { ...omit(draft, 'refusal'), id, key: newId(), order, state: 'waiting' };
       await inTurn(() => store(write));
+      onAdded();
       // A scan's verdict is drawn before the network is woken for it.
       setTimeout(flush, DRAWING_MS);
       return id;
     },
 
-    remove: (id) =>
+    remove: (...ids) =>
       inTurn(async () => {
-        await shelf.remove(id);
-        show(without(id));
+        await Promise.all(ids.map(shelf.remove));
+        for (const id of ids) inOrder.delete(id);
+        show();
       }),
 
     stop() {
