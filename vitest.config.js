@@ -22,7 +22,7 @@ export default defineConfig({
         exclude: ['**/*.phone.test.js', '**/*.postgres.test.js'],
       }),
       project('embedded', {
-        include: ['server/**/*.test.js'],
+        include: ['{server,releases}/**/*.test.js'],
         exclude: ['**/*.postgres.test.js'],
       }),
       project('postgres', {

@@ -7,7 +7,7 @@ const CHECKS = {
   lint: () => run('npm', ['run', 'lint']),
   node: () => run('npx', ['vitest', 'run']),
   phone: () => run('npx', ['jest'], inMobile),
-  // Hermes has no compiler for Linux on Arm.
+  // Without bytecode, which cannot be compiled on Linux on Arm.
   bundles: () =>
     run(
       'npx',
