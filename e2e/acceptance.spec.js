@@ -118,9 +118,11 @@ test('6. Offline manifest', async ({ open, owner, smtp }) => {
   await deck.holdUp(ticket.png);
   await expect(deck.id('verdict-green')).toContainText('Ana Díaz');
   await deck.holdUp();
-  await deck.page.reload();
   await expect(deck.id('sync-banner')).toContainText('2 changes waiting');
+  // Before the reload, during which a request can slip past the browser's offline mode.
   await expect(office.id('party', 'Checked in')).toHaveCount(0);
+  await deck.page.reload();
+  await expect(deck.id('aboard-meter')).toContainText('5/5');
 
   await deck.context.setOffline(false);
   await expect(office.id('party', 'Checked in')).toHaveCount(2);
