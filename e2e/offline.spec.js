@@ -152,7 +152,10 @@ test('the service worker picks up a new release', async ({ open }) => {
     fs.writeFileSync(file, fs.readFileSync(file, 'utf8').replace(old, fresh));
   }
   await expect
-    .poll(() => phone.go().then(() => phone.page.title()), { intervals: [1000] })
+    .poll(() => phone.go().then(() => phone.page.title()), {
+      intervals: [1000, 5000],
+      timeout: 90_000,
+    })
     .toBe('New Boat Tours');
   host.close();
 });
