@@ -58,12 +58,19 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
       return parts[0].id;
     },
 
+    /** Whether the device has a current answer to all that it keeps. */
+    isFresh() {
+      const { client, optionsFor, standingReads: kept } = self.workspace().cache;
+      return kept()
+        .map((read) => client.getQueryState(optionsFor(read).queryKey))
+        .every((state) => state?.data && !state.isInvalidated);
+    },
+
     /** Waits until only refusals are left in the queue, and the cache is whole and fresh. */
     async settle() {
-      const { cache, catchUp } = self.workspace();
-      await catchUp();
+      await self.workspace().catchUp();
       await until(
-        () => self.writes().every((write) => write.refusal) && !cache.client.isFetching(),
+        () => self.writes().every((write) => write.refusal) && self.isFresh(),
         'the queue is empty',
       );
     },

@@ -24,8 +24,9 @@ export const enter = (way, body) => device.enter(account.enter(way, body));
 export const signOut = () => device.signOut().then(forgetSharedFiles);
 
 export async function deleteAccount(body) {
+  const { identity } = device.state.getState();
   await device.send(account.deleteAccount(body));
-  await device.forget({ expired: false }).then(forgetSharedFiles);
+  await device.erase(identity).then(forgetSharedFiles);
 }
 
 export const askForResetCode = online(account.askForResetCode);

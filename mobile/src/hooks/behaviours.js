@@ -2,7 +2,7 @@
 // needs a connection and says so.
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useSyncExternalStore } from 'react';
-import { overlaid } from '@/offline/read-cache';
+import { overlaid } from '@/offline/overlaid';
 import { device, useWorkspace } from './device';
 
 /** Screens under the one in view neither refetch nor redraw until they are in view again. */

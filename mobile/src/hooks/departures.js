@@ -47,7 +47,9 @@ export const useCachedManifest = (id) => useRead(departures.manifest(id), { enab
 export function useAboard(trips) {
   const { cache, view } = useWorkspace();
   const reads = trips.map(({ id }) => departures.manifest(id));
-  useQueries({ queries: reads.map(cache.optionsFor), subscribed: use(InView) }, cache.client);
+  // The device keeps these anyway, and at a pace that suits the signal.
+  const queries = reads.map((read) => ({ ...cache.optionsFor(read), enabled: false }));
+  useQueries({ queries, subscribed: use(InView) }, cache.client);
   useWrites();
   return sumBy(reads.map(view).filter(Boolean), (manifest) => tally(manifest).aboard);
 }

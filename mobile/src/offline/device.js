@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
 import { connectLive } from '@/realtime/live-updates';
 import { createConnection } from './connection';
-import { cacheShelf, openWorkspace } from './workspace';
+import { cacheShelf, openWorkspace, queueShelfOf } from './workspace';
 
 const DEFAULTS = {
   clock: () => Date.now(),
@@ -95,7 +95,6 @@ export function createDevice(parts) {
     connection,
     start,
     close,
-    forget,
     now: connection.now,
     newId: setup.newId,
     send: (request) => sendAs(token)(request),
@@ -113,6 +112,12 @@ export function createDevice(parts) {
       // With no signal the token cannot be revoked, but it is gone from here and will expire.
       connection.send({ call: 'POST /auth/logout', token }).catch(() => {});
       return forget();
+    },
+
+    /** For an account that is deleted, whose unsent work can never go out. */
+    async erase({ member }) {
+      await forget({ expired: false });
+      await queueShelfOf(storage, member).clear();
     },
 
     noticeOtherTab(key) {

@@ -1,28 +1,11 @@
-import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import isEqual from 'lodash/isEqual.js';
+import { QueryClient } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { concerns } from './overlaid';
 import { createStoredReads } from './stored-reads';
+import { inTurns } from './turns';
 
-/** A change with no departureId concerns every read of its topic. */
-export const concerns = (read, changes) =>
-  changes.some(
-    ({ topic, departureId }) =>
-      read.topics.includes(topic) &&
-      (!read.departureId || !departureId || read.departureId === departureId),
-  );
-
-const lastOverlays = new WeakMap();
-
-/** The server's last word with the writes that it has not heard of laid over it. */
-export function overlaid(read, answer, writes) {
-  const unheard = writes.filter(
-    (write) => !(write.acceptedAt < answer.askedAt) && concerns(read, write.changes),
-  );
-  if (!read.overlay || unheard.length === 0) return answer.body;
-  // A scan on one trip leaves the other trips' manifests as they were.
-  if (!isEqual(lastOverlays.get(answer)?.unheard, unheard))
-    lastOverlays.set(answer, { unheard, view: read.overlay(answer.body, unheard) });
-  return lastOverlays.get(answer).view;
-}
+// A phone opens five or six connections to a server. The rest stay free for writes and screens.
+const BACKGROUND_REQUESTS = 3;
 
 /**
  * Answers from the server, in memory and in storage. A read is `{ path, topics }`, perhaps with a
@@ -35,87 +18,88 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
       queries: { staleTime: Infinity, gcTime: Infinity, retry: false, networkMode: 'always' },
     },
   });
+  const queries = client.getQueryCache();
   const keyOf = (path) => [companyId, path];
-  const standing = new Map();
+  let standing = new Map();
   const stored = createStoredReads({ shelf, isNeeded: (path) => standing.has(path) });
   const storedAsOf = new Map();
+  const inBackground = pLimit(BACKGROUND_REQUESTS);
+
+  async function ask({ path }) {
+    const askedAt = sequence.next();
+    return { path, askedAt, body: await send({ call: `GET ${path}` }), fetchedAt: now() };
+  }
 
   const optionsFor = (read) => ({
     queryKey: keyOf(read.path),
+    queryFn: () => ask(read),
     meta: read,
     ...(read.passing && { gcTime: 60_000 }),
-    async queryFn() {
-      const askedAt = sequence.next();
-      const body = await send({ call: `GET ${read.path}` });
-      return { path: read.path, body, askedAt, fetchedAt: now() };
-    },
   });
 
-  const stopStoring = client.getQueryCache().subscribe(async ({ action, query }) => {
+  const stopStoring = queries.subscribe(async ({ action, query }) => {
     if (action?.type !== 'success' || action.manual || query.meta.passing) return;
     const answer = query.state.data;
     if (await stored.save(answer)) storedAsOf.set(answer.path, answer.askedAt);
     onStored(answer);
   });
 
-  let pending = null;
-  let nextTurn = Promise.resolve();
+  // Fetches nothing if a screen has asked meanwhile. A failure stays with its query.
+  const fetchKept = (read) =>
+    standing.has(read.path) && client.query(optionsFor(read)).catch(() => {});
+  // Manifests are too many to ask for at once on a weak signal.
+  const keepFresh = (read) => (read.departureId ? inBackground(fetchKept, read) : fetchKept(read));
 
-  async function refetch({ changes, everything }) {
-    pending = null;
-    const filter = {
-      predicate: ({ meta }) => everything || (Boolean(meta) && concerns(meta, changes)),
-    };
+  const keptRead = ({ queryKey: [, path] }) => standing.get(path);
+
+  /** The only place that invalidates. */
+  const refetch = inTurns(pauseMs, async (query) => {
+    const only = { predicate: (each) => each === query };
     // An answer that is on its way may be from before the change.
-    await client.cancelQueries(filter);
-    await client.invalidateQueries(filter);
-  }
+    await client.cancelQueries(only);
+    const unseen = !query.isActive() && keptRead(query);
+    await client.invalidateQueries(only);
+    if (unseen) await keepFresh(unseen);
+  });
 
-  /**
-   * The only place that invalidates: what the changes concern, or with none everything. The first
-   * call acts at once, and all that come during its turn share the next.
-   */
-  function refresh(changes) {
-    if (!pending) {
-      const batch = (pending = { changes: [], everything: false });
-      batch.done = nextTurn.then(() => refetch(batch));
-      nextTurn = batch.done.then(() => new Promise((resolve) => setTimeout(resolve, pauseMs)));
-    }
-    if (changes) pending.changes.push(...changes);
-    else pending.everything = true;
-    return pending.done;
-  }
-
-  /** Keeps these reads fresh and stored, whether or not a screen shows them. */
-  function keep(reads) {
-    const paths = new Set(reads.map(({ path }) => path));
-    for (const [path, { release }] of standing) {
-      if (paths.has(path)) continue;
-      release();
-      standing.delete(path);
-    }
-    for (const read of reads) {
-      if (standing.has(read.path)) continue;
-      standing.set(read.path, {
-        read,
-        release: new QueryObserver(client, optionsFor(read)).subscribe(() => {}),
-      });
-    }
-  }
+  const refetchWhere = (predicate) => Promise.all(queries.findAll({ predicate }).map(refetch));
 
   return {
     client,
     state: stored.state,
     optionsFor,
-    refresh,
-    keep,
     answerTo: (read) => client.getQueryData(keyOf(read.path)),
-    standingReads: () => [...standing.values()].map(({ read }) => read),
+    standingReads: () => [...standing.values()],
+
+    refreshAll: () => refetchWhere(() => true),
+
+    retryFailed: () =>
+      refetchWhere(
+        ({ state: { error, fetchStatus } }) => error && !error.isFinal && fetchStatus === 'idle',
+      ),
+
+    /** Refetches what the changes concern. It does not wait for manifests that no screen shows. */
+    refresh: (changes) =>
+      Promise.all(
+        queries.getAll().map((query) => {
+          const read = query.meta ?? keptRead(query);
+          if (!read || !concerns(read, changes)) return;
+          const fresh = refetch(query);
+          return query.isActive() || !read.departureId ? fresh : undefined;
+        }),
+      ),
+
+    /** Keeps these reads fresh and stored, whether or not a screen shows them. */
+    keep(reads) {
+      const added = reads.filter(({ path }) => !standing.has(path));
+      standing = new Map(reads.map((read) => [read.path, read]));
+      added.forEach(keepFresh);
+    },
 
     /** Whether storage holds what an accepted write did, so that the write itself can go. */
     hasCaughtUp: (write) =>
       [...standing.values()].every(
-        ({ read }) =>
+        (read) =>
           !read.overlay ||
           !concerns(read, write.changes) ||
           storedAsOf.get(read.path) > write.acceptedAt,
@@ -131,7 +115,7 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
 
     stop() {
       stopStoring();
-      keep([]);
+      standing.clear();
       client.clear();
     },
   };

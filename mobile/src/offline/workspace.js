@@ -1,5 +1,8 @@
+import throttle from 'lodash/throttle.js';
+import { POLL_MS } from '@/realtime/live-updates';
 import { savedAfterAll } from './manifest-overlay';
-import { createReadCache, overlaid } from './read-cache';
+import { overlaid } from './overlaid';
+import { createReadCache } from './read-cache';
 import { createSequence } from './sequence';
 import { createShelf } from './shelf';
 import { createWriteQueue } from './write-queue';
@@ -8,12 +11,13 @@ import { createWriteQueue } from './write-queue';
 const ANSWER_WAIT_MS = 2000;
 
 export const cacheShelf = (storage) => createShelf(storage, 'cache:');
+export const queueShelfOf = (storage, member) => createShelf(storage, `queue:${member.id}:`);
 
 /** One signed-in person's cache, queue and live updates, and what makes them act on each other. */
 export async function openWorkspace(setup, { connection, send, token, member, onAnswer }) {
   const { storage, serverUrl, newId, standingReads, connectLive, retryMs, pauseMs } = setup;
   const sequence = createSequence(setup.clock);
-  const queueShelf = createShelf(storage, `queue:${member.id}:`);
+  const queueShelf = queueShelfOf(storage, member);
   const writes = () => queue.state.getState().writes;
   let closed = false;
 
@@ -55,7 +59,15 @@ export async function openWorkspace(setup, { connection, send, token, member, on
 
   function catchUp() {
     queue.flush();
-    return cache.refresh();
+    return cache.refreshAll();
+  }
+
+  // A weak signal comes and goes with every few requests, so mostly only what failed is asked again.
+  const catchUpRarely = throttle(catchUp, POLL_MS, { trailing: false });
+  function resume() {
+    catchUpRarely();
+    queue.flush();
+    cache.retryFailed();
   }
 
   // Its answer, or its silence, sets `reachable`, and a 401 signs the person out.
@@ -69,8 +81,8 @@ export async function openWorkspace(setup, { connection, send, token, member, on
   const probing = setInterval(() => connection.state.getState().reachable || probe(), 3 * retryMs);
   const endings = [
     () => clearInterval(probing),
-
-    connection.state.subscribe((now, before) => now.reachable && !before.reachable && catchUp()),
+    catchUpRarely.cancel,
+    connection.state.subscribe((now, before) => now.reachable && !before.reachable && resume()),
     connectLive({
       serverUrl,
       token,

@@ -107,6 +107,14 @@ test('a 401 signs out and wipes the cache, and the write waits for its maker', a
   expect(phone.manifest(trip).bookings).toMatchObject([{ ticketCode: expect.any(String) }]);
 });
 
+test('a deleted account leaves nothing on its device, not even a refused booking', async () => {
+  const { owner, trip, phone } = await jetty();
+  await phone.book(trip, 11);
+  await phone.settle();
+  await phone.device.erase(owner);
+  expect([...phone.rows.keys()]).toEqual([]);
+});
+
 test('a write that cannot be stored fails aloud and is not sent', async () => {
   const { owner, trip, phone } = await jetty();
   phone.storageFull = true;

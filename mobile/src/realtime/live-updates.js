@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-const POLL_MS = 30_000;
+export const POLL_MS = 30_000;
 // Events can be lost while the socket stays up, so every fourth poll happens regardless.
 const POLLS_SKIPPED_WHILE_LIVE = 3;
 

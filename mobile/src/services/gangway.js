@@ -3,7 +3,7 @@ import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import { typedTicketCode } from '#domain/search.js';
 import { judgeScan } from '#domain/verdict.js';
-import { overlaid } from '@/offline/read-cache';
+import { overlaid } from '@/offline/overlaid';
 import * as boarding from './boarding';
 import * as departures from './departures';
 
