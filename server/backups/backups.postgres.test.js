@@ -55,13 +55,26 @@ test('nothing is overwritten unasked, or by a damaged file', async () => {
   expect(await sql('select id from companies')).toEqual([{ id: owner.company.id }]);
 });
 
-test('the embedded database keeps its last seven daily backups', async () => {
-  const backups = path.join(folder, 'backups');
+/** Runs the daily job after nine earlier days, and gives the files that it leaves. */
+async function afterNineDays(db) {
+  const DATA_DIR = scratchFolder();
+  const backups = path.join(DATA_DIR, 'backups');
   fs.mkdirSync(backups);
   for (let day = 1; day <= 9; day++)
     fs.writeFileSync(path.join(backups, `daily-2020-01-0${day}.backup`), '');
-  await jobs[0].run(embedded.parts);
-  const kept = fs.readdirSync(backups).sort();
-  expect([kept.length, kept[0]]).toEqual([7, 'daily-2020-01-04.backup']);
-  expect(fs.readFileSync(path.join(backups, kept[6]))).toEqual(fs.readFileSync(file));
+  await jobs[0].run({ db, settings: { DATA_DIR } });
+  return fs
+    .readdirSync(backups)
+    .sort()
+    .map((name) => path.join(backups, name));
+}
+
+test('the embedded database keeps its last seven daily backups', async () => {
+  const kept = await afterNineDays(embedded.parts.db);
+  expect([kept.length, path.basename(kept[0])]).toEqual([7, 'daily-2020-01-04.backup']);
+  expect(fs.readFileSync(kept[6])).toEqual(fs.readFileSync(file));
+});
+
+test('old backups also go when the only company has been deleted', async () => {
+  expect(await afterNineDays((await testServer()).parts.db)).toHaveLength(7);
 });

@@ -8,7 +8,9 @@ const KEPT = 7;
 async function backUpDaily({ db, settings }) {
   const folder = path.join(settings.DATA_DIR, 'backups');
   const file = path.join(folder, `daily-${new Date().toISOString().slice(0, 10)}.backup`);
-  if (fs.existsSync(file) || !(await db.row('select 1 from companies limit 1'))) return;
+  // They begin with the first company, and go on after the last so that its data leaves them.
+  const begun = fs.existsSync(folder) || (await db.row('select 1 from companies limit 1'));
+  if (!begun || fs.existsSync(file)) return;
   fs.mkdirSync(folder, { recursive: true });
   await writeBackup(db, file);
 
