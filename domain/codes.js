@@ -5,8 +5,16 @@ export const INVITE_CODE_LENGTH = 6;
 
 const TICKET_CODE = new RegExp(`^[${CODE_ALPHABET}]{${TICKET_CODE_LENGTH}}$`);
 
+/** Text pasted from a chat, an email or the contacts brings direction marks and soft breaks. */
+export const withoutInvisibles = (typed) =>
+  typed.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '');
+
 // Phones and mail clients turn hyphens into all manner of dashes.
-export const cleanCode = (typed) => typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+export const cleanCode = (typed) =>
+  withoutInvisibles(typed)
+    .normalize('NFKC')
+    .replace(/[\s\u2010-\u2015-]/g, '')
+    .toUpperCase();
 
 export const isTicketCode = (code) => TICKET_CODE.test(code);
 

@@ -12,13 +12,26 @@ test.each([
   ['李', { guestName: '李明' }],
   ['07700 900123', { guestName: 'A', guestPhone: '+44 7700-900123' }],
   ['ANA@example', { guestName: 'B', guestEmail: 'ana@example.com' }],
+  ['@hotel-azul', { guestName: 'B', guestEmail: 'desk@hotel-azul.example' }],
+  ['\u202a+44 7700 900123\u202c', { guestName: 'A', guestPhone: '+447700900123' }],
+  ['@hilton', { guestName: 'Wedding party @Hilton' }],
+  ['lu', { guestName: 'Jean-Luc' }],
   ['abcd-ef', { guestName: 'C', ticketCode: 'ABCDEFGH23456789' }],
 ])('%s finds %j and nobody else', (typed, booking) => {
   expect([booking, { guestName: 'Bo Lind' }].filter(bookingMatcher(typed))).toEqual([booking]);
 });
 
+test.each([
+  ['mai', { guestName: 'Bo Lind', guestEmail: 'bo@gmail.com' }],
+  ['bo@example.com', { guestName: 'Bo Lind', guestEmail: 'bo@example.org' }],
+  ['li', { guestName: 'Olivia Williams' }],
+])('%s does not find %j', (typed, booking) => {
+  expect(bookingMatcher(typed)(booking)).toBe(false);
+});
+
 test('a typed code ignores case, spaces and dashes, and nothing else', () => {
   expect(typedTicketCode(' abcd–efgh 2345-6789\r\n')).toBe('ABCDEFGH23456789');
+  expect(typedTicketCode('\u200eＡＢＣＤEFGH\u200b23456789')).toBe('ABCDEFGH23456789');
   expect(typedTicketCode('ABCDEFGH2345678O')).toBeNull();
   expect(typedTicketCode('ABCDEFGH234567892')).toBeNull();
 });

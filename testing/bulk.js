@@ -48,7 +48,7 @@ export const fillTrips = (sql, { company, member }, { parties, boardedBefore = '
       insert into bookings (id, company_id, departure_id, boat_id, ticket_code, guest_name, guest_email,
         guest_phone, search_text, party_size, notes, created_by, created_at)
       select id, $1, departure_id, boat_id, translate(left(md5(id::text), 16), '0123456789abcdef', $7), name,
-        email, phone, concat_ws(' ', lower(name), email, phone), 1,
+        email, phone, concat_ws(' ', '', lower(name), replace(email, 'example.com', ''), phone), 1,
         case when n % 5 = 0 then 'One child, needs a small life jacket' else '' end,
         $2, least(now(), lower(during)) - n * interval '1 hour'
       from guests, concat(replace(lower(name), ' ', '.'), '@example.com') email,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cleanCode } from '../codes.js';
+import { cleanCode, withoutInvisibles } from '../codes.js';
 import { daysBetween, isTimeZone, toIso } from '../time.js';
 
 export const LIMITS = {
@@ -43,7 +43,7 @@ const blankAsNull = (schema) => schema.nullable().overwrite((value) => value || 
 const EMAIL_HELP = 'Enter an email address, such as name@example.com';
 // Wide enough for any script, and narrow enough that it is one recipient in a mail header.
 const EMAIL = /^[^\s@"<>(),;:\\]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
-const emailText = text(254, EMAIL_HELP).toLowerCase();
+const emailText = text(254, EMAIL_HELP).overwrite(withoutInvisibles).trim().toLowerCase();
 
 export const email = emailText
   .refine((value) => EMAIL.test(value), EMAIL_HELP)

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { textMatcher } from '#domain/search.js';
+import { isTimeZone } from '#domain/time.js';
 import { newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { listen } from '#testing/sockets.js';
@@ -6,14 +8,21 @@ import { listen } from '#testing/sockets.js';
 const { url, sql } = await testServer({ TRUST_PROXY: '1' });
 const joining = (code) => ({ code, name: 'Sam', email: newEmail(), password: PASSWORD });
 
-test('emails ignore case and outer spaces, and have one account each', async () => {
+test('emails ignore case, outer spaces and pasted marks, and have one account each', async () => {
   const owner = await signUp(url);
-  const login = { email: `  ${owner.member.email.toUpperCase()} `, password: PASSWORD };
+  const login = { email: `\u200e  ${owner.member.email.toUpperCase()}\u200b `, password: PASSWORD };
   expect((await owner.enter('login', login)).member).toEqual(owner.member);
   const again = { ...login, name: 'Twin', company: owner.company };
   expect(await owner.request('POST /auth/signup', again)).toMatchObject(
     refused(409, 'email_taken'),
   );
+});
+
+test('time zones are found by their present names, and each can be chosen', async () => {
+  const zones = await (await fetch(`${url}/time-zones`)).json();
+  expect(zones.filter(textMatcher('kolkata'))).toEqual(['Asia/Kolkata']);
+  expect(zones.filter(textMatcher('Ho Chi Minh'))).toEqual(['Asia/Ho_Chi_Minh']);
+  expect(zones.filter((zone) => !isTimeZone(zone))).toEqual([]);
 });
 
 test('neither passwords nor tokens are stored', async () => {

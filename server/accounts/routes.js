@@ -5,6 +5,7 @@ import { describeSession, signInAs } from './identity.js';
 import { claimMember, findLogin, insertCompany, redeemInvite } from './queries.js';
 import { hashPassword, passwordMatches } from './secrets.js';
 import { endSession } from './sessions.js';
+import { TIME_ZONES } from './time-zones.js';
 
 const newLogin = async ({ name, email, password }) => ({
   name,
@@ -85,6 +86,6 @@ export const routes = [
     call: 'GET /time-zones',
     summary: 'The time zones that a company can choose',
     access: 'anyone',
-    handle: () => [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])],
+    handle: () => TIME_ZONES,
   },
 ];

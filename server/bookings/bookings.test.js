@@ -129,11 +129,17 @@ test('search ignores case, accents, word order and how a phone or code is typed'
       ({ guestName }) => guestName,
     );
 
-  for (const q of ['DIAZ ana', '07700 900123', 'Sailor@', groupedCode(ticketCode).toLowerCase()])
+  for (const q of [
+    'DIAZ ana',
+    '07700 900123',
+    'Sailor@Example.com',
+    groupedCode(ticketCode).toLowerCase(),
+  ])
     expect(await find(q)).toEqual(['Ana Díaz']);
   expect(await find('soren')).toEqual(['Søren Holm']);
   expect(await find("o'neil lukasz")).toEqual(['Łukasz O’Neil']);
   expect(await find('小明')).toEqual(['王小明']);
+  for (const q of ['example', 'sailor@example.org', 'ia']) expect(await find(q)).toEqual([]);
   expect(await find('%')).toEqual(["100% x'); --"]);
 });
 

@@ -1,7 +1,8 @@
 import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
-import { searchWords, typedTicketCode } from '#domain/search.js';
+import { searchWords, typedDomain, typedTicketCode } from '#domain/search.js';
 import { getRecords } from '../db/records.js';
 import { findByTicket, getBookings } from './view.js';
 
@@ -13,25 +14,21 @@ const INDEXABLE = /[\p{L}\p{N}]{3}/u;
 
 const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
-async function matchingIds({ db, company }, words) {
-  // Half of all guests share a mail domain, so the index is asked only for what comes before it.
-  const stems = words.map((word) => word.split('@')[0]);
-  const matches = words
-    .map(
-      (_, index) =>
-        `search_text like $${2 * index + 2} and strpos(search_text, $${2 * index + 3}) > 0`,
-    )
-    .join(' and ');
-  const values = [company.id, ...words.flatMap((word, index) => [containing(stems[index]), word])];
+async function matchingIds({ db, company }, words, domain) {
+  const matches = [
+    'strpos(concat(search_text, guest_email), $2) > 0',
+    ...words.map((_, index) => `search_text like $${index + 3}`),
+  ].join(' and ');
+  const values = [company.id, domain, ...words.map(containing)];
   const ask = (text) => db.rows(text, values, { prepare: false });
 
   // A common name fills the list from the latest bookings, and a rare one is quick by the index.
   const recent = await ask(
-    `select id from (select id, search_text from bookings where company_id = $1
+    `select id from (select id, guest_email, search_text from bookings where company_id = $1
        order by created_at desc limit ${RECENT}) latest
      where ${matches} limit ${MOST_FOUND}`,
   );
-  if (recent.length === MOST_FOUND || !stems.some((stem) => INDEXABLE.test(stem))) return recent;
+  if (recent.length === MOST_FOUND || !words.some((word) => INDEXABLE.test(word))) return recent;
   return ask(
     `with hits as materialized (select id, created_at from bookings where company_id = $1 and ${matches})
      select id from hits order by created_at desc limit ${MOST_FOUND}`,
@@ -43,10 +40,8 @@ async function matchingBookings(ctx, typed) {
   if (byCode) return [byCode];
   const words = searchWords(typed);
   if (words.length === 0) return [];
-  return getBookings(
-    ctx,
-    (await matchingIds(ctx, words)).map(({ id }) => id),
-  );
+  const matches = await matchingIds(ctx, words, typedDomain(typed));
+  return getBookings(ctx, map(matches, 'id'));
 }
 
 /** The latest bookings that match a name, phone, email or ticket code, nearest trip first. */
