@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import mapValues from 'lodash/mapValues.js';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
+import { ScreenGuard } from '@/components/ScreenGuard';
 import { lettering, palette } from '@/components/theme';
 import { InView } from '@/hooks/behaviours';
 import { navigationRef } from '@/hooks/feedback';
@@ -40,7 +41,11 @@ const screensOf = ({ Screen }, routes) =>
   ));
 
 const WhileInView = ({ children }) => <InView value={useIsFocused()}>{children}</InView>;
-const screenLayout = ({ children }) => <WhileInView>{children}</WhileInView>;
+const screenLayout = ({ children }) => (
+  <WhileInView>
+    <ScreenGuard>{children}</ScreenGuard>
+  </WhileInView>
+);
 
 function Tabs() {
   const { bottom } = useSafeAreaInsets();
