@@ -20,10 +20,10 @@ test('1. Empty start', async ({ open, server }) => {
     Email: newEmail(),
     Password: PASSWORD,
     'Company name': 'Blue Lagoon',
-    'Reply-to email': 'desk@example.com',
     'Search for another city': 'lisb',
   });
   await phone.choose('Europe/Lisbon');
+  await expect(phone.field('Reply-to email')).toHaveValue(await phone.field('Email').inputValue());
   await phone.tap('Create company');
 
   await expect(phone.text('No departures today — add an activity')).toBeVisible();

@@ -104,11 +104,26 @@ test('a manifest filters, releases a no-show, and leaves as text or CSV', async 
   await phone.tap('Export CSV');
   expect(fs.readFileSync(await (await download).path(), 'utf8')).toMatch(/^\uFEFF[^]*"'=Bo 李"/);
 
-  await phone.tap('Mark =Bo 李 as a no-show');
+  await phone.tap('More for =Bo 李');
+  await phone.tap('No-show: =Bo 李');
   await phone.choose('No-show');
   await phone.tap('Release seats');
   await phone.agree('Release seats');
   await expect.poll(async () => (await owner.reload(trip)).seatsBooked).toBe(2);
+});
+
+test('a double tap checks in one party, and neither undoes it nor boards the next', async ({
+  open,
+  owner,
+}) => {
+  const trip = await owner.addTrip();
+  await owner.book(trip, 2);
+  await owner.book(trip, 3, { guestName: 'Bo Lind' });
+  const phone = await open(owner, manifestOf(trip));
+  await phone.choose('To come');
+  await phone.button('Check in Ana Díaz').dblclick({ delay: 150 });
+  await expect(phone.id('party')).toContainText([/Ana Díaz.*Checked in/, /Bo Lind.*Expected/]);
+  await expect(phone.id('figure-aboard')).toHaveText('2Aboard');
 });
 
 test('head counts wait for a signal, and what went wrong reaches the Owner', async ({

@@ -53,7 +53,7 @@ test('a reply lost after the commit still gives one booking', async ({ open, own
   await typeBooking(phone, 'Whole Boat', 4);
   await phone.tap('Save');
   expect((await repeat).status()).toBe(200);
-  await expect(phone.id('party')).toHaveText([/^4 guestsExpectedWhole Boat/]);
+  await expect(phone.id('party')).toHaveText([/^Whole Boat4 guestsExpected/]);
   expect((await owner.manifest(trip)).bookings).toHaveLength(1);
 });
 

@@ -86,6 +86,19 @@ test('a denied camera leads to the system settings', async () => {
   await waitFor(() => expect(openSettings).toHaveBeenCalled());
 });
 
+test('a fault in one screen leaves the others working', async () => {
+  const complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
+  useCameraPermissions.mockImplementation(() => {
+    throw new Error('The camera module is broken');
+  });
+  await tapText('Scan');
+  await screen.findByText('This screen could not be shown');
+  complaints.mockRestore();
+  await tap('Go back');
+  await openManifest();
+  expect(await screen.findByLabelText('Check in Ana Díaz')).toBeOnTheScreen();
+});
+
 test('the system’s picker sets the company’s time', async () => {
   const timestamp = Date.parse('2020-01-01T15:45:00Z');
   androidTimeDialog.open.mockResolvedValue({ action: 'timeSetAction', timestamp });
@@ -101,7 +114,8 @@ test('the system’s picker sets the company’s time', async () => {
 test('a manifest reaches the dialler and the share sheet, and sign-out deletes the export', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await openManifest();
-  for (const label of ['Call Ana Díaz', 'Share as text', 'Export CSV']) await tap(label);
+  for (const label of ['More for Ana Díaz', 'Call Ana Díaz', 'Share as text', 'Export CSV'])
+    await tap(label);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(openURL).toHaveBeenCalledWith('tel:+447700900123');
   expect(share.mock.calls[0][0].message).toContain('Ana Díaz (8)');

@@ -3,7 +3,8 @@ import { Button } from './buttons';
 
 /** The first few of a list within a page, with a button for more. */
 export function Capped({ items, render, most = 5 }) {
-  const [shown, setShown] = useState(most);
+  const [extra, setExtra] = useState(0);
+  const shown = most + extra;
   const hidden = items.length - shown;
   return (
     <>
@@ -13,7 +14,7 @@ export function Capped({ items, render, most = 5 }) {
           kind="bare"
           icon="chevron-down"
           label={`${hidden} more`}
-          onPress={() => setShown(shown + 20)}
+          onPress={() => setExtra(extra + 20)}
         />
       )}
     </>

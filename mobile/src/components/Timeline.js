@@ -13,7 +13,7 @@ const RULER = 24;
  * Lanes of bars over one span of time. `hours` are `{ startAt, label }`; each lane has `bars` of
  * `{ startAt, endAt, spoken, onPress }`, drawn as a gap unless they also have a `tone` and `label`.
  */
-export function Timeline({ span, hours, lanes, openAt }) {
+export function Timeline({ span, hours, lanes, openAt, now }) {
   const scroller = useRef();
   const width = hours.length * HOUR_WIDTH;
   const x = (instant) =>
@@ -79,6 +79,7 @@ export function Timeline({ span, hours, lanes, openAt }) {
               {bars.map(bar)}
             </View>
           ))}
+          {now && <View style={[styles.now, { left: x(now) }]} />}
         </View>
       </ScrollView>
     </View>
@@ -103,6 +104,14 @@ const styles = StyleSheet.create({
     padding: space.hair,
     borderLeftWidth: 1,
     borderColor: palette.line,
+  },
+  now: {
+    position: 'absolute',
+    top: RULER,
+    bottom: 0,
+    width: 2,
+    pointerEvents: 'none',
+    backgroundColor: palette.accent,
   },
   bar: { position: 'absolute', top: 5, bottom: 5 },
   filled: {

@@ -29,9 +29,7 @@ export const Badge = ({ tone = 'grey', label }) => (
 export const Headline = ({ over, name, children }) => (
   <Stack gap="hair">
     <Row wrap spread gap="hair">
-      <Text kind="mono" tone="grey" style={styles.over}>
-        {over}
-      </Text>
+      <Text kind="label">{over}</Text>
       <Row wrap gap="hair">
         {children}
       </Row>
@@ -174,7 +172,6 @@ const styles = StyleSheet.create({
   },
   dot: { width: 6, height: 6, borderRadius: 3 },
   badgeText: { letterSpacing: 0.3 },
-  over: { fontSize: 14 },
   factIcon: { paddingTop: 2 },
   factLabel: { width: 92, flexShrink: 0 },
   factValue: { flex: 1 },
@@ -185,6 +182,7 @@ const styles = StyleSheet.create({
     ...surface,
     ...centred,
     flexGrow: 1,
+    minWidth: '21%',
     paddingVertical: space.tight,
     paddingHorizontal: space.hair,
   },

@@ -6,12 +6,12 @@ import { centred, corner, outline, palette, space, TARGET } from './theme';
 export const optionsFrom = (labels) =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));
 
-/** One of `options`, or several if `value` is a list. With `scroll` they keep to one line. */
-export function Chips({ label, options, value, onChange, scroll }) {
+/** One of `options`, or several if `value` is a list. They can `scroll` in one line, or `fill` it. */
+export function Chips({ label, options, value, onChange, scroll, fill }) {
   const several = Array.isArray(value);
   const chips = (
     <Row
-      wrap={!scroll}
+      wrap={!scroll && !fill}
       gap="none"
       style={styles.chips}
       role={several ? 'group' : 'radiogroup'}
@@ -24,7 +24,7 @@ export function Chips({ label, options, value, onChange, scroll }) {
             key={String(option.value)}
             role={several ? 'checkbox' : 'radio'}
             aria-checked={chosen}
-            style={[styles.chip, chosen && styles.chosenChip]}
+            style={[styles.chip, fill && styles.share, chosen && styles.chosenChip]}
             onPress={() => onChange(several ? xor(value, [option.value]) : option.value)}
           >
             <Text kind="strong" tone={chosen ? 'light' : undefined} style={styles.chipText}>
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     minWidth: TARGET,
     maxWidth: '100%',
   },
+  share: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
   chosenChip: { backgroundColor: palette.ink, borderColor: palette.ink },
   chipText: { fontSize: 14 },
   option: {

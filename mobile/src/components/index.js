@@ -5,5 +5,6 @@ export * from './Capped';
 export * from './cards';
 export * from './choices';
 export * from './fields';
+export * from './NameLine';
 export * from './Page';
 export * from './states';

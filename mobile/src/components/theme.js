@@ -59,6 +59,7 @@ export const lettering = {
   }),
   figure: face('MonoBold', 26, 32),
   mono: face('MonoBold', 16, 22),
+  label: face('MonoBold', 14, 22, { color: palette.quiet }),
   tiny: face('MonoBold', 12, 16, { color: palette.quiet }),
 };
 

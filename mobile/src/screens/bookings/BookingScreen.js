@@ -16,7 +16,7 @@ import { editBooking } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
 import { bookingScreen } from '../departures/with-manifest';
 import { AboardControls } from '../manifest/AboardControls';
-import { PartyActions } from '../manifest/PartyActions';
+import { CheckInButton, NoShowButtons, RebookButton, useAwaited } from '../manifest/PartyActions';
 import { History } from './History';
 import { PartyBadges } from './PartyBadges';
 import { TicketCard } from './TicketCard';
@@ -53,6 +53,7 @@ function OwnerActions({ booking, open }) {
 
 function Booking({ booking, departure, loaded, params, navigation }) {
   const { owner } = useSession();
+  const awaited = useAwaited(booking, departure);
   return (
     <Page
       title="Booking"
@@ -68,10 +69,13 @@ function Booking({ booking, departure, loaded, params, navigation }) {
         <FactRow label="Phone">{booking.guestPhone}</FactRow>
         <FactRow label="Email">{booking.guestEmail}</FactRow>
         <FactRow label="Notes">{booking.notes}</FactRow>
-        {booking.guestsAboard > 0 && !booking.refusal ? (
-          <AboardControls party={booking} />
-        ) : (
-          <PartyActions party={booking} departure={departure} />
+        {booking.guestsAboard > 0 && <AboardControls party={booking} />}
+        {booking.refusal && <RebookButton party={booking} />}
+        {awaited && (
+          <Row wrap>
+            <CheckInButton party={booking} />
+            <NoShowButtons party={booking} />
+          </Row>
         )}
       </Card>
       {owner && !booking.refusal && (

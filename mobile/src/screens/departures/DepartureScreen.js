@@ -101,6 +101,7 @@ export function DepartureScreen({ route, navigation }) {
           footer={isOpen(departure) && footer}
           pinned={
             <Chips
+              fill
               label="View"
               options={TABS}
               value={tab}

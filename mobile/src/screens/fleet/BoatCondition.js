@@ -65,6 +65,7 @@ export function BoatCondition({ boat: { id: boatId }, fleet }) {
   const now = useNow();
   const own = (list) => list.filter((item) => item.boatId === boatId);
   const downtimes = own(fleet.downtimes).filter(({ endAt }) => !endAt || endAt > now);
+  const stopped = downtimes.some(({ startAt, endAt }) => startAt <= now && !endAt);
   const faults = sortBy(own(fleet.faults), (fault) => Boolean(fault.resolvedAt));
   const stranded = (useStrandedTrips().data ?? []).filter(
     (trip) => boatOn(trip, boatId)?.outOfService,
@@ -88,7 +89,7 @@ export function BoatCondition({ boat: { id: boatId }, fleet }) {
       ))}
       <Row wrap>
         <Button grow label="Report a fault" onPress={() => navigate('Fault', { boatId })} />
-        {owner && (
+        {owner && !stopped && (
           <Button grow kind="danger" label="Take out of service" onPress={() => takeOut()} />
         )}
       </Row>

@@ -4,7 +4,7 @@ import { boatOn } from '#domain/seats.js';
 import { addDays, HOUR, minutesOf, overlaps, startOfDay, toIso, wallClock } from '#domain/time.js';
 import { Loaded, Page, Pager, Text } from '@/components';
 import { Timeline } from '@/components/Timeline';
-import { useSession } from '@/hooks/device';
+import { useNow, useSession } from '@/hooks/device';
 import { useFleet } from '@/hooks/fleet';
 
 function hoursOf(day, timeZone) {
@@ -24,6 +24,8 @@ export function DayBoardScreen({ navigation: { navigate } }) {
     endAt: startOfDay(addDays(date, 1), timeZone),
   };
   const hours = hoursOf(day, timeZone);
+  const now = useNow();
+  const present = hours.find(({ startAt, endAt }) => startAt <= now && now < endAt);
 
   function laneOf({ id, name }, { departures, downtimes }) {
     const stops = downtimes
@@ -69,7 +71,8 @@ export function DayBoardScreen({ navigation: { navigate } }) {
           <Timeline
             span={day}
             hours={hours}
-            openAt={hours[7].startAt}
+            now={present && now}
+            openAt={(present ?? hours[7]).startAt}
             lanes={fleet.boats.filter(({ active }) => active).map((boat) => laneOf(boat, fleet))}
           />
         )}

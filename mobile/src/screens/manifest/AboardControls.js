@@ -6,6 +6,15 @@ import { setAboard } from '@/hooks/boarding';
 export const firstCheckin = ({ checkins: [first] }, timeZone) =>
   `Checked in at ${wallClock(first.checkedInAt, timeZone).time} by ${first.memberName}`;
 
+export const BoardRestButton = ({ party }) =>
+  party.guestsAboard < party.partySize && (
+    <Button
+      kind="main"
+      label={`Board the other ${party.partySize - party.guestsAboard}`}
+      onPress={() => setAboard(party, party.partySize)}
+    />
+  );
+
 /** For a party of whom some are aboard: lower the count, board the rest, or undo. */
 export const AboardControls = memo(function AboardControls({ party }) {
   const { guestsAboard, partySize } = party;
@@ -28,13 +37,7 @@ export const AboardControls = memo(function AboardControls({ party }) {
         )}
         <Button label="Undo" onPress={() => setAboard(party, 0)} />
       </Row>
-      {guestsAboard < partySize && (
-        <Button
-          kind="main"
-          label={`Board the other ${partySize - guestsAboard}`}
-          onPress={() => setAboard(party, partySize)}
-        />
-      )}
+      <BoardRestButton party={party} />
     </>
   );
 });

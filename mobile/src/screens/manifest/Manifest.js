@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { isNoShow, partiesOf, stillToCome } from '#domain/boarding.js';
 import { manifestText } from '#domain/manifest-text.js';
 import { bookingMatcher } from '#domain/search.js';
@@ -44,15 +44,27 @@ export function Manifest({ of }) {
   const manifest = of.data;
   const { departure } = manifest;
   const [filter, setFilter] = useState(0);
-  const parties = partiesOf(manifest).filter(FILTERS[filter].keeps);
+  // These stay in view, or the next guest's button would slide under a thumb that taps twice.
+  const [tapped, setTapped] = useState([]);
+  const onCheckIn = useCallback(({ id }) => setTapped((ids) => [...ids, id]), []);
+  const parties = partiesOf(manifest).filter(
+    (party) => FILTERS[filter].keeps(party) || tapped.includes(party.id),
+  );
+
+  function show(chosen) {
+    setFilter(chosen);
+    setTapped([]);
+  }
 
   // A guest at the gangway must be found whichever filter was left on.
   function resultsFor(typed) {
     const matches = partiesOf(manifest).filter(bookingMatcher(typed));
     // Keyed by place, because changing a row's words is quicker than making a new row.
-    const row = (party, place) => <PartyRow key={place} namesBoat {...{ party, departure }} />;
+    const row = (party, place) => (
+      <PartyRow key={place} namesBoat={departure.boats.length > 1} {...{ party, departure }} />
+    );
     return matches.length ? (
-      <Capped items={matches} most={3} render={row} />
+      <Capped items={matches} most={4} render={row} />
     ) : (
       <Nobody manifest={manifest} />
     );
@@ -61,12 +73,12 @@ export function Manifest({ of }) {
   function render(row) {
     if (row.id === 'removed') return <Text kind="caption">Boat taken off this trip</Text>;
     if (row.boat) return <BoatTally manifest={manifest} boat={row.boat} />;
-    return <PartyRow party={row} departure={departure} />;
+    return <PartyRow party={row} {...{ departure, onCheckIn }} />;
   }
 
   const header = (
     <>
-      <Chips scroll label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+      <Chips scroll label="Show" options={FILTERS} value={filter} onChange={show} />
       <Age of={of} />
     </>
   );

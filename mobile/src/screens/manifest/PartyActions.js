@@ -1,88 +1,67 @@
+// What can be done with a party at the gangway, for its row in a manifest and for its own page.
 import { useNavigation } from '@react-navigation/native';
 import { isNoShow } from '#domain/boarding.js';
 import { holdsSeats, isOpen } from '#domain/seats.js';
 import { runsOn } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Button, Row, Stack, Text } from '@/components';
+import { Button } from '@/components';
 import { setAboard } from '@/hooks/boarding';
 import { releaseSeats, setNoShow } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
-import { firstCheckin } from './AboardControls';
 
-const Release = ({ party }) => (
+/** Whether a party has yet to board, and can do so today. */
+export function useAwaited(party, departure) {
+  const { today } = useSession();
+  return !party.guestsAboard && holdsSeats(party) && isOpen(departure) && runsOn(departure, today);
+}
+
+export const CheckInButton = ({ party, onCheckIn }) => (
   <Button
     grow
-    kind="danger"
-    label="Release seats"
-    confirm={{
-      title: `Release ${count(party.partySize, 'seat')}?`,
-      body: `This cancels ${party.guestName}’s booking, without an email.`,
+    kind={isNoShow(party) ? 'plain' : 'main'}
+    label="Check in"
+    spoken={`Check in ${party.guestName}`}
+    onPress={() => {
+      onCheckIn?.(party);
+      return setAboard(party, party.partySize);
     }}
-    onPress={() => releaseSeats(party)}
   />
 );
 
-/** What can be done with a party at the gangway. `children` are shown while it has yet to board. */
-export function PartyActions({ party, departure, children }) {
-  const { navigate } = useNavigation();
-  const { owner, today, timeZone } = useSession();
-  const { guestName, guestsAboard, partySize } = party;
-  const boardAll = () => setAboard(party, partySize);
-
-  if (party.refusal) {
-    return (
-      <Button
-        label="Choose another boat or trip"
-        onPress={() => navigate('BookingForm', { departureId: departure.id, retry: party.id })}
-      />
-    );
-  }
-  // Undo is not where Check in was, so that a wet thumb's double tap does not take it back.
-  if (guestsAboard > 0) {
-    return (
-      <Row>
-        <Stack grow>
-          <Text kind="aside">{firstCheckin(party, timeZone)}</Text>
-        </Stack>
-        {guestsAboard < partySize && (
-          <Button kind="main" label="Board the rest" onPress={boardAll} />
-        )}
-        <Button
-          iconOnly
-          icon="arrow-undo-outline"
-          label={`Undo check-in of ${guestName}`}
-          onPress={() => setAboard(party, 0)}
-        />
-      </Row>
-    );
-  }
-  if (!holdsSeats(party) || !isOpen(departure) || !runsOn(departure, today)) {
-    return party.guestPhone && children ? (
-      <Row spread>
-        <Text kind="aside">{party.guestPhone}</Text>
-        {children}
-      </Row>
-    ) : null;
-  }
-
+export function NoShowButtons({ party }) {
+  const { owner } = useSession();
   const absent = isNoShow(party);
+  const label = absent ? 'Expect again' : 'No-show';
   return (
-    <Row wrap>
+    <>
       <Button
         grow
-        kind={absent ? 'plain' : 'main'}
-        label="Check in"
-        spoken={`Check in ${guestName}`}
-        onPress={boardAll}
-      />
-      {children}
-      <Button
-        iconOnly
-        icon={absent ? 'person-add-outline' : 'person-remove-outline'}
-        label={absent ? `Expect ${guestName} again` : `Mark ${guestName} as a no-show`}
+        label={label}
+        spoken={`${label}: ${party.guestName}`}
         onPress={() => setNoShow(party, !absent)}
       />
-      {absent && owner && <Release party={party} />}
-    </Row>
+      {absent && owner && (
+        <Button
+          grow
+          kind="danger"
+          label="Release seats"
+          confirm={{
+            title: `Release ${count(party.partySize, 'seat')}?`,
+            body: `This cancels ${party.guestName}’s booking, without an email.`,
+          }}
+          onPress={() => releaseSeats(party)}
+        />
+      )}
+    </>
+  );
+}
+
+export function RebookButton({ party: { id, departureId } }) {
+  const { navigate } = useNavigation();
+  return (
+    <Button
+      label="Choose another boat or trip"
+      onPress={() => navigate('BookingForm', { departureId, retry: id })}
+    />
   );
 }

@@ -32,7 +32,10 @@ const Ticket = memo(function Ticket({ booking, departure }) {
         kind="figure"
         numberOfLines={2}
       >{`${departure.time} ${boatOn(departure, booking.boatId)?.name ?? ''}`}</Text>
-      <Text kind="heading">{`${count(booking.partySize, 'guest')} · ${departure.activityName}`}</Text>
+      <Text
+        kind="heading"
+        numberOfLines={2}
+      >{`${count(booking.partySize, 'guest')} · ${departure.activityName}`}</Text>
       <Fact icon="document-text-outline">{booking.notes}</Fact>
     </Stack>
   );

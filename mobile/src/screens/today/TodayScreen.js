@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 import { formatDay } from '#domain/time.js';
 import {
@@ -57,6 +58,8 @@ export function TodayScreen({ navigation }) {
   const trips = useDeparturesOn(today);
   const rota = useRota({ from: today, to: today }).data;
   const alerts = useAlerts(rota);
+  // Only what is urgent may push the day's trips down.
+  const alertsShown = clamp(alerts.filter(({ tone }) => tone === 'red').length, 1, 3);
   const sailing = (trips.data ?? []).filter(({ status }) => status !== 'cancelled');
   const figures = {
     Trips: sailing.length,
@@ -86,7 +89,7 @@ export function TodayScreen({ navigation }) {
       <Figures figures={figures} toneOf={alerts.length ? { Attention: 'red' } : {}} />
       {alerts.length > 0 && (
         <Section title="Needs attention" testID="needs-attention">
-          <Capped items={alerts} most={3} render={renderAlert} />
+          <Capped items={alerts} most={alertsShown} render={renderAlert} />
         </Section>
       )}
       {trips.data.length > 0 && <Text kind="caption">Departures</Text>}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { crewWarnings } from '#domain/crew-warnings.js';
 import { dueWarning } from '#domain/dated-items.js';
 import { boatConcerns } from '#domain/fleet.js';
+import { addDays } from '#domain/time.js';
 import { count, tripName } from '#domain/words.js';
 import { clearFlag, useFlags } from '@/hooks/boarding';
 import { useNow, useSession } from '@/hooks/device';
@@ -56,6 +57,7 @@ function crewAlerts({ departures, certificates, roster }, { now, today, navigate
         .slice(0, 1)
         .map(({ memberId }) => ({
           id: `crew ${trip.id} ${boat.boatId}`,
+          tone: trip.date <= addDays(today, 1) ? 'red' : 'amber',
           title: `${roster.get(memberId).name} cannot crew ${boat.name}`,
           detail: tripName(trip),
           onPress: () => navigate('AssignCrew', { departureId: trip.id, boatId: boat.boatId }),
