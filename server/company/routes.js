@@ -1,7 +1,6 @@
 import { accountDeletion, companyChanges } from '#domain/schemas/accounts.js';
 import { minutesOf } from '#domain/time.js';
-import { updateRecord } from '../db/records.js';
-import { freeBoats, holdBoats } from '../departures/queries.js';
+import { freeBoats, holdBoats, setSpans } from '../departures/queries.js';
 import { requireSpan } from '../departures/scheduling.js';
 import { invalid } from '../http/refusals.js';
 import { deleteCompany, getCompany, listOpenTrips, updateCompany } from './queries.js';
@@ -10,17 +9,14 @@ import { deleteCompany, getCompany, listOpenTrips, updateCompany } from './queri
 async function keepLocalTimes(ctx, timeZone) {
   const trips = await listOpenTrips(ctx);
   const ids = trips.map(({ id }) => id);
+  const spans = trips.map((trip) => ({
+    id: trip.id,
+    ...requireSpan({ ...trip, durationMin: minutesOf(trip) }, timeZone),
+  }));
   await freeBoats(ctx, ids);
-  for (const trip of trips) {
-    await updateRecord(
-      ctx,
-      'departures',
-      trip.id,
-      requireSpan({ ...trip, durationMin: minutesOf(trip) }, timeZone),
-    );
-    ctx.announce('departure', { id: trip.id });
-  }
+  await setSpans(ctx, spans);
   await holdBoats(ctx, ids);
+  for (const id of ids) ctx.announce('departure', { id });
 }
 
 // Phones capitalise, and curl apostrophes, as one types.

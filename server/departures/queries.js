@@ -1,14 +1,24 @@
 import { RUNS_IN_RANGE } from './view.js';
 
+const SPAN_COLUMNS = 'start_at, end_at, date, time, end_date, end_time, closes_at';
+const SPAN_FIELDS = `"startAt" timestamptz, "endAt" timestamptz, date date, time text,
+  "endDate" date, "endTime" text, "closesAt" timestamptz`;
+
 export const insertDepartures = ({ db, company }, activity, spans) =>
   db.rows(
     `insert into departures (company_id, activity_id, activity_name, meeting_point,
-       start_at, end_at, date, time, end_date, end_time, closes_at, weather_flag)
-     select $1, $2, $3, $4, * from json_to_recordset($5) as span("startAt" timestamptz,
-       "endAt" timestamptz, date date, time text, "endDate" date, "endTime" text,
-       "closesAt" timestamptz, "weatherFlag" boolean)
+       ${SPAN_COLUMNS}, weather_flag)
+     select $1, $2, $3, $4, * from json_to_recordset($5) as span(${SPAN_FIELDS}, "weatherFlag" boolean)
      returning id`,
     [company.id, activity.id, activity.name, activity.meetingPoint, JSON.stringify(spans)],
+  );
+
+/** Each span has its departure's `id`. */
+export const setSpans = ({ db }, spans) =>
+  db.rows(
+    `update departures set (${SPAN_COLUMNS}) = (select * from json_to_record(span) as t(${SPAN_FIELDS}))
+     from json_array_elements($1) span where id = (span ->> 'id')::uuid`,
+    [JSON.stringify(spans)],
   );
 
 export const insertTripBoats = ({ db, company }, departureIds, boatIds) =>

@@ -2,7 +2,7 @@ export async function raiseFlag(ctx, departureId, subjectId, { kind, detail }) {
   await ctx.db.rows(
     `insert into flags (company_id, departure_id, subject_id, kind, detail)
      values ($1, $2, $3, $4, $5)
-     on conflict (departure_id, subject_id, kind) do update set detail = excluded.detail`,
+     on conflict (company_id, departure_id, subject_id, kind) do update set detail = excluded.detail`,
     [ctx.company.id, departureId, subjectId, kind, detail],
   );
   ctx.announce('flag');

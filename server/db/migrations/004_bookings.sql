@@ -21,7 +21,8 @@ create table bookings (
   foreign key (company_id, boat_id) references boats (company_id, id) on delete cascade,
   foreign key (company_id, created_by) references members (company_id, id) on delete cascade
 );
-create index on bookings (departure_id);
+-- Without company_id here, a look-up by both would also read the whole company in the next index.
+create index on bookings (departure_id, company_id);
 create index on bookings (company_id, created_at);
 create index on bookings using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 1024);
 

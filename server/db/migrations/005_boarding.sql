@@ -17,7 +17,9 @@ create table checkins (
   foreign key (company_id, boat_id) references boats (company_id, id) on delete cascade,
   foreign key (company_id, member_id) references members (company_id, id) on delete cascade
 );
-create index on checkins (departure_id, booking_id);
+create index on checkins (departure_id, booking_id, company_id);
+create index on checkins (boat_id, company_id);
+create index on checkins (member_id, company_id);
 
 create table head_counts (
   id uuid primary key default gen_random_uuid(),
@@ -44,7 +46,7 @@ create table flags (
   kind text not null,
   detail text not null,
   created_at timestamptz not null default clock_timestamp(),
-  unique (departure_id, subject_id, kind),
+  unique (company_id, departure_id, subject_id, kind),
   foreign key (company_id, departure_id) references departures (company_id, id) on delete cascade
 );
 create index on flags (company_id, created_at);
