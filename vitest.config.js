@@ -24,6 +24,7 @@ export default defineConfig({
       project('embedded', {
         include: ['{server,releases}/**/*.test.js'],
         exclude: ['**/*.postgres.test.js'],
+        globalSetup: 'testing/embedded-setup.js',
       }),
       project('postgres', {
         include: ['server/**/*.test.js', '{mobile/src,simulation}/**/*.postgres.test.js'],

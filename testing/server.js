@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { afterAll, inject } from 'vitest';
 import { startServer } from '#server/app.js';
 import { readSettings } from '#server/settings.js';
@@ -13,7 +14,10 @@ afterAll(async () => {
 /** The settings of an empty database, of the kind that this test project runs on. */
 export async function emptyDatabase() {
   const cluster = inject('clusterUrl');
-  return cluster ? { DATABASE_URL: await createDatabase(cluster) } : { DATA_DIR: scratchFolder() };
+  if (cluster) return { DATABASE_URL: await createDatabase(cluster) };
+  const DATA_DIR = scratchFolder();
+  fs.cpSync(inject('blankDataDir'), DATA_DIR, { recursive: true });
+  return { DATA_DIR };
 }
 
 /** A server in this process, which stops when the test file ends. */
