@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createSessions } from './accounts/sessions.js';
 import { jobs, routes } from './areas.js';
+import { createBookingBatches } from './bookings/saving.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { createExpressApp } from './http/express-app.js';
@@ -30,6 +31,7 @@ export async function startServer(
     sessions: createSessions(db),
     mailer: createMailer(settings),
   };
+  parts.bookingBatches = createBookingBatches(parts);
   parts.limits = createLimits(parts);
   parts.live = createLive(parts);
 

@@ -7,7 +7,7 @@ export const listDaysOff = ({ db, company, member }, { from, to }, memberId = nu
        case when $4 or member_id = $5 then note else '' end as note
      from unavailability
      where company_id = $1 and date between $2 and $3 and ($6::uuid is null or member_id = $6)
-     order by date, from_time`,
+     order by date, from_time, id`,
     [company.id, from, to, isOwner(member), member.id, memberId],
   );
 
@@ -29,6 +29,6 @@ export const listRosteredTrips = ({ db, company }, memberId) =>
      from crew_places p join departures d on d.id = p.departure_id
      where p.member_id = $1 and d.company_id = $2 and d.date >= current_date - 3
        and not d.cancelled and d.closes_at > now()
-     order by d.date, d.time`,
+     order by d.date, d.time, d.id`,
     [memberId, company.id],
   );

@@ -2,7 +2,7 @@ import { LOGBOOK_PAGE } from '#domain/fleet.js';
 import { selectDepartures } from '../departures/view.js';
 
 export const listBoats = ({ db, company }) =>
-  db.rows('select * from boats where company_id = $1 order by not active, lower(name)', [
+  db.rows('select * from boats where company_id = $1 order by not active, lower(name), id', [
     company.id,
   ]);
 

@@ -1,44 +1,27 @@
-import { randomUUID } from 'node:crypto';
-import { withCheckins } from '#domain/boarding.js';
-import { TICKET_CODE_LENGTH } from '#domain/codes.js';
-import { searchText } from '#domain/search.js';
-import { randomCode } from '../accounts/secrets.js';
 import { queueMailSql } from '../messages/queries.js';
 import { BOOKING_COLUMNS } from './view.js';
 
-export const INSERT_BOOKING = `
+const WRITTEN = `id, company_id, departure_id, boat_id, ticket_code, guest_name, guest_email,
+  guest_phone, search_text, party_size, notes, created_by, created_at`;
+
+// Several bookings lock several boats. They give up on a lock long before it could be a deadlock.
+export const INSERT_BOOKINGS = `
   with b as (
-    insert into bookings (id, company_id, departure_id, boat_id, ticket_code, guest_name,
-      guest_email, guest_phone, search_text, party_size, notes, created_by, created_at)
-    select $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15
-    where not exists (select from applied_writes where member_id = $14 and key = $16)
+    insert into bookings (${WRITTEN})
+    select ${WRITTEN}
+    from jsonb_array_elements($3) wanted, jsonb_populate_record(null::bookings, wanted)
+    where (jsonb_array_length($3) = 1 or set_config('lock_timeout', '50ms', true) is not null)
+      and (select key from applied_writes
+        where member_id = created_by and key = wanted ->> 'write_key') is null
+    order by departure_id, boat_id
     on conflict (id, company_id) do nothing
     returning *
   ), mail as (${queueMailSql('b')})
   select ${BOOKING_COLUMNS} from b`;
 
-/** Seats, booking, ticket and email in one statement. Gives nothing for a repeated request. */
-export async function insertBooking({ db, company, member, parts, writeKey }, booking) {
-  const row = await db.row(INSERT_BOOKING, [
-    'ticket',
-    Boolean(parts.mailer),
-    booking.id ?? randomUUID(),
-    company.id,
-    booking.departureId,
-    booking.boatId,
-    randomCode(TICKET_CODE_LENGTH),
-    booking.guestName,
-    booking.guestEmail,
-    booking.guestPhone,
-    searchText(booking),
-    booking.partySize,
-    booking.notes ?? '',
-    member.id,
-    booking.createdAt,
-    writeKey,
-  ]);
-  return row && withCheckins(row, []);
-}
+/** Seats, bookings, tickets and emails in one statement. A repeated request gives no row. */
+export const insertBookings = ({ db, mailer }, rows) =>
+  db.rows(INSERT_BOOKINGS, ['ticket', Boolean(mailer), JSON.stringify(rows)]);
 
 export const clearNoShows = ({ db }, departureId) =>
   db.rows('update bookings set no_show = false where departure_id = $1 and no_show', [departureId]);

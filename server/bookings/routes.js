@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isNoShow } from '#domain/boarding.js';
 import { noShow } from '#domain/schemas/boarding.js';
 import * as schemas from '#domain/schemas/bookings.js';
@@ -5,19 +6,21 @@ import { noLaterThan } from '#domain/time.js';
 import { conflict, found } from '../http/refusals.js';
 import { requirePlan, subscribed } from '../plan/allowance.js';
 import { changeBooking } from './changing.js';
-import { insertBooking, listHistory } from './queries.js';
+import { listHistory } from './queries.js';
+import { saveBooking } from './saving.js';
 import { searchBookings } from './search.js';
 import { getBooking } from './view.js';
 
 async function book(ctx, wanted) {
+  const { id = randomUUID() } = wanted;
   const createdAt = noLaterThan(ctx.now, wanted.createdAt);
-  const booking = await insertBooking(ctx, { ...wanted, createdAt });
+  const booking = await saveBooking(ctx, { ...wanted, id, createdAt });
   if (!booking) {
     ctx.status = 200;
-    return getBooking(ctx, wanted.id);
+    return getBooking(ctx, id);
   }
   await requirePlan(ctx, 'bookings', createdAt);
-  ctx.announce('booking', { id: booking.id, departureId: booking.departureId });
+  ctx.announce('booking', { id, departureId: booking.departureId });
   return booking;
 }
 

@@ -21,16 +21,18 @@ async function matchingIds({ db, company }, words, domain) {
   ].join(' and ');
   const values = [company.id, domain, ...words.map(containing)];
   const ask = (text) => db.rows(text, values, { prepare: false });
+  // A company's bookings are indexed only for queries that name created_at.
+  const own = `company_id = $1 and created_at < 'infinity'`;
 
   // A common name fills the list from the latest bookings, and a rare one is quick by the index.
   const recent = await ask(
-    `select id from (select id, guest_email, search_text from bookings where company_id = $1
+    `select id from (select id, guest_email, search_text from bookings where ${own}
        order by created_at desc limit ${RECENT}) latest
      where ${matches} limit ${MOST_FOUND}`,
   );
   if (recent.length === MOST_FOUND || !words.some((word) => INDEXABLE.test(word))) return recent;
   return ask(
-    `with hits as materialized (select id, created_at from bookings where company_id = $1 and ${matches})
+    `with hits as materialized (select id, created_at from bookings where ${own} and ${matches})
      select id from hits order by created_at desc limit ${MOST_FOUND}`,
   );
 }

@@ -15,7 +15,8 @@ const SELECT = `
         'boatId', b.id, 'name', b.name, 'active', s.capacity > 0, 'minCrew', b.min_crew,
         'capacity', s.capacity, 'seatsBooked', s.seats_booked,
         'captainId', crew.captains[1], 'deckhandIds', coalesce(crew.deckhands, '{}'),
-        'outOfService', (select reason from downtime_during(s.boat_id, s.during) limit 1),
+        'outOfService', (select reason from downtime_during(s.boat_id, s.during)
+          order by start_at, id limit 1),
         'lastLeg', (select leg from head_counts h
           where h.departure_id = d.id and h.boat_id = s.boat_id and h.counted_at >= d.boarding_from
           order by h.counted_at desc limit 1)
@@ -24,7 +25,7 @@ const SELECT = `
      join boats b on b.id = s.boat_id
      cross join lateral (
        select array_agg(member_id) filter (where post = 'captain') as captains,
-         array_agg(member_id) filter (where post = 'deckhand') as deckhands
+         array_agg(member_id order by member_id) filter (where post = 'deckhand') as deckhands
        from crew_places p where p.departure_id = s.departure_id and p.boat_id = s.boat_id
      ) crew
      where s.departure_id = d.id) as boats

@@ -4,7 +4,7 @@ export const listDowntimes = ({ db, company }) =>
   db.rows(
     `select * from downtimes
      where company_id = $1 and (end_at is null or end_at > now() - interval '90 days')
-     order by start_at`,
+     order by start_at, id`,
     [company.id],
   );
 
@@ -26,5 +26,5 @@ export const listStrandedTrips = (ctx) =>
        where t.company_id = $1 and (t.end_at is null or t.end_at > now() - interval '1 day')
          and upper(s.during) > now()
        order by s.during limit 100))
-     and d.closes_at > now() order by d.start_at`,
+     and d.closes_at > now() order by d.start_at, d.id`,
   );

@@ -5,6 +5,6 @@ export const listHeadCounts = ({ db }, departureIds) =>
      join departures d on d.id = h.departure_id
      join members m on m.id = h.member_id
      where h.departure_id = any($1) and h.counted_at >= d.boarding_from
-     order by h.counted_at`,
+     order by h.counted_at, h.id`,
     [departureIds],
   );

@@ -11,7 +11,7 @@ async function listUnlisted({ db }, departureId) {
        from ${STANDING_CHECKINS}
          and c.booking_id not in (select id from bookings where departure_id = $1)
        group by c.booking_id
-     ) party where d.id = $1`,
+     ) party where d.id = $1 order by party.guest_name, party.id`,
     [departureId],
   );
   return parties.map((party) => withCheckins(party, party.checkins));

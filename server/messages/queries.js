@@ -44,7 +44,7 @@ export const listRecipients = ({ db, parts }, departureId) =>
          array_agg(result order by sent_at desc) as results
        from messages m where m.booking_id = b.id and m.company_id = b.company_id
      ) mail
-     where b.departure_id = $1 and b.status = 'confirmed' order by b.search_text`,
+     where b.departure_id = $1 and b.status = 'confirmed' order by b.search_text, b.id`,
     [departureId, Boolean(parts.mailer)],
   );
 

@@ -17,7 +17,7 @@ export const listSlots = ({ db, company }, { from, to }) =>
      from departures d
      where d.company_id = $1 and d.date between $2 and $3
        and not d.cancelled and d.start_at > now() and d.closes_at > now()
-     order by d.start_at, d.activity_name`,
+     order by d.start_at, d.activity_name, d.id`,
     [company.id, from, to],
   );
 

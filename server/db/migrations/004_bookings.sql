@@ -21,9 +21,12 @@ create table bookings (
   foreign key (company_id, boat_id) references boats (company_id, id) on delete cascade,
   foreign key (company_id, created_by) references members (company_id, id) on delete cascade
 );
--- Without company_id here, a look-up by both would also read the whole company in the next index.
-create index on bookings (departure_id, company_id);
-create index on bookings (company_id, created_at);
+create index on bookings (departure_id);
+create index on bookings (boat_id);
+create index on bookings (created_by);
+-- Only for queries that ask about created_at. Offered this index, a foreign key's check reads the
+-- whole company for each row.
+create index on bookings (company_id, created_at) where created_at is not null;
 create index on bookings using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 1024);
 
 -- Every path that takes or frees a seat comes through here, and so meets seats_within_capacity.

@@ -12,14 +12,14 @@ create table checkins (
   result text not null,
   reason text not null,
   undone boolean not null default false,
-  primary key (company_id, id),
+  primary key (id, company_id),
   foreign key (company_id, departure_id) references departures (company_id, id) on delete cascade,
   foreign key (company_id, boat_id) references boats (company_id, id) on delete cascade,
   foreign key (company_id, member_id) references members (company_id, id) on delete cascade
 );
-create index on checkins (departure_id, booking_id, company_id);
-create index on checkins (boat_id, company_id);
-create index on checkins (member_id, company_id);
+create index on checkins (departure_id, booking_id);
+create index on checkins (boat_id);
+create index on checkins (member_id);
 
 create table head_counts (
   id uuid primary key default gen_random_uuid(),

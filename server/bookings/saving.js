@@ -1,0 +1,48 @@
+import DataLoader from 'dataloader';
+import keyBy from 'lodash/keyBy.js';
+import { withCheckins } from '#domain/boarding.js';
+import { TICKET_CODE_LENGTH } from '#domain/codes.js';
+import { searchText } from '#domain/search.js';
+import { randomCode } from '../accounts/secrets.js';
+import { insertBookings } from './queries.js';
+
+const saveAlone = async (parts, row) => (await insertBookings(parts, [row]))[0];
+
+/** Bookings that arrive together share one statement, and so one wait for the disk. */
+export function createBookingBatches(parts) {
+  async function save(rows) {
+    try {
+      const saved = keyBy(await insertBookings(parts, rows), 'ticketCode');
+      return rows.map((row) => saved[row.ticket_code]);
+    } catch (error) {
+      // One full boat fails the whole statement, so each is then given an answer of its own.
+      return rows.length === 1 ? [error] : rows.map((row) => saveAlone(parts, row));
+    }
+  }
+  return new DataLoader(save, { cache: false, maxBatchSize: 16 });
+}
+
+/** Gives nothing for a repeated request. */
+export async function saveBooking({ db, company, member, parts, writeKey }, booking) {
+  const row = {
+    id: booking.id,
+    company_id: company.id,
+    departure_id: booking.departureId,
+    boat_id: booking.boatId,
+    ticket_code: randomCode(TICKET_CODE_LENGTH),
+    guest_name: booking.guestName,
+    guest_email: booking.guestEmail,
+    guest_phone: booking.guestPhone,
+    search_text: searchText(booking),
+    party_size: booking.partySize,
+    notes: booking.notes ?? '',
+    created_by: member.id,
+    created_at: booking.createdAt,
+    write_key: writeKey,
+  };
+  const inTransaction = db !== parts.db;
+  const saved = await (inTransaction
+    ? saveAlone({ ...parts, db }, row)
+    : parts.bookingBatches.load(row));
+  return saved && withCheckins(saved, []);
+}
