@@ -36,8 +36,8 @@ const linking = {
 };
 
 const screensOf = ({ Screen }, routes) =>
-  Object.entries(routes).map(([name, [component]]) => (
-    <Screen key={name} name={name} component={component} />
+  Object.entries(routes).map(([name, [load]]) => (
+    <Screen key={name} name={name} getComponent={load} />
   ));
 
 const WhileInView = ({ children }) => <InView value={useIsFocused()}>{children}</InView>;
@@ -83,7 +83,7 @@ export const Navigator = ({ signedIn, onReady }) => (
     onReady={onReady}
   >
     <Pile.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-      {screensOf(Pile, signedIn ? { Tabs: [Tabs], ...INNER } : SIGNED_OUT)}
+      {screensOf(Pile, signedIn ? { Tabs: [() => Tabs], ...INNER } : SIGNED_OUT)}
     </Pile.Navigator>
   </NavigationContainer>
 );
