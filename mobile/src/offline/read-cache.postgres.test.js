@@ -36,3 +36,10 @@ test('old answers are pruned, but never one that boarding needs', async () => {
     await stored.save({ path, fetchedAt: new Date(days * DAY).toISOString() });
   expect([...rows.keys()]).toEqual(['/needed', '/recent', '/new']);
 });
+
+test('an answer that Android could not read back is reported and not stored, in any script', async () => {
+  const stored = createStoredReads({ shelf: { put() {} }, isNeeded: () => true });
+  expect(await stored.save({ path: '/latin', body: 'a'.repeat(700_000) })).toBe(true);
+  expect(await stored.save({ path: '/chinese', body: '船'.repeat(700_000) })).toBe(false);
+  expect(stored.state.getState().unstored).toEqual(['/chinese']);
+});

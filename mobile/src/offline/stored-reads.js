@@ -3,18 +3,19 @@ import sumBy from 'lodash/sumBy.js';
 import { createStore } from 'zustand/vanilla';
 import { DAY } from '#domain/time.js';
 
-// Android's AsyncStorage holds 6 MB, in rows of up to 2 MB. These count characters, and leave room
-// for longer encodings and for the write queue.
+// Android's AsyncStorage holds 6 MB, and cannot read back a row of over 2 MB. These bytes leave
+// room for the write queue.
 const MOST_IN_ALL = 3_500_000;
 const MOST_IN_A_ROW = 1_500_000;
 const KEPT_MS = 3 * DAY;
+
+const bytesOf = (text) => new TextEncoder().encode(text).length;
 
 /** The cache's copy in storage, a row for each answer. What `isNeeded` is never pruned. */
 export function createStoredReads({ shelf, isNeeded }) {
   const state = createStore(() => ({ unstored: [] }));
   const rows = new Map();
-  const remember = ({ path, fetchedAt }, json) =>
-    rows.set(path, { path, fetchedAt, size: json.length });
+  const remember = ({ path, fetchedAt }, size) => rows.set(path, { path, fetchedAt, size });
 
   async function prune(now) {
     let size = sumBy([...rows.values()], 'size');
@@ -29,8 +30,9 @@ export function createStoredReads({ shelf, isNeeded }) {
 
   async function write(answer) {
     const json = JSON.stringify(answer);
-    if (json.length > MOST_IN_A_ROW) return false;
-    remember(answer, json);
+    const size = bytesOf(json);
+    if (size > MOST_IN_A_ROW) return false;
+    remember(answer, size);
     await Promise.all([
       prune(answer.fetchedAt),
       rows.has(answer.path) && shelf.put(answer.path, json),
@@ -44,7 +46,7 @@ export function createStoredReads({ shelf, isNeeded }) {
     async load() {
       return (await shelf.readAll()).map((json) => {
         const answer = JSON.parse(json);
-        remember(answer, json);
+        remember(answer, bytesOf(json));
         return answer;
       });
     },
