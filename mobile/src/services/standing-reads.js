@@ -7,12 +7,12 @@ import * as notices from './notices';
 
 /** What every device keeps without anyone opening it, so that a day can be run with no signal. */
 export function standingReads({ member, writes, bodyOf }) {
-  const scheduled = (bodyOf(departures.schedule()) ?? []).map(({ id }) => id);
-  const written = writes.flatMap((write) => write.changes.map(({ departureId }) => departureId));
+  const trips = new Set(bodyOf(departures.schedule())?.map(({ id }) => id));
+  for (const { changes } of writes) for (const { departureId } of changes) trips.add(departureId);
   return [
     session(),
     departures.schedule(),
-    ...[...new Set([...scheduled, ...written])].filter(Boolean).map(departures.manifest),
+    ...[...trips].filter(Boolean).map(departures.manifest),
     activities.list(),
     fleet.boats(),
     fleet.downtimes(),

@@ -64,7 +64,7 @@ export function Manifest({ of }) {
       <PartyRow key={place} namesBoat={departure.boats.length > 1} {...{ party, departure }} />
     );
     return matches.length ? (
-      <Capped items={matches} most={4} render={row} />
+      <Capped items={matches} most={3} render={row} />
     ) : (
       <Nobody manifest={manifest} />
     );
