@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { once } from 'node:events';
 import path from 'node:path';
 import express from 'express';
+import { DAY } from '#domain/time.js';
 import { PASSWORD } from '#testing/company.js';
 import { scratchFolder } from '#testing/scratch.js';
 import { ROOT } from '../scripts/run.js';
@@ -55,6 +56,22 @@ test('a reply lost after the commit still gives one booking', async ({ open, own
   expect((await repeat).status()).toBe(200);
   await expect(phone.id('party')).toHaveText([/^Whole Boat4 guestsExpected/]);
   expect((await owner.manifest(trip)).bookings).toHaveLength(1);
+});
+
+test('a phone that has had no signal since yesterday boards today’s guests', async ({
+  open,
+  owner,
+}) => {
+  const trip = await owner.addTrip({ date: owner.day(1) });
+  const { ticketCode } = await owner.book(trip, 3);
+  const phone = await open(owner);
+  await loseSignal(phone, trip);
+  await phone.page.clock.install({ time: Date.now() + DAY });
+  await phone.go();
+  await expect(phone.id('trip-card')).toContainText('3/10');
+  await phone.tab('Scan');
+  await phone.showCode(ticketCode);
+  await expect(phone.id('verdict-green')).toBeVisible();
 });
 
 test('two tabs share one queue', async ({ open, owner }) => {

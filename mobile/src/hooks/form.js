@@ -19,15 +19,13 @@ export function useSchemaForm({ schema, values, save, guarded = true, onDiscard 
 
   usePreventRemove(guarded && isDirty, async ({ data }) => {
     if (!leaving.current) {
-      if (
-        !(await ask({
-          title: 'Discard what you typed?',
-          yes: 'Discard',
-          no: 'Keep editing',
-          danger: true,
-        }))
-      )
-        return;
+      const agreed = await ask({
+        title: 'Discard what you typed?',
+        yes: 'Discard',
+        no: 'Keep editing',
+        danger: true,
+      });
+      if (!agreed) return;
       await onDiscard?.();
     }
     navigation.dispatch(data.action);

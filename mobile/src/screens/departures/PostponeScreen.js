@@ -17,14 +17,12 @@ function Postpone({ departure, navigation }) {
     schema: postponement,
     values: { date: addDays(departure.date, 1), time: departure.time, reason: 'weather' },
     async save(values) {
-      if (
-        !(await ask({
-          title: `Postpone to ${formatWhen(values)}?`,
-          body: whoIsTold(server),
-          yes: 'Confirm',
-        }))
-      )
-        return;
+      const agreed = await ask({
+        title: `Postpone to ${formatWhen(values)}?`,
+        body: whoIsTold(server),
+        yes: 'Confirm',
+      });
+      if (!agreed) return;
       await postponeDeparture(departure.id, values);
       navigation.replace('Messages', { id: departure.id });
     },

@@ -30,14 +30,12 @@ export function TripActions({ departure }) {
 
     if (recipients === 0) toast(['Nobody to email.', ...notes].join('\n'));
     else {
-      if (
-        !(await ask({
-          title: `Send ${count(recipients, 'reminder')}?`,
-          body: notes.join('\n'),
-          yes: 'Send',
-        }))
-      )
-        return;
+      const agreed = await ask({
+        title: `Send ${count(recipients, 'reminder')}?`,
+        body: notes.join('\n'),
+        yes: 'Send',
+      });
+      if (!agreed) return;
       toast(`Sending ${count((await sendReminders(id)).recipients, 'reminder')}`);
     }
     if (toCall.length) showMessages();

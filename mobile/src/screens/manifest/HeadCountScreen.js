@@ -13,6 +13,15 @@ import { tripBoatScreen } from '../departures/with-manifest';
 
 const PROBLEMS = { over_capacity: 'Above capacity', count_differs: 'The counts differ' };
 
+const recordsAnyway = ({ kind, detail }) =>
+  ask({
+    title: PROBLEMS[kind],
+    body: `${detail}. The Owner will be told.`,
+    yes: 'Record it',
+    no: 'Count again',
+    danger: true,
+  });
+
 function HeadCount({ manifest, departure, boat, params: { leg }, navigation }) {
   const { member } = useSession();
   const { aboard, toCome } = tally(manifest, boat.boatId);
@@ -26,18 +35,8 @@ function HeadCount({ manifest, departure, boat, params: { leg }, navigation }) {
       ? { guests: castOff.guests, crew: castOff.crew }
       : { guests: aboard, crew: crewOf(boat).length || boat.minCrew },
     async save(values) {
-      const { kind, detail } = problemWith(values) ?? {};
-      if (
-        kind &&
-        !(await ask({
-          title: PROBLEMS[kind],
-          body: `${detail}. The Owner will be told.`,
-          yes: 'Record it',
-          no: 'Count again',
-          danger: true,
-        }))
-      )
-        return;
+      const doubt = problemWith(values);
+      if (doubt && !(await recordsAnyway(doubt))) return;
       await countHeads({ departure, boat, member }, { ...values, leg });
       navigation.goBack();
     },

@@ -76,7 +76,7 @@ export function WaitingWritesScreen({ navigation }) {
     <Page
       list
       title="Waiting changes"
-      subtitle="Kept on this device, sent in order"
+      subtitle="Kept on this device"
       footer={<Button icon="sync" label="Sync now" onPress={sync.syncNow} />}
     >
       <Rows
