@@ -43,6 +43,20 @@ test('an Owner may skipper, a deckhand may not, and nobody holds two places on a
   expect((await assign(trip, null, { deckhandIds: [id, id] })).status).toBe(400);
 });
 
+test('another company’s boat is not found, whatever else is wrong with its crew', async () => {
+  const { id: memberId } = await owner.addCasual('deckhand');
+  const { id: departureId, boats } = await (await signUp(url)).addTrip();
+  const [{ boatId }] = boats;
+  for (const request of [
+    [`PUT /boats/${boatId}/usual-crew`, { captainId: memberId, deckhandIds: [] }],
+    [
+      'POST /rota/assignments',
+      { assignments: [{ departureId, boatId, memberId, post: 'captain' }] },
+    ],
+  ])
+    expect(await owner.request(...request)).toMatchObject(refused(404, 'not_found'));
+});
+
 test('removal ends sign-ins and sockets, clears coming trips and keeps the name on past ones', async () => {
   const captain = await owner.addStaff('captain', 'Leaving Lee');
   const { id, email } = captain.member;

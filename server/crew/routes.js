@@ -38,10 +38,10 @@ async function requireEligible(ctx, posts) {
 /** Saves first and then looks, so that the new places are also checked against each other. */
 async function assign(ctx, wanted, { confirm }) {
   if (wanted.length === 0) return [];
-  await requireEligible(ctx, wanted);
   const departureIds = wanted.map(({ departureId }) => departureId);
   await getRecords(ctx, 'departures', departureIds);
   await insertPlaces(ctx, wanted);
+  await requireEligible(ctx, wanted);
   const rota = await rotaAround(ctx, departureIds);
   const roster = buildRoster(rota);
   const places = placesOf(wanted, rota);
@@ -81,12 +81,13 @@ export const routes = [
     body: boatCrew,
     async handle(ctx) {
       const { captainId, deckhandIds } = ctx.body;
-      await requireEligible(ctx, postsOf(ctx.body));
-      ctx.announce('boat', ctx.params);
-      return updateRecord(ctx, 'boats', ctx.params.id, {
+      const boat = await updateRecord(ctx, 'boats', ctx.params.id, {
         usualCaptainId: captainId,
         usualDeckhandIds: deckhandIds,
       });
+      await requireEligible(ctx, postsOf(ctx.body));
+      ctx.announce('boat', ctx.params);
+      return boat;
     },
   },
   {
