@@ -6,7 +6,7 @@ const MAIL_DOMAIN = /@\S+/;
 
 const digitsOf = (text) => text.replace(/\D/g, '');
 
-// Or "Mai" would find everyone at gmail.com.
+// With the domain, "Mai" would find everyone at gmail.com.
 const withoutDomain = (text) => text.replace(MAIL_DOMAIN, '@');
 
 const fold = (text) =>

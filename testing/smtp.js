@@ -16,11 +16,14 @@ export async function startSmtp() {
         closeTimeout: 100,
         onRcptTo: ({ address }, _session, done) =>
           done(address.endsWith('@nowhere.example') ? new Error(`No mailbox ${address}`) : null),
-        onData: async (stream, _session, done) => {
-          received.push(await simpleParser(stream, { skipImageLinks: true }));
-          done();
-        },
+        onData: (stream, _session, done) =>
+          simpleParser(stream, { skipImageLinks: true }).then((mail) => {
+            received.push(mail);
+            done();
+          }, done),
       });
+      // A sender that is killed leaves in the middle of a message.
+      server.on('error', () => {});
       server.listen(port, '127.0.0.1', resolve);
     });
 
