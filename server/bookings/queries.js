@@ -5,6 +5,7 @@ const WRITTEN = `id, company_id, departure_id, boat_id, ticket_code, guest_name,
   guest_phone, search_text, party_size, notes, created_by, created_at`;
 
 // Several bookings lock several boats. They give up on a lock long before it could be a deadlock.
+// The key is looked up row by row: as `not exists`, the plan would read all of applied_writes.
 export const INSERT_BOOKINGS = `
   with b as (
     insert into bookings (${WRITTEN})
