@@ -1,5 +1,5 @@
 // An invented company, made through the API as its Owner would make it.
-import { suggestBoat } from '#domain/seats.js';
+import { suggestBoat } from '#domain/bookings/seats.js';
 import { addDays, DAY, toIso, wallClock } from '#domain/time.js';
 import { createClient } from './client.js';
 

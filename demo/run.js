@@ -1,4 +1,4 @@
-import { ROLES } from '#domain/roster.js';
+import { ROLES } from '#domain/crew/roster.js';
 import { startServer } from '#server/app.js';
 import { readSettings } from '#server/settings.js';
 import { createDemoCompany, DEMO_PASSWORD, demoEmail } from './company.js';

@@ -5,7 +5,7 @@ import { createRequire, register } from 'node:module';
 import path from 'node:path';
 import zlib from 'node:zlib';
 import { startServer } from '#server/app.js';
-import { writeBackup } from '#server/backups/write.js';
+import { writeBackup } from '#server/db/backups/write.js';
 import { readSettings } from '#server/settings.js';
 import { createFullCompany } from '#testing/full-company.js';
 import { scratchFolder } from '#testing/scratch.js';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
 import omit from 'lodash/omit.js';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { tally } from '#domain/boarding.js';
+import { tally } from '#domain/boarding/aboard.js';
 import { noSignal, openDevice } from '#testing/device.js';
 import { rowsOf } from '#testing/full-company.js';
 import { scratchFolder } from '#testing/scratch.js';

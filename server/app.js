@@ -11,7 +11,7 @@ import { createLive } from './http/live.js';
 import { createLog } from './log.js';
 import { createMailer } from './messages/mailer.js';
 import { startJobs } from './scheduler.js';
-import { localWeather } from './weather/local-source.js';
+import { localWeather } from './departures/weather/local-source.js';
 
 const SHUTDOWN_GRACE_MS = 3000;
 

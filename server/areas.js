@@ -1,13 +1,15 @@
-// Every folder's routes.js and jobs.js join the server, its API document and the route tests.
+// Every routes.js and jobs.js below this folder joins the server, its API document and the route tests.
 import fs from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { completeRoute } from './http/mount.js';
 
 async function gather(name) {
   const files = fs
-    .readdirSync(import.meta.dirname)
+    .readdirSync(import.meta.dirname, { recursive: true })
+    .filter((file) => path.basename(file) === `${name}.js`)
     .sort()
-    .map((area) => new URL(`./${area}/${name}.js`, import.meta.url))
-    .filter((file) => fs.existsSync(file));
+    .map((file) => pathToFileURL(path.join(import.meta.dirname, file)));
   const modules = await Promise.all(files.map((file) => import(file.href)));
   return modules.flatMap((module) => module[name]);
 }

@@ -1,12 +1,12 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { email as emailField } from '#domain/schemas/fields.js';
+import { email as emailField } from '#domain/fields.js';
 import { startServer } from './app.js';
-import { readBackup } from './backups/read.js';
-import { writeBackup } from './backups/write.js';
+import { readBackup } from './db/backups/read.js';
+import { writeBackup } from './db/backups/write.js';
 import { openDatabase } from './db/database.js';
 import { createLog } from './log.js';
-import { issueResetCode, RESET_MINUTES } from './passwords/queries.js';
+import { issueResetCode, RESET_MINUTES } from './accounts/passwords/queries.js';
 import { readSettings } from './settings.js';
 
 const USAGE = `Usage: boat-tours COMMAND

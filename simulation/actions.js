@@ -1,6 +1,6 @@
 // What people do with a device. Each gives nothing if there is nobody to do it to.
 import { randomUUID } from 'node:crypto';
-import { holdsSeats } from '#domain/seats.js';
+import { holdsSeats } from '#domain/bookings/seats.js';
 import { bookings } from '#testing/device.js';
 
 function anyParty({ phone, trips, dice }, suits) {

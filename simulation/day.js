@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
-import { isOwner } from '#domain/roster.js';
+import { isOwner } from '#domain/crew/roster.js';
 import { MINUTE } from '#domain/time.js';
 import { signUp } from '#testing/company.js';
 import { noSignal, openDevice, until } from '#testing/device.js';

@@ -1,5 +1,5 @@
-import { listTables } from '#server/backups/catalogue.js';
-import { issueResetCode } from '#server/passwords/queries.js';
+import { listTables } from '#server/db/backups/catalogue.js';
+import { issueResetCode } from '#server/accounts/passwords/queries.js';
 import { createDemoCompany } from '../demo/company.js';
 import { zoneWhereItIs } from './company.js';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { textMatcher } from '#domain/search.js';
+import { textMatcher } from '#domain/bookings/search.js';
 import { isTimeZone } from '#domain/time.js';
 import { newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';

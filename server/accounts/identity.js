@@ -1,5 +1,5 @@
-import { getCompany } from '../company/queries.js';
-import { getMember } from '../members/queries.js';
+import { getCompany } from './company/queries.js';
+import { getMember } from '#server/crew/members/queries.js';
 import { openSession } from './sessions.js';
 
 /** Who is signed in, and what this server can do for them. */

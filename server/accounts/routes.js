@@ -1,11 +1,11 @@
-import * as schemas from '#domain/schemas/accounts.js';
-import { insertRecord } from '../db/records.js';
-import { invalid, unauthenticated } from '../http/refusals.js';
+import * as schemas from '#domain/accounts/schemas.js';
+import { insertRecord } from '#server/db/records.js';
+import { invalid, unauthenticated } from '#server/http/refusals.js';
 import { describeSession, signInAs } from './identity.js';
 import { claimMember, findLogin, insertCompany, redeemInvite } from './queries.js';
 import { hashPassword, passwordMatches } from './secrets.js';
 import { endSession } from './sessions.js';
-import { TIME_ZONES } from './time-zones.js';
+import { TIME_ZONES } from './company/time-zones.js';
 
 const newLogin = async ({ name, email, password }) => ({
   name,

@@ -1,4 +1,4 @@
-import { hash, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { customAlphabet } from 'nanoid';
 import { CODE_ALPHABET } from '#domain/codes.js';
@@ -8,7 +8,6 @@ const COST = { N: 2 ** 14, r: 8, p: 5 };
 
 export const randomCode = customAlphabet(CODE_ALPHABET);
 export const randomToken = (bytes = 32) => randomBytes(bytes).toString('base64url');
-export const digest = (text) => hash('sha256', text, 'base64url');
 
 // Keyboards differ in how they compose accented letters.
 const derive = (password, salt, cost) =>

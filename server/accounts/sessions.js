@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 import keyBy from 'lodash/keyBy.js';
-import { digest, randomToken } from './secrets.js';
+import { digest } from '#server/http/digest.js';
+import { randomToken } from './secrets.js';
 
 const FIND = `
   select s.token_hash, s.used_at < now() - interval '1 day' as stale,

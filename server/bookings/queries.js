@@ -1,4 +1,4 @@
-import { queueMailSql } from '../messages/queries.js';
+import { queueMailSql } from '#server/messages/queries.js';
 import { BOOKING_COLUMNS } from './view.js';
 
 const WRITTEN = `id, company_id, departure_id, boat_id, ticket_code, guest_name, guest_email,

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { isNoShow } from '#domain/boarding.js';
-import { noShow } from '#domain/schemas/boarding.js';
-import * as schemas from '#domain/schemas/bookings.js';
+import { isNoShow } from '#domain/boarding/aboard.js';
+import { noShow } from '#domain/boarding/schemas.js';
+import * as schemas from '#domain/bookings/schemas.js';
 import { noLaterThan } from '#domain/time.js';
-import { conflict, found } from '../http/refusals.js';
-import { requirePlan, subscribed } from '../plan/allowance.js';
-import { changeBooking } from './changing.js';
+import { conflict, found } from '#server/http/refusals.js';
+import { requirePlan, subscribed } from '#server/accounts/plan/allowance.js';
+import { changeBooking } from './editing.js';
 import { listHistory } from './queries.js';
 import { saveBooking } from './saving.js';
 import { searchBookings } from './search.js';

@@ -1,9 +1,9 @@
 import DataLoader from 'dataloader';
 import keyBy from 'lodash/keyBy.js';
-import { withCheckins } from '#domain/boarding.js';
+import { withCheckins } from '#domain/boarding/aboard.js';
 import { TICKET_CODE_LENGTH } from '#domain/codes.js';
-import { searchText } from '#domain/search.js';
-import { randomCode } from '../accounts/secrets.js';
+import { searchText } from '#domain/bookings/search.js';
+import { randomCode } from '#server/accounts/secrets.js';
 import { insertBookings } from './queries.js';
 
 const saveAlone = async (parts, row) => (await insertBookings(parts, [row]))[0];

@@ -2,8 +2,8 @@ import keyBy from 'lodash/keyBy.js';
 import map from 'lodash/map.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
-import { searchWords, typedDomain, typedTicketCode } from '#domain/search.js';
-import { getRecords } from '../db/records.js';
+import { searchWords, typedDomain, typedTicketCode } from '#domain/bookings/search.js';
+import { getRecords } from '#server/db/records.js';
 import { findByTicket, getBookings } from './view.js';
 
 const MOST_FOUND = 50;

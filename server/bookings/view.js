@@ -1,6 +1,6 @@
 // A Booking as the API gives it.
-import { withCheckins } from '#domain/boarding.js';
-import { found } from '../http/refusals.js';
+import { withCheckins } from '#domain/boarding/aboard.js';
+import { found } from '#server/http/refusals.js';
 
 export const BOOKING_COLUMNS = `b.id, b.departure_id, b.boat_id, b.ticket_code, b.guest_name,
   b.guest_email, b.guest_phone, b.party_size, b.notes, b.status, b.no_show, b.last_reminder_at`;

@@ -2,13 +2,13 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { assignUsualCrew } from '#domain/crew-proposal.js';
-import { crewOf } from '#domain/roster.js';
-import { boatOn } from '#domain/seats.js';
+import { assignUsualCrew } from '#domain/crew/proposal.js';
+import { crewOf } from '#domain/crew/roster.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { count, firstFew, tripName } from '#domain/words.js';
-import { getRecords } from '../db/records.js';
-import { found } from '../http/refusals.js';
-import { notify } from '../notices/queries.js';
+import { getRecords } from '#server/db/records.js';
+import { found } from '#server/http/refusals.js';
+import { notify } from '#server/messages/notices/queries.js';
 import { insertPlaces, movePlaces } from './queries.js';
 import { rotaAround } from './rota.js';
 

@@ -1,4 +1,4 @@
-import { selectDepartures } from '../departures/view.js';
+import { selectDepartures } from '#server/departures/view.js';
 
 export const insertPlaces = ({ db, company }, assignments) =>
   db.rows(

@@ -1,11 +1,11 @@
 // A rota is all that crew warnings are derived from.
 import max from 'lodash/max.js';
 import { addDays } from '#domain/time.js';
-import { listDaysOff } from '../availability/queries.js';
-import { listOpenItems } from '../dated-items/queries.js';
-import { listDepartures } from '../departures/view.js';
-import { found } from '../http/refusals.js';
-import { listMembers } from '../members/queries.js';
+import { listDaysOff } from './availability/queries.js';
+import { listOpenItems } from '#server/fleet/dated-items/queries.js';
+import { listDepartures } from '#server/departures/view.js';
+import { found } from '#server/http/refusals.js';
+import { listMembers } from './members/queries.js';
 import { listTripsAround } from './queries.js';
 
 const withPeople = async (ctx, departures, range) => ({

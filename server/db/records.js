@@ -1,7 +1,7 @@
 // The statements that every table of a company shares. Tables and columns are named by our own
 // code and by validated schemas, never by a request.
 import snakeCase from 'lodash/snakeCase.js';
-import { found } from '../http/refusals.js';
+import { found } from '#server/http/refusals.js';
 
 function columnsOf(record) {
   const entries = Object.entries(record).filter(([, value]) => value !== undefined);

@@ -1,13 +1,13 @@
 // Moving or calling off a departure, and telling its guests and crew.
-import { crewOf } from '#domain/roster.js';
+import { crewOf } from '#domain/crew/roster.js';
 import { formatWhen, minutesOf, startOfDay } from '#domain/time.js';
 import { tripName } from '#domain/words.js';
-import { updateRecord } from '../db/records.js';
-import { invalid } from '../http/refusals.js';
-import { mailDeparture, resetReminders } from '../messages/queries.js';
-import { notify } from '../notices/queries.js';
-import { looksRough } from '../weather/flag.js';
-import { clearNoShows } from '../bookings/queries.js';
+import { updateRecord } from '#server/db/records.js';
+import { invalid } from '#server/http/refusals.js';
+import { mailDeparture, resetReminders } from '#server/messages/queries.js';
+import { notify } from '#server/messages/notices/queries.js';
+import { looksRough } from './weather/flag.js';
+import { clearNoShows } from '#server/bookings/queries.js';
 import { freeBoats, holdBoats } from './queries.js';
 import { namingClashes, requireOpen, requireSpan } from './scheduling.js';
 import { getDeparture, today } from './view.js';

@@ -1,5 +1,5 @@
-import * as schemas from '#domain/schemas/departures.js';
-import { dateRange, LIMITS, optionalRange } from '#domain/schemas/fields.js';
+import * as schemas from '#domain/departures/schemas.js';
+import { dateRange, LIMITS, optionalRange } from '#domain/fields.js';
 import { KEPT_DAYS, repeatDates } from '#domain/time.js';
 import { beginMove, cancelDeparture, finishMove } from './postponing.js';
 import { summariseDays } from './queries.js';

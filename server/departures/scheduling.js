@@ -1,13 +1,13 @@
 // Making departures and giving them boats.
 import difference from 'lodash/difference.js';
-import { crewOf } from '#domain/roster.js';
-import { isOpen } from '#domain/seats.js';
+import { crewOf } from '#domain/crew/roster.js';
+import { isOpen } from '#domain/bookings/seats.js';
 import { formatDate, tripSpan } from '#domain/time.js';
 import { tripName } from '#domain/words.js';
-import { addUsualCrew, tellTakenOff } from '../crew/assigning.js';
-import { getRecord, getRecords } from '../db/records.js';
-import { conflict, departureClosed, invalid } from '../http/refusals.js';
-import { looksRough } from '../weather/flag.js';
+import { addUsualCrew, tellTakenOff } from '#server/crew/assigning.js';
+import { getRecord, getRecords } from '#server/db/records.js';
+import { conflict, departureClosed, invalid } from '#server/http/refusals.js';
+import { looksRough } from './weather/flag.js';
 import {
   deleteTripBoats,
   findClash,

@@ -1,7 +1,7 @@
 // A Departure as the API gives it.
-import { withTotals } from '#domain/seats.js';
+import { withTotals } from '#domain/bookings/seats.js';
 import { addDays, wallClock } from '#domain/time.js';
-import { found, invalid } from '../http/refusals.js';
+import { found, invalid } from '#server/http/refusals.js';
 
 const MOST_LISTED = 8000;
 

@@ -5,7 +5,7 @@ import { sampleRequest, send } from '#testing/sample-requests.js';
 import { testServer } from '#testing/server.js';
 import { listen } from '#testing/sockets.js';
 import { createClient } from '../../demo/client.js';
-import { routes } from '../areas.js';
+import { routes } from '#server/areas.js';
 
 const server = await testServer();
 const { url, parts } = server;

@@ -1,5 +1,5 @@
 // A repeated Idempotency-Key is answered as it was the first time.
-import { digest } from '../accounts/secrets.js';
+import { digest } from './digest.js';
 import { asRefusal } from './refusals.js';
 
 const KEEP = `insert into applied_writes (company_id, member_id, key, status, reply)

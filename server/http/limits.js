@@ -1,6 +1,6 @@
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { count } from '#domain/words.js';
-import { digest } from '../accounts/secrets.js';
+import { digest } from './digest.js';
 import { Refusal } from './refusals.js';
 
 const VISITOR_REQUESTS_PER_MINUTE = 1200;

@@ -2,8 +2,8 @@
 // transaction, and events after the commit. docs/architecture.md lists a route's fields.
 import express from 'express';
 import { z } from 'zod';
-import { isOwner } from '#domain/roster.js';
-import { id } from '#domain/schemas/fields.js';
+import { isOwner } from '#domain/crew/roster.js';
+import { id } from '#domain/fields.js';
 import { keepRefusal, onlyOnce, writeKeyOf } from './idempotency.js';
 import { forbidden, invalid, unauthenticated } from './refusals.js';
 

@@ -1,4 +1,4 @@
-import { ticketOfBooking } from '../tickets/queries.js';
+import { ticketOfBooking } from '#server/bookings/tickets/queries.js';
 import { stillHolds, writeLetter } from './letters.js';
 import { claimDue, dropMessage, recordFailed, recordSent } from './outbox.js';
 

@@ -1,8 +1,8 @@
 // What each kind of email says, and when it is no longer true.
 import { formatInstant } from '#domain/time.js';
 import { tripName } from '#domain/words.js';
-import { template } from '../pages/render.js';
-import { ticketFacts, ticketQr } from '../tickets/ticket.js';
+import { template } from '#server/http/pages/render.js';
+import { ticketFacts, ticketQr } from '#server/bookings/tickets/ticket.js';
 
 const html = template(new URL('./letter.hbs', import.meta.url));
 

@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { conflict } from '../http/refusals.js';
+import { conflict } from '#server/http/refusals.js';
 
 /** Null where no SMTP server is set. */
 export function createMailer({ SMTP_URL, MAIL_FROM }) {

@@ -6,7 +6,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { startSmtp } from '#testing/smtp.js';
-import { createLog } from '../log.js';
+import { createLog } from '#server/log.js';
 
 const smtp = await startSmtp();
 afterAll(() => smtp.stop());

@@ -1,10 +1,10 @@
 import partition from 'lodash/partition.js';
 import { z } from 'zod';
-import { id } from '#domain/schemas/fields.js';
-import { getRecord, updateRecord } from '../db/records.js';
-import { requireOpen } from '../departures/scheduling.js';
-import { getDeparture } from '../departures/view.js';
-import { requirePlan } from '../plan/allowance.js';
+import { id } from '#domain/fields.js';
+import { getRecord, updateRecord } from '#server/db/records.js';
+import { requireOpen } from '#server/departures/scheduling.js';
+import { getDeparture } from '#server/departures/view.js';
+import { requirePlan } from '#server/accounts/plan/allowance.js';
 import { requireMailer } from './mailer.js';
 import { listMessageLog, listRecipients, mailBookings } from './queries.js';
 

@@ -1,14 +1,14 @@
 import groupBy from 'lodash/groupBy.js';
 import { z } from 'zod';
-import { planAllows } from '#domain/plan.js';
-import { publicLink } from '#domain/schemas/accounts.js';
-import { text } from '#domain/schemas/fields.js';
+import { planAllows } from '#domain/accounts/plan.js';
+import { publicLink } from '#domain/accounts/schemas.js';
+import { text } from '#domain/fields.js';
 import { formatDay, formatInstant } from '#domain/time.js';
-import { randomCode } from '../accounts/secrets.js';
-import { comingDays } from '../departures/view.js';
-import { notFound } from '../http/refusals.js';
-import { sendPage, template } from '../pages/render.js';
-import { requirePlan } from '../plan/allowance.js';
+import { randomCode } from '#server/accounts/secrets.js';
+import { comingDays } from '#server/departures/view.js';
+import { notFound } from '#server/http/refusals.js';
+import { sendPage, template } from '#server/http/pages/render.js';
+import { requirePlan } from '#server/accounts/plan/allowance.js';
 import { findPublishedCompany, listSlots, setPublished, setSlug } from './queries.js';
 
 const DAYS_AHEAD = 60;

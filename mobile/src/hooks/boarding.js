@@ -1,5 +1,5 @@
-import { bookingMatcher } from '#domain/search.js';
-import { isOpen } from '#domain/seats.js';
+import { bookingMatcher } from '#domain/bookings/search.js';
+import { isOpen } from '#domain/bookings/seats.js';
 import { runsOn } from '#domain/time.js';
 import * as boarding from '@/services/boarding';
 import { schedule } from '@/services/departures';

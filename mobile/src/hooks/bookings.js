@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { boatOn, freeSeats } from '#domain/seats.js';
+import { boatOn, freeSeats } from '#domain/bookings/seats.js';
 import * as bookings from '@/services/bookings';
 import { queued, submit, useRead, useWrites } from './behaviours';
 import { device, useWorkspace } from './device';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { buildRoster } from '#domain/roster.js';
+import { buildRoster } from '#domain/crew/roster.js';
 import { KEPT_DAYS } from '#domain/time.js';
 import * as crew from '@/services/crew';
 import { online, queued, recordIn, useRead } from './behaviours';

@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import sumBy from 'lodash/sumBy.js';
 import { use } from 'react';
-import { tally } from '#domain/boarding.js';
+import { tally } from '#domain/boarding/aboard.js';
 import { addDays, KEPT_DAYS, runsBetween, wallClock } from '#domain/time.js';
 import { shareCsv } from '@/platform/share';
 import * as departures from '@/services/departures';

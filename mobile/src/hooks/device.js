@@ -3,7 +3,7 @@ import { getRandomValues } from 'expo-crypto';
 import { createContext, use, useEffect } from 'react';
 import { v4 as uuid } from 'uuid';
 import { create, useStore } from 'zustand';
-import { isOwner } from '#domain/roster.js';
+import { isOwner } from '#domain/crew/roster.js';
 import { toIso, wallClock } from '#domain/time.js';
 import { createDevice } from '@/offline/device';
 import { keepAppOffline, onOtherTabWrite } from '@/platform/browser-shell';

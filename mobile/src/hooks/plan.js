@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { isSubscribed, planAllows } from '#domain/plan.js';
+import { isSubscribed, planAllows } from '#domain/accounts/plan.js';
 import { createBilling } from '@/platform/billing';
 import * as account from '@/services/account';
 import { online, useRead } from './behaviours';

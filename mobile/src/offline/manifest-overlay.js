@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import unionBy from 'lodash/unionBy.js';
-import { withCheckins } from '#domain/boarding.js';
-import { holdsSeats, withTotals } from '#domain/seats.js';
+import { withCheckins } from '#domain/boarding/aboard.js';
+import { holdsSeats, withTotals } from '#domain/bookings/seats.js';
 
 const standingAfterUndo = (party, checkinId) => party.checkins.filter(({ id }) => id !== checkinId);
 

@@ -1,5 +1,5 @@
 // The writes here are queued, so their shapes are stored on devices and later releases must read them.
-import { LEG_NAMES } from '#domain/manifest-text.js';
+import { LEG_NAMES } from '#domain/boarding/manifest-text.js';
 import { changing, read } from './requests';
 
 export const flags = () => read('/flags', ['flag']);

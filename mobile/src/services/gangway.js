@@ -1,8 +1,8 @@
 // Boarding on a device: from a scanned code to a verdict and a queued check-in.
 import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
-import { typedTicketCode } from '#domain/search.js';
-import { judgeScan } from '#domain/verdict.js';
+import { typedTicketCode } from '#domain/bookings/search.js';
+import { judgeScan } from '#domain/boarding/verdict.js';
 import { overlaid } from '@/offline/overlaid';
 import * as boarding from './boarding';
 import * as departures from './departures';

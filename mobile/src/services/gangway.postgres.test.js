@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import pick from 'lodash/pick.js';
 import { expect, test } from 'vitest';
-import { tally } from '#domain/boarding.js';
+import { tally } from '#domain/boarding/aboard.js';
 import { DAY } from '#domain/time.js';
 import { signUp } from '#testing/company.js';
 import { hang, noSignal } from '#testing/device.js';

@@ -1,14 +1,14 @@
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { party } from '#domain/schemas/bookings.js';
-import { boatOn, splitParty } from '#domain/seats.js';
+import { party } from '#domain/bookings/schemas.js';
+import { boatOn, splitParty } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { Awaiting, FormPage, Option } from '@/components';
 import { useBookingWrite, useRefusedBooking } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
 import { useSchemaForm } from '@/hooks/form';
-import { departureScreen } from '../departures/with-manifest';
+import { departureScreen } from '@/components/departures/with-manifest';
 import { PartyFields, partyValues, sayHowFar } from './party-fields';
 import { SeatPicker, TripPicker } from './seat-pickers';
 

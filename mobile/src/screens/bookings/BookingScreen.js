@@ -1,4 +1,4 @@
-import { boatOn, holdsSeats } from '#domain/seats.js';
+import { boatOn, holdsSeats } from '#domain/bookings/seats.js';
 import { count, tripName } from '#domain/words.js';
 import {
   Age,
@@ -14,11 +14,16 @@ import {
 } from '@/components';
 import { editBooking } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
-import { bookingScreen } from '../departures/with-manifest';
-import { AboardControls } from '../manifest/AboardControls';
-import { CheckInButton, NoShowButtons, RebookButton, useAwaited } from '../manifest/PartyActions';
+import { bookingScreen } from '@/components/departures/with-manifest';
+import { AboardControls } from '@/components/boarding/AboardControls';
+import {
+  CheckInButton,
+  NoShowButtons,
+  RebookButton,
+  useAwaited,
+} from '@/components/boarding/PartyActions';
 import { History } from './History';
-import { PartyBadges } from './PartyBadges';
+import { PartyBadges } from '@/components/boarding/PartyBadges';
 import { TicketCard } from './TicketCard';
 
 function OwnerActions({ booking, open }) {

@@ -1,10 +1,10 @@
-import { party } from '#domain/schemas/bookings.js';
-import { holdsSeats } from '#domain/seats.js';
+import { party } from '#domain/bookings/schemas.js';
+import { holdsSeats } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { FormPage } from '@/components';
 import { requireSeats, useBookingWrite } from '@/hooks/bookings';
 import { useSchemaForm } from '@/hooks/form';
-import { bookingScreen } from '../departures/with-manifest';
+import { bookingScreen } from '@/components/departures/with-manifest';
 import { PartyFields, partyValues, sayHowFar } from './party-fields';
 
 function EditBooking({ booking, departure, navigation }) {

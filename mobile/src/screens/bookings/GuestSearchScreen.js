@@ -3,7 +3,7 @@ import { Awaiting, Empty, Fact, Page, Rows, SearchBox } from '@/components';
 import { useCachedGuests } from '@/hooks/boarding';
 import { useGuestSearch } from '@/hooks/bookings';
 import { useReachable } from '@/hooks/sync';
-import { GuestHit } from './GuestHit';
+import { GuestHit } from '@/components/bookings/GuestHit';
 
 export function GuestSearchScreen({ navigation }) {
   const [typed, setTyped] = useState('');

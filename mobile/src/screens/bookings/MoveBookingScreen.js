@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { boatOn, holdsSeats, suggestBoat } from '#domain/seats.js';
+import { boatOn, holdsSeats, suggestBoat } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
 import { Button, Empty, Loaded, Page } from '@/components';
 import { requireSeats, useBookingWrite } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
-import { departureScreen } from '../departures/with-manifest';
+import { departureScreen } from '@/components/departures/with-manifest';
 import { sayHowFar } from './party-fields';
 import { SeatPicker, TripPicker } from './seat-pickers';
 

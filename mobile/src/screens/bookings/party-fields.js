@@ -1,4 +1,4 @@
-import { MOST_GUESTS } from '#domain/schemas/bookings.js';
+import { MOST_GUESTS } from '#domain/bookings/schemas.js';
 import { StepperField, TextField } from '@/components';
 import { useSession } from '@/hooks/device';
 import { toast } from '@/hooks/feedback';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { freeSeats, isOpen, seatsLeft } from '#domain/seats.js';
+import { freeSeats, isOpen, seatsLeft } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
 import { Capped, Loaded, Option, Pager, Section, Text } from '@/components';
 import { useDeparturesOn } from '@/hooks/departures';

@@ -1,12 +1,12 @@
-import { personWarnings } from '#domain/crew-warnings.js';
-import { activePeople } from '#domain/roster.js';
-import { boatCrew } from '#domain/schemas/crew.js';
+import { personWarnings } from '#domain/crew/warnings.js';
+import { activePeople } from '#domain/crew/roster.js';
+import { boatCrew } from '#domain/crew/schemas.js';
 import { tripName } from '#domain/words.js';
 import { Fact, FormPage, PageOnce } from '@/components';
 import { setCrew, useRotaFor } from '@/hooks/crew';
 import { ask } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
-import { tripBoatScreen } from '../departures/with-manifest';
+import { tripBoatScreen } from '@/components/departures/with-manifest';
 import { CrewPicker } from './CrewPicker';
 
 function Assigning({ departure: trip, boat, roster, params, navigation }) {

@@ -1,9 +1,9 @@
 import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { absentDuring } from '#domain/crew-warnings.js';
-import { absencesOn } from '#domain/roster.js';
-import { newDaysOff } from '#domain/schemas/crew.js';
+import { absentDuring } from '#domain/crew/warnings.js';
+import { absencesOn } from '#domain/crew/roster.js';
+import { newDaysOff } from '#domain/crew/schemas.js';
 import { datesBetween, monthOf, runsOn, weekdayOf, WEEKDAYS } from '#domain/time.js';
 import { count, firstFew, tripName } from '#domain/words.js';
 import {

@@ -1,5 +1,5 @@
-import { dueWarning } from '#domain/dated-items.js';
-import { activePeople } from '#domain/roster.js';
+import { dueWarning } from '#domain/fleet/dated-items.js';
+import { activePeople } from '#domain/crew/roster.js';
 import { tripName } from '#domain/words.js';
 import {
   AddButton,
@@ -20,7 +20,7 @@ import {
 import { useRota } from '@/hooks/crew';
 import { useNow, useSession } from '@/hooks/device';
 import { MemberHeadline } from './MemberHeadline';
-import { comingDuties } from './MyTrips';
+import { comingDuties } from '@/components/crew/MyTrips';
 
 function MemberCard({ person, onPress }) {
   const { today } = useSession();

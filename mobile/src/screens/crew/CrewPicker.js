@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { canSkipper, crewOf } from '#domain/roster.js';
+import { canSkipper, crewOf } from '#domain/crew/roster.js';
 import { Capped, Fact, Option, Section } from '@/components';
 
 /** Sets a form's captainId and deckhandIds. With `warningsFor(person, post)`, free people come first. */

@@ -1,10 +1,10 @@
-import { ROLES, STAFF_ROLES } from '#domain/roster.js';
-import { memberChanges, newMember } from '#domain/schemas/crew.js';
+import { ROLES, STAFF_ROLES } from '#domain/crew/roster.js';
+import { memberChanges, newMember } from '#domain/crew/schemas.js';
 import { ChipsField, FormPage, Text, TextField } from '@/components';
 import { saveMember, saveOwnDetails, useMember } from '@/hooks/crew';
 import { useSession } from '@/hooks/device';
 import { useSchemaForm } from '@/hooks/form';
-import { recordForm } from '../record-form';
+import { recordForm } from '@/components/record-form';
 import { roleOptions } from './MemberHeadline';
 
 function MemberForm({ record: person, navigation }) {

@@ -1,5 +1,5 @@
 import capitalize from 'lodash/capitalize.js';
-import { absenceHours, absencesOn } from '#domain/roster.js';
+import { absenceHours, absencesOn } from '#domain/crew/roster.js';
 import { runsOn } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Badge, Headline } from '@/components';

@@ -1,4 +1,4 @@
-import { absenceHours, minutesWorked } from '#domain/roster.js';
+import { absenceHours, minutesWorked } from '#domain/crew/roster.js';
 import { formatDay, WEEKDAYS, weekOf } from '#domain/time.js';
 import {
   Age,
@@ -17,9 +17,9 @@ import {
 import { derived, recordIn } from '@/hooks/behaviours';
 import { addInvite, removeMember, useDaysOff, useRota } from '@/hooks/crew';
 import { useNow, useSession } from '@/hooks/device';
-import { DatedItems } from '../fleet/DatedItems';
+import { DatedItems } from '@/components/fleet/DatedItems';
 import { asHours, MemberHeadline } from './MemberHeadline';
-import { comingDuties, Duties } from './MyTrips';
+import { comingDuties, Duties } from '@/components/crew/MyTrips';
 
 function DaysOff({ person, daysOff }) {
   const weekly = WEEKDAYS.filter(({ value }) => person.weeklyDaysOff.includes(value)).map(

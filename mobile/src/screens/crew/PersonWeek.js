@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { crewWarnings } from '#domain/crew-warnings.js';
-import { absenceHours, absencesOn, minutesWorked } from '#domain/roster.js';
-import { isOpen } from '#domain/seats.js';
+import { crewWarnings } from '#domain/crew/warnings.js';
+import { absenceHours, absencesOn, minutesWorked } from '#domain/crew/roster.js';
+import { isOpen } from '#domain/bookings/seats.js';
 import { formatDay, runsOn, WEEKDAYS } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Card, DayCell, Fact, Headline, Row, Stack, Text, WeekLine } from '@/components';
 import { useSession } from '@/hooks/device';
-import { tripHours } from '../departures/TripCard';
-import { CrewFacts } from './CrewFacts';
+import { tripHours } from '@/components/departures/TripCard';
+import { CrewFacts } from '@/components/crew/CrewFacts';
 import { asHours } from './MemberHeadline';
 
 /** One boat on one trip. An Owner's tap goes straight to its crew. */

@@ -20,7 +20,7 @@ import {
 import { together } from '@/hooks/behaviours';
 import { applyProposal, useNames, useProposal, useRota } from '@/hooks/crew';
 import { toast } from '@/hooks/feedback';
-import { tripHours } from '../departures/TripCard';
+import { tripHours } from '@/components/departures/TripCard';
 
 const sailingKey = ({ departureId, boatId }) => departureId + boatId;
 const placeKey = (assignment) => sailingKey(assignment) + assignment.memberId;

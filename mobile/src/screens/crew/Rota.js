@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { crewWarnings } from '#domain/crew-warnings.js';
-import { activePeople } from '#domain/roster.js';
+import { crewWarnings } from '#domain/crew/warnings.js';
+import { activePeople } from '#domain/crew/roster.js';
 import { datesBetween, formatDay, weekOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import {

@@ -1,9 +1,9 @@
-import { boatCrew } from '#domain/schemas/crew.js';
+import { boatCrew } from '#domain/crew/schemas.js';
 import { FormPage, Loaded, Text } from '@/components';
 import { useMembers } from '@/hooks/crew';
 import { setUsualCrew, useBoat } from '@/hooks/fleet';
 import { useSchemaForm } from '@/hooks/form';
-import { recordForm } from '../record-form';
+import { recordForm } from '@/components/record-form';
 import { CrewPicker } from './CrewPicker';
 
 function UsualCrew({ record: boat, navigation }) {

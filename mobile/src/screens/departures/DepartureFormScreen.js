@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { newDeparture, newSeries } from '#domain/schemas/departures.js';
+import { newDeparture, newSeries } from '#domain/departures/schemas.js';
 import { addDays, minutesOf, repeatDates, tripSpan, weekdayOf, WEEKDAYS } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import {
@@ -20,7 +20,7 @@ import { useSession } from '@/hooks/device';
 import { toast } from '@/hooks/feedback';
 import { useBoats } from '@/hooks/fleet';
 import { useSchemaForm } from '@/hooks/form';
-import { BoatsField } from '../fleet/BoatsField';
+import { BoatsField } from '@/components/fleet/BoatsField';
 import { whoIsTold } from './TripActions';
 
 const start = newDeparture.pick({ date: true, time: true });

@@ -1,6 +1,6 @@
-import { isOpen, seatsLeft } from '#domain/seats.js';
+import { isOpen, seatsLeft } from '#domain/bookings/seats.js';
 import { formatInstant, formatWhen } from '#domain/time.js';
-import { ROUGH } from '#domain/weather.js';
+import { ROUGH } from '#domain/departures/weather.js';
 import {
   Age,
   Button,
@@ -17,10 +17,10 @@ import {
 import { useRotaFor } from '@/hooks/crew';
 import { useManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
-import { Manifest } from '../manifest/Manifest';
+import { Manifest } from '@/screens/boarding/Manifest';
 import { TripActions } from './TripActions';
 import { TripBoat } from './TripBoat';
-import { TripHeadline } from './TripCard';
+import { TripHeadline } from '@/components/departures/TripCard';
 
 const TABS = optionsFrom({ trip: 'Boats and crew', manifest: 'Manifest' });
 

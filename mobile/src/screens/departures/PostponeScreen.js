@@ -1,4 +1,4 @@
-import { postponement } from '#domain/schemas/departures.js';
+import { postponement } from '#domain/departures/schemas.js';
 import { addDays, formatWhen } from '#domain/time.js';
 import { tripName } from '#domain/words.js';
 import { ChipsField, ClockField, FormPage, optionsFrom, Text } from '@/components';
@@ -7,7 +7,7 @@ import { useSession } from '@/hooks/device';
 import { ask } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
 import { whoIsTold } from './TripActions';
-import { departureScreen } from './with-manifest';
+import { departureScreen } from '@/components/departures/with-manifest';
 
 const REASONS = optionsFrom({ weather: 'Weather', other: 'Other' });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOpen } from '#domain/seats.js';
+import { isOpen } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
 import { Button, Section } from '@/components';
 import { cancelDeparture } from '@/hooks/departures';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { isLapsedOn } from '#domain/dated-items.js';
-import { groundsBoat } from '#domain/fleet.js';
-import { freeSeats, isOpen } from '#domain/seats.js';
+import { isLapsedOn } from '#domain/fleet/dated-items.js';
+import { groundsBoat } from '#domain/fleet/boats.js';
+import { freeSeats, isOpen } from '#domain/bookings/seats.js';
 import { formatDate } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Badge, Button, Card, Fact, Headline, Meter, Row } from '@/components';
 import { useSession } from '@/hooks/device';
 import { useDatedItems, useFaults } from '@/hooks/fleet';
-import { CrewFacts } from '../crew/CrewFacts';
+import { CrewFacts } from '@/components/crew/CrewFacts';
 
 function Troubles({ departure, boat }) {
   const own = ({ data = [] }) => data.filter(({ boatId }) => boatId === boat.boatId);

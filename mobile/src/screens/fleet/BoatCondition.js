@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
-import { boatOn } from '#domain/seats.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { formatInstant } from '#domain/time.js';
 import { count, tripName } from '#domain/words.js';
 import { Badge, Button, Callout, Capped, Card, Fact, Row, Section, Text } from '@/components';

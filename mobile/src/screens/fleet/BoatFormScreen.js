@@ -1,9 +1,9 @@
-import { LIMITS } from '#domain/schemas/fields.js';
-import { newBoat } from '#domain/schemas/fleet.js';
+import { LIMITS } from '#domain/fields.js';
+import { newBoat } from '#domain/fleet/schemas.js';
 import { Button, CheckField, ChipsField, FormPage, StepperField, TextField } from '@/components';
 import { deleteBoat, saveBoat, useBoat } from '@/hooks/fleet';
 import { useSchemaForm } from '@/hooks/form';
-import { recordForm } from '../record-form';
+import { recordForm } from '@/components/record-form';
 import { TYPE_OPTIONS } from './BoatHeadline';
 
 const BLANK = {

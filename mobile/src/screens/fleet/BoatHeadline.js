@@ -1,5 +1,5 @@
 import capitalize from 'lodash/capitalize.js';
-import { BOAT_TYPES, boatState } from '#domain/fleet.js';
+import { BOAT_TYPES, boatState } from '#domain/fleet/boats.js';
 import { count } from '#domain/words.js';
 import { Badge, Headline } from '@/components';
 import { useNow } from '@/hooks/device';

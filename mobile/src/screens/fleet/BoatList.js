@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
-import { boatConcerns, tripsOf } from '#domain/fleet.js';
-import { boatOn } from '#domain/seats.js';
+import { boatConcerns, tripsOf } from '#domain/fleet/boats.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import {
   AddButton,

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy.js';
-import { tripsOf } from '#domain/fleet.js';
-import { boatOn } from '#domain/seats.js';
+import { tripsOf } from '#domain/fleet/boats.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import {
   Age,
   Button,
@@ -20,11 +20,11 @@ import { together } from '@/hooks/behaviours';
 import { useNames, useRota } from '@/hooks/crew';
 import { useNow, useSession } from '@/hooks/device';
 import { useBoat, useBoatUse, useFleet } from '@/hooks/fleet';
-import { CrewFacts } from '../crew/CrewFacts';
-import { TripCard } from '../departures/TripCard';
+import { CrewFacts } from '@/components/crew/CrewFacts';
+import { TripCard } from '@/components/departures/TripCard';
 import { BoatCondition } from './BoatCondition';
 import { BoatHeadline } from './BoatHeadline';
-import { DatedItems } from './DatedItems';
+import { DatedItems } from '@/components/fleet/DatedItems';
 
 function Use({ days }) {
   const [trips, guests, seats] = ['trips', 'guests', 'seats'].map((figure) => sumBy(days, figure));

@@ -1,11 +1,11 @@
-import { datedItem } from '#domain/schemas/fleet.js';
+import { datedItem } from '#domain/fleet/schemas.js';
 import { addMonths } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Button, ChipsField, ClockField, FormPage, TextField } from '@/components';
 import { useSession } from '@/hooks/device';
 import { deleteDatedItem, saveDatedItem, useDatedItem } from '@/hooks/fleet';
 import { useSchemaForm } from '@/hooks/form';
-import { recordForm } from '../record-form';
+import { recordForm } from '@/components/record-form';
 
 const REPEATS = [
   { value: null, label: 'Never' },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { gapsBetween, tripsOf } from '#domain/fleet.js';
-import { boatOn } from '#domain/seats.js';
+import { gapsBetween, tripsOf } from '#domain/fleet/boats.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { addDays, HOUR, minutesOf, overlaps, startOfDay, toIso, wallClock } from '#domain/time.js';
 import { Loaded, Page, Pager, Text } from '@/components';
 import { Timeline } from '@/components/Timeline';

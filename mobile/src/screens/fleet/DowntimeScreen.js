@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { newDowntime } from '#domain/schemas/fleet.js';
+import { newDowntime } from '#domain/fleet/schemas.js';
 import { Chips, ClockField, Fact, FormPage, Section, Text, TextField } from '@/components';
 import { useSession } from '@/hooks/device';
 import { addDowntime, useBoat } from '@/hooks/fleet';

@@ -1,4 +1,4 @@
-import { newFault } from '#domain/schemas/fleet.js';
+import { newFault } from '#domain/fleet/schemas.js';
 import { ChipsField, FormPage, TextField } from '@/components';
 import { useSession } from '@/hooks/device';
 import { toast } from '@/hooks/feedback';

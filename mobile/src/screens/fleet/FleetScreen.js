@@ -1,5 +1,5 @@
 import { Chips, optionsFrom } from '@/components';
-import { Activities } from '../activities/Activities';
+import { Activities } from '@/screens/departures/Activities';
 import { CrewList } from '../crew/CrewList';
 import { Rota } from '../crew/Rota';
 import { BoatList } from './BoatList';

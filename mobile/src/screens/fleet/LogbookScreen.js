@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { latestCount } from '#domain/boarding.js';
-import { LOGBOOK_PAGE } from '#domain/fleet.js';
-import { headCountText } from '#domain/manifest-text.js';
-import { boatOn } from '#domain/seats.js';
+import { latestCount } from '#domain/boarding/aboard.js';
+import { LOGBOOK_PAGE } from '#domain/fleet/boats.js';
+import { headCountText } from '#domain/boarding/manifest-text.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { Age, Awaiting, Button, Empty, Fact, Page, Rows } from '@/components';
 import { useSession } from '@/hooks/device';
 import { useBoat, useLogbook } from '@/hooks/fleet';
-import { CrewFacts } from '../crew/CrewFacts';
-import { TripCard } from '../departures/TripCard';
+import { CrewFacts } from '@/components/crew/CrewFacts';
+import { TripCard } from '@/components/departures/TripCard';
 
 function Entry({ trip, boat }) {
   const { timeZone } = useSession();

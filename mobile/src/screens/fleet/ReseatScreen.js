@@ -3,8 +3,8 @@ import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
-import { groundsBoat, whyNotFree } from '#domain/fleet.js';
-import { boatOn } from '#domain/seats.js';
+import { groundsBoat, whyNotFree } from '#domain/fleet/boats.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { count, tripName } from '#domain/words.js';
 import {
   Button,
@@ -22,9 +22,9 @@ import {
 } from '@/components';
 import { toast } from '@/hooks/feedback';
 import { reseat, useFleet, useReseating } from '@/hooks/fleet';
-import { GuestLine } from '../bookings/GuestLine';
-import { tripBoatScreen } from '../departures/with-manifest';
-import { describeBoat } from './BoatsField';
+import { GuestLine } from '@/components/bookings/GuestLine';
+import { tripBoatScreen } from '@/components/departures/with-manifest';
+import { describeBoat } from '@/components/fleet/BoatsField';
 
 const guestsIn = (parties) => sumBy(parties, 'partySize');
 

@@ -1,0 +1,72 @@
+import { passwordChange, passwordReset, resetRequest } from '#domain/accounts/schemas.js';
+import { signInAs } from '../identity.js';
+import { hashPassword, passwordMatches } from '../secrets.js';
+import { getRecord } from '#server/db/records.js';
+import { invalid } from '#server/http/refusals.js';
+import { requireMailer } from '#server/messages/mailer.js';
+import { issueResetCode, redeemResetCode, RESET_MINUTES, setPassword } from './queries.js';
+
+const resetLetter = (to, code) => ({
+  to,
+  subject: 'Your password reset code',
+  text:
+    `Your code is ${code}\n\nEnter it in the app within ${RESET_MINUTES} minutes. ` +
+    'If you did not ask for it, your password stays as it is.',
+});
+
+export const routes = [
+  {
+    call: 'PUT /me/password',
+    summary: 'Change one’s password and end one’s other sign-ins',
+    access: 'member',
+    body: passwordChange,
+    // A wrong guess must stay counted, so this cannot be one transaction.
+    unlocked: () => true,
+    async handle(ctx) {
+      const { id, email, passwordHash } = await getRecord(ctx, 'members', ctx.member.id);
+      await ctx.parts.limits.guess(ctx.req.ip, email, async () => {
+        if (await passwordMatches(ctx.body.currentPassword, passwordHash)) return;
+        throw invalid({ currentPassword: 'That is not your password' });
+      });
+      await setPassword(
+        ctx.db,
+        id,
+        await hashPassword(ctx.body.password),
+        ctx.req.session.tokenHash,
+      );
+      ctx.announce('access');
+    },
+  },
+  {
+    call: 'POST /auth/reset-code',
+    summary: 'Email a reset code, if that address has an account',
+    access: 'anyone',
+    body: resetRequest,
+    async handle(ctx) {
+      const { email } = ctx.body;
+      const mailer = requireMailer(ctx);
+      await ctx.parts.limits.resetMail(email);
+      const reset = await issueResetCode(ctx.db, email);
+      if (!reset) return;
+      // Not awaited, or the wait would tell a stranger that the account exists.
+      mailer
+        .send(reset.company, resetLetter(email, reset.code))
+        .catch((err) => ctx.parts.log.warn({ err }, 'A reset code was not sent'));
+    },
+  },
+  {
+    call: 'POST /auth/reset',
+    summary: 'Set a new password with a reset code, and sign in',
+    access: 'anyone',
+    body: passwordReset,
+    handle: (ctx) =>
+      ctx.parts.limits.guess(ctx.req.ip, `reset ${ctx.body.email}`, async () => {
+        const { email, code, password } = ctx.body;
+        const member = await redeemResetCode(ctx.db, email, code);
+        if (!member) throw invalid({ code: 'That code is wrong or has expired' });
+        await setPassword(ctx.db, member.id, await hashPassword(password));
+        ctx.announce('access');
+        return signInAs(ctx, member);
+      }),
+  },
+];

@@ -1,0 +1,21 @@
+import { isSubscribed, PLAN_MESSAGES, planAllows } from '#domain/accounts/plan.js';
+import { addDays, monthOf, startOfDay, wallClock } from '#domain/time.js';
+import { Refusal } from '#server/http/refusals.js';
+import { countUsage } from './queries.js';
+
+export const subscribed = ({ company, now }) => isSubscribed(company.entitlement, now);
+
+/** What counts against the free plan, with the bookings of the local month around `at`. */
+export function usage(ctx, at = ctx.now) {
+  const { timeZone } = ctx.company;
+  const { from, to } = monthOf(wallClock(at, timeZone).date);
+  return countUsage(ctx, startOfDay(from, timeZone), startOfDay(addDays(to, 1), timeZone));
+}
+
+/** Called after a thing is added, in the same transaction, which a refusal undoes. */
+export async function requirePlan(ctx, thing, at) {
+  if (subscribed(ctx)) return;
+  const total = (await usage(ctx, at))[thing];
+  if (planAllows(ctx.company.entitlement, ctx.now, thing, total)) return;
+  throw new Refusal(402, 'plan_limit', PLAN_MESSAGES[thing], { limit: thing });
+}

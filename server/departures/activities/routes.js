@@ -1,0 +1,36 @@
+import { activityChanges, newActivity } from '#domain/departures/schemas.js';
+import { getRecord, getRecords, insertRecord, updateRecord } from '#server/db/records.js';
+import { requirePlan } from '#server/accounts/plan/allowance.js';
+import { listActivities } from './queries.js';
+
+export const routes = [
+  { call: 'GET /activities', summary: 'List activities', access: 'member', handle: listActivities },
+  {
+    call: 'POST /activities',
+    summary: 'Add an activity',
+    access: 'owner',
+    body: newActivity,
+    status: 201,
+    async handle(ctx) {
+      await getRecords(ctx, 'boats', ctx.body.defaultBoatIds ?? []);
+      const activity = await insertRecord(ctx, 'activities', ctx.body);
+      await requirePlan(ctx, 'activities');
+      ctx.announce('activity', { id: activity.id });
+      return activity;
+    },
+  },
+  {
+    call: 'PATCH /activities/:id',
+    summary: 'Edit or retire an activity, leaving its departures as they are',
+    access: 'owner',
+    body: activityChanges,
+    async handle(ctx) {
+      const { id, retired } = await getRecord(ctx, 'activities', ctx.params.id);
+      await getRecords(ctx, 'boats', ctx.body.defaultBoatIds ?? []);
+      const activity = await updateRecord(ctx, 'activities', id, ctx.body);
+      if (retired && !activity.retired) await requirePlan(ctx, 'activities');
+      ctx.announce('activity', { id });
+      return activity;
+    },
+  },
+];

@@ -1,8 +1,0 @@
-import { isRough } from '#domain/weather.js';
-
-/** The flag is advice, so a source that fails stops nothing and leaves the flag as it was. */
-export const looksRough = ({ weather, log }, { companyId, startAt, endAt, weatherFlag = false }) =>
-  weather.forecast({ companyId, startAt, endAt }).then(isRough, (err) => {
-    log.warn({ err }, 'The weather source did not answer');
-    return weatherFlag;
-  });
