@@ -7,7 +7,7 @@ import { createDemoCompany, DEMO_PASSWORD, demoEmail } from './company.js';
 const { PORT, HOST } = process.env;
 const server = await startServer(readSettings({ PORT, HOST, DATA_DIR: './data-demo' }));
 
-if (!(await server.parts.db.row('select 1 from companies limit 1'))) {
+if (!(await server.deps.db.row('select 1 from companies limit 1'))) {
   await createDemoCompany(server.url, {
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });

@@ -21,7 +21,7 @@ export async function workOffline(owner) {
     [1, 1],
     [1, 0],
   ])
-    await phone.gangway.setAboard(party(index), guests);
+    await phone.scanner.setAboard(party(index), guests);
   const days = { memberId: member.id, dates: [trip.date] };
   for (const write of [
     bookings.edit(party(2), { status: 'cancelled' }),

@@ -30,7 +30,7 @@ const server = await startServer(readSettings({ PORT: 0, DATA_DIR }));
 const { owner, rows } = await createFullCompany(server);
 keep('rows.json', JSON.stringify(rows));
 keep('device.json', JSON.stringify(await workOffline(owner)));
-await writeBackup(server.parts.db, path.join(folder, 'company.backup'));
+await writeBackup(server.deps.db, path.join(folder, 'company.backup'));
 await server.stop();
 keep(
   'database.tar',

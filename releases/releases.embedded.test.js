@@ -22,7 +22,7 @@ describe.each(fs.readdirSync(import.meta.dirname).filter((name) => /^\d/.test(na
 
     async function serveWhole(DATA_DIR) {
       const server = await testServer({ DATA_DIR });
-      expect(await rowsOf(server.parts.db, rows.companies[0].id)).toMatchObject(rows);
+      expect(await rowsOf(server.deps.db, rows.companies[0].id)).toMatchObject(rows);
       return server;
     }
 

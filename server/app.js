@@ -15,7 +15,7 @@ import { localWeather } from './departures/weather/local-source.js';
 
 const SHUTDOWN_GRACE_MS = 3000;
 
-/** Wires the parts together, migrates and listens. */
+/** Builds the dependencies that routes and jobs share, migrates and listens. */
 export async function startServer(
   settings,
   { log = createLog(settings), weather = localWeather(settings) } = {},
@@ -23,7 +23,7 @@ export async function startServer(
   const db = await openDatabase(settings, log);
   await migrate(db);
 
-  const parts = {
+  const deps = {
     settings,
     log,
     db,
@@ -31,23 +31,23 @@ export async function startServer(
     sessions: createSessions(db),
     mailer: createMailer(settings),
   };
-  parts.bookingBatches = createBookingBatches(parts);
-  parts.limits = createLimits(parts);
-  parts.live = createLive(parts);
+  deps.bookingBatches = createBookingBatches(deps);
+  deps.limits = createLimits(deps);
+  deps.live = createLive(deps);
 
-  const server = createHttpServer(createExpressApp(routes, parts));
-  parts.live.attach(server);
+  const server = createHttpServer(createExpressApp(routes, deps));
+  deps.live.attach(server);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
-  const stopJobs = startJobs(jobs, parts);
+  const stopJobs = startJobs(jobs, deps);
 
   const { address, family, port } = server.address();
   return {
     url: `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`,
-    parts,
+    deps,
     /** Lets requests and mail that are under way finish. */
     async stop() {
       const impatience = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-      await Promise.all([parts.live.close(), stopJobs()]);
+      await Promise.all([deps.live.close(), stopJobs()]);
       clearTimeout(impatience);
       await db.close();
     },

@@ -1,20 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Runs each job now and then after each pause. A job that gives true has more to do at once. */
-export function startJobs(jobs, parts) {
+export function startJobs(jobs, deps) {
   const stopping = new AbortController();
   const { signal } = stopping;
 
   async function repeat(job) {
     while (!signal.aborted) {
       const more = await job
-        .run(parts)
-        .catch((err) => parts.log.error({ err, job: job.name }, 'A job failed'));
+        .run(deps)
+        .catch((err) => deps.log.error({ err, job: job.name }, 'A job failed'));
       if (more !== true) await sleep(job.every, null, { signal }).catch(() => {});
     }
   }
 
-  const running = jobs.filter((job) => job.when?.(parts.settings) ?? true).map(repeat);
+  const running = jobs.filter((job) => job.when?.(deps.settings) ?? true).map(repeat);
   return () => {
     stopping.abort();
     return Promise.all(running);

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { holdsSeats } from '#domain/bookings/seats.js';
 import { bookings } from '#testing/device.js';
 
-function anyParty({ phone, trips, dice }, suits) {
-  const parties = phone.manifest(dice.pick(trips)).bookings;
-  return dice.pick(parties.filter((party) => !party.refusal && suits(party)));
+function anyParty({ phone, trips, random }, suits) {
+  const parties = phone.manifest(random.pick(trips)).bookings;
+  return random.pick(parties.filter((party) => !party.refusal && suits(party)));
 }
 
 const withParty = (suits, act) => async (scene) => {
@@ -20,34 +20,34 @@ const editing = (suits, editsFor) =>
     scene.phone.enqueue(bookings.edit(party, { ...editsFor(scene), notes: randomUUID() })),
   );
 
-function book({ phone, trips, dice }) {
-  const trip = dice.pick(trips);
-  return phone.book({ ...trip, boats: [dice.pick(trip.boats)] }, dice.upTo(5), randomUUID());
+function book({ phone, trips, random }) {
+  const trip = random.pick(trips);
+  return phone.book({ ...trip, boats: [random.pick(trip.boats)] }, random.upTo(5), randomUUID());
 }
 
 const board = withParty(
   (party) => holdsSeats(party) && party.guestsAboard < party.partySize,
-  async ({ phone: { gangway }, dice }, party) =>
+  async ({ phone: { scanner }, random }, party) =>
     party.ticketCode && party.guestsAboard === 0
-      ? (await gangway.scan(party.ticketCode)).stored
-      : gangway.setAboard(party, dice.upTo(party.partySize)),
+      ? (await scanner.scan(party.ticketCode)).stored
+      : scanner.setAboard(party, random.upTo(party.partySize)),
 );
 
 const undo = withParty(
   (party) => party.guestsAboard > 0,
-  ({ phone }, party) => phone.gangway.setAboard(party, 0),
+  ({ phone }, party) => phone.scanner.setAboard(party, 0),
 );
 
-function elsewhere({ trips, dice }) {
-  const { id, boats } = dice.pick(trips);
-  return { departureId: id, boatId: dice.pick(boats).boatId };
+function elsewhere({ trips, random }) {
+  const { id, boats } = random.pick(trips);
+  return { departureId: id, boatId: random.pick(boats).boatId };
 }
 
 export const STAFF_ACTIONS = { book, board, undo };
 export const OWNER_ACTIONS = {
   ...STAFF_ACTIONS,
   move: editing(holdsSeats, elsewhere),
-  resize: editing(holdsSeats, ({ dice }) => ({ partySize: dice.upTo(8) })),
+  resize: editing(holdsSeats, ({ random }) => ({ partySize: random.upTo(8) })),
   cancel: editing(holdsSeats, () => ({ status: 'cancelled' })),
   restore: editing(
     (party) => !holdsSeats(party),

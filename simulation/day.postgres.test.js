@@ -1,14 +1,14 @@
 import { afterAll, expect, test } from 'vitest';
 import { removeScratchFolders } from '#testing/scratch.js';
 import { simulateDay } from './day.js';
-import { openHarbour } from './harbour.js';
+import { startDeployment } from './deployment.js';
 
-const harbour = await openHarbour();
-afterAll(() => harbour.close().then(removeScratchFolders));
+const deployment = await startDeployment();
+afterAll(() => deployment.close().then(removeScratchFolders));
 
 test('a day of faults breaks no promise', { timeout: 120_000 }, async () => {
   const counts = {};
-  expect(await simulateDay(harbour, { seed: 1, operations: 600, counts })).toEqual([]);
+  expect(await simulateDay(deployment, { seed: 1, operations: 600, counts })).toEqual([]);
   for (const event of [
     'accepted writes',
     'refused writes',
@@ -20,6 +20,6 @@ test('a day of faults breaks no promise', { timeout: 120_000 }, async () => {
 });
 
 test('control: without idempotency, writes are doubled', { timeout: 120_000 }, async () => {
-  const faults = await simulateDay(harbour, { seed: 1, operations: 300, idempotency: false });
+  const faults = await simulateDay(deployment, { seed: 1, operations: 300, idempotency: false });
   expect(faults).toContain('A write (book) was doubled: POST /bookings');
 });

@@ -13,11 +13,11 @@ export function createNetwork({ urls, idempotency, note }) {
   const strays = [];
   let calm = false;
 
-  const fetchWith = (dice) => async (url, request) => {
-    const happens = (fault, odds) => !calm && dice.chance(odds) && note(fault);
+  const fetchWith = (random) => async (url, request) => {
+    const happens = (fault, odds) => !calm && random.chance(odds) && note(fault);
     async function deliver(signal) {
       const { pathname, search } = new URL(url);
-      const reply = await fetch(dice.pick(urls) + pathname + search, {
+      const reply = await fetch(random.pick(urls) + pathname + search, {
         ...(idempotency ? request : anonymous(request)),
         signal,
       });
@@ -26,14 +26,14 @@ export function createNetwork({ urls, idempotency, note }) {
 
     if (request.method !== 'GET' && happens('repeated requests', 0.05))
       strays.push(
-        sleep(dice.upTo(dice.pick([2, 1000])))
+        sleep(random.upTo(random.pick([2, 1000])))
           .then(deliver)
           .catch(() => {}),
       );
     if (happens('lost requests', 0.04)) return noSignal();
-    if (happens('delayed requests', 0.05)) await sleep(dice.upTo(100));
+    if (happens('delayed requests', 0.05)) await sleep(random.upTo(100));
     const reply = await deliver(request.signal);
-    if (happens('delayed replies', 0.05)) await sleep(dice.upTo(100));
+    if (happens('delayed replies', 0.05)) await sleep(random.upTo(100));
     return happens('lost replies', 0.04) ? noSignal() : reply;
   };
 

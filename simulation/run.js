@@ -1,6 +1,6 @@
 import { register } from 'node:module';
 import { parseArgs } from 'node:util';
-import { openHarbour } from './harbour.js';
+import { startDeployment } from './deployment.js';
 
 register('#testing/app-modules.js', import.meta.url);
 const { simulateDay } = await import('./day.js');
@@ -15,11 +15,11 @@ const { values } = parseArgs({
   },
 });
 
-const harbour = await openHarbour();
+const deployment = await startDeployment();
 const counts = {};
 try {
   for (let day = 1, left = Number(values.operations); left > 0; day++, left -= A_DAY) {
-    const faults = await simulateDay(harbour, {
+    const faults = await simulateDay(deployment, {
       seed: [values.seed, day],
       operations: Math.min(left, A_DAY),
       idempotency: !values['without-idempotency'],
@@ -32,5 +32,5 @@ try {
   }
   console.table(counts);
 } finally {
-  await harbour.close();
+  await deployment.close();
 }

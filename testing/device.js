@@ -1,11 +1,11 @@
-// The app's own queue, cache and gangway, with no screen. Needs the `@/` alias.
+// The app's own queue, cache and scanner, with no screen. Needs the `@/` alias.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createDevice } from '@/offline/device';
 import * as bookings from '@/services/bookings';
 import * as departures from '@/services/departures';
-import { createGangway } from '@/services/gangway';
-import { standingReads } from '@/services/standing-reads';
+import { createScanner } from '@/services/scanner';
+import { alwaysCached } from '@/services/always-cached';
 
 export { bookings };
 
@@ -60,7 +60,7 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
 
     /** Whether the device has a current answer to all that it keeps. */
     isFresh() {
-      const { client, optionsFor, standingReads: kept } = self.workspace().cache;
+      const { client, optionsFor, alwaysCached: kept } = self.workspace().cache;
       return kept()
         .map((read) => client.getQueryState(optionsFor(read).queryKey))
         .every((state) => state?.data && !state.isInvalidated);
@@ -105,12 +105,12 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
         storage,
         tokenStore: storage,
         newId: randomUUID,
-        standingReads,
+        alwaysCached,
         clock: () => Date.now() + self.skew,
         ...setup,
         fetch: alive((...args) => self.fetch(...args)),
       });
-      self.gangway = createGangway(self.device);
+      self.scanner = createScanner(self.device);
       await self.device.start();
     },
   };

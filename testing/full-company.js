@@ -19,7 +19,7 @@ export async function rowsOf(db, companyId) {
 }
 
 /** The demo company, with a row in every table. */
-export async function createFullCompany({ url, parts }, domain) {
+export async function createFullCompany({ url, deps }, domain) {
   const people = await createDemoCompany(url, { timeZone: zoneWhereItIs(6), domain });
   const { call, company, member } = people.owner;
   const [booking] = await call('GET /bookings?q=guest0.0');
@@ -30,9 +30,9 @@ export async function createFullCompany({ url, parts }, domain) {
   );
   await call('POST /checkins', { bookingId: booking.id, admitted: true });
   await call('POST /downtimes', { boatId: booking.boatId, reason: 'Engine' });
-  await issueResetCode(parts.db, member.email);
+  await issueResetCode(deps.db, member.email);
 
-  const rows = await rowsOf(parts.db, company.id);
+  const rows = await rowsOf(deps.db, company.id);
   const empty = Object.keys(rows).filter((table) => rows[table].length === 0);
   if (empty.length) throw new Error(`Give the full company a row in: ${empty}`);
   return { ...people, rows };

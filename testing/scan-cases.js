@@ -55,9 +55,9 @@ export async function scanCases(owner) {
     ['unknown', 'red', '2222222222222222'],
     ['unknown', 'red', `https://example.com/\0${'x'.repeat(7000)}`],
   ];
-  return rows.map(([reason, result, code, gangway = {}]) => ({
+  return rows.map(([reason, result, code, target = {}]) => ({
     code,
-    gangway,
+    target,
     verdict: { result, reason },
   }));
 }

@@ -28,5 +28,5 @@ export async function testServer(settings = {}, replacements = {}) {
     replacements,
   );
   running.push(server);
-  return { ...server, sql: server.parts.db.rows };
+  return { ...server, sql: server.deps.db.rows };
 }

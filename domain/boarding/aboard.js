@@ -4,11 +4,11 @@ import sumBy from 'lodash/sumBy.js';
 import { holdsSeats } from '../bookings/seats.js';
 
 /**
- * A party with what follows from its standing check-ins. Each check-in says how many of the party
+ * A party with what follows from its active check-ins. Each check-in says how many of the party
  * are aboard in all, so the result is the same in any order and a ticket admitted twice counts once.
  */
-export function withCheckins(party, standing) {
-  const checkins = sortBy(standing, 'checkedInAt', 'id');
+export function withCheckins(party, active) {
+  const checkins = sortBy(active, 'checkedInAt', 'id');
   return {
     ...party,
     checkins,

@@ -7,9 +7,9 @@ export const describeSession = async (ctx) => ({
   member: await getMember(ctx, ctx.member.id),
   company: await getCompany(ctx),
   server: {
-    mailReady: Boolean(ctx.parts.mailer),
-    liveForecast: ctx.parts.weather.live,
-    publicUrl: ctx.parts.settings.PUBLIC_URL ?? null,
+    mailReady: Boolean(ctx.deps.mailer),
+    liveForecast: ctx.deps.weather.live,
+    publicUrl: ctx.deps.settings.PUBLIC_URL ?? null,
   },
 });
 

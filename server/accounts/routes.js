@@ -46,7 +46,7 @@ export const routes = [
     access: 'anyone',
     body: schemas.signIn,
     handle: (ctx) =>
-      ctx.parts.limits.guess(ctx.req.ip, ctx.body.email, async () => {
+      ctx.deps.limits.guess(ctx.req.ip, ctx.body.email, async () => {
         const login = await findLogin(ctx.db, ctx.body.email);
         if (await passwordMatches(ctx.body.password, login?.passwordHash))
           return signInAs(ctx, login);
@@ -60,7 +60,7 @@ export const routes = [
     body: schemas.join,
     status: 201,
     handle: (ctx) =>
-      ctx.parts.limits.guess(ctx.req.ip, null, async () => {
+      ctx.deps.limits.guess(ctx.req.ip, null, async () => {
         const login = await newLogin(ctx.body);
         const member = await ctx.db.transaction((db) => joinCompany(db, ctx.body.code, login));
         ctx.announce('member', { id: member.id });

@@ -24,7 +24,7 @@ async function book(ctx, wanted) {
   return booking;
 }
 
-const changing = (changesFor, options) => async (ctx) => {
+const editHandler = (changesFor, options) => async (ctx) => {
   const booking = await getBooking(ctx, ctx.params.id);
   await changeBooking(ctx, booking, changesFor(ctx, booking), options);
   return getBooking(ctx, booking.id);
@@ -80,20 +80,20 @@ export const routes = [
     summary: 'Edit, move, cancel or restore a booking',
     access: 'owner',
     body: schemas.bookingChanges,
-    handle: changing((ctx) => ctx.body),
+    handle: editHandler((ctx) => ctx.body),
   },
   {
     call: 'PUT /bookings/:id/no-show',
     summary: 'Mark a party as not having come. It keeps its seats',
     access: 'member',
     body: noShow,
-    handle: changing((ctx) => ctx.body),
+    handle: editHandler((ctx) => ctx.body),
   },
   {
     call: 'POST /bookings/:id/release',
     summary: 'Cancel a no-show without an email, to free its seats',
     access: 'owner',
-    handle: changing(
+    handle: editHandler(
       (_ctx, booking) => {
         if (isNoShow(booking)) return { status: 'cancelled' };
         throw conflict('not_no_show', 'That party has boarded or is no longer a no-show.');

@@ -6,24 +6,24 @@ import { searchText } from '#domain/bookings/search.js';
 import { randomCode } from '#server/accounts/secrets.js';
 import { insertBookings } from './queries.js';
 
-const saveAlone = async (parts, row) => (await insertBookings(parts, [row]))[0];
+const saveAlone = async (deps, row) => (await insertBookings(deps, [row]))[0];
 
 /** Bookings that arrive together share one statement, and so one wait for the disk. */
-export function createBookingBatches(parts) {
+export function createBookingBatches(deps) {
   async function save(rows) {
     try {
-      const saved = keyBy(await insertBookings(parts, rows), 'ticketCode');
+      const saved = keyBy(await insertBookings(deps, rows), 'ticketCode');
       return rows.map((row) => saved[row.ticket_code]);
     } catch (error) {
       // One full boat fails the whole statement, so each is then given an answer of its own.
-      return rows.length === 1 ? [error] : rows.map((row) => saveAlone(parts, row));
+      return rows.length === 1 ? [error] : rows.map((row) => saveAlone(deps, row));
     }
   }
   return new DataLoader(save, { cache: false, maxBatchSize: 16 });
 }
 
 /** Gives nothing for a repeated request. */
-export async function saveBooking({ db, company, member, parts, writeKey }, booking) {
+export async function saveBooking({ db, company, member, deps, writeKey }, booking) {
   const row = {
     id: booking.id,
     company_id: company.id,
@@ -40,9 +40,9 @@ export async function saveBooking({ db, company, member, parts, writeKey }, book
     created_at: booking.createdAt,
     write_key: writeKey,
   };
-  const inTransaction = db !== parts.db;
+  const inTransaction = db !== deps.db;
   const saved = await (inTransaction
-    ? saveAlone({ ...parts, db }, row)
-    : parts.bookingBatches.load(row));
+    ? saveAlone({ ...deps, db }, row)
+    : deps.bookingBatches.load(row));
   return saved && withCheckins(saved, []);
 }

@@ -4,7 +4,7 @@ import { bookingFor, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { saveBooking } from './saving.js';
 
-const { url, parts, sql } = await testServer();
+const { url, deps, sql } = await testServer();
 
 /** A company with one trip. Bookings that it starts in the same tick go as one batch. */
 async function desk() {
@@ -12,7 +12,7 @@ async function desk() {
   const trip = await owner.addTrip();
   const save = (partySize, id = randomUUID()) =>
     saveBooking(
-      { ...owner, parts, db: parts.db },
+      { ...owner, deps, db: deps.db },
       bookingFor(trip, partySize, { id, createdAt: new Date() }),
     );
   return { owner, trip, save };
@@ -48,7 +48,7 @@ test('a full boat refuses only the party that does not fit', async () => {
 test('a locked boat holds up only its own bookings', async () => {
   const [locked, free] = [await desk(), await desk()];
   let waiting;
-  await parts.db.transaction(async (db) => {
+  await deps.db.transaction(async (db) => {
     await db.rows('select from departure_boats where departure_id = $1 for update', [
       locked.trip.id,
     ]);

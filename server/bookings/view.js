@@ -6,7 +6,7 @@ export const BOOKING_COLUMNS = `b.id, b.departure_id, b.boat_id, b.ticket_code, 
   b.guest_email, b.guest_phone, b.party_size, b.notes, b.status, b.no_show, b.last_reminder_at`;
 
 /** The check-ins `c` that stand on a departure `d`, and how they are listed. */
-export const STANDING_CHECKINS = `checkins c
+export const ACTIVE_CHECKINS = `checkins c
   where c.departure_id = d.id and not c.undone and c.checked_in_at >= d.boarding_from`;
 export const CHECKIN_LIST = `json_agg(json_build_object('id', c.id, 'guests', c.guests,
   'checkedInAt', iso(c.checked_in_at), 'memberId', c.member_id,
@@ -15,7 +15,7 @@ export const CHECKIN_LIST = `json_agg(json_build_object('id', c.id, 'guests', c.
 // The company is checked on the departure, or the planner reads the index of all its bookings.
 const SELECT = `
   select ${BOOKING_COLUMNS},
-    (select ${CHECKIN_LIST} from ${STANDING_CHECKINS} and c.booking_id = b.id) as checkins
+    (select ${CHECKIN_LIST} from ${ACTIVE_CHECKINS} and c.booking_id = b.id) as checkins
   from bookings b join departures d on d.id = b.departure_id
   where d.company_id = $1`;
 

@@ -23,7 +23,7 @@ export async function beginMove(ctx, departure, { date, time, reason }) {
   await freeBoats(ctx, [departure.id]);
   await updateRecord(ctx, 'departures', departure.id, {
     ...span,
-    weatherFlag: await looksRough(ctx.parts, { ...span, companyId: id }),
+    weatherFlag: await looksRough(ctx.deps, { ...span, companyId: id }),
     ...(reason && { postponedFrom: departure.startAt, postponeReason: reason }),
     ...(date !== departure.date && { boardingFrom: startOfDay(date, timeZone) }),
   });

@@ -6,7 +6,7 @@ import { summariseDays } from './queries.js';
 import { changeBoats, createDepartures, lockDeparture, requireOpen } from './scheduling.js';
 import { comingDays, getDeparture, listDepartures } from './view.js';
 
-const changing = (change) => async (ctx) => {
+const editHandler = (change) => async (ctx) => {
   const { id } = ctx.params;
   await change(ctx, await lockDeparture(ctx, id));
   ctx.announce('departure', { id });
@@ -15,7 +15,7 @@ const changing = (change) => async (ctx) => {
 
 // Boats change between the two halves of a move, so that only the final boats must be free at the
 // final time. A repeated request finds nothing to move, and so tells nobody twice.
-const editDeparture = changing(async (ctx, departure) => {
+const editDeparture = editHandler(async (ctx, departure) => {
   // Guests hold tickets for the old time, so moving their trip is always a postponement.
   const implied = departure.seatsBooked > 0 ? 'other' : undefined;
   const { date = departure.date, time = departure.time, reason = implied, boatIds } = ctx.body;
@@ -82,6 +82,6 @@ export const routes = [
     call: 'POST /departures/:id/cancel',
     summary: 'Cancel a departure and tell its guests and crew',
     access: 'owner',
-    handle: changing(cancelDeparture),
+    handle: editHandler(cancelDeparture),
   },
 ];

@@ -72,7 +72,7 @@ export async function createDepartures(ctx, { activityId, time, boatIds }, dates
       );
       return {
         ...span,
-        weatherFlag: await looksRough(ctx.parts, { ...span, companyId: ctx.company.id }),
+        weatherFlag: await looksRough(ctx.deps, { ...span, companyId: ctx.company.id }),
       };
     }),
   );

@@ -8,13 +8,13 @@ import { createClient } from '../../demo/client.js';
 import { routes } from '#server/areas.js';
 
 const server = await testServer();
-const { url, parts } = server;
+const { url, deps } = server;
 const victim = await createFullCompany(server, 'victim.example');
 const own = await createFullCompany(server, 'own.example');
 const nobody = createClient(url);
 const where = (wanted) => routes.filter(wanted).map((route) => [route.call, route]);
 const victimIsWhole = async () =>
-  expect(await rowsOf(parts.db, victim.owner.company.id)).toEqual(victim.rows);
+  expect(await rowsOf(deps.db, victim.owner.company.id)).toEqual(victim.rows);
 
 test('only these routes are open to visitors, and only these writes to staff', () => {
   const calls = (wanted) => routes.filter(wanted).map(({ call }) => call);
@@ -186,7 +186,7 @@ test('account deletion leaves no row in any table, signs out every device and sp
   );
   await owner.call('DELETE /account', { companyName: ` ${name} ` });
 
-  expect(Object.values(await rowsOf(parts.db, owner.company.id)).flat()).toEqual([]);
+  expect(Object.values(await rowsOf(deps.db, owner.company.id)).flat()).toEqual([]);
   await expect.poll(() => socket.connected).toBe(false);
   expect((await captain.request('GET /session')).status).toBe(401);
   expect(

@@ -28,9 +28,9 @@ function describeAppFile(res, file) {
   res.setHeader('Cache-Control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
 }
 
-export function createExpressApp(routes, parts) {
+export function createExpressApp(routes, deps) {
   const app = express().disable('x-powered-by').disable('etag');
-  app.set('trust proxy', parts.settings.TRUST_PROXY);
+  app.set('trust proxy', deps.settings.TRUST_PROXY);
 
   app.use((_req, res, next) => {
     // Devices set their clocks by this, and know by its absence that a Wi-Fi portal answered.
@@ -41,12 +41,12 @@ export function createExpressApp(routes, parts) {
 
   // Writes get short JSON replies, which need neither compressing nor a browser's guards.
   const [reads, writes] = partition(routes, { method: 'get' });
-  for (const route of writes) mountRoute(app, route, parts);
+  for (const route of writes) mountRoute(app, route, deps);
   app.use(browserGuards, compression({ level: 2 }));
-  for (const route of reads) mountRoute(app, route, parts);
+  for (const route of reads) mountRoute(app, route, deps);
 
   app.get('/health', async (_req, res) => {
-    await parts.db.run('select 1').catch(() => {
+    await deps.db.run('select 1').catch(() => {
       throw new Refusal(503, 'unavailable', 'The database does not answer.');
     });
     res.json({ status: 'ok' });
@@ -62,5 +62,5 @@ export function createExpressApp(routes, parts) {
   app.use(() => {
     throw notFound('There is no such address.');
   });
-  return app.use(answerErrors(parts.log));
+  return app.use(answerErrors(deps.log));
 }

@@ -39,7 +39,7 @@ export async function onlyOnce(ctx, write) {
 export function keepRefusal(ctx, error) {
   const refusal = ctx.writeKey && asRefusal(error);
   if (!refusal || refusal.status === 429) throw error;
-  return ctx.parts.db.row(
+  return ctx.deps.db.row(
     `${KEEP} on conflict (member_id, key) do update set key = excluded.key returning status, reply`,
     valuesOf(ctx, { status: refusal.status, reply: refusal.body }),
   );

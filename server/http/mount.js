@@ -60,11 +60,11 @@ function perform(route, ctx) {
   });
 }
 
-const respond = (route, parts) => async (req, res) => {
+const respond = (route, deps) => async (req, res) => {
   const changes = [];
   const ctx = {
-    parts,
-    db: parts.db,
+    deps,
+    db: deps.db,
     member: req.session?.member,
     company: req.session?.company,
     now: new Date().toISOString(),
@@ -79,10 +79,10 @@ const respond = (route, parts) => async (req, res) => {
   };
   const { status, reply } = await perform(route, ctx).catch((error) => keepRefusal(ctx, error));
   if (!res.headersSent) res.status(status).json(reply ?? {});
-  if (changes.length && status < 400) parts.live.publish(ctx.company.id, changes);
+  if (changes.length && status < 400) deps.live.publish(ctx.company.id, changes);
 };
 
-export function mountRoute(app, route, parts) {
+export function mountRoute(app, route, deps) {
   const readBody = route.body ? [express.json({ limit: route.bodyLimit })] : [];
-  app[route.method](route.path, admit(route, parts), readBody, respond(route, parts));
+  app[route.method](route.path, admit(route, deps), readBody, respond(route, deps));
 }

@@ -31,9 +31,9 @@ export const jobs = [
     name: 'Send queued mail',
     every: 500,
     when: (settings) => Boolean(settings.SMTP_URL),
-    async run(parts) {
-      const messages = await claimDue(parts.db, AT_ONCE);
-      const problems = await Promise.all(messages.map((message) => deliver(parts, message)));
+    async run(deps) {
+      const messages = await claimDue(deps.db, AT_ONCE);
+      const problems = await Promise.all(messages.map((message) => deliver(deps, message)));
       // Drawing tickets for a server that is down would only take time from bookings.
       return messages.length === AT_ONCE && problems.some((problem) => problem !== 'unreachable');
     },

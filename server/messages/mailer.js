@@ -20,7 +20,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM }) {
   };
 }
 
-export function requireMailer({ parts }) {
-  if (!parts.mailer) throw conflict('mail_not_set_up', 'Email is not set up on this server.');
-  return parts.mailer;
+export function requireMailer({ deps }) {
+  if (!deps.mailer) throw conflict('mail_not_set_up', 'Email is not set up on this server.');
+  return deps.mailer;
 }

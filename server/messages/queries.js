@@ -16,7 +16,7 @@ export const queueMailSql = (bookings, condition = 'true') => `
 const queueMail = (condition) => (ctx, value, kind) =>
   ctx.db.rows(queueMailSql('bookings b', `b.company_id = $3 and ${condition}`), [
     kind,
-    Boolean(ctx.parts.mailer),
+    Boolean(ctx.deps.mailer),
     ctx.company.id,
     value,
   ]);
@@ -33,7 +33,7 @@ export const resetReminders = ({ db }, departureId) =>
   );
 
 /** A departure's confirmed parties, with whether each is reminded and whether mail reaches it. */
-export const listRecipients = ({ db, parts }, departureId) =>
+export const listRecipients = ({ db, deps }, departureId) =>
   db.rows(
     `select b.id, b.guest_name, b.guest_phone, b.party_size,
        $2 and b.guest_email is not null as mailable,
@@ -45,7 +45,7 @@ export const listRecipients = ({ db, parts }, departureId) =>
        from messages m where m.booking_id = b.id and m.company_id = b.company_id
      ) mail
      where b.departure_id = $1 and b.status = 'confirmed' order by b.search_text, b.id`,
-    [departureId, Boolean(parts.mailer)],
+    [departureId, Boolean(deps.mailer)],
   );
 
 export const listMessageLog = ({ db }, departureId) =>

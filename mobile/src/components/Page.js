@@ -6,7 +6,7 @@ import { Row, Stack, Text } from './basics';
 import { Button } from './buttons';
 import { Callout } from './cards';
 import { Awaiting } from './states';
-import { SyncBanner } from './SyncBanner';
+import { ConnectionNotice } from './ConnectionNotice';
 import { palette, space, TARGET } from './theme';
 
 const TabHeader = ({ caption, title, actions }) => (
@@ -69,7 +69,7 @@ export function Page({ caption, title, subtitle, actions, pinned, footer, list, 
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Stack gap="tight" style={[styles.header, { paddingTop: insets.top + space.tight }]}>
         <Header {...{ caption, title, subtitle, actions }} />
-        <SyncBanner />
+        <ConnectionNotice />
         {pinned}
       </Stack>
       <Stack grow>
@@ -118,7 +118,7 @@ export function FormPage({ form, saveLabel = 'Save', danger, ...page }) {
 }
 
 /** For a screen that can show nothing until a read has data. `children` is a function of that. */
-export const PageOnce = ({ loaded, title, children }) =>
+export const LoadedPage = ({ loaded, title, children }) =>
   loaded.data ? (
     children(loaded.data)
   ) : (

@@ -1,4 +1,4 @@
-import { PageOnce } from '@/components';
+import { LoadedPage } from '@/components';
 
 /** Makes a screen that adds a record or, given an `id`, edits the one that `useRecord` finds. */
 export const recordForm = (title, useRecord, Form) =>
@@ -6,9 +6,9 @@ export const recordForm = (title, useRecord, Form) =>
     const loaded = useRecord(params.id);
     const form = (record) => <Form {...{ record, params, navigation }} />;
     return params.id ? (
-      <PageOnce loaded={loaded} title={title}>
+      <LoadedPage loaded={loaded} title={title}>
         {form}
-      </PageOnce>
+      </LoadedPage>
     ) : (
       form()
     );

@@ -3,16 +3,16 @@ import { isOpen } from '#domain/bookings/seats.js';
 import { runsOn } from '#domain/time.js';
 import * as boarding from '@/services/boarding';
 import { schedule } from '@/services/departures';
-import { createGangway } from '@/services/gangway';
+import { createScanner } from '@/services/scanner';
 import { online, submit, useRead, useWrites } from './behaviours';
 import { device, useSession } from './device';
 
-const gangway = createGangway(device);
+const scanner = createScanner(device);
 
-export const { scan, admit, setAboard } = gangway;
+export const { scan, admit, setAboard } = scanner;
 
 /** Each boat of each trip that can board today, as options to choose from. */
-export function useGangways() {
+export function useScanTargets() {
   const { today } = useSession();
   const trips = (useRead(schedule()).data ?? []).filter(
     (trip) => isOpen(trip) && runsOn(trip, today),
@@ -21,7 +21,7 @@ export function useGangways() {
     trip.boats.map(({ boatId, name }) => ({
       value: trip.id + boatId,
       label: `${trip.time} ${name}`,
-      gangway: { departureId: trip.id, boatId },
+      target: { departureId: trip.id, boatId },
     })),
   );
 }
@@ -37,7 +37,7 @@ export function useCachedGuests(typed) {
   useWrites(typed !== '');
   if (!typed.trim()) return [];
   const matches = bookingMatcher(typed);
-  return gangway
+  return scanner
     .cachedManifests()
     .flatMap(({ departure, bookings }) =>
       bookings.filter(matches).map((booking) => ({ booking, departure })),

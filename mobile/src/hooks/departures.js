@@ -11,11 +11,11 @@ import { device, useSession, useWorkspace } from './device';
 /** Reads the days that the device keeps anyway if they cover the range, or else `ranged`. */
 export function useKeptDays({ kept, days, ranged }, { from, to }) {
   const { timeZone, today } = useSession();
-  const standing = useRead(kept);
-  const first = standing.fetchedAt ? wallClock(standing.fetchedAt, timeZone).date : today;
+  const cached = useRead(kept);
+  const first = cached.fetchedAt ? wallClock(cached.fetchedAt, timeZone).date : today;
   const covered = from >= first && to < addDays(first, days);
   const other = useRead(ranged, { enabled: !covered });
-  return covered ? standing : other;
+  return covered ? cached : other;
 }
 
 export function useDepartures(range) {

@@ -10,7 +10,7 @@ import { keepAppOffline, onOtherTabWrite } from '@/platform/browser-shell';
 import { serverUrl } from '@/platform/server-address';
 import { tokenStore } from '@/platform/token-store';
 import { onWakeUp } from '@/platform/wake-ups';
-import { standingReads } from '@/services/standing-reads';
+import { alwaysCached } from '@/services/always-cached';
 
 // Not randomUUID, which a browser withholds from a plain HTTP address on the jetty's own network.
 const newId = () => uuid({ random: getRandomValues(new Uint8Array(16)) });
@@ -20,7 +20,7 @@ export const device = createDevice({
   storage: AsyncStorage,
   tokenStore,
   newId,
-  standingReads,
+  alwaysCached,
 });
 
 const useClock = create(() => ({ now: device.now() }));

@@ -5,7 +5,7 @@ import { device, useWorkspace } from './device';
 
 export const useReachable = () => useStore(device.connection.state, (state) => state.reachable);
 
-/** The one state behind the sync banner and the screen of waiting changes. */
+/** The one state behind the connection notice and the screen of waiting changes. */
 export function useSync() {
   const { queue, cache, catchUp } = useWorkspace();
   const writes = useWrites();

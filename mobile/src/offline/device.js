@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
 import { connectLive } from '@/realtime/live-updates';
 import { createConnection } from './connection';
-import { cacheShelf, openWorkspace, queueShelfOf } from './workspace';
+import { cacheStorage, openWorkspace, queueStorageOf } from './workspace';
 
 const DEFAULTS = {
   clock: () => Date.now(),
@@ -16,8 +16,8 @@ const DEFAULTS = {
  * All that the app does below its screens: who is signed in, and their workspace. Storage, network
  * and clock are passed in, so that the simulation runs this same code.
  */
-export function createDevice(parts) {
-  const setup = { ...DEFAULTS, ...parts };
+export function createDevice(dependencies) {
+  const setup = { ...DEFAULTS, ...dependencies };
   const { storage, tokenStore } = setup;
   const connection = createConnection(setup);
   const state = createStore(() => ({
@@ -74,7 +74,7 @@ export function createDevice(parts) {
     await Promise.all([
       tokenStore.removeItem('token'),
       storage.removeItem('identity'),
-      cacheShelf(storage).clear(),
+      cacheStorage(storage).clear(),
     ]);
   }
 
@@ -102,7 +102,7 @@ export function createDevice(parts) {
     /** Sends a request that answers with a token: sign-in, sign-up, joining or a reset. */
     async enter(request) {
       const { token: granted, ...identity } = await connection.send(request);
-      await cacheShelf(storage).clear();
+      await cacheStorage(storage).clear();
       await storage.setItem('identity', JSON.stringify(identity));
       await tokenStore.setItem('token', granted);
       await open(identity, granted);
@@ -117,7 +117,7 @@ export function createDevice(parts) {
     /** For an account that is deleted, whose unsent work can never go out. */
     async erase({ member }) {
       await forget({ expired: false });
-      await queueShelfOf(storage, member).clear();
+      await queueStorageOf(storage, member).clear();
     },
 
     noticeOtherTab(key) {

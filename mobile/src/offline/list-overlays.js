@@ -2,11 +2,11 @@
 import sortBy from 'lodash/sortBy.js';
 import unionBy from 'lodash/unionBy.js';
 
-const standing = (writes, ...kinds) =>
+const unrefused = (writes, ...kinds) =>
   writes.filter((write) => kinds.includes(write.kind) && !write.refusal);
 
 export function overlayFaults(faults, writes) {
-  const reported = standing(writes, 'fault').map(({ fault, state }) => ({
+  const reported = unrefused(writes, 'fault').map(({ fault, state }) => ({
     ...fault,
     pending: state === 'waiting',
   }));
@@ -18,7 +18,7 @@ const absenceKey = ({ memberId, date, fromTime, toTime }) =>
 
 export function overlayDaysOff(daysOff, writes) {
   let absences = daysOff;
-  for (const { kind, body } of standing(writes, 'mark-days', 'clear-days')) {
+  for (const { kind, body } of unrefused(writes, 'mark-days', 'clear-days')) {
     const { dates, ...absence } = body;
     absences =
       kind === 'mark-days'
@@ -36,7 +36,7 @@ export function overlayDaysOff(daysOff, writes) {
 
 export function overlayMembers(members, writes) {
   const latest = new Map(
-    standing(writes, 'weekly-days').map((write) => [write.memberId, write.body.weekdays]),
+    unrefused(writes, 'weekly-days').map((write) => [write.memberId, write.body.weekdays]),
   );
   return members.map((member) => ({
     ...member,

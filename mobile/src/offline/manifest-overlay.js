@@ -3,7 +3,7 @@ import unionBy from 'lodash/unionBy.js';
 import { withCheckins } from '#domain/boarding/aboard.js';
 import { holdsSeats, withTotals } from '#domain/bookings/seats.js';
 
-const standingAfterUndo = (party, checkinId) => party.checkins.filter(({ id }) => id !== checkinId);
+const checkinsWithout = (party, checkinId) => party.checkins.filter(({ id }) => id !== checkinId);
 
 // Each changes a draft. Applying one that the server has applied already changes nothing, because a
 // write whose reply was lost is still in the queue.
@@ -47,14 +47,14 @@ const STEPS = {
     };
     parties.set(
       id,
-      withCheckins(party, unionBy(standingAfterUndo(party, body.replaces), [checkin], 'id')),
+      withCheckins(party, unionBy(checkinsWithout(party, body.replaces), [checkin], 'id')),
     );
   },
 
   undo(draft, { bookingId, checkinId }) {
     const parties = draft.listOf(bookingId);
     const party = parties.get(bookingId);
-    if (party) parties.set(bookingId, withCheckins(party, standingAfterUndo(party, checkinId)));
+    if (party) parties.set(bookingId, withCheckins(party, checkinsWithout(party, checkinId)));
   },
 
   count(draft, { headCount, state }) {

@@ -2,16 +2,16 @@ import { QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { concerns } from './overlaid';
 import { createStoredReads } from './stored-reads';
-import { inTurns } from './turns';
+import { coalesce } from './coalesce';
 
 // A phone opens five or six connections to a server. The rest stay free for writes and screens.
 const BACKGROUND_REQUESTS = 3;
 
 /**
  * Answers from the server, in memory and in storage. A read is `{ path, topics }`, perhaps with a
- * `departureId` that narrows its topics, an `overlay`, and `passing` if it is not worth storing.
+ * `departureId` that narrows its topics, an `overlay`, and `memoryOnly` if it is not worth storing.
  */
-export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs, onStored }) {
+export function createReadCache({ companyId, storage, send, sequence, now, pauseMs, onStored }) {
   const client = new QueryClient({
     // Changes, not age, make an answer stale, and "offline" is for the connection to say.
     defaultOptions: {
@@ -20,8 +20,8 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
   });
   const queries = client.getQueryCache();
   const keyOf = (path) => [companyId, path];
-  let standing = new Map();
-  const stored = createStoredReads({ shelf, isNeeded: (path) => standing.has(path) });
+  let kept = new Map();
+  const stored = createStoredReads({ storage, isNeeded: (path) => kept.has(path) });
   const storedAsOf = new Map();
   const inBackground = pLimit(BACKGROUND_REQUESTS);
 
@@ -34,26 +34,25 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
     queryKey: keyOf(read.path),
     queryFn: () => ask(read),
     meta: read,
-    ...(read.passing && { gcTime: 60_000 }),
+    ...(read.memoryOnly && { gcTime: 60_000 }),
   });
 
   const stopStoring = queries.subscribe(async ({ action, query }) => {
-    if (action?.type !== 'success' || action.manual || query.meta.passing) return;
+    if (action?.type !== 'success' || action.manual || query.meta.memoryOnly) return;
     const answer = query.state.data;
     if (await stored.save(answer)) storedAsOf.set(answer.path, answer.askedAt);
     onStored(answer);
   });
 
   // Fetches nothing if a screen has asked meanwhile. A failure stays with its query.
-  const fetchKept = (read) =>
-    standing.has(read.path) && client.query(optionsFor(read)).catch(() => {});
+  const fetchKept = (read) => kept.has(read.path) && client.query(optionsFor(read)).catch(() => {});
   // Manifests are too many to ask for at once on a weak signal.
   const keepFresh = (read) => (read.departureId ? inBackground(fetchKept, read) : fetchKept(read));
 
-  const keptRead = ({ queryKey: [, path] }) => standing.get(path);
+  const keptRead = ({ queryKey: [, path] }) => kept.get(path);
 
   /** The only place that invalidates. */
-  const refetch = inTurns(pauseMs, async (query) => {
+  const refetch = coalesce(pauseMs, async (query) => {
     const only = { predicate: (each) => each === query };
     // An answer that is on its way may be from before the change.
     await client.cancelQueries(only);
@@ -69,7 +68,7 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
     state: stored.state,
     optionsFor,
     answerTo: (read) => client.getQueryData(keyOf(read.path)),
-    standingReads: () => [...standing.values()],
+    alwaysCached: () => [...kept.values()],
 
     refreshAll: () => refetchWhere(() => true),
 
@@ -91,14 +90,14 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
 
     /** Keeps these reads fresh and stored, whether or not a screen shows them. */
     keep(reads) {
-      const added = reads.filter(({ path }) => !standing.has(path));
-      standing = new Map(reads.map((read) => [read.path, read]));
+      const added = reads.filter(({ path }) => !kept.has(path));
+      kept = new Map(reads.map((read) => [read.path, read]));
       added.forEach(keepFresh);
     },
 
     /** Whether storage holds what an accepted write did, so that the write itself can go. */
     hasCaughtUp: (write) =>
-      [...standing.values()].every(
+      [...kept.values()].every(
         (read) =>
           !read.overlay ||
           !concerns(read, write.changes) ||
@@ -115,7 +114,7 @@ export function createReadCache({ companyId, shelf, send, sequence, now, pauseMs
 
     stop() {
       stopStoring();
-      standing.clear();
+      kept.clear();
       client.clear();
     },
   };

@@ -30,15 +30,18 @@ test('3,000 boarded bookings fit Android’s 6 MB, in rows under 2 MB', async ()
 
 test('old answers are pruned, but never one that boarding needs', async () => {
   const rows = new Map();
-  const shelf = { put: (path, json) => rows.set(path, json), remove: (path) => rows.delete(path) };
-  const stored = createStoredReads({ shelf, isNeeded: (path) => path === '/needed' });
+  const storage = {
+    put: (path, json) => rows.set(path, json),
+    remove: (path) => rows.delete(path),
+  };
+  const stored = createStoredReads({ storage, isNeeded: (path) => path === '/needed' });
   for (const [path, days] of Object.entries({ '/needed': 0, '/old': 0, '/recent': 2, '/new': 4 }))
     await stored.save({ path, fetchedAt: new Date(days * DAY).toISOString() });
   expect([...rows.keys()]).toEqual(['/needed', '/recent', '/new']);
 });
 
 test('an answer that Android could not read back is reported and not stored, in any script', async () => {
-  const stored = createStoredReads({ shelf: { put() {} }, isNeeded: () => true });
+  const stored = createStoredReads({ storage: { put() {} }, isNeeded: () => true });
   expect(await stored.save({ path: '/latin', body: 'a'.repeat(700_000) })).toBe(true);
   expect(await stored.save({ path: '/chinese', body: '船'.repeat(700_000) })).toBe(false);
   expect(stored.state.getState().unstored).toEqual(['/chinese']);

@@ -12,7 +12,7 @@ const KEPT_MS = 3 * DAY;
 const bytesOf = (text) => new TextEncoder().encode(text).length;
 
 /** The cache's copy in storage, a row for each answer. What `isNeeded` is never pruned. */
-export function createStoredReads({ shelf, isNeeded }) {
+export function createStoredReads({ storage, isNeeded }) {
   const state = createStore(() => ({ unstored: [] }));
   const rows = new Map();
   const remember = ({ path, fetchedAt }, size) => rows.set(path, { path, fetchedAt, size });
@@ -24,7 +24,7 @@ export function createStoredReads({ shelf, isNeeded }) {
       if (isNeeded(row.path) || (recent && size <= MOST_IN_ALL)) continue;
       size -= row.size;
       rows.delete(row.path);
-      await shelf.remove(row.path);
+      await storage.remove(row.path);
     }
   }
 
@@ -35,7 +35,7 @@ export function createStoredReads({ shelf, isNeeded }) {
     remember(answer, size);
     await Promise.all([
       prune(answer.fetchedAt),
-      rows.has(answer.path) && shelf.put(answer.path, json),
+      rows.has(answer.path) && storage.put(answer.path, json),
     ]);
     return true;
   }
@@ -44,7 +44,7 @@ export function createStoredReads({ shelf, isNeeded }) {
     state,
 
     async load() {
-      return (await shelf.readAll()).map((json) => {
+      return (await storage.readAll()).map((json) => {
         const answer = JSON.parse(json);
         remember(answer, bytesOf(json));
         return answer;

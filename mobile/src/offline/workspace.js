@@ -4,26 +4,26 @@ import { savedAfterAll } from './manifest-overlay';
 import { overlaid } from './overlaid';
 import { createReadCache } from './read-cache';
 import { createSequence } from './sequence';
-import { createShelf } from './shelf';
+import { prefixedStorage } from './prefixed-storage';
 import { createWriteQueue } from './write-queue';
 
 // Longer than this, and a queue of guests is better served by "Pending".
 const ANSWER_WAIT_MS = 2000;
 
-export const cacheShelf = (storage) => createShelf(storage, 'cache:');
-export const queueShelfOf = (storage, member) => createShelf(storage, `queue:${member.id}:`);
+export const cacheStorage = (storage) => prefixedStorage(storage, 'cache:');
+export const queueStorageOf = (storage, member) => prefixedStorage(storage, `queue:${member.id}:`);
 
 /** One signed-in person's cache, queue and live updates, and what makes them act on each other. */
 export async function openWorkspace(setup, { connection, send, token, member, onAnswer }) {
-  const { storage, serverUrl, newId, standingReads, connectLive, retryMs, pauseMs } = setup;
+  const { storage, serverUrl, newId, alwaysCached, connectLive, retryMs, pauseMs } = setup;
   const sequence = createSequence(setup.clock);
-  const queueShelf = queueShelfOf(storage, member);
+  const queueStorage = queueStorageOf(storage, member);
   const writes = () => queue.state.getState().writes;
   let closed = false;
 
   const cache = createReadCache({
     companyId: member.companyId,
-    shelf: cacheShelf(storage),
+    storage: cacheStorage(storage),
     send,
     sequence,
     pauseMs,
@@ -31,7 +31,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
     onStored(answer) {
       if (closed) return;
       onAnswer(answer);
-      keepStandingReads();
+      updateAlwaysCached();
       const isDone = (write) =>
         write.refusal
           ? savedAfterAll(write, answer.body)
@@ -42,19 +42,19 @@ export async function openWorkspace(setup, { connection, send, token, member, on
     },
   });
   const queue = createWriteQueue({
-    shelf: queueShelf,
+    storage: queueStorage,
     send,
     sequence,
     newId,
     retryMs,
-    onAdded: () => keepStandingReads(),
+    onAdded: () => updateAlwaysCached(),
     onAnswer: (write) => cache.refresh(write.changes),
   });
 
-  const keepStandingReads = () =>
+  const updateAlwaysCached = () =>
     closed ||
     cache.keep(
-      standingReads({ member, writes: writes(), bodyOf: (read) => cache.answerTo(read)?.body }),
+      alwaysCached({ member, writes: writes(), bodyOf: (read) => cache.answerTo(read)?.body }),
     );
 
   function catchUp() {
@@ -74,7 +74,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
   const probe = () => send({ call: 'GET /session' }).catch(() => {});
 
   await Promise.all([cache.load(), queue.load()]);
-  keepStandingReads();
+  updateAlwaysCached();
   // One request first, so that with no signal dozens of them do not delay the first screen.
   probe().then(() => !closed && connection.state.getState().reachable && catchUp());
 
@@ -124,7 +124,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
       });
     },
 
-    noticeOtherTab: (key) => queueShelf.holds(key) && queue.load().then(keepStandingReads),
+    noticeOtherTab: (key) => queueStorage.holds(key) && queue.load().then(updateAlwaysCached),
 
     close() {
       closed = true;

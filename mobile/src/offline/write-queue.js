@@ -12,26 +12,26 @@ export const STORAGE_FULL = 'This device could not store that. Free some space a
  * A write is `waiting`, then `refused` until someone dismisses it, or `accepted` until the cache has
  * caught up with it. "Being sent" is never stored, so a crash cannot strand a write.
  */
-export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAdded, onAnswer }) {
+export function createWriteQueue({ storage, send, sequence, newId, retryMs, onAdded, onAnswer }) {
   const state = createStore(() => ({ writes: [], storageFailed: false }));
   let inOrder = new Map();
   const find = (id) => inOrder.get(id);
   const nextWaiting = () => state.getState().writes.find((write) => write.state === 'waiting');
   const show = () => state.setState({ writes: [...inOrder.values()], storageFailed: false });
 
-  let lastTurn = Promise.resolve();
-  /** Storage work takes turns, so that memory and storage change in the same order. */
-  function inTurn(work) {
-    const turn = lastTurn.then(work).catch((cause) => {
+  let mutex = Promise.resolve();
+  /** One storage operation runs at a time, so that memory and storage change in the same order. */
+  function withMutex(work) {
+    const result = mutex.then(work).catch((cause) => {
       state.setState({ storageFailed: true });
       throw new Error(STORAGE_FULL, { cause });
     });
-    lastTurn = turn.catch(() => {});
-    return turn;
+    mutex = result.catch(() => {});
+    return result;
   }
 
   async function store(write) {
-    await shelf.put(write.id, JSON.stringify(write));
+    await storage.put(write.id, JSON.stringify(write));
     inOrder.set(write.id, write);
     show();
   }
@@ -46,7 +46,7 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAdde
     );
     if (stopped) return;
     // Another tab may have dealt with it meanwhile.
-    await inTurn(() => find(write.id)?.state === 'waiting' && store({ ...write, ...outcome }));
+    await withMutex(() => find(write.id)?.state === 'waiting' && store({ ...write, ...outcome }));
     onAnswer(write);
   }
 
@@ -77,8 +77,8 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAdde
     flush,
 
     load: () =>
-      inTurn(async () => {
-        const writes = (await shelf.readAll()).map((json) => JSON.parse(json));
+      withMutex(async () => {
+        const writes = (await storage.readAll()).map((json) => JSON.parse(json));
         for (const write of writes) sequence.passed(write.acceptedAt ?? write.order);
         inOrder = new Map(sortBy(writes, 'order', 'id').map((write) => [write.id, write]));
         show();
@@ -89,7 +89,7 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAdde
       const order = find(id)?.order ?? sequence.next();
       // A new key, or the server would repeat its refusal.
       const write = { ...omit(draft, 'refusal'), id, key: newId(), order, state: 'waiting' };
-      await inTurn(() => store(write));
+      await withMutex(() => store(write));
       onAdded();
       // A scan's verdict is drawn before the network is woken for it.
       setTimeout(flush, DRAWING_MS);
@@ -97,8 +97,8 @@ export function createWriteQueue({ shelf, send, sequence, newId, retryMs, onAdde
     },
 
     remove: (...ids) =>
-      inTurn(async () => {
-        await Promise.all(ids.map(shelf.remove));
+      withMutex(async () => {
+        await Promise.all(ids.map(storage.remove));
         for (const id of ids) inOrder.delete(id);
         show();
       }),

@@ -12,7 +12,7 @@ import { useNoticeToasts } from '@/hooks/notices';
 import { usePurchaseReport } from '@/hooks/plan';
 import { INNER, SIGNED_OUT, TABS } from './routes';
 
-const Pile = createNativeStackNavigator();
+const ScreenStack = createNativeStackNavigator();
 const TabBar = createBottomTabNavigator();
 
 const theme = {
@@ -25,7 +25,7 @@ const theme = {
   },
 };
 
-const pathsOf = (routes) => mapValues(routes, ([, path]) => path);
+const pathsOf = (routes) => mapValues(routes, 'path');
 const linking = {
   prefixes: [],
   config: {
@@ -36,7 +36,7 @@ const linking = {
 };
 
 const screensOf = ({ Screen }, routes) =>
-  Object.entries(routes).map(([name, [load]]) => (
+  Object.entries(routes).map(([name, { load }]) => (
     <Screen key={name} name={name} getComponent={load} />
   ));
 
@@ -64,7 +64,7 @@ function Tabs() {
     },
     tabBarStyle: { height: 60 + bottom, elevation: 0 },
     tabBarIcon: ({ focused, color }) => (
-      <Icon name={`${TABS[route.name][2]}${focused ? '' : '-outline'}`} size={24} color={color} />
+      <Icon name={`${TABS[route.name].icon}${focused ? '' : '-outline'}`} size={24} color={color} />
     ),
   });
   return (
@@ -82,8 +82,8 @@ export const Navigator = ({ signedIn, onReady }) => (
     documentTitle={{ enabled: false }}
     onReady={onReady}
   >
-    <Pile.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-      {screensOf(Pile, signedIn ? { Tabs: [() => Tabs], ...INNER } : SIGNED_OUT)}
-    </Pile.Navigator>
+    <ScreenStack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+      {screensOf(ScreenStack, signedIn ? { Tabs: { load: () => Tabs }, ...INNER } : SIGNED_OUT)}
+    </ScreenStack.Navigator>
   </NavigationContainer>
 );

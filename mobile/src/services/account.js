@@ -1,7 +1,7 @@
-import { changing, read } from './requests';
+import { invalidating, read } from './requests';
 
-const request = changing();
-const change = changing('company');
+const request = invalidating();
+const change = invalidating('company');
 
 export const session = () => read('/session', ['company', 'member']);
 export const usage = () => read('/usage', ['booking', 'boat', 'activity']);

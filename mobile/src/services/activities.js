@@ -1,6 +1,6 @@
-import { changing, read } from './requests';
+import { invalidating, read } from './requests';
 
-const change = changing('activity');
+const change = invalidating('activity');
 
 export const list = () => read('/activities', ['activity', 'boat']);
 export const save = (id, body) => change(id ? `PATCH /activities/${id}` : 'POST /activities', body);

@@ -1,9 +1,9 @@
 // The writes here are queued, so their shapes are stored on devices and later releases must read them.
 import { LEG_NAMES } from '#domain/boarding/manifest-text.js';
-import { changing, read } from './requests';
+import { invalidating, read } from './requests';
 
 export const flags = () => read('/flags', ['flag']);
-export const clearFlag = (id) => changing('flag')(`DELETE /flags/${id}`);
+export const clearFlag = (id) => invalidating('flag')(`DELETE /flags/${id}`);
 
 export const lookUpTicket = (code) => ({ call: `GET /tickets/${code}`, timeout: 2000 });
 
@@ -23,7 +23,7 @@ export function checkIn(party, { id, member, checkedInAt, guests, replaces }) {
     replaces,
   };
   return {
-    ...changing('booking')('POST /checkins', body, departureId),
+    ...invalidating('booking')('POST /checkins', body, departureId),
     kind: 'checkin',
     label: `Check in ${guestName}, ${guests} of ${party.partySize}`,
     checkin: { id, guests, checkedInAt, memberId: member.id, memberName: member.name },
@@ -31,7 +31,7 @@ export function checkIn(party, { id, member, checkedInAt, guests, replaces }) {
 }
 
 export const undoCheckin = (party, checkinId) => ({
-  ...changing('booking')(`DELETE /checkins/${checkinId}`, undefined, party.departureId),
+  ...invalidating('booking')(`DELETE /checkins/${checkinId}`, undefined, party.departureId),
   kind: 'undo',
   label: `Undo the check-in of ${party.guestName}`,
   bookingId: party.id,
@@ -39,7 +39,7 @@ export const undoCheckin = (party, checkinId) => ({
 });
 
 export const countHeads = ({ departure, boat, member }, body) => ({
-  ...changing('departure')(
+  ...invalidating('departure')(
     `POST /departures/${departure.id}/boats/${boat.boatId}/head-counts`,
     body,
     departure.id,

@@ -1,14 +1,14 @@
 // The writes here are queued, so their shapes are stored on devices and later releases must read them.
 import { count, tripName } from '#domain/words.js';
-import { changing, read } from './requests';
+import { invalidating, read } from './requests';
 
-const change = changing('booking');
+const change = invalidating('booking');
 
 export const search = (typed) =>
-  read(`/bookings?q=${encodeURIComponent(typed)}`, ['booking', 'departure'], { passing: true });
+  read(`/bookings?q=${encodeURIComponent(typed)}`, ['booking', 'departure'], { memoryOnly: true });
 
 export const history = ({ id, departureId }) =>
-  read(`/bookings/${id}/history`, ['booking'], { departureId, passing: true });
+  read(`/bookings/${id}/history`, ['booking'], { departureId, memoryOnly: true });
 
 /** `parts` has one `{ id, boatId, partySize }` for each boat that the party is on. */
 export function book({ departure, guest, parts, createdAt }) {

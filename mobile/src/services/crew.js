@@ -1,10 +1,10 @@
 import { count } from '#domain/words.js';
 import { overlayDaysOff, overlayMembers, overlayRota } from '@/offline/list-overlays';
-import { changing, read, within } from './requests';
+import { invalidating, read, within } from './requests';
 
-const change = changing('member');
-const invite = changing('invite');
-const assign = changing('departure');
+const change = invalidating('member');
+const invite = invalidating('invite');
+const assign = invalidating('departure');
 
 export const members = () =>
   read('/members?include=removed', ['member'], { overlay: overlayMembers });
@@ -12,7 +12,7 @@ export const saveMember = (id, body) => change(id ? `PATCH /members/${id}` : 'PO
 export const saveOwnDetails = (body) => change('PATCH /me', body);
 export const removeMember = (id) => change(`DELETE /members/${id}`);
 
-export const invites = () => read('/invite-codes', ['invite', 'member'], { passing: true });
+export const invites = () => read('/invite-codes', ['invite', 'member'], { memoryOnly: true });
 export const addInvite = (body) => invite('POST /invite-codes', body);
 export const revokeInvite = (id) => invite(`DELETE /invite-codes/${id}`);
 
@@ -22,7 +22,7 @@ export const rota = (range) =>
     overlay: overlayRota,
   });
 // No topics: a proposal holds still while the Owner reviews it.
-export const proposal = (range) => read(`/rota/proposal${within(range)}`, [], { passing: true });
+export const proposal = (range) => read(`/rota/proposal${within(range)}`, [], { memoryOnly: true });
 export const applyProposal = (assignments) => assign('POST /rota/assignments', { assignments });
 export const setCrew = ({ departureId, boatId }, body) =>
   assign(`PUT /departures/${departureId}/boats/${boatId}/crew`, body, departureId);

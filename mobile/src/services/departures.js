@@ -1,8 +1,8 @@
 import { overlayManifest } from '@/offline/manifest-overlay';
-import { changing, read, within } from './requests';
+import { invalidating, read, within } from './requests';
 
 export const SEAT_TOPICS = ['departure', 'booking', 'boat'];
-const change = changing('departure');
+const change = invalidating('departure');
 
 /** Today and tomorrow. The path names no date, so the stored answer still serves after midnight. */
 export const schedule = () => read('/departures', SEAT_TOPICS);

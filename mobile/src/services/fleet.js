@@ -1,9 +1,9 @@
 import { overlayFaults } from '@/offline/list-overlays';
 import { SEAT_TOPICS } from './departures';
-import { changing, read } from './requests';
+import { invalidating, read } from './requests';
 
-const change = changing('boat');
-const upkeep = changing('upkeep');
+const change = invalidating('boat');
+const upkeep = invalidating('upkeep');
 const reseatingPath = ({ departureId, boatId }) =>
   `/departures/${departureId}/boats/${boatId}/reseating`;
 
@@ -24,10 +24,10 @@ export const reseating = (place, replacementId) =>
   read(
     reseatingPath(place) + (replacementId ? `?replacementId=${replacementId}` : ''),
     SEAT_TOPICS,
-    { departureId: place.departureId, passing: true },
+    { departureId: place.departureId, memoryOnly: true },
   );
 export const reseat = (place, body) =>
-  changing('departure')(`POST ${reseatingPath(place)}`, body, place.departureId);
+  invalidating('departure')(`POST ${reseatingPath(place)}`, body, place.departureId);
 
 export const faults = () => read('/faults', ['upkeep'], { overlay: overlayFaults });
 export const resolveFault = (id) => upkeep(`POST /faults/${id}/resolve`);

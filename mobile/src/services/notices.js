@@ -1,6 +1,6 @@
-import { changing, read } from './requests';
+import { invalidating, read } from './requests';
 
-const change = changing('notice');
+const change = invalidating('notice');
 
 export const list = () => read('/notices', ['notice']);
 export const deliver = () => change('POST /notices/deliver');

@@ -6,7 +6,7 @@ import { testServer } from '#testing/server.js';
 import { jobs as weatherJobs } from '#server/departures/weather/jobs.js';
 
 const sky = { gustKmh: 40, waveM: 2 };
-const { url, parts } = await testServer({}, { weather: { live: true, forecast: async () => sky } });
+const { url, deps } = await testServer({}, { weather: { live: true, forecast: async () => sky } });
 const limited = (limit) => refused(402, 'plan_limit', { limit });
 
 describe('the free plan', () => {
@@ -88,7 +88,7 @@ test('the weather flag is set above 40 km/h or 2.0 m, refreshed, and reset by a 
   sky.gustKmh = 40.1;
   expect((await owner.addTrip()).weatherFlag).toBe(true);
   Object.assign(sky, { gustKmh: 0, waveM: 2.1 });
-  await weatherJobs[0].run(parts);
+  await weatherJobs[0].run(deps);
   expect((await owner.reload(trip)).weatherFlag).toBe(true);
   sky.waveM = 1;
   expect(

@@ -24,7 +24,7 @@ export const routes = [
     unlocked: () => true,
     async handle(ctx) {
       const { id, email, passwordHash } = await getRecord(ctx, 'members', ctx.member.id);
-      await ctx.parts.limits.guess(ctx.req.ip, email, async () => {
+      await ctx.deps.limits.guess(ctx.req.ip, email, async () => {
         if (await passwordMatches(ctx.body.currentPassword, passwordHash)) return;
         throw invalid({ currentPassword: 'That is not your password' });
       });
@@ -45,13 +45,13 @@ export const routes = [
     async handle(ctx) {
       const { email } = ctx.body;
       const mailer = requireMailer(ctx);
-      await ctx.parts.limits.resetMail(email);
+      await ctx.deps.limits.resetMail(email);
       const reset = await issueResetCode(ctx.db, email);
       if (!reset) return;
       // Not awaited, or the wait would tell a stranger that the account exists.
       mailer
         .send(reset.company, resetLetter(email, reset.code))
-        .catch((err) => ctx.parts.log.warn({ err }, 'A reset code was not sent'));
+        .catch((err) => ctx.deps.log.warn({ err }, 'A reset code was not sent'));
     },
   },
   {
@@ -60,7 +60,7 @@ export const routes = [
     access: 'anyone',
     body: passwordReset,
     handle: (ctx) =>
-      ctx.parts.limits.guess(ctx.req.ip, `reset ${ctx.body.email}`, async () => {
+      ctx.deps.limits.guess(ctx.req.ip, `reset ${ctx.body.email}`, async () => {
         const { email, code, password } = ctx.body;
         const member = await redeemResetCode(ctx.db, email, code);
         if (!member) throw invalid({ code: 'That code is wrong or has expired' });

@@ -16,8 +16,8 @@ const flagsOn = async (trip) =>
   (await owner.call('GET /flags')).filter(({ departureId }) => departureId === trip.id);
 
 test('the table of scan cases', async () => {
-  for (const { code, gangway, verdict } of await scanCases(owner)) {
-    const reply = await deckhand.call('POST /checkins', { code, ...gangway });
+  for (const { code, target, verdict } of await scanCases(owner)) {
+    const reply = await deckhand.call('POST /checkins', { code, ...target });
     expect(reply).toMatchObject(verdict);
     expect(reply.id !== null, `${verdict.reason} records only if green`).toBe(
       verdict.result === 'green',

@@ -57,10 +57,10 @@ export async function recordScan(ctx, scan) {
     departure,
     at,
     timeZone: ctx.company.timeZone,
-    gangway: scan,
+    target: scan,
   });
 
-  // The gangway that the party really crossed outranks the booking, which may have moved since.
+  // The boat that the party really boarded outranks the booking, which may have moved since.
   const party = {
     bookingId: booking?.id ?? scan.bookingId,
     departureId: scan.departureId ?? booking?.departureId,

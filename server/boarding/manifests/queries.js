@@ -1,5 +1,5 @@
 import { withCheckins } from '#domain/boarding/aboard.js';
-import { CHECKIN_LIST, listBookings, STANDING_CHECKINS } from '#server/bookings/view.js';
+import { CHECKIN_LIST, listBookings, ACTIVE_CHECKINS } from '#server/bookings/view.js';
 import { getDeparture } from '#server/departures/view.js';
 import { listHeadCounts } from '../head-counts/queries.js';
 
@@ -8,7 +8,7 @@ async function listUnlisted({ db }, departureId) {
     `select d.id as departure_id, party.* from departures d cross join lateral (
        select c.booking_id as id, min(c.guest_name) as guest_name, min(c.boat_id::text) as boat_id,
          max(c.guests) as party_size, ${CHECKIN_LIST} as checkins
-       from ${STANDING_CHECKINS}
+       from ${ACTIVE_CHECKINS}
          and c.booking_id not in (select id from bookings where departure_id = $1)
        group by c.booking_id
      ) party where d.id = $1 order by party.guest_name, party.id`,

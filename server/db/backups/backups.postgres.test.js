@@ -14,7 +14,7 @@ const folder = scratchFolder();
 const file = path.join(folder, 'season.backup');
 const embedded = await testServer({ DATA_DIR: folder });
 const { owner, rows } = await createFullCompany(embedded);
-await writeBackup(embedded.parts.db, file);
+await writeBackup(embedded.deps.db, file);
 
 test('a backup goes whole from the embedded database into PostgreSQL, and back again', async () => {
   const [postgres, home] = [await emptyDatabase(), { DATA_DIR: scratchFolder() }];
@@ -24,8 +24,8 @@ test('a backup goes whole from the embedded database into PostgreSQL, and back a
   await runCli(home, 'restore', second);
 
   for (const settings of [postgres, home]) {
-    const { url, parts } = await testServer(settings);
-    expect(await rowsOf(parts.db, owner.company.id)).toEqual(rows);
+    const { url, deps } = await testServer(settings);
+    expect(await rowsOf(deps.db, owner.company.id)).toEqual(rows);
     const { call, request } = createClient(url, owner.token);
     const trip = (await call('GET /departures')).at(-1);
     const tooMany = {
@@ -70,11 +70,11 @@ async function afterNineDays(db) {
 }
 
 test('the embedded database keeps its last seven daily backups', async () => {
-  const kept = await afterNineDays(embedded.parts.db);
+  const kept = await afterNineDays(embedded.deps.db);
   expect([kept.length, path.basename(kept[0])]).toEqual([7, 'daily-2020-01-04.backup']);
   expect(fs.readFileSync(kept[6])).toEqual(fs.readFileSync(file));
 });
 
 test('old backups also go when the only company has been deleted', async () => {
-  expect(await afterNineDays((await testServer()).parts.db)).toHaveLength(7);
+  expect(await afterNineDays((await testServer()).deps.db)).toHaveLength(7);
 });

@@ -2,15 +2,15 @@ import { MINUTE } from '#domain/time.js';
 import { looksRough } from './flag.js';
 import { listComingTrips, setWeatherFlag } from './queries.js';
 
-async function refreshFlags(parts, after) {
-  const trips = await listComingTrips(parts.db, after);
+async function refreshFlags(deps, after) {
+  const trips = await listComingTrips(deps.db, after);
   for (const trip of trips) {
-    const rough = await looksRough(parts, trip);
+    const rough = await looksRough(deps, trip);
     if (rough === trip.weatherFlag) continue;
-    await setWeatherFlag(parts.db, trip, rough);
-    parts.live.publish(trip.companyId, [{ topic: 'departure', payload: { id: trip.id } }]);
+    await setWeatherFlag(deps.db, trip, rough);
+    deps.live.publish(trip.companyId, [{ topic: 'departure', payload: { id: trip.id } }]);
   }
-  if (trips.length) return refreshFlags(parts, trips.at(-1));
+  if (trips.length) return refreshFlags(deps, trips.at(-1));
 }
 
 export const jobs = [{ name: 'Refresh weather flags', every: 30 * MINUTE, run: refreshFlags }];

@@ -1,5 +1,5 @@
 import { isOpen } from '#domain/bookings/seats.js';
-import { Capped, Fact, Section, Text } from '@/components';
+import { ExpandableList, Fact, Section, Text } from '@/components';
 import { useNow, useSession } from '@/hooks/device';
 import { TripCard } from '@/components/departures/TripCard';
 import { CrewFacts } from './CrewFacts';
@@ -18,7 +18,7 @@ export function Duties({ duties, most }) {
     </TripCard>
   );
   return duties.length ? (
-    <Capped items={duties} most={most} render={card} />
+    <ExpandableList items={duties} most={most} render={card} />
   ) : (
     <Text kind="aside">No trips in the week ahead.</Text>
   );

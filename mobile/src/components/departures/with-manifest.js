@@ -1,5 +1,5 @@
 import { boatOn } from '#domain/bookings/seats.js';
-import { Empty, Page, PageOnce } from '@/components';
+import { Empty, Page, LoadedPage } from '@/components';
 import { useManifest } from '@/hooks/departures';
 
 /**
@@ -10,7 +10,7 @@ const withManifest = (pick, gone) => (title, View) =>
   function ManifestScreen({ route: { params }, navigation }) {
     const loaded = useManifest(params.departureId ?? params.id);
     return (
-      <PageOnce loaded={loaded} title={title}>
+      <LoadedPage loaded={loaded} title={title}>
         {(manifest) => {
           const picked = pick(manifest, params);
           if (Object.values(picked).every(Boolean)) {
@@ -32,7 +32,7 @@ const withManifest = (pick, gone) => (title, View) =>
             </Page>
           );
         }}
-      </PageOnce>
+      </LoadedPage>
     );
   };
 

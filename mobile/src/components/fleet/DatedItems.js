@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dueWarning, nextDueOn } from '#domain/fleet/dated-items.js';
 import { formatDate } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Button, Capped, Card, Fact, Headline, Row, Section, Text } from '@/components';
+import { Button, ExpandableList, Card, Fact, Headline, Row, Section, Text } from '@/components';
 import { useSession } from '@/hooks/device';
 import { markItemDone, useDatedItems, useDoneItems } from '@/hooks/fleet';
 
@@ -54,7 +54,7 @@ export function DatedItems({ title, holder, addLabel }) {
         <Item key={item.id} item={item} />
       ))}
       {open?.length === 0 && <Text kind="aside">Nothing is due.</Text>}
-      <Capped
+      <ExpandableList
         items={done}
         most={3}
         render={(item) => (

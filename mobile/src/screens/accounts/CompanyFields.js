@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { textMatcher } from '#domain/bookings/search.js';
-import { Awaiting, Capped, Field, Option, SearchBox, Text, TextField } from '@/components';
+import { Awaiting, ExpandableList, Field, Option, SearchBox, Text, TextField } from '@/components';
 import { useTimeZones } from '@/hooks/account';
 
 const readable = (zone) => zone.replace(/_/g, ' ');
@@ -24,7 +24,7 @@ function ZonePicker({ value, onChange }) {
       <SearchBox label="Search for another city" value={typed} onChange={setTyped} />
       {searching && !zones && <Awaiting of={{ error, retry: refetch }} />}
       {searching && zones && (
-        <Capped
+        <ExpandableList
           items={matches}
           render={(zone) => (
             <Option

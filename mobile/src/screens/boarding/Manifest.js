@@ -4,7 +4,7 @@ import { isNoShow, partiesOf, stillToCome } from '#domain/boarding/aboard.js';
 import { manifestText } from '#domain/boarding/manifest-text.js';
 import { bookingMatcher } from '#domain/bookings/search.js';
 import { boatOn } from '#domain/bookings/seats.js';
-import { Age, Button, Capped, Chips, Empty, Row, Rows, Text } from '@/components';
+import { Age, Button, ExpandableList, Chips, Empty, Row, Rows, Text } from '@/components';
 import { Searchable } from '@/components/Searchable';
 import { exportManifest } from '@/hooks/departures';
 import { share } from '@/hooks/sharing';
@@ -64,7 +64,7 @@ export function Manifest({ of }) {
       <PartyRow key={place} namesBoat={departure.boats.length > 1} {...{ party, departure }} />
     );
     return matches.length ? (
-      <Capped items={matches} most={3} render={row} />
+      <ExpandableList items={matches} most={3} render={row} />
     ) : (
       <Nobody manifest={manifest} />
     );

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { tally } from '#domain/boarding/aboard.js';
 import { typedTicketCode } from '#domain/bookings/search.js';
 import { runsOn } from '#domain/time.js';
-import { Capped, Meter, Page, SearchBox, Section, Text } from '@/components';
+import { ExpandableList, Meter, Page, SearchBox, Section, Text } from '@/components';
 import { Viewfinder } from '@/components/Viewfinder';
 import { useCachedGuests } from '@/hooks/boarding';
 import { useManifest } from '@/hooks/departures';
@@ -19,14 +19,14 @@ function AboardMeter({ departureId, boatId }) {
   return <Meter testID="aboard-meter" label="Aboard" tone="green" value={aboard} of={expected} />;
 }
 
-/** The camera, the search and the verdict, for a `gangway` that `chooser` can change. */
-export function ScanDesk({ gangway, chooser, ...heading }) {
+/** The camera, the search and the verdict, for a `target` that `chooser` can change. */
+export function ScanDesk({ target, chooser, ...heading }) {
   const { today } = useSession();
-  const scanner = useScanner(gangway);
+  const scanner = useScanner(target);
   const [typed, setTyped] = useState('');
   const matches = sortBy(
     useCachedGuests(typed),
-    ({ departure }) => departure.id !== gangway.departureId,
+    ({ departure }) => departure.id !== target.departureId,
     ({ departure }) => !runsOn(departure, today),
     'departure.startAt',
   );
@@ -53,7 +53,7 @@ export function ScanDesk({ gangway, chooser, ...heading }) {
   const pinned = (
     <>
       {chooser}
-      {gangway.departureId && <AboardMeter {...gangway} />}
+      {target.departureId && <AboardMeter {...target} />}
     </>
   );
   const footer = (
@@ -71,7 +71,7 @@ export function ScanDesk({ gangway, chooser, ...heading }) {
     <Page {...heading} pinned={pinned} footer={footer} ref={page}>
       {typed.trim() ? (
         <Section title="Tap a guest to check in">
-          <Capped
+          <ExpandableList
             items={matches}
             most={4}
             render={(ticket) => (

@@ -1,12 +1,12 @@
 import { memo, useEffect, useState } from 'react';
 import { Chips } from '@/components';
-import { useGangways } from '@/hooks/boarding';
+import { useScanTargets } from '@/hooks/boarding';
 import { ScanDesk } from './ScanDesk';
 
-const ANY = { value: 'any', label: 'Any trip today', gangway: {} };
+const ANY = { value: 'any', label: 'Any trip today', target: {} };
 
 const Chooser = memo(function Chooser({ value, onChange }) {
-  const options = [ANY, ...useGangways()];
+  const options = [ANY, ...useScanTargets()];
   const gone = !options.some((option) => option.value === value);
   useEffect(() => {
     if (gone) onChange(ANY);
@@ -16,12 +16,12 @@ const Chooser = memo(function Chooser({ value, onChange }) {
 });
 
 export function ScanScreen() {
-  const [{ value, gangway }, setChoice] = useState(ANY);
+  const [{ value, target }, setChoice] = useState(ANY);
   return (
     <ScanDesk
       caption="Check-in"
       title="Scan"
-      gangway={gangway}
+      target={target}
       chooser={<Chooser value={value} onChange={setChoice} />}
     />
   );

@@ -24,7 +24,7 @@ function Scanner({ departure, params, navigation }) {
     <ScanDesk
       title="Scan"
       subtitle={tripName(departure)}
-      gangway={{ departureId: departure.id, boatId }}
+      target={{ departureId: departure.id, boatId }}
       chooser={chooser}
     />
   );

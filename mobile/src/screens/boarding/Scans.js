@@ -88,7 +88,7 @@ const EarlierScans = memo(function EarlierScans({ scans }) {
   return (
     <Section title="Last scans" testID="last-scans">
       {judged.map((scan) => (
-        <EarlierScan key={scan.turn} scan={scan} />
+        <EarlierScan key={scan.number} scan={scan} />
       ))}
     </Section>
   );

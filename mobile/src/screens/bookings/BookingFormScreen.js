@@ -9,7 +9,7 @@ import { useBookingWrite, useRefusedBooking } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
 import { useSchemaForm } from '@/hooks/form';
 import { departureScreen } from '@/components/departures/with-manifest';
-import { PartyFields, partyValues, sayHowFar } from './party-fields';
+import { PartyFields, partyValues, toastSaveState } from './party-fields';
 import { SeatPicker, TripPicker } from './seat-pickers';
 
 /** The chosen boat, or else the suggested one, or else a split over several. */
@@ -59,7 +59,9 @@ function BookingForm({ departure: first, params, navigation }) {
     onDiscard: write.discard,
     async save(guest) {
       if (!departure) throw new Error('That departure has not loaded yet.');
-      sayHowFar(await write.book(departure, guest, seatsFor(departure, guest.partySize, boatId)));
+      toastSaveState(
+        await write.book(departure, guest, seatsFor(departure, guest.partySize, boatId)),
+      );
       navigation.popTo('Departure', { id: departureId, tab: 'manifest' });
     },
   });

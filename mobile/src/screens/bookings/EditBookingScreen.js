@@ -5,7 +5,7 @@ import { FormPage } from '@/components';
 import { requireSeats, useBookingWrite } from '@/hooks/bookings';
 import { useSchemaForm } from '@/hooks/form';
 import { bookingScreen } from '@/components/departures/with-manifest';
-import { PartyFields, partyValues, sayHowFar } from './party-fields';
+import { PartyFields, partyValues, toastSaveState } from './party-fields';
 
 function EditBooking({ booking, departure, navigation }) {
   const write = useBookingWrite();
@@ -16,7 +16,7 @@ function EditBooking({ booking, departure, navigation }) {
     async save(_values, changed) {
       if (changed.partySize && holdsSeats(booking))
         requireSeats(departure, booking.boatId, changed.partySize - booking.partySize);
-      if (Object.keys(changed).length) sayHowFar(await write.edit(booking, changed));
+      if (Object.keys(changed).length) toastSaveState(await write.edit(booking, changed));
       navigation.goBack();
     },
   });

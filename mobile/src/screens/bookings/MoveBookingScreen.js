@@ -5,7 +5,7 @@ import { Button, Empty, Loaded, Page } from '@/components';
 import { requireSeats, useBookingWrite } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
 import { departureScreen } from '@/components/departures/with-manifest';
-import { sayHowFar } from './party-fields';
+import { toastSaveState } from './party-fields';
 import { SeatPicker, TripPicker } from './seat-pickers';
 
 /** Also restores a cancelled booking, since its old seats may have gone. */
@@ -26,7 +26,7 @@ function Move({ booking, from, navigation }) {
   async function save() {
     requireSeats(departure, boatId, partySize);
     const edits = { departureId, boatId, ...(!holdsSeats(booking) && { status: 'confirmed' }) };
-    sayHowFar(await write.edit(booking, edits));
+    toastSaveState(await write.edit(booking, edits));
     navigation.popTo('Booking', { id, departureId });
   }
 

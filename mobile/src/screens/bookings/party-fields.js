@@ -11,7 +11,7 @@ export const partyValues = (booking = {}) => ({
   notes: booking.notes ?? '',
 });
 
-export const sayHowFar = (state) =>
+export const toastSaveState = (state) =>
   toast(state === 'accepted' ? 'Booking saved' : 'Kept on this device until the server answers');
 
 /** The two fields that a walk-up needs come first, and `children` after them. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { freeSeats, isOpen, seatsLeft } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
-import { Capped, Loaded, Option, Pager, Section, Text } from '@/components';
+import { ExpandableList, Loaded, Option, Pager, Section, Text } from '@/components';
 import { useDeparturesOn } from '@/hooks/departures';
 
 const room = (seats, partySize) => ({
@@ -43,7 +43,7 @@ export function TripPicker({ from, partySize, value, onChange }) {
       <Loaded of={useDeparturesOn(date)}>
         {(trips) =>
           trips.some(isOpen) ? (
-            <Capped items={trips.filter(isOpen)} most={8} render={option} />
+            <ExpandableList items={trips.filter(isOpen)} most={8} render={option} />
           ) : (
             <Text kind="aside">No open departures on this day.</Text>
           )

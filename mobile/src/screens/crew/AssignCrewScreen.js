@@ -2,7 +2,7 @@ import { personWarnings } from '#domain/crew/warnings.js';
 import { activePeople } from '#domain/crew/roster.js';
 import { boatCrew } from '#domain/crew/schemas.js';
 import { tripName } from '#domain/words.js';
-import { Fact, FormPage, PageOnce } from '@/components';
+import { Fact, FormPage, LoadedPage } from '@/components';
 import { setCrew, useRotaFor } from '@/hooks/crew';
 import { ask } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
@@ -42,9 +42,9 @@ function Assigning({ departure: trip, boat, roster, params, navigation }) {
 }
 
 const AssignCrew = (props) => (
-  <PageOnce loaded={useRotaFor(props.departure)} title="Assign crew">
+  <LoadedPage loaded={useRotaFor(props.departure)} title="Assign crew">
     {({ roster }) => <Assigning {...props} roster={roster} />}
-  </PageOnce>
+  </LoadedPage>
 );
 
 export const AssignCrewScreen = tripBoatScreen('Assign crew', AssignCrew);

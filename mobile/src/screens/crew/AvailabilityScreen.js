@@ -14,7 +14,7 @@ import {
   Field,
   FormPage,
   Option,
-  PageOnce,
+  LoadedPage,
   Pager,
   Section,
   TextField,
@@ -153,8 +153,8 @@ export function AvailabilityScreen({ route }) {
     trips: useRosteredTrips(id),
   });
   return (
-    <PageOnce loaded={loaded} title="Availability">
+    <LoadedPage loaded={loaded} title="Availability">
       {(data) => <Availability {...data} />}
-    </PageOnce>
+    </LoadedPage>
   );
 }

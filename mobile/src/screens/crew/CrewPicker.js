@@ -3,7 +3,7 @@ import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { canSkipper, crewOf } from '#domain/crew/roster.js';
-import { Capped, Fact, Option, Section } from '@/components';
+import { ExpandableList, Fact, Option, Section } from '@/components';
 
 /** Sets a form's captainId and deckhandIds. With `warningsFor(person, post)`, free people come first. */
 export function CrewPicker({ form, people, warningsFor }) {
@@ -43,7 +43,7 @@ export function CrewPicker({ form, people, warningsFor }) {
         onPress={() => choose(post, id)}
       />
     );
-    return <Capped items={inOrder} most={10} render={option} />;
+    return <ExpandableList items={inOrder} most={10} render={option} />;
   }
 
   return (

@@ -4,13 +4,13 @@ import {
   Age,
   Button,
   CallButton,
-  Capped,
+  ExpandableList,
   Card,
   Fact,
   FactRow,
   Figures,
   Page,
-  PageOnce,
+  LoadedPage,
   Section,
   Text,
 } from '@/components';
@@ -33,7 +33,7 @@ function DaysOff({ person, daysOff }) {
   return (
     <>
       {weekly.length > 0 && <Fact icon="repeat">{`Every ${weekly.join(', ')}`}</Fact>}
-      <Capped items={daysOff ?? person.daysOff} render={line} />
+      <ExpandableList items={daysOff ?? person.daysOff} render={line} />
       {weekly.length === 0 && daysOff?.length === 0 && <Text kind="aside">None are marked.</Text>}
     </>
   );
@@ -113,8 +113,8 @@ export function MemberScreen({ route, navigation }) {
   const people = derived(useRota({ from: today, to: today }), ({ roster }) => [...roster.values()]);
   const loaded = recordIn(people, route.params.id);
   return (
-    <PageOnce loaded={loaded} title="Crew member">
+    <LoadedPage loaded={loaded} title="Crew member">
       {(person) => <Member {...{ person, loaded, navigation }} />}
-    </PageOnce>
+    </LoadedPage>
   );
 }

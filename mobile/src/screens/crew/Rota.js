@@ -7,7 +7,7 @@ import {
   Age,
   Awaiting,
   Button,
-  Capped,
+  ExpandableList,
   DayGrid,
   Page,
   Pager,
@@ -72,7 +72,7 @@ export function Rota({ frame, navigation }) {
       )}
       {roster && day && (
         <Section title={`To crew on ${formatDay(day)}`} testID="to-crew">
-          <Capped
+          <ExpandableList
             items={toMend}
             render={(sailing) => (
               <Sailing key={sailing.trip.id + sailing.boat.boatId} {...sailing} roster={roster} />

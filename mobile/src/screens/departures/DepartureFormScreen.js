@@ -11,7 +11,7 @@ import {
   Field,
   FormPage,
   Option,
-  PageOnce,
+  LoadedPage,
 } from '@/components';
 import { useActivities } from '@/hooks/activities';
 import { together } from '@/hooks/behaviours';
@@ -140,7 +140,7 @@ export function DepartureFormScreen({ route, navigation }) {
     ...(id && { manifest }),
   });
   return (
-    <PageOnce loaded={loaded} title="Departure">
+    <LoadedPage loaded={loaded} title="Departure">
       {({ activities, boats }) => (
         <DepartureForm
           departure={manifest.data?.departure}
@@ -148,6 +148,6 @@ export function DepartureFormScreen({ route, navigation }) {
           {...{ boats, preset, navigation }}
         />
       )}
-    </PageOnce>
+    </LoadedPage>
   );
 }

@@ -10,7 +10,7 @@ import {
   Figures,
   optionsFrom,
   Page,
-  PageOnce,
+  LoadedPage,
   Row,
   Section,
 } from '@/components';
@@ -92,7 +92,7 @@ export function DepartureScreen({ route, navigation }) {
   );
 
   return (
-    <PageOnce loaded={manifest} title="Departure">
+    <LoadedPage loaded={manifest} title="Departure">
       {({ departure }) => (
         <Page
           title={departure.activityName}
@@ -120,6 +120,6 @@ export function DepartureScreen({ route, navigation }) {
           )}
         </Page>
       )}
-    </PageOnce>
+    </LoadedPage>
   );
 }

@@ -7,7 +7,7 @@ import {
   Awaiting,
   Button,
   Callout,
-  Capped,
+  ExpandableList,
   Empty,
   Figures,
   Page,
@@ -89,7 +89,7 @@ export function TodayScreen({ navigation }) {
       <Figures figures={figures} toneOf={alerts.length ? { Attention: 'red' } : {}} />
       {alerts.length > 0 && (
         <Section title="Needs attention" testID="needs-attention">
-          <Capped items={alerts} most={alertsShown} render={renderAlert} />
+          <ExpandableList items={alerts} most={alertsShown} render={renderAlert} />
         </Section>
       )}
       {trips.data.length > 0 && <Text kind="caption">Departures</Text>}

@@ -3,7 +3,17 @@ import sortBy from 'lodash/sortBy.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { formatInstant } from '#domain/time.js';
 import { count, tripName } from '#domain/words.js';
-import { Badge, Button, Callout, Capped, Card, Fact, Row, Section, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  Callout,
+  ExpandableList,
+  Card,
+  Fact,
+  Row,
+  Section,
+  Text,
+} from '@/components';
 import { useNow, useSession } from '@/hooks/device';
 import { endDowntime, resolveFault, useStrandedTrips } from '@/hooks/fleet';
 
@@ -95,12 +105,12 @@ export function BoatCondition({ boat: { id: boatId }, fleet }) {
       </Row>
       {stranded.length > 0 && (
         <Section title="Trips affected">
-          <Capped items={stranded} render={strandedTrip} />
+          <ExpandableList items={stranded} render={strandedTrip} />
         </Section>
       )}
       {faults.length > 0 && (
         <Section title="Faults">
-          <Capped
+          <ExpandableList
             items={faults}
             most={3}
             render={(fault) => <Fault key={fault.id} fault={fault} takeOut={takeOut} />}

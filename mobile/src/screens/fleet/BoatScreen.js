@@ -4,14 +4,14 @@ import { boatOn } from '#domain/bookings/seats.js';
 import {
   Age,
   Button,
-  Capped,
+  ExpandableList,
   Card,
   FactRow,
   Figures,
   LinkRow,
   Loaded,
   Page,
-  PageOnce,
+  LoadedPage,
   Section,
   Text,
 } from '@/components';
@@ -87,7 +87,7 @@ function Boat({ boat, fleet, loaded, navigate }) {
       </Card>
       <BoatCondition boat={boat} fleet={fleet} />
       <Section title="Coming trips">
-        <Capped items={coming} most={3} render={tripCard} />
+        <ExpandableList items={coming} most={3} render={tripCard} />
         {coming.length === 0 && <Text kind="aside">None are scheduled.</Text>}
       </Section>
       <Section title="Last 30 days">
@@ -123,8 +123,8 @@ export function BoatScreen({ route, navigation }) {
     fleet: useFleet({ from: today, to: today }),
   });
   return (
-    <PageOnce loaded={loaded} title="Boat">
+    <LoadedPage loaded={loaded} title="Boat">
       {(data) => <Boat {...data} loaded={loaded} navigate={navigation.navigate} />}
-    </PageOnce>
+    </LoadedPage>
   );
 }

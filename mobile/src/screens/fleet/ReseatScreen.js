@@ -9,7 +9,7 @@ import { count, tripName } from '#domain/words.js';
 import {
   Button,
   Callout,
-  Capped,
+  ExpandableList,
   Card,
   Fact,
   Headline,
@@ -17,7 +17,7 @@ import {
   Meter,
   Option,
   Page,
-  PageOnce,
+  LoadedPage,
   Section,
 } from '@/components';
 import { toast } from '@/hooks/feedback';
@@ -51,7 +51,7 @@ function Preview({ plan: { boats, moves, unseated }, onMove }) {
           detail="They stay booked where they are until you move or call them."
         />
       )}
-      <Capped items={unseated} render={leftOver} />
+      <ExpandableList items={unseated} render={leftOver} />
       {boats.map(({ boatId, name, seatsBooked, capacity }) => {
         const arriving = moves.filter((move) => move.boatId === boatId);
         return (
@@ -147,7 +147,7 @@ function Reseating({ departure, boat, fleet, navigation }) {
             onPress={() => setReplacementId(undefined)}
           />
         )}
-        <Capped items={[...spares, ...busy]} most={8} render={option} />
+        <ExpandableList items={[...spares, ...busy]} most={8} render={option} />
         {others.length === 0 && <Fact>The fleet has no other active boat.</Fact>}
       </Section>
     </Page>
@@ -157,9 +157,9 @@ function Reseating({ departure, boat, fleet, navigation }) {
 function Reseat(props) {
   const { date, endDate } = props.departure;
   return (
-    <PageOnce loaded={useFleet({ from: date, to: endDate })} title="Reseat">
+    <LoadedPage loaded={useFleet({ from: date, to: endDate })} title="Reseat">
       {(fleet) => <Reseating {...props} fleet={fleet} />}
-    </PageOnce>
+    </LoadedPage>
   );
 }
 

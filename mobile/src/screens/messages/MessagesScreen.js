@@ -4,7 +4,7 @@ import {
   Badge,
   Button,
   Callout,
-  Capped,
+  ExpandableList,
   Card,
   Fact,
   Headline,
@@ -62,7 +62,7 @@ function Messages({ departure }) {
         {({ log, guests: { toCall } }) => (
           <>
             <Section title="Guests to call" testID="to-call">
-              <Capped
+              <ExpandableList
                 items={toCall}
                 most={10}
                 render={(guest) => (
@@ -76,7 +76,7 @@ function Messages({ departure }) {
               )}
             </Section>
             <Section title="Message log">
-              <Capped
+              <ExpandableList
                 items={log}
                 most={10}
                 render={(message) => <Message key={message.id} message={message} />}

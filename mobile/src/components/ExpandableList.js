@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from './buttons';
 
 /** The first few of a list within a page, with a button for more. */
-export function Capped({ items, render, most = 5 }) {
+export function ExpandableList({ items, render, most = 5 }) {
   const [extra, setExtra] = useState(0);
   const shown = most + extra;
   const hidden = items.length - shown;

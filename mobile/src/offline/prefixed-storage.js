@@ -1,5 +1,5 @@
 /** JSON values under one prefix of the device's storage, each in a row of its own. */
-export function createShelf(storage, prefix) {
+export function prefixedStorage(storage, prefix) {
   const keys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   return {
     holds: (key) => key.startsWith(prefix),

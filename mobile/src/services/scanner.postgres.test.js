@@ -20,8 +20,8 @@ test.each([
   const phone = await testDevice(owner);
   phone.fetch = network;
   await phone.restart();
-  for (const { code, gangway, verdict } of cases)
-    expect(pick(await phone.gangway.scan(code, gangway), 'result', 'reason')).toEqual(verdict);
+  for (const { code, target, verdict } of cases)
+    expect(pick(await phone.scanner.scan(code, target), 'result', 'reason')).toEqual(verdict);
 
   phone.fetch = fetch;
   await phone.settle();
@@ -34,7 +34,7 @@ test('a cached ticket is green before any timer fires, while requests hang', asy
   const phone = await testDevice(owner);
   phone.fetch = hang;
   expect(
-    await Promise.race([phone.gangway.scan(ticketCode), new Promise(setImmediate)]),
+    await Promise.race([phone.scanner.scan(ticketCode), new Promise(setImmediate)]),
   ).toMatchObject({ result: 'green' });
 });
 
@@ -42,9 +42,9 @@ test('only a code that is not cached asks the server', async () => {
   const owner = await signUp(url);
   const { ticketCode } = await owner.book(await owner.addTrip({ date: owner.day(9) }));
   const phone = await testDevice(owner);
-  expect(await phone.gangway.scan(ticketCode)).toMatchObject({ reason: 'other_date' });
+  expect(await phone.scanner.scan(ticketCode)).toMatchObject({ reason: 'other_date' });
   phone.fetch = noSignal;
-  expect(await phone.gangway.scan(ticketCode)).toMatchObject({ result: 'red', unanswered: true });
+  expect(await phone.scanner.scan(ticketCode)).toMatchObject({ result: 'red', unanswered: true });
 });
 
 test('a clock that is days wrong is corrected, after an offline restart too', async () => {
@@ -55,7 +55,7 @@ test('a clock that is days wrong is corrected, after an offline restart too', as
   await phone.settle();
   phone.fetch = noSignal;
   await phone.restart();
-  expect(await phone.gangway.scan(ticketCode)).toMatchObject({ result: 'green' });
+  expect(await phone.scanner.scan(ticketCode)).toMatchObject({ result: 'green' });
 });
 
 test('two offline devices end with the same counts, in any order of replay', async () => {
@@ -72,16 +72,16 @@ test('two offline devices end with the same counts, in any order of replay', asy
       phone.fetch = noSignal;
       for (const party of boarded[index])
         await (
-          await phone.gangway.scan(parties[party].ticketCode)
+          await phone.scanner.scan(parties[party].ticketCode)
         ).stored;
     }
-    await phones[0].gangway.setAboard(
+    await phones[0].scanner.setAboard(
       phones[0].manifest(trip).bookings.find(({ id }) => id === parties[undone].id),
       0,
     );
 
-    // Each turn lets one stored write through, or the cancellation. The devices then send all again.
-    const turns = [
+    // Each step lets one stored write through, or the cancellation. The devices then send all again.
+    const senders = [
       ...phones.map((phone, index) =>
         phone.writes().map(
           ({ call, body, key }) =>
@@ -91,7 +91,7 @@ test('two offline devices end with the same counts, in any order of replay', asy
       ),
       [() => owner.call(`PATCH /bookings/${parties[cancelled].id}`, { status: 'cancelled' })],
     ];
-    for (const turn of [...order, 2]) await turns[turn].shift()?.();
+    for (const sender of [...order, 2]) await senders[sender].shift()?.();
     for (const phone of phones) phone.fetch = fetch;
     for (const phone of [...phones, phones[0]]) await phone.settle();
 

@@ -3,7 +3,7 @@ import { createDatabase, startPostgres } from '#testing/postgres.js';
 import { spawnServer } from '#testing/server-process.js';
 
 /** Two real servers on one PostgreSQL, any of which can be knocked over and stood up again. */
-export async function openHarbour() {
+export async function startDeployment() {
   const cluster = await startPostgres();
   const DATABASE_URL = await createDatabase(cluster.url);
   const start = (PORT) =>

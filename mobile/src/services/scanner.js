@@ -7,14 +7,14 @@ import { overlaid } from '@/offline/overlaid';
 import * as boarding from './boarding';
 import * as departures from './departures';
 
-export function createGangway(device) {
+export function createScanner(device) {
   const workspace = () => device.state.getState().workspace;
   const identity = () => device.state.getState().identity;
 
   /** Freshest first, since a party that has moved may still be on an older list. */
   function cachedManifests() {
     const { cache, view } = workspace();
-    const reads = cache.standingReads().filter((read) => read.departureId && cache.answerTo(read));
+    const reads = cache.alwaysCached().filter((read) => read.departureId && cache.answerTo(read));
     return sortBy(reads, (read) => -cache.answerTo(read).askedAt).map(view);
   }
 
@@ -22,7 +22,7 @@ export function createGangway(device) {
     const { cache } = workspace();
     const lists = [
       departures.schedule(),
-      ...cache.standingReads().filter((read) => read.departureId),
+      ...cache.alwaysCached().filter((read) => read.departureId),
     ];
     return min(lists.map((read) => cache.answerTo(read)?.fetchedAt));
   }
@@ -66,9 +66,9 @@ export function createGangway(device) {
   }
 
   /** The verdict is given at once; `stored` settles when a green's check-in is in the queue. */
-  function admit(ticket, gangway) {
+  function admit(ticket, target) {
     const at = device.now();
-    const verdict = judgeScan({ ...ticket, at, gangway, timeZone: identity().company.timeZone });
+    const verdict = judgeScan({ ...ticket, at, target, timeZone: identity().company.timeZone });
     const stored =
       verdict.result === 'green'
         ? setAboard(ticket.booking, ticket.booking.partySize, at)
@@ -81,9 +81,9 @@ export function createGangway(device) {
     setAboard,
     admit,
     /** Only a well-formed code that is not cached asks the server. */
-    async scan(text, gangway) {
+    async scan(text, target) {
       const code = typedTicketCode(text);
-      return admit(code ? (findCached(code) ?? (await askServer(code))) : {}, gangway);
+      return admit(code ? (findCached(code) ?? (await askServer(code))) : {}, target);
     },
   };
 }

@@ -24,7 +24,7 @@ function describe({ reachable, storageFailed, waiting, refused }, slow) {
   return slow ? { tone: 'blue', icon: 'cloud-upload', title: `Sending · ${queued}` } : null;
 }
 
-export function SyncBanner() {
+export function ConnectionNotice() {
   const navigation = useNavigation();
   const sync = useSync();
   const banner = describe(sync, useSlowWrites(sync.waiting));

@@ -6,7 +6,7 @@ import * as fleet from './fleet';
 import * as notices from './notices';
 
 /** What every device keeps without anyone opening it, so that a day can be run with no signal. */
-export function standingReads({ member, writes, bodyOf }) {
+export function alwaysCached({ member, writes, bodyOf }) {
   const trips = new Set(bodyOf(departures.schedule())?.map(({ id }) => id));
   for (const { changes } of writes) for (const { departureId } of changes) trips.add(departureId);
   return [

@@ -1,0 +1,17 @@
+import { AssignCrewScreen } from './AssignCrewScreen';
+import { AvailabilityScreen } from './AvailabilityScreen';
+import { InvitesScreen } from './InvitesScreen';
+import { MemberFormScreen } from './MemberFormScreen';
+import { MemberScreen } from './MemberScreen';
+import { ProposalScreen } from './ProposalScreen';
+import { UsualCrewScreen } from './UsualCrewScreen';
+
+export const routes = {
+  AssignCrew: { load: () => AssignCrewScreen, path: 'departures/:departureId/boats/:boatId/crew' },
+  UsualCrew: { load: () => UsualCrewScreen, path: 'boats/:id/usual-crew' },
+  Member: { load: () => MemberScreen, path: 'crew/:id' },
+  MemberForm: { load: () => MemberFormScreen, path: 'member-form' },
+  Availability: { load: () => AvailabilityScreen, path: 'crew/:id/availability' },
+  Invites: { load: () => InvitesScreen, path: 'invites' },
+  Proposal: { load: () => ProposalScreen, path: 'proposal' },
+};
