@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
+import { reportError } from '@/platform/report-error';
 import { Stack } from './basics';
 import { Button } from './buttons';
 import { Empty } from './states';
@@ -24,4 +25,6 @@ function Broken({ resetErrorBoundary }) {
 }
 
 /** Keeps a fault in one screen from closing the app in the middle of boarding. */
-export const ScreenGuard = (props) => <ErrorBoundary FallbackComponent={Broken} {...props} />;
+export const ScreenGuard = (props) => (
+  <ErrorBoundary FallbackComponent={Broken} onError={reportError} {...props} />
+);

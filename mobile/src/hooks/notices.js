@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { createPush } from '@/platform/push';
+import { reportError } from '@/platform/report-error';
 import { savePushToken } from '@/services/account';
 import * as notices from '@/services/notices';
 import { online, useRead } from './behaviours';
@@ -13,14 +14,14 @@ export const useNotices = () => useRead(notices.list());
 export const markNoticesRead = online(notices.markRead);
 
 // With no signal the token and the notices stay where they are, until the next try.
-const attempt = (request) => device.send(request).catch(() => []);
+const attempt = (request) => device.send(request).catch(reportError);
 
 const pushOver = (cache) =>
   createPush({
     newId: device.newId,
     saveToken: (token) => attempt(savePushToken(token)),
     // After a week away the rest would cover the screen. They are in the inbox.
-    takeNotices: async () => (await attempt(notices.deliver())).slice(-MOST_TOASTS),
+    takeNotices: async () => (await attempt(notices.deliver()))?.slice(-MOST_TOASTS) ?? [],
     watchQueue: (onWaiting) =>
       new QueryObserver(cache.client, {
         ...cache.optionsFor(notices.list()),

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { isSubscribed, planAllows } from '#domain/accounts/plan.js';
 import { createBilling } from '@/platform/billing';
+import { reportError } from '@/platform/report-error';
 import * as account from '@/services/account';
 import { online, useRead } from './behaviours';
 import { device, useNow, useSession } from './device';
@@ -47,6 +48,6 @@ export function usePurchaseReport() {
       .getEntitlement()
       .then((own) => own.active && own.expiresAt > (expiresAt ?? '') && report(own))
       // It is tried again when the server next comes within reach.
-      .catch(() => {});
+      .catch(reportError);
   }, [owner, reachable, unlimited, company.id, expiresAt]);
 }

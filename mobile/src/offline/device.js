@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
+import { reportError } from '@/platform/report-error';
 import { connectLive } from '@/realtime/live-updates';
 import { createConnection } from './connection';
 import { cacheStorage, openWorkspace, queueStorageOf } from './workspace';
@@ -30,7 +31,7 @@ export function createDevice(dependencies) {
 
   const readJson = async (key) => JSON.parse(await storage.getItem(key));
   // Both are learnt again from the next answer, so a failure to store them loses nothing.
-  const note = (key, value) => storage.setItem(key, JSON.stringify(value)).catch(() => {});
+  const note = (key, value) => storage.setItem(key, JSON.stringify(value)).catch(reportError);
 
   connection.state.subscribe(
     ({ clockOffset }, before) =>
@@ -110,7 +111,7 @@ export function createDevice(dependencies) {
 
     signOut() {
       // With no signal the token cannot be revoked, but it is gone from here and will expire.
-      connection.send({ call: 'POST /auth/logout', token }).catch(() => {});
+      connection.send({ call: 'POST /auth/logout', token }).catch(reportError);
       return forget();
     },
 

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
+import { reportError } from '@/platform/report-error';
 import { concerns } from './overlaid';
 import { createStoredReads } from './stored-reads';
 import { coalesce } from './coalesce';
@@ -45,7 +46,8 @@ export function createReadCache({ companyId, storage, send, sequence, now, pause
   });
 
   // Fetches nothing if a screen has asked meanwhile. A failure stays with its query.
-  const fetchKept = (read) => kept.has(read.path) && client.query(optionsFor(read)).catch(() => {});
+  const fetchKept = (read) =>
+    kept.has(read.path) && client.query(optionsFor(read)).catch(reportError);
   // Manifests are too many to ask for at once on a weak signal.
   const keepFresh = (read) => (read.departureId ? inBackground(fetchKept, read) : fetchKept(read));
 

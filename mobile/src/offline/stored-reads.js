@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { createStore } from 'zustand/vanilla';
 import { DAY } from '#domain/time.js';
+import { reportError } from '@/platform/report-error';
 
 // Android's AsyncStorage holds 6 MB, and cannot read back a row of over 2 MB. These bytes leave
 // room for the write queue.
@@ -53,7 +54,7 @@ export function createStoredReads({ storage, isNeeded }) {
 
     /** Gives whether it was stored. A needed answer that was not stays listed in `unstored`. */
     async save(answer) {
-      const saved = await write(answer).catch(() => false);
+      const saved = await write(answer).catch(reportError);
       const others = state.getState().unstored.filter((path) => path !== answer.path);
       state.setState({ unstored: (saved ? others : [...others, answer.path]).filter(isNeeded) });
       return saved;

@@ -1,4 +1,5 @@
 import throttle from 'lodash/throttle.js';
+import { reportError } from '@/platform/report-error';
 import { POLL_MS } from '@/realtime/live-updates';
 import { savedAfterAll } from './manifest-overlay';
 import { overlaid } from './overlaid';
@@ -38,7 +39,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
           : write.state === 'accepted' && cache.hasCaughtUp(write);
       const done = writes().filter(isDone);
       // A failure shows in the banner, and the next answer tries again.
-      if (done.length) queue.remove(...done.map(({ id }) => id)).catch(() => {});
+      if (done.length) queue.remove(...done.map(({ id }) => id)).catch(reportError);
     },
   });
   const queue = createWriteQueue({
@@ -71,7 +72,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
   }
 
   // Its answer, or its silence, sets `reachable`, and a 401 signs the person out.
-  const probe = () => send({ call: 'GET /session' }).catch(() => {});
+  const probe = () => send({ call: 'GET /session' }).catch(reportError);
 
   await Promise.all([cache.load(), queue.load()]);
   updateAlwaysCached();

@@ -1,3 +1,5 @@
+import { reportError } from './report-error';
+
 /** Calls back with each storage key that another tab changes. */
 export function onOtherTabWrite(callback) {
   const listener = (event) => callback(event.key ?? '');
@@ -11,7 +13,7 @@ export function keepAppOffline() {
   navigator.serviceWorker
     ?.register('/app/service-worker.js', { scope: '/' })
     .then((registration) => registration.update())
-    .catch(() => {});
+    .catch(reportError);
   // Asks the browser not to evict unsent work when space is short.
   navigator.storage?.persist();
 }

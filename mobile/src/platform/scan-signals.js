@@ -3,15 +3,16 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import once from 'lodash/once.js';
 import uniqueId from 'lodash/uniqueId.js';
+import { reportError } from './report-error';
 
 const { Success, Warning, Error: Failure } = NotificationFeedbackType;
 const VIBRATIONS = { green: Success, amber: Warning, red: Failure };
 
 // A device may refuse sound, vibration or a wake lock. None of that may stop boarding.
-const ignore = () => {};
-
 const players = once(() => {
-  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(ignore);
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(
+    reportError,
+  );
   return {
     green: createAudioPlayer(require('../../assets/green.wav')),
     amber: createAudioPlayer(require('../../assets/amber.wav')),
@@ -24,8 +25,8 @@ export function signalVerdict(result) {
   player
     .seekTo(0)
     .then(() => player.play())
-    .catch(ignore);
-  notificationAsync(VIBRATIONS[result]).catch(ignore);
+    .catch(reportError);
+  notificationAsync(VIBRATIONS[result]).catch(reportError);
 }
 
 /** Loads the sounds and keeps the screen on, until the function that it gives is called. */
@@ -33,6 +34,6 @@ export function standByForScans() {
   players();
   const tag = uniqueId('scanner');
   const awake = activateKeepAwakeAsync(tag);
-  awake.catch(ignore);
-  return () => void awake.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  awake.catch(reportError);
+  return () => void awake.then(() => deactivateKeepAwake(tag)).catch(reportError);
 }
