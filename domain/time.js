@@ -122,5 +122,19 @@ export const repeatDates = ({ date, weekdays, until }) =>
 export const formatDay = (date) => dayjs.utc(date).format('ddd D MMM');
 export const formatDate = (date) => dayjs.utc(date).format('ddd D MMM YYYY');
 export const formatMonth = (date) => dayjs.utc(date).format('MMMM YYYY');
-export const formatWhen = ({ date, time }) => `${formatDay(date)}, ${time}`;
-export const formatInstant = (instant, timeZone) => formatWhen(wallClock(instant, timeZone));
+
+/** HH:mm on the company's own clock, as "17:30" or "5:30 pm". */
+export function formatTime(time, company) {
+  if (company?.clockHours !== 12) return time;
+  const hour = Number(time.slice(0, 2)) % 24;
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+export const formatHours = ({ time, endTime }, company) =>
+  `${formatTime(time, company)}–${formatTime(endTime, company)}`;
+export const formatWhen = ({ date, time }, company) =>
+  `${formatDay(date)}, ${formatTime(time, company)}`;
+export const formatTimeOf = (instant, company) =>
+  formatTime(wallClock(instant, company.timeZone).time, company);
+export const formatInstant = (instant, company) =>
+  formatWhen(wallClock(instant, company.timeZone), company);

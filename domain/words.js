@@ -2,7 +2,7 @@ import { DAY, formatWhen, HOUR, MINUTE } from './time.js';
 
 export const count = (number, one, many = `${one}s`) => `${number} ${number === 1 ? one : many}`;
 
-export const tripName = (trip) => `${trip.activityName}, ${formatWhen(trip)}`;
+export const tripName = (trip, company) => `${trip.activityName}, ${formatWhen(trip, company)}`;
 
 export function age(millis) {
   if (millis < MINUTE) return 'just now';

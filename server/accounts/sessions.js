@@ -6,7 +6,8 @@ import { randomToken } from './secrets.js';
 const FIND = `
   select s.token_hash, s.used_at < now() - interval '1 day' as stale,
     json_build_object('id', m.id, 'name', m.name, 'role', m.role) as member,
-    json_build_object('id', c.id, 'name', c.name, 'timeZone', c.time_zone, 'entitlement',
+    json_build_object('id', c.id, 'name', c.name, 'timeZone', c.time_zone,
+      'clockHours', c.clock_hours, 'entitlement',
       json_build_object('active', c.plan_active, 'expiresAt', iso(c.plan_expires_at))) as company
   from sessions s
   join members m on m.id = s.member_id

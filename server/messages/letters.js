@@ -24,7 +24,7 @@ const KINDS = {
     heading: 'Postponed',
     holds: (ticket) => isAhead(ticket) && Boolean(ticket.postponedFrom),
     opening: ({ postponedFrom, postponeReason, timeZone }) =>
-      `Your trip of ${formatInstant(postponedFrom, timeZone)} is postponed` +
+      `Your trip of ${formatInstant(postponedFrom, { timeZone })} is postponed` +
       `${postponeReason === 'weather' ? ' because of the weather' : ''}. ` +
       'The new time is below, and your ticket stays valid.',
   },

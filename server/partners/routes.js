@@ -37,7 +37,7 @@ export const routes = [
         label: formatDay(date),
         slots: own,
       }));
-      const content = page({ days, asOf: formatInstant(now, company.timeZone) });
+      const content = page({ days, asOf: formatInstant(now, company) });
       sendPage(res, { caption: 'Seats left', title: company.name, content });
     },
   },

@@ -1,6 +1,7 @@
 export const getCompany = ({ db, company }) =>
   db.row(
-    `select id, name, time_zone, reply_email, public_slug, public_enabled, created_at,
+    `select id, name, time_zone, clock_hours, week_starts_on, reply_email,
+       public_slug, public_enabled, created_at,
        json_build_object('active', plan_active, 'expiresAt', iso(plan_expires_at)) as entitlement
      from companies where id = $1`,
     [company.id],

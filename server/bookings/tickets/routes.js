@@ -15,7 +15,7 @@ function noticeFor(ticket, now) {
   if (ticket.closesAt <= now) return 'This trip is over.';
   return (
     ticket.postponedFrom &&
-    `Postponed from ${formatInstant(ticket.postponedFrom, ticket.timeZone)}. This ticket stays valid.`
+    `Postponed from ${formatInstant(ticket.postponedFrom, ticket)}. This ticket stays valid.`
   );
 }
 

@@ -40,7 +40,7 @@ const FreePlan = () => (
 );
 
 export function PaywallScreen({ route, navigation }) {
-  const { owner, timeZone } = useSession();
+  const { owner, company } = useSession();
   const { subscribed, entitlement, purchase, restore } = usePlan();
   const reason = !subscribed && PLAN_MESSAGES[route.params?.limit];
 
@@ -75,7 +75,7 @@ export function PaywallScreen({ route, navigation }) {
           </Fact>
         ))}
         {subscribed && entitlement.expiresAt && (
-          <Fact icon="time-outline">{`Ends ${formatInstant(entitlement.expiresAt, timeZone)}. It does not renew by itself.`}</Fact>
+          <Fact icon="time-outline">{`Ends ${formatInstant(entitlement.expiresAt, company)}. It does not renew by itself.`}</Fact>
         )}
         <Fact>This version charges nothing: it is not connected to an app store.</Fact>
       </Card>

@@ -20,7 +20,7 @@ function describe([field, { from, to }]) {
 }
 
 export function History({ booking }) {
-  const { timeZone } = useSession();
+  const { company } = useSession();
   const boarded = booking.checkins.map(({ checkedInAt, memberName, guests }) => ({
     changedAt: checkedInAt,
     memberName,
@@ -39,7 +39,7 @@ export function History({ booking }) {
             .map(({ changedAt, memberName, text }, index) => (
               <Stack key={index} gap="none">
                 <Text>{text}</Text>
-                <Text kind="aside">{`${memberName} · ${formatInstant(changedAt, timeZone)}`}</Text>
+                <Text kind="aside">{`${memberName} · ${formatInstant(changedAt, company)}`}</Text>
               </Stack>
             ))}
         </Card>

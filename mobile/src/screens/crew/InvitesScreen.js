@@ -5,7 +5,7 @@ import { useSession } from '@/hooks/device';
 import { share } from '@/hooks/sharing';
 
 function Invite({ invite: { id, code, role, memberId, expiresAt } }) {
-  const { company, timeZone, publicUrl } = useSession();
+  const { company, company, publicUrl } = useSession();
   const nameOf = useNames();
   return (
     <Card>
@@ -16,7 +16,7 @@ function Invite({ invite: { id, code, role, memberId, expiresAt } }) {
         <Badge tone="blue" label={role} />
       </Row>
       {memberId && <Fact icon="person-outline">{`For ${nameOf(memberId)}`}</Fact>}
-      <Fact icon="time-outline">{`Works once, until ${formatInstant(expiresAt, timeZone)}`}</Fact>
+      <Fact icon="time-outline">{`Works once, until ${formatInstant(expiresAt, company)}`}</Fact>
       <Row>
         <Button
           grow

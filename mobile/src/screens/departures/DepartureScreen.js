@@ -25,7 +25,7 @@ import { TripHeadline } from '@/components/departures/TripCard';
 const TABS = optionsFrom({ trip: 'Boats and crew', manifest: 'Manifest' });
 
 function Overview({ departure }) {
-  const { timeZone, server } = useSession();
+  const { company, server } = useSession();
   const roster = useRotaFor(departure).data?.roster;
   const { postponedFrom, postponeReason, weatherFlag } = departure;
   return (
@@ -34,7 +34,7 @@ function Overview({ departure }) {
         <TripHeadline trip={departure} roster={roster} dated />
         <Fact icon="location-outline">{departure.meetingPoint}</Fact>
         {postponedFrom && (
-          <Fact tone="blue">{`Postponed from ${formatInstant(postponedFrom, timeZone)} (${postponeReason})`}</Fact>
+          <Fact tone="blue">{`Postponed from ${formatInstant(postponedFrom, company)} (${postponeReason})`}</Fact>
         )}
         {weatherFlag && (
           <Fact tone="amber">{`Gusts over ${ROUGH.gustKmh} km/h or waves over ${ROUGH.waveM} m. This is advice only.`}</Fact>

@@ -18,15 +18,15 @@ import { useNow, useSession } from '@/hooks/device';
 import { endDowntime, resolveFault, useStrandedTrips } from '@/hooks/fleet';
 
 function Downtime({ downtime: { id, reason, startAt, endAt } }) {
-  const { owner, timeZone } = useSession();
+  const { owner, company } = useSession();
   const begun = startAt <= useNow();
-  const until = endAt ? formatInstant(endAt, timeZone) : 'further notice';
+  const until = endAt ? formatInstant(endAt, company) : 'further notice';
   return (
     <Callout
       tone={begun ? 'red' : 'amber'}
       icon="construct"
       title={reason}
-      detail={`Out of service from ${formatInstant(startAt, timeZone)} until ${until}`}
+      detail={`Out of service from ${formatInstant(startAt, company)} until ${until}`}
     >
       {owner && (
         <Button
@@ -44,7 +44,7 @@ function faultBadge({ resolvedAt, canSail }) {
 }
 
 function Fault({ fault, takeOut }) {
-  const { owner, timeZone } = useSession();
+  const { owner, company } = useSession();
   return (
     <Card testID="fault">
       <Row>
@@ -52,7 +52,7 @@ function Fault({ fault, takeOut }) {
         {fault.pending && <Badge tone="blue" label="Pending" />}
       </Row>
       <Text kind="strong">{fault.description}</Text>
-      <Fact icon="person-outline">{`${fault.memberName} · ${formatInstant(fault.reportedAt, timeZone)}`}</Fact>
+      <Fact icon="person-outline">{`${fault.memberName} · ${formatInstant(fault.reportedAt, company)}`}</Fact>
       {owner && !fault.resolvedAt && !fault.pending && (
         <Row wrap>
           <Button grow label="Resolve" onPress={() => resolveFault(fault.id)} />

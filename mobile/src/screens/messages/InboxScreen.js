@@ -15,7 +15,7 @@ import { useSession } from '@/hooks/device';
 import { markNoticesRead, useNotices } from '@/hooks/notices';
 
 export function InboxScreen({ navigation }) {
-  const { timeZone } = useSession();
+  const { company } = useSession();
   const notices = useNotices();
   const unread = notices.data?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
 
@@ -26,7 +26,7 @@ export function InboxScreen({ navigation }) {
         departureId ? () => navigation.navigate('Departure', { id: departureId }) : undefined
       }
     >
-      <Headline over={formatInstant(createdAt, timeZone)} name={title}>
+      <Headline over={formatInstant(createdAt, company)} name={title}>
         {!read && <Badge tone="blue" label="New" />}
       </Headline>
       <Text>{body}</Text>

@@ -31,14 +31,14 @@ const PROBLEMS = {
 };
 
 function Message({ message }) {
-  const { timeZone, server } = useSession();
+  const { company, server } = useSession();
   const failed = message.result === 'failed';
   return (
     <Card testID="message">
       <Headline over={KINDS[message.kind]} name={message.guestName}>
         <Badge tone={failed ? 'red' : 'green'} label={message.result} />
       </Headline>
-      <Fact icon="time-outline">{formatInstant(message.sentAt, timeZone)}</Fact>
+      <Fact icon="time-outline">{formatInstant(message.sentAt, company)}</Fact>
       <Fact tone="red">{PROBLEMS[message.problem]}</Fact>
       {message.retrying && <Fact icon="refresh">It will be tried again.</Fact>}
       {failed && !message.retrying && server.mailReady && (
