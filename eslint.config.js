@@ -3,7 +3,16 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const LAYERS = ['screens', 'components', 'hooks', 'services', 'offline', 'realtime', 'platform'];
+const LAYERS = [
+  'screens',
+  'components',
+  'hooks',
+  'services',
+  'writes',
+  'offline',
+  'realtime',
+  'platform',
+];
 
 const noServer = { regex: '^#server/|\\./server/', message: 'Share code through domain/.' };
 const noMobile = { regex: '^@/|\\./mobile/', message: 'Share code through domain/.' };
@@ -52,7 +61,7 @@ export default defineConfig(
     files: ['mobile/src/screens/**'],
     ignores: ['**/*.test.js'],
     rules: forbid(noServer, noZonePlugin, {
-      regex: '^@/(services|offline|realtime)/|async-storage',
+      regex: '^@/(services|writes|offline|realtime)/|async-storage',
       message: 'Screens reach the server and storage through hooks.',
     }),
   },

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { bookings, noSignal, openDevice } from '#testing/device.js';
-import { countHeads } from '@/services/boarding';
-import { clearDaysOff, markDaysOff, setWeeklyDaysOff } from '@/services/crew';
-import { reportFault } from '@/services/fleet';
+import { noSignal, openDevice } from '#testing/device.js';
 
 /** A device's storage with a refused write and a waiting one of every kind, and the manifest it shows. */
 export async function workOffline(owner) {
@@ -23,21 +20,24 @@ export async function workOffline(owner) {
   ])
     await phone.scanner.setAboard(party(index), guests);
   const days = { memberId: member.id, dates: [trip.date] };
-  for (const write of [
-    bookings.edit(party(2), { status: 'cancelled' }),
-    countHeads(
-      { departure: trip, boat, member },
-      { leg: 'out', guests: 1, crew: 2, countedAt: phone.device.now() },
-    ),
-    reportFault(
-      { id: randomUUID(), boatId: boat.boatId, description: 'Horn', canSail: true },
-      member,
-    ),
-    markDaysOff(days),
-    clearDaysOff(days),
-    setWeeklyDaysOff(member.id, [0]),
-  ])
-    await phone.enqueue(write);
+  const report = { boatId: boat.boatId, memberName: member.name };
+  for (const [kind, args] of Object.entries({
+    editBooking: { booking: party(2), edits: { status: 'cancelled' } },
+    countHeads: {
+      ...report,
+      departureId: trip.id,
+      boatName: boat.name,
+      leg: 'out',
+      guests: 1,
+      crew: 2,
+      countedAt: phone.device.now(),
+    },
+    reportFault: { ...report, id: randomUUID(), description: 'Horn', canSail: true },
+    markDaysOff: days,
+    clearDaysOff: days,
+    weeklyDaysOff: { memberId: member.id, weekdays: [0] },
+  }))
+    await phone.enqueue({ kind, args });
 
   const kept = { storage: [...phone.rows], manifest: phone.manifest(trip) };
   phone.stop();

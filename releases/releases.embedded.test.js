@@ -10,6 +10,7 @@ import { rowsOf } from '#testing/full-company.js';
 import { scratchFolder } from '#testing/scratch.js';
 import { runCli } from '#testing/server-process.js';
 import { testServer } from '#testing/server.js';
+import { VERSION } from '@/writes/upgrade';
 
 const EXPIRING = ['applied_writes', 'invite_codes', 'password_resets'];
 
@@ -36,9 +37,14 @@ describe.each(fs.readdirSync(import.meta.dirname).filter((name) => /^\d/.test(na
       const phone = await openDevice({ url }, { rows: new Map(storage), fetch: noSignal });
       onTestFinished(phone.stop);
       expect(phone.manifest(manifest.departure)).toMatchObject(manifest);
+      const queued = (rows) =>
+        [...rows].filter(([name]) => name.startsWith('queue:')).map(([, json]) => JSON.parse(json));
+      expect(queued(phone.rows)).toMatchObject(
+        queued(storage).map(({ key }) => ({ key, version: VERSION })),
+      );
       phone.fetch = fetch;
       await phone.settle();
-      expect(phone.writes()).toMatchObject([{ body: { guestName: 'Too Many' } }]);
+      expect(phone.writes()).toMatchObject([{ args: { guest: { guestName: 'Too Many' } } }]);
       expect(tally(phone.manifest(manifest.departure))).toEqual(tally(manifest));
     });
 

@@ -1,7 +1,6 @@
 // What people do with a device. Each gives nothing if there is nobody to do it to.
 import { randomUUID } from 'node:crypto';
 import { holdsSeats } from '#domain/bookings/seats.js';
-import { bookings } from '#testing/device.js';
 
 function anyParty({ phone, trips, random }, suits) {
   const parties = phone.manifest(random.pick(trips)).bookings;
@@ -17,7 +16,7 @@ const withParty = (suits, act) => async (scene) => {
 // A name or a note that is used once lets the audit count how often a write was applied.
 const editing = (suits, editsFor) =>
   withParty(suits, (scene, party) =>
-    scene.phone.enqueue(bookings.edit(party, { ...editsFor(scene), notes: randomUUID() })),
+    scene.phone.edit(party, { ...editsFor(scene), notes: randomUUID() }),
   );
 
 function book({ phone, trips, random }) {

@@ -10,10 +10,10 @@ const MARKS = `
   union all select 'undo ' || id from checkins where company_id = $1 and undone`;
 
 const MARK_OF = {
-  book: ({ body }) => body.guestName,
-  edit: ({ body }) => body.notes,
-  checkin: ({ body }) => body.id,
-  undo: ({ checkinId }) => `undo ${checkinId}`,
+  book: ({ guest }) => guest.guestName,
+  editBooking: ({ edits }) => edits.notes,
+  checkIn: ({ id }) => id,
+  undoCheckIn: ({ checkinId }) => `undo ${checkinId}`,
 };
 
 function faultOf(write, applied, phone) {
@@ -32,8 +32,8 @@ export async function audit({ sql, owner, trips, phones }) {
   const faults = (await sql(WRONG_SEATS)).map((row) => `Wrong seats: ${JSON.stringify(row)}`);
   for (const [index, phone] of phones.entries()) {
     for (const write of phone.ledger.values()) {
-      const fault = faultOf(write, marks[MARK_OF[write.kind](write)] ?? 0, phone);
-      if (fault) faults.push(`A write (${write.kind}) was ${fault}: ${write.call}`);
+      const fault = faultOf(write, marks[MARK_OF[write.kind](write.args)] ?? 0, phone);
+      if (fault) faults.push(`A write (${write.kind}) was ${fault}`);
     }
     // Refused bookings are on this device's manifests alone, until they are dismissed.
     for (const { id } of phone.writes()) await phone.workspace().queue.remove(id);

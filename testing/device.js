@@ -1,13 +1,14 @@
 // The app's own queue, cache and scanner, with no screen. Needs the `@/` alias.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import pick from 'lodash/pick.js';
 import { createDevice } from '@/offline/device';
-import * as bookings from '@/services/bookings';
 import * as departures from '@/services/departures';
 import { createScanner } from '@/services/scanner';
 import { alwaysCached } from '@/services/always-cached';
+import { writeKinds } from '@/writes';
 
-export { bookings };
+export const requestOf = writeKinds.request;
 
 export const never = () => new Promise(() => {});
 
@@ -44,17 +45,20 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
     manifest: (trip) => self.workspace().view(departures.manifest(trip.id)),
     enqueue: (draft, id) => self.workspace().queue.add(draft, id),
 
+    edit: (booking, edits) => self.enqueue({ kind: 'editBooking', args: { booking, edits } }),
+
     /** Queues a booking, and gives its id. */
     async book(departure, partySize, guestName = 'Walk-up') {
       const parts = [{ id: randomUUID(), boatId: departure.boats[0].boatId, partySize }];
-      await self.enqueue(
-        bookings.book({
-          departure,
+      await self.enqueue({
+        kind: 'book',
+        args: {
+          departure: pick(departure, 'id', 'activityName', 'date', 'time'),
           guest: { guestName, partySize },
           parts,
           createdAt: self.device.now(),
-        }),
-      );
+        },
+      });
       return parts[0].id;
     },
 
@@ -106,6 +110,7 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
         tokenStore: storage,
         newId: randomUUID,
         alwaysCached,
+        writeKinds,
         clock: () => Date.now() + self.skew,
         ...setup,
         fetch: alive((...args) => self.fetch(...args)),

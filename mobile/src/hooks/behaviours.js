@@ -61,10 +61,7 @@ const workspace = () => device.state.getState().workspace;
 
 /** Queued. Gives the write, whose `state` says how far it has come. */
 export const submit = (draft, replacesId) => workspace().submit(draft, replacesId);
-export const queued =
-  (draftFor) =>
-  (...args) =>
-    submit(draftFor(...args));
+export const queued = (kind) => (args) => submit({ kind, args });
 
 /** Needs a connection. Gives the reply once this device's lists show the change. */
 export const online =

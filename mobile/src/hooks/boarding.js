@@ -29,8 +29,18 @@ export function useScanTargets() {
 export const useFlags = () => useRead(boarding.flags(), { enabled: useSession().owner });
 export const clearFlag = online(boarding.clearFlag);
 
-export const countHeads = (place, headCount) =>
-  submit(boarding.countHeads(place, { ...headCount, countedAt: device.now() }));
+export const countHeads = ({ departure, boat, member }, headCount) =>
+  submit({
+    kind: 'countHeads',
+    args: {
+      ...headCount,
+      departureId: departure.id,
+      boatId: boat.boatId,
+      boatName: boat.name,
+      memberName: member.name,
+      countedAt: device.now(),
+    },
+  });
 
 /** Matches among the manifests on this device, each as `{ booking, departure }`. */
 export function useCachedGuests(typed) {

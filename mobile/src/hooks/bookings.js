@@ -1,8 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import pick from 'lodash/pick.js';
 import { useEffect, useState } from 'react';
 import { boatOn, freeSeats } from '#domain/bookings/seats.js';
 import * as bookings from '@/services/bookings';
-import { queued, submit, useRead, useWrites } from './behaviours';
+import { submit, useRead, useWrites } from './behaviours';
 import { device, useWorkspace } from './device';
 
 const BOAT_FULL = 'Boat full — choose another boat';
@@ -24,11 +25,14 @@ export const useHistory = (booking) => useRead(bookings.history(booking));
 
 /** The refused write that would have made this booking. */
 export const useRefusedBooking = (bookingId) =>
-  useWrites().find((write) => write.refusal && write.bookings?.some(({ id }) => id === bookingId));
+  useWrites().find(
+    (write) => write.refusal && write.args.parts?.some(({ id }) => id === bookingId),
+  );
 
-export const editBooking = queued(bookings.edit);
-export const setNoShow = queued(bookings.setNoShow);
-export const releaseSeats = queued(bookings.release);
+export const editBooking = (booking, edits) =>
+  submit({ kind: 'editBooking', args: { booking, edits } });
+export const setNoShow = (booking, noShow) => submit({ kind: 'noShow', args: { booking, noShow } });
+export const releaseSeats = (booking) => submit({ kind: 'releaseSeats', args: { booking } });
 
 /** Spares a wait, and with no signal a promise that cannot be kept. The server has the last word. */
 export function requireSeats(departure, boatId, seats) {
@@ -52,24 +56,25 @@ export function useBookingWrite(refused) {
   }
 
   return {
-    edit: (booking, edits) => attempt(bookings.edit(booking, edits)),
+    edit: (booking, edits) => attempt({ kind: 'editBooking', args: { booking, edits } }),
 
     book(departure, guest, seats) {
       for (const { boatId, partySize } of seats) requireSeats(departure, boatId, partySize);
       // Ids are kept, so that a party that has boarded stays checked in.
-      const earlier = queue.find(writeId)?.bookings ?? [];
+      const earlier = queue.find(writeId)?.args;
       const parts = seats.map((part, index) => ({
         ...part,
-        id: earlier[index]?.id ?? device.newId(),
+        id: earlier?.parts[index]?.id ?? device.newId(),
       }));
-      return attempt(
-        bookings.book({
-          departure,
+      return attempt({
+        kind: 'book',
+        args: {
+          departure: pick(departure, 'id', 'activityName', 'date', 'time'),
           guest,
           parts,
-          createdAt: earlier[0]?.createdAt ?? device.now(),
-        }),
-      );
+          createdAt: earlier?.createdAt ?? device.now(),
+        },
+      });
     },
 
     /** Leaving the form dismisses a refusal that was seen in it, but not one that came before. */

@@ -39,6 +39,6 @@ export const setCrew = online(crew.setCrew);
 
 export const useRosteredTrips = (memberId) => useRead(crew.rosteredTrips(memberId));
 export const useDaysOff = (memberId) => useRead(crew.daysOff(memberId));
-export const markDaysOff = queued(crew.markDaysOff);
-export const clearDaysOff = queued(crew.clearDaysOff);
-export const setWeeklyDaysOff = queued(crew.setWeeklyDaysOff);
+export const markDaysOff = queued('markDaysOff');
+export const clearDaysOff = queued('clearDaysOff');
+export const setWeeklyDaysOff = queued('weeklyDaysOff');

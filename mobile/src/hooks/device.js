@@ -11,6 +11,7 @@ import { serverUrl } from '@/platform/server-address';
 import { tokenStore } from '@/platform/token-store';
 import { onWakeUp } from '@/platform/wake-ups';
 import { alwaysCached } from '@/services/always-cached';
+import { writeKinds } from '@/writes';
 
 // Not randomUUID, which a browser withholds from a plain HTTP address on the jetty's own network.
 const newId = () => uuid({ random: getRandomValues(new Uint8Array(16)) });
@@ -21,6 +22,7 @@ export const device = createDevice({
   tokenStore,
   newId,
   alwaysCached,
+  writeKinds,
 });
 
 const useClock = create(() => ({ now: device.now() }));

@@ -32,7 +32,10 @@ export const reseat = online(fleet.reseat);
 export const useFaults = () => useRead(fleet.faults());
 export const resolveFault = online(fleet.resolveFault);
 export const reportFault = (fault, member) =>
-  submit(fleet.reportFault({ ...fault, id: device.newId(), reportedAt: device.now() }, member));
+  submit({
+    kind: 'reportFault',
+    args: { ...fault, id: device.newId(), reportedAt: device.now(), memberName: member.name },
+  });
 
 export const useDatedItems = () => useRead(fleet.datedItems());
 export const useDatedItem = (id) => recordIn(useDatedItems(), id);

@@ -1,13 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { describeWrite } from '@/writes';
 import { submit, useWrites } from './behaviours';
-import { device, useWorkspace } from './device';
+import { device, useSession, useWorkspace } from './device';
 
 export const useReachable = () => useStore(device.connection.state, (state) => state.reachable);
 
 /** The one state behind the connection notice and the screen of waiting changes. */
 export function useSync() {
   const { queue, cache, catchUp } = useWorkspace();
+  const { company } = useSession();
   const writes = useWrites();
   const queueFailed = useStore(queue.state, (state) => state.storageFailed);
   const cacheFailed = useStore(cache.state, (state) => state.unstored.length > 0);
@@ -16,6 +18,7 @@ export function useSync() {
     storageFailed: queueFailed || cacheFailed,
     waiting: writes.filter((write) => write.state === 'waiting'),
     refused: writes.filter((write) => write.state === 'refused'),
+    describe: (write) => describeWrite(write, company),
     syncNow: catchUp,
     retry: (write) => submit(write, write.id),
     dismiss: queue.remove,

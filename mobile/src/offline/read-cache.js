@@ -1,6 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { reportError } from '@/platform/report-error';
 import { concerns } from './overlaid';
 import { createStoredReads } from './stored-reads';
 import { coalesce } from './coalesce';
@@ -46,8 +45,7 @@ export function createReadCache({ companyId, storage, send, sequence, now, pause
   });
 
   // Fetches nothing if a screen has asked meanwhile. A failure stays with its query.
-  const fetchKept = (read) =>
-    kept.has(read.path) && client.query(optionsFor(read)).catch(reportError);
+  const fetchKept = (read) => kept.has(read.path) && client.query(optionsFor(read)).catch(() => {});
   // Manifests are too many to ask for at once on a weak signal.
   const keepFresh = (read) => (read.departureId ? inBackground(fetchKept, read) : fetchKept(read));
 

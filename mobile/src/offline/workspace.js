@@ -1,7 +1,6 @@
 import throttle from 'lodash/throttle.js';
 import { reportError } from '@/platform/report-error';
 import { POLL_MS } from '@/realtime/live-updates';
-import { savedAfterAll } from './manifest-overlay';
 import { overlaid } from './overlaid';
 import { createReadCache } from './read-cache';
 import { createSequence } from './sequence';
@@ -16,7 +15,8 @@ export const queueStorageOf = (storage, member) => prefixedStorage(storage, `que
 
 /** One signed-in person's cache, queue and live updates, and what makes them act on each other. */
 export async function openWorkspace(setup, { connection, send, token, member, onAnswer }) {
-  const { storage, serverUrl, newId, alwaysCached, connectLive, retryMs, pauseMs } = setup;
+  const { storage, serverUrl, newId, alwaysCached, writeKinds, connectLive, retryMs, pauseMs } =
+    setup;
   const sequence = createSequence(setup.clock);
   const queueStorage = queueStorageOf(storage, member);
   const writes = () => queue.state.getState().writes;
@@ -35,7 +35,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
       updateAlwaysCached();
       const isDone = (write) =>
         write.refusal
-          ? savedAfterAll(write, answer.body)
+          ? writeKinds.isSaved(write, answer.body)
           : write.state === 'accepted' && cache.hasCaughtUp(write);
       const done = writes().filter(isDone);
       // A failure shows in the banner, and the next answer tries again.
@@ -47,6 +47,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
     send,
     sequence,
     newId,
+    writeKinds,
     retryMs,
     onAdded: () => updateAlwaysCached(),
     onAnswer: (write) => cache.refresh(write.changes),

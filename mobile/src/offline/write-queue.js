@@ -12,7 +12,16 @@ export const STORAGE_FULL = 'This device could not store that. Free some space a
  * A write is `waiting`, then `refused` until someone dismisses it, or `accepted` until the cache has
  * caught up with it. "Being sent" is never stored, so a crash cannot strand a write.
  */
-export function createWriteQueue({ storage, send, sequence, newId, retryMs, onAdded, onAnswer }) {
+export function createWriteQueue({
+  storage,
+  send,
+  sequence,
+  newId,
+  writeKinds,
+  retryMs,
+  onAdded,
+  onAnswer,
+}) {
   const state = createStore(() => ({ writes: [], storageFailed: false }));
   let inOrder = new Map();
   const find = (id) => inOrder.get(id);
@@ -30,14 +39,25 @@ export function createWriteQueue({ storage, send, sequence, newId, retryMs, onAd
     return result;
   }
 
+  const save = (write) => storage.put(write.id, JSON.stringify(omit(write, 'changes')));
+  const withChanges = (write) => ({ ...write, changes: writeKinds.invalidates(write) });
+
   async function store(write) {
-    await storage.put(write.id, JSON.stringify(write));
-    inOrder.set(write.id, write);
+    await save(write);
+    inOrder.set(write.id, withChanges(write));
     show();
   }
 
+  async function open(json) {
+    const stored = JSON.parse(json);
+    if (stored.version === writeKinds.version) return withChanges(stored);
+    const write = writeKinds.upgrade(stored);
+    await save(write);
+    return withChanges(write);
+  }
+
   async function deliver(write) {
-    const outcome = await send({ call: write.call, body: write.body, key: write.key }).then(
+    const outcome = await send({ ...writeKinds.request(write), key: write.key }).then(
       (reply) => ({ state: 'accepted', reply, acceptedAt: sequence.next() }),
       (error) => {
         if (!error.isFinal) throw error;
@@ -78,17 +98,25 @@ export function createWriteQueue({ storage, send, sequence, newId, retryMs, onAd
 
     load: () =>
       withMutex(async () => {
-        const writes = (await storage.readAll()).map((json) => JSON.parse(json));
+        const writes = await Promise.all((await storage.readAll()).map(open));
         for (const write of writes) sequence.passed(write.acceptedAt ?? write.order);
         inOrder = new Map(sortBy(writes, 'order', 'id').map((write) => [write.id, write]));
         show();
       }),
 
     /** With the id of a refused write, this takes its place, so that what was typed is never lost. */
-    async add(draft, id = newId()) {
+    async add({ kind, args }, id = newId()) {
       const order = find(id)?.order ?? sequence.next();
       // A new key, or the server would repeat its refusal.
-      const write = { ...omit(draft, 'refusal'), id, key: newId(), order, state: 'waiting' };
+      const write = {
+        version: writeKinds.version,
+        kind,
+        args,
+        id,
+        key: newId(),
+        order,
+        state: 'waiting',
+      };
       await withMutex(() => store(write));
       onAdded();
       // A scan's verdict is drawn before the network is woken for it.

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PASSWORD, signUp } from '#testing/company.js';
-import { bookings, never, noSignal, until } from '#testing/device.js';
+import { never, noSignal, requestOf, until } from '#testing/device.js';
 import { testServer } from '#testing/server.js';
 import { testDevice } from '#testing/test-device.js';
 import { STORAGE_FULL } from './write-queue';
@@ -48,7 +48,7 @@ test('a refusal stays through a restart, holds no seats and holds up nothing', a
   await phone.settle();
   await phone.restart();
   expect(phone.writes()).toMatchObject([
-    { refusal: { code: 'boat_full' }, body: { guestName: 'Party of 3' } },
+    { refusal: { code: 'boat_full' }, args: { guest: { guestName: 'Party of 3' } } },
   ]);
   expect(phone.manifest(trip).departure.seatsBooked).toBe(10);
 });
@@ -57,12 +57,13 @@ test('a late copy of a refused write is refused too, but a person’s second try
   const { owner, trip, phone } = await jetty();
   const [small, large] = [await owner.book(trip, 1), await owner.book(trip, 9)];
   await phone.book(trip, 2);
-  await phone.enqueue(bookings.edit(small, { partySize: 3 }));
+  await phone.edit(small, { partySize: 3 });
   await phone.settle();
   await owner.call(`PATCH /bookings/${large.id}`, { status: 'cancelled' });
 
   for (const write of phone.writes()) {
-    const copy = await owner.request(write.call, write.body, { 'Idempotency-Key': write.key });
+    const { call, body } = requestOf(write);
+    const copy = await owner.request(call, body, { 'Idempotency-Key': write.key });
     expect(copy).toMatchObject({ status: 409, body: { code: 'boat_full' } });
     await phone.enqueue(write, write.id);
   }
@@ -149,8 +150,7 @@ test('under lost requests, lost replies and crashes, every write applies once an
     };
     const id = await phone.book(trip, 1);
     const notes = Array.from({ length: edits }, (_, index) => `Edit ${index}`);
-    for (const note of notes)
-      await phone.enqueue(bookings.edit({ id, departureId: trip.id }, { notes: note }));
+    for (const note of notes) await phone.edit({ id, departureId: trip.id }, { notes: note });
     open = true;
     await until(
       () => ![...phone.rows.keys()].some((key) => key.startsWith('queue:')),

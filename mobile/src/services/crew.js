@@ -1,10 +1,17 @@
-import { count } from '#domain/words.js';
-import { overlayDaysOff, overlayMembers, overlayRota } from '@/offline/list-overlays';
+import { applyWrites } from '@/writes';
 import { invalidating, read, within } from './requests';
 
 const change = invalidating('member');
 const invite = invalidating('invite');
 const assign = invalidating('departure');
+
+const overlayMembers = (list, writes) => applyWrites('members', list, writes);
+const overlayDaysOff = (list, writes) => applyWrites('daysOff', list, writes);
+const overlayRota = (body, writes) => ({
+  ...body,
+  members: overlayMembers(body.members, writes),
+  unavailability: overlayDaysOff(body.unavailability, writes),
+});
 
 export const members = () =>
   read('/members?include=removed', ['member'], { overlay: overlayMembers });
@@ -33,22 +40,3 @@ export const daysOff = (id) =>
     overlay: (list, writes) =>
       overlayDaysOff(list, writes).filter(({ memberId }) => memberId === id),
   });
-
-export const markDaysOff = (body) => ({
-  ...change('POST /unavailability/mark', body),
-  kind: 'mark-days',
-  label: `Mark ${count(body.dates.length, 'day')} unavailable`,
-});
-
-export const clearDaysOff = (body) => ({
-  ...change('POST /unavailability/clear', body),
-  kind: 'clear-days',
-  label: `Mark ${count(body.dates.length, 'day')} available`,
-});
-
-export const setWeeklyDaysOff = (memberId, weekdays) => ({
-  ...change(`PUT /members/${memberId}/weekly-days-off`, { weekdays }),
-  kind: 'weekly-days',
-  label: 'Set regular days off',
-  memberId,
-});

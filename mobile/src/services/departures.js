@@ -1,4 +1,4 @@
-import { overlayManifest } from '@/offline/manifest-overlay';
+import { overlayManifest } from './manifest-overlay';
 import { invalidating, read, within } from './requests';
 
 export const SEAT_TOPICS = ['departure', 'booking', 'boat'];

@@ -1,4 +1,4 @@
-import { overlayFaults } from '@/offline/list-overlays';
+import { applyWrites } from '@/writes';
 import { SEAT_TOPICS } from './departures';
 import { invalidating, read } from './requests';
 
@@ -29,14 +29,9 @@ export const reseating = (place, replacementId) =>
 export const reseat = (place, body) =>
   invalidating('departure')(`POST ${reseatingPath(place)}`, body, place.departureId);
 
-export const faults = () => read('/faults', ['upkeep'], { overlay: overlayFaults });
+export const faults = () =>
+  read('/faults', ['upkeep'], { overlay: (list, writes) => applyWrites('faults', list, writes) });
 export const resolveFault = (id) => upkeep(`POST /faults/${id}/resolve`);
-export const reportFault = (body, member) => ({
-  ...upkeep('POST /faults', body),
-  kind: 'fault',
-  label: `Report a fault: ${body.description}`,
-  fault: { ...body, memberName: member.name },
-});
 
 export const datedItems = () => read('/dated-items', ['upkeep', 'member']);
 export const doneItems = ({ boatId, memberId }) =>

@@ -52,17 +52,25 @@ export function createScanner(device) {
     const tooHigh = party.checkins.filter((checkin) => checkin.guests > guests);
     // A lower count corrects the first check-in that was too high, and keeps its time.
     const corrected = guests > 0 ? tooHigh.shift() : undefined;
+    const { id: bookingId, departureId, boatId, guestName } = party;
+    const subject = { bookingId, departureId, guestName };
     if (guests > 0) {
-      const checkin = {
+      const { member } = identity();
+      const args = {
+        ...subject,
         id: device.newId(),
-        member: identity().member,
+        boatId,
         guests,
-        replaces: corrected?.id,
         checkedInAt: corrected?.checkedInAt ?? at,
+        topUp: party.guestsAboard > 0,
+        replaces: corrected?.id,
+        memberId: member.id,
+        memberName: member.name,
       };
-      await queue.add(boarding.checkIn(party, checkin));
+      await queue.add({ kind: 'checkIn', args });
     }
-    for (const { id } of tooHigh) await queue.add(boarding.undoCheckin(party, id));
+    for (const { id } of tooHigh)
+      await queue.add({ kind: 'undoCheckIn', args: { ...subject, checkinId: id } });
   }
 
   /** The verdict is given at once; `stored` settles when a green's check-in is in the queue. */

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { tally } from '#domain/boarding/aboard.js';
 import { DAY } from '#domain/time.js';
 import { signUp } from '#testing/company.js';
-import { hang, noSignal } from '#testing/device.js';
+import { hang, noSignal, requestOf } from '#testing/device.js';
 import { scanCases } from '#testing/scan-cases.js';
 import { testServer } from '#testing/server.js';
 import { testDevice } from '#testing/test-device.js';
@@ -83,11 +83,10 @@ test('two offline devices end with the same counts, in any order of replay', asy
     // Each step lets one stored write through, or the cancellation. The devices then send all again.
     const senders = [
       ...phones.map((phone, index) =>
-        phone.writes().map(
-          ({ call, body, key }) =>
-            () =>
-              people[index].call(call, body, { 'Idempotency-Key': key }),
-        ),
+        phone.writes().map((write) => () => {
+          const { call, body } = requestOf(write);
+          return people[index].call(call, body, { 'Idempotency-Key': write.key });
+        }),
       ),
       [() => owner.call(`PATCH /bookings/${parties[cancelled].id}`, { status: 'cancelled' })],
     ];

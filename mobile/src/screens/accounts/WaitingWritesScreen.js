@@ -6,8 +6,7 @@ import { notSaved, useSync } from '@/hooks/sync';
 function Remedies({ write, sync, navigation }) {
   const { owner } = useSession();
   const limited = write.refusal.code === 'plan_limit';
-  const [unsaved] = write.bookings ?? [];
-  const { booking } = write;
+  const { booking, departure, parts } = write.args;
 
   async function retry() {
     const { refusal } = await sync.retry(write);
@@ -23,14 +22,14 @@ function Remedies({ write, sync, navigation }) {
       {limited && owner && (
         <Button kind="main" label="See the subscription" onPress={() => showPaywall('bookings')} />
       )}
-      {unsaved && !limited && (
+      {parts && !limited && (
         <Button
           kind="main"
           label="Choose another boat or trip"
           onPress={() =>
             navigation.navigate('BookingForm', {
-              departureId: unsaved.departureId,
-              retry: unsaved.id,
+              departureId: departure.id,
+              retry: parts[0].id,
             })
           }
         />
@@ -49,7 +48,7 @@ function Remedies({ write, sync, navigation }) {
           grow
           kind="danger"
           label="Dismiss"
-          confirm={{ title: 'Dismiss this change for good?', body: write.label }}
+          confirm={{ title: 'Dismiss this change for good?', body: sync.describe(write) }}
           onPress={() => sync.dismiss(write.id)}
         />
       </Row>
@@ -68,7 +67,7 @@ export function WaitingWritesScreen({ navigation }) {
           <Badge tone="blue" label="Pending" />
         )}
       </Row>
-      <Text kind="strong">{write.label}</Text>
+      <Text kind="strong">{sync.describe(write)}</Text>
       {write.refusal && <Remedies {...{ write, sync, navigation }} />}
     </Card>
   );

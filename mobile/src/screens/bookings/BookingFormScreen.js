@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { party } from '#domain/bookings/schemas.js';
@@ -53,9 +52,7 @@ function BookingForm({ departure: first, params, navigation }) {
 
   const form = useSchemaForm({
     schema: party,
-    values: partyValues(
-      refused && { ...refused.bookings[0], partySize: sumBy(refused.bookings, 'partySize') },
-    ),
+    values: partyValues(refused?.args.guest),
     onDiscard: write.discard,
     async save(guest) {
       if (!departure) throw new Error('That departure has not loaded yet.');

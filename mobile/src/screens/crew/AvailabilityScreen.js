@@ -82,7 +82,7 @@ function Availability({ person, daysOff, trips }) {
       .flatMap((trip) => [trip.date, trip.endDate])
       .filter(added)
       .map((date) => ({ date }));
-    if (await agreesToClashes(absences)) await setWeeklyDaysOff(memberId, weekdays);
+    if (await agreesToClashes(absences)) await setWeeklyDaysOff({ memberId, weekdays });
   }
 
   function describe(date) {

@@ -5,7 +5,7 @@ import { useSession } from '@/hooks/device';
 import { share } from '@/hooks/sharing';
 
 function Invite({ invite: { id, code, role, memberId, expiresAt } }) {
-  const { company, company, publicUrl } = useSession();
+  const { company, publicUrl } = useSession();
   const nameOf = useNames();
   return (
     <Card>

@@ -1,0 +1,58 @@
+import { book } from './book';
+import { checkIn } from './check-in';
+import { clearDaysOff } from './clear-days-off';
+import { countHeads } from './count-heads';
+import { editBooking } from './edit-booking';
+import { markDaysOff } from './mark-days-off';
+import { noShow } from './no-show';
+import { releaseSeats } from './release-seats';
+import { reportFault } from './report-fault';
+import { undoCheckIn } from './undo-check-in';
+import { upgrade, VERSION } from './upgrade';
+import { weeklyDaysOff } from './weekly-days-off';
+
+/**
+ * @typedef {object} WriteKind Each function takes the write's stored `args`.
+ * @property {(args) => {call: string, body?: object}} request
+ * @property {(args) => {topic: string, departureId?: string}[]} invalidates
+ * @property {(args, company) => string} described
+ * @property {Record<string, (view, args, write) => object | void>} applied For each view, by name,
+ *   gives the view with the write applied, or changes it in place if it is a draft. Applying a
+ *   write twice must change nothing, since one whose reply was lost is still in the queue.
+ * @property {boolean} [appliedWhenRefused]
+ * @property {(args, body) => boolean} [isSaved] Whether a read shows a refused write saved after all.
+ */
+
+// These names are stored on devices, so changing one, or its args, needs a step in upgrade.js.
+const KINDS = {
+  book,
+  checkIn,
+  clearDaysOff,
+  countHeads,
+  editBooking,
+  markDaysOff,
+  noShow,
+  releaseSeats,
+  reportFault,
+  undoCheckIn,
+  weeklyDaysOff,
+};
+
+/** What the queue is told about writes, so that it need know no kind. */
+export const writeKinds = {
+  version: VERSION,
+  upgrade,
+  request: ({ kind, args }) => KINDS[kind].request(args),
+  invalidates: ({ kind, args }) => KINDS[kind].invalidates(args),
+  isSaved: ({ kind, args }, body) => Boolean(KINDS[kind].isSaved?.(args, body)),
+};
+
+export const describeWrite = ({ kind, args }, company) => KINDS[kind].described(args, company);
+
+/** The view of that name, as it will be once these writes have reached the server. */
+export const applyWrites = (name, first, writes) =>
+  writes.reduce((view, write) => {
+    const { applied, appliedWhenRefused } = KINDS[write.kind];
+    if (write.refusal && !appliedWhenRefused) return view;
+    return applied[name]?.(view, write.args, write) ?? view;
+  }, first);

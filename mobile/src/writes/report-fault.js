@@ -1,0 +1,12 @@
+import unionBy from 'lodash/unionBy.js';
+
+/** Takes `{ id, boatId, description, canSail, reportedAt, memberName }`. */
+export const reportFault = {
+  request: ({ memberName, ...body }) => ({ call: 'POST /faults', body }),
+  invalidates: () => [{ topic: 'upkeep' }],
+  described: ({ description }) => `Report a fault: ${description}`,
+  applied: {
+    faults: (faults, fault, { state }) =>
+      unionBy(faults, [{ ...fault, pending: state === 'waiting' }], 'id'),
+  },
+};
