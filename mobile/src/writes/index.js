@@ -1,15 +1,8 @@
-import { book } from './book';
-import { checkIn } from './check-in';
-import { clearDaysOff } from './clear-days-off';
-import { countHeads } from './count-heads';
-import { editBooking } from './edit-booking';
-import { markDaysOff } from './mark-days-off';
-import { noShow } from './no-show';
-import { releaseSeats } from './release-seats';
-import { reportFault } from './report-fault';
-import { undoCheckIn } from './undo-check-in';
+import * as boarding from './kinds-boarding';
+import * as bookings from './kinds-bookings';
+import * as fleet from './kinds-fleet';
+import * as messages from './kinds-messages';
 import { upgrade, VERSION } from './upgrade';
-import { weeklyDaysOff } from './weekly-days-off';
 
 /**
  * @typedef {object} WriteKind Each function takes the write's stored `args`.
@@ -24,19 +17,7 @@ import { weeklyDaysOff } from './weekly-days-off';
  */
 
 // These names are stored on devices, so changing one, or its args, needs a step in upgrade.js.
-const KINDS = {
-  book,
-  checkIn,
-  clearDaysOff,
-  countHeads,
-  editBooking,
-  markDaysOff,
-  noShow,
-  releaseSeats,
-  reportFault,
-  undoCheckIn,
-  weeklyDaysOff,
-};
+const KINDS = { ...boarding, ...bookings, ...fleet, ...messages };
 
 /** What the queue is told about writes, so that it need know no kind. */
 export const writeKinds = {

@@ -1,0 +1,4 @@
+export { book } from './book';
+export { editBooking } from './edit-booking';
+export { noShow } from './no-show';
+export { releaseSeats } from './release-seats';
