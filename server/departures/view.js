@@ -8,7 +8,7 @@ const MOST_LISTED = 8000;
 const SELECT = `
   select d.id, d.activity_id, d.activity_name, d.meeting_point, d.start_at, d.end_at, d.date, d.time,
     d.end_date, d.end_time, d.closes_at, d.boarding_from, d.postponed_from, d.postpone_reason,
-    d.weather_flag,
+    d.cancel_reason, d.private, d.series_id, d.weather_flag or d.weather_by_hand as weather_flag,
     case when d.cancelled then 'cancelled' when d.closes_at <= now() then 'completed'
       else 'scheduled' end as status,
     (select json_agg(json_build_object(
@@ -51,6 +51,14 @@ export async function listDepartures(ctx, { from, to }) {
   const departures = await selectDepartures(ctx, rest, [from, to]);
   if (departures.length <= MOST_LISTED) return departures;
   throw invalid({ to: `More than ${MOST_LISTED} departures match. Ask for fewer days` });
+}
+
+const MOST_EVENTS = 400;
+
+/** An event for each departure, or for very many one with no id, which stands for them all. */
+export function announceDepartures(ctx, ids) {
+  if (ids.length > MOST_EVENTS) ctx.announce('departure');
+  else for (const id of ids) ctx.announce('departure', { id });
 }
 
 export const today = ({ now, company }) => wallClock(now, company.timeZone).date;

@@ -2,14 +2,24 @@ import { activityChanges, newActivity } from '#domain/departures/schemas.js';
 import { getRecord, getRecords, insertRecord, updateRecord } from '#server/db/records.js';
 import { requirePlan } from '#server/accounts/plan/allowance.js';
 import { listActivities } from './queries.js';
+import * as replies from './replies.js';
 
 export const routes = [
-  { call: 'GET /activities', summary: 'List activities', access: 'member', handle: listActivities },
+  {
+    call: 'GET /activities',
+    operation: 'listActivities',
+    summary: 'List activities',
+    access: 'member',
+    reply: replies.activities,
+    handle: listActivities,
+  },
   {
     call: 'POST /activities',
+    operation: 'createActivity',
     summary: 'Add an activity',
     access: 'owner',
     body: newActivity,
+    reply: replies.activity,
     status: 201,
     async handle(ctx) {
       await getRecords(ctx, 'boats', ctx.body.defaultBoatIds ?? []);
@@ -21,9 +31,11 @@ export const routes = [
   },
   {
     call: 'PATCH /activities/:id',
+    operation: 'editActivity',
     summary: 'Edit or retire an activity, leaving its departures as they are',
     access: 'owner',
     body: activityChanges,
+    reply: replies.activity,
     async handle(ctx) {
       const { id, retired } = await getRecord(ctx, 'activities', ctx.params.id);
       await getRecords(ctx, 'boats', ctx.body.defaultBoatIds ?? []);
