@@ -1,39 +1,39 @@
 import { use, useEffect, useRef, useState } from 'react';
-import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { InView } from '@/hooks/behaviours';
-import { CameraView, hasCamera, openSettings, useCameraPermissions } from '@/platform/camera';
+import { cameraFailure, CameraView, openSettings, useCameraAccess } from '@/platform/camera';
 import { Button } from './buttons';
 import { Callout } from './cards';
 import { centred, corner, palette, space } from './theme';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
-const WHY = 'The camera is used only to read the QR codes on tickets.';
 
-function Denied({ canAskAgain, request }) {
-  if (!openSettings) {
-    return (
-      <Callout
-        title="The camera is blocked"
-        detail={`${WHY} Allow it in this site’s settings, beside the address bar, or search below.`}
-      >
-        <Button label="Try the camera again" onPress={request} />
-      </Callout>
-    );
-  }
-  return (
-    <Callout title="The camera is blocked" detail={`${WHY} Allow it, or search below.`}>
-      {canAskAgain && <Button kind="main" label="Allow the camera" onPress={request} />}
-      <Button label="Open settings" onPress={openSettings} />
-    </Callout>
-  );
-}
+const FAILURES = {
+  blocked: {
+    title: 'The camera is blocked',
+    remedy: openSettings
+      ? 'Allow it to scan.'
+      : 'Allow it in this site’s settings, beside the address bar.',
+  },
+  busy: { title: 'The camera is in use', remedy: 'Close the app or tab that is using it.' },
+  insecure: {
+    title: 'The camera needs HTTPS',
+    remedy: 'A browser gives it only to an address that starts with https://.',
+  },
+  missing: { title: 'No camera here', remedy: 'This device shows none to the app.' },
+  failed: { title: 'The camera did not start', remedy: 'Another app may be using it.' },
+};
 
-function LiveCamera({ onCode }) {
-  const [permission, request, recheck] = useCameraPermissions();
-  const [present, setPresent] = useState(true);
+function LiveCamera({
+  onCode,
+  height = 200,
+  purpose = 'The camera is used only to read the QR codes on tickets.',
+  fallback = 'You can search by name or ticket code below.',
+  children,
+}) {
+  const { granted, canAskAgain, ask } = useCameraAccess();
+  const [startFailure, setStartFailure] = useState();
   const [torch, setTorch] = useState(false);
-  // Short enough that the verdict below it is in view without scrolling.
-  const height = Math.max(88, (useWindowDimensions().height - 500) * 0.6);
 
   // In a browser the camera keeps the first callback that it is given.
   const latest = useRef(onCode);
@@ -41,41 +41,33 @@ function LiveCamera({ onCode }) {
     latest.current = onCode;
   });
 
-  useEffect(() => {
-    hasCamera().then(setPresent);
-    const returning = AppState.addEventListener('change', () => recheck());
-    return () => returning.remove();
-  }, [recheck]);
-
-  const unasked = permission?.status === 'undetermined';
-  useEffect(() => {
-    if (unasked) request();
-  }, [unasked, request]);
-
-  if (!present)
+  const failure = granted === false ? 'blocked' : startFailure;
+  if (failure) {
+    const { title, remedy } = FAILURES[failure];
+    const blocked = failure === 'blocked';
+    const detail = [blocked && purpose, remedy, fallback].filter(Boolean).join(' ');
     return (
-      <Callout
-        tone="grey"
-        icon="videocam-off-outline"
-        title="No camera here"
-        detail="Search by name or ticket code below."
-      />
+      <Callout icon="videocam-off-outline" title={title} detail={detail}>
+        {startFailure && <Button label="Try the camera again" onPress={() => setStartFailure()} />}
+        {blocked && canAskAgain && <Button kind="main" label="Allow the camera" onPress={ask} />}
+        {blocked && openSettings && <Button label="Open settings" onPress={openSettings} />}
+      </Callout>
     );
-  if (permission && !permission.granted)
-    return <Denied canAskAgain={permission.canAskAgain} request={request} />;
+  }
   return (
     <View testID="viewfinder" style={[styles.window, { height }]}>
-      {permission && (
+      {granted && (
         <CameraView
           style={StyleSheet.absoluteFill}
           facing="back"
           enableTorch={torch}
           barcodeScannerSettings={QR_ONLY}
           onBarcodeScanned={({ data }) => latest.current(data)}
-          onMountError={() => setPresent(false)}
+          onMountError={(error) => setStartFailure(cameraFailure(error))}
         />
       )}
       <View style={styles.aim} />
+      {children}
       <View style={styles.torch}>
         <Button
           iconOnly
@@ -88,7 +80,10 @@ function LiveCamera({ onCode }) {
   );
 }
 
-/** Calls `onCode` for each QR code in sight. A camera on a hidden screen would go on scanning. */
+/**
+ * Calls `onCode` for each QR code in sight, and draws `children` over the picture. Without a camera
+ * it gives the cause, its `purpose` and the `fallback`. On a hidden screen it would go on scanning.
+ */
 export const Viewfinder = (props) => (use(InView) ? <LiveCamera {...props} /> : null);
 
 const styles = StyleSheet.create({

@@ -10,11 +10,14 @@ export async function shareText(text) {
   return 'shared';
 }
 
-export async function shareCsv(name, bytes) {
-  const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+export async function shareCsv(name, contents) {
+  const href = URL.createObjectURL(new Blob([contents], { type: 'text/csv' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+// A browser makes a PDF from its print dialog.
+export const sharePdf = null;
 
 // Downloads are the person's own files.
 export const forgetSharedFiles = () => {};
