@@ -1,14 +1,17 @@
 import fs from 'node:fs';
-import { afterAll, inject } from 'vitest';
+import { afterAll, expect, inject } from 'vitest';
 import { startServer } from '#server/app.js';
 import { readSettings } from '#server/settings.js';
 import { createDatabase } from './postgres.js';
+import { checkReplies } from './reply-checks.js';
 import { removeScratchFolders, scratchFolder } from './scratch.js';
 
+const mismatches = checkReplies();
 const running = [];
 afterAll(async () => {
   await Promise.all(running.map((server) => server.stop()));
   removeScratchFolders();
+  expect([...mismatches], 'replies that differ from their schemas').toEqual([]);
 });
 
 /** The settings of an empty database, of the kind that this test project runs on. */

@@ -17,43 +17,47 @@ const victimIsWhole = async () =>
   expect(await rowsOf(deps.db, victim.owner.company.id)).toEqual(victim.rows);
 
 test('only these routes are open to visitors, and only these writes to staff', () => {
-  const calls = (wanted) => routes.filter(wanted).map(({ call }) => call);
+  const calls = (wanted) =>
+    routes
+      .filter(wanted)
+      .map(({ call }) => call)
+      .sort();
   expect(calls(({ access }) => access === 'anyone')).toMatchInlineSnapshot(`
     [
-      "POST /auth/signup",
-      "POST /auth/login",
-      "POST /auth/join",
-      "GET /time-zones",
       "GET /public/:slug",
-      "POST /auth/reset-code",
-      "POST /auth/reset",
       "GET /t/:code",
+      "GET /time-zones",
+      "POST /auth/join",
+      "POST /auth/login",
+      "POST /auth/reset",
+      "POST /auth/reset-code",
+      "POST /auth/signup",
     ]
   `);
   expect(calls(({ access, method }) => access === 'member' && method !== 'get'))
     .toMatchInlineSnapshot(`
     [
-      "POST /auth/logout",
-      "POST /unavailability",
-      "POST /unavailability/mark",
-      "POST /unavailability/clear",
-      "DELETE /unavailability/:id",
-      "PUT /members/:id/weekly-days-off",
-      "POST /bookings",
-      "POST /split-bookings",
-      "PUT /bookings/:id/no-show",
-      "POST /checkins",
       "DELETE /checkins/:id",
-      "POST /faults",
-      "POST /departures/:id/boats/:boatId/head-counts",
+      "DELETE /unavailability/:id",
       "PATCH /me",
-      "POST /me/deletion-request",
+      "POST /auth/logout",
+      "POST /bookings",
+      "POST /bookings/:id/resend-ticket",
+      "POST /checkins",
+      "POST /departures/:id/boats/:boatId/head-counts",
       "POST /departures/:id/reminders",
+      "POST /faults",
+      "POST /me/deletion-request",
       "POST /message-logs/:id/retry",
       "POST /notices/deliver",
       "POST /notices/read",
+      "POST /split-bookings",
+      "POST /unavailability",
+      "POST /unavailability/clear",
+      "POST /unavailability/mark",
+      "PUT /bookings/:id/no-show",
       "PUT /me/password",
-      "POST /bookings/:id/resend-ticket",
+      "PUT /members/:id/weekly-days-off",
     ]
   `);
 });

@@ -13,10 +13,10 @@ const valuesOf = ({ company, member, writeKey }, { status, reply }) => [
   JSON.stringify(reply),
 ];
 
-export function writeKeyOf({ headers, session, method, path }) {
-  const header = headers['idempotency-key'];
-  return header && session && method !== 'GET' ? digest(`${method} ${path} ${header}`) : null;
-}
+export const writeKeyOf = ({ method, snapshot }, { key, session, path }) =>
+  key && session && method !== 'get' && !snapshot
+    ? digest(`${method.toUpperCase()} ${path} ${key}`)
+    : null;
 
 /** Runs in the write's own transaction. */
 export async function onlyOnce(ctx, write) {
@@ -38,7 +38,7 @@ export async function onlyOnce(ctx, write) {
  */
 export function keepRefusal(ctx, error) {
   const refusal = ctx.writeKey && asRefusal(error);
-  if (!refusal || refusal.status === 429) throw error;
+  if (!refusal || refusal.status === 429 || refusal.status >= 500) throw error;
   return ctx.deps.db.row(
     `${KEEP} on conflict (member_id, key) do update set key = excluded.key returning status, reply`,
     valuesOf(ctx, { status: refusal.status, reply: refusal.body }),

@@ -1,11 +1,9 @@
-// Turns a route's description into its handler: sign-in, role, limits, validation, one
-// transaction, and events after the commit. docs/architecture.md lists a route's fields.
+// Turns a route's description into an Express handler. docs/architecture.md lists a route's fields.
 import express from 'express';
 import { z } from 'zod';
-import { isOwner } from '#domain/crew/roster.js';
 import { id } from '#domain/fields.js';
-import { keepRefusal, onlyOnce, writeKeyOf } from './idempotency.js';
-import { forbidden, invalid, unauthenticated } from './refusals.js';
+import { requireAccess, runCall } from './calls.js';
+import { unauthenticated } from './refusals.js';
 
 /** Fills in what a description leaves out. Parts of a path are ids unless it says otherwise. */
 export function completeRoute(route) {
@@ -17,72 +15,36 @@ export function completeRoute(route) {
   return { method: method.toLowerCase(), path, params, status: 200, bodyLimit: '64kb', ...route };
 }
 
-function validate(schema, input) {
-  if (!schema) return undefined;
-  const { data, error } = schema.safeParse(input);
-  if (!error) return data;
-  const fields = {};
-  for (const { path, message } of error.issues.slice(0, 20))
-    fields[path.join('.') || 'body'] ??= message;
-  throw invalid(fields);
-}
+export const bearerToken = (req) => /^Bearer (.+)$/i.exec(req.headers.authorization)?.[1];
 
-const admit =
-  (route, { sessions, limits }) =>
-  async (req, _res, next) => {
-    if (route.access === 'anyone') {
-      await limits.visitor(req.ip);
-      return next();
-    }
-    req.session = await sessions.find(/^Bearer (.+)$/i.exec(req.headers.authorization)?.[1]);
-    if (!req.session) {
-      await limits.visitor(req.ip);
-      throw unauthenticated();
-    }
-    await limits.member(req.session.member.id);
-    if (route.access !== 'member' && !isOwner(req.session.member)) throw forbidden();
-    next();
-  };
+// Comes before the body is read, so that a stranger cannot make the server take in a large one.
+const admit = (route, deps) => async (req, _res, next) => {
+  if (route.access !== 'anyone') req.session = await deps.sessions.find(bearerToken(req));
+  if (req.session) await requireAccess(route, req.session, deps);
+  else await deps.limits.visitor(req.ip);
+  next(req.session || route.access === 'anyone' ? undefined : unauthenticated());
+};
 
-function perform(route, ctx) {
-  const answer = async (db) => {
-    ctx.db = db;
-    const reply = await route.handle(ctx);
-    return { status: ctx.status, reply };
-  };
-  if (route.snapshot) return ctx.db.snapshot(answer);
-  if (route.method === 'get' || !ctx.company || route.unlocked?.(ctx)) return answer(ctx.db);
-
-  // A company's writes take turns, so that what one of them reads still holds when it commits.
-  return ctx.db.transaction(async (db) => {
-    await db.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [ctx.company.id]);
-    return onlyOnce({ ...ctx, db }, () => answer(db));
-  });
+function readBody({ rawBody, body, bodyLimit: limit }) {
+  if (rawBody) return [express.raw({ limit, type: () => true })];
+  return body ? [express.json({ limit })] : [];
 }
 
 const respond = (route, deps) => async (req, res) => {
-  const changes = [];
-  const ctx = {
-    deps,
-    db: deps.db,
-    member: req.session?.member,
-    company: req.session?.company,
-    now: new Date().toISOString(),
-    params: validate(route.params, req.params),
-    query: route.query && validate(route.query, req.query),
-    body: validate(route.body, req.body),
-    status: route.status,
-    writeKey: writeKeyOf(req),
-    announce: (topic, payload = {}) => changes.push({ topic, payload }),
+  const call = {
+    session: req.session,
+    path: req.path,
+    key: req.headers['idempotency-key'],
+    params: req.params,
+    query: route.query && req.query,
+    body: req.body,
     req,
     res,
   };
-  const { status, reply } = await perform(route, ctx).catch((error) => keepRefusal(ctx, error));
-  if (!res.headersSent) res.status(status).json(reply ?? {});
-  if (changes.length && status < 400) deps.live.publish(ctx.company.id, changes);
+  const { status, reply, publish } = await runCall(route, call, deps);
+  if (!res.headersSent) res.status(status).json(reply);
+  publish();
 };
 
-export function mountRoute(app, route, deps) {
-  const readBody = route.body ? [express.json({ limit: route.bodyLimit })] : [];
-  app[route.method](route.path, admit(route, deps), readBody, respond(route, deps));
-}
+export const mountRoute = (app, route, deps) =>
+  app[route.method](route.path, admit(route, deps), readBody(route), respond(route, deps));

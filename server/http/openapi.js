@@ -2,21 +2,36 @@ import { OpenApiGeneratorV31 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
 const refusal = z.object({ code: z.string(), message: z.string() }).meta({ id: 'Refusal' });
-const json = (schema) => ({ content: { 'application/json': { schema } } });
+const json = (schema) => schema && { 'application/json': { schema } };
+const file = (type, format) => type && { [type]: { schema: { type: 'string', format } } };
 const WHO = { anyone: 'Needs no sign-in.', member: 'For any member.', owner: 'For Owners.' };
 
-const describe = ({ method, path, summary, access, params, query, body, status }) => ({
+const repeatable = z.object({
+  'Idempotency-Key': z.string().optional().meta({ description: 'A repeat gets the first answer' }),
+});
+
+function describeRequest({ method, access, params, query, body, rawBody }) {
+  const content = rawBody ? file('application/octet-stream', 'binary') : json(body);
+  const headers = method === 'get' || access === 'anyone' ? undefined : repeatable;
+  return { params, query, headers, body: content && { required: true, content } };
+}
+
+const describe = (route) => ({
   type: 'route',
   route: {
-    method,
-    path: path.replace(/:(\w+)/g, '{$1}'),
-    summary,
-    description: WHO[access],
-    security: access === 'anyone' ? [] : [{ bearer: [] }],
-    request: { params, query, body: body && { required: true, ...json(body) } },
+    method: route.method,
+    path: route.path.replace(/:(\w+)/g, '{$1}'),
+    operationId: route.operation,
+    summary: route.summary,
+    description: WHO[route.access],
+    security: route.access === 'anyone' ? [] : [{ bearer: [] }],
+    request: describeRequest(route),
     responses: {
-      [status]: { description: 'Done' },
-      default: { description: 'Refused', ...json(refusal) },
+      [route.status]: {
+        description: 'Done',
+        content: { ...json(route.reply), ...file(route.produces) },
+      },
+      default: { description: 'Refused', content: json(refusal) },
     },
   },
 });

@@ -59,13 +59,14 @@ export function useNow() {
 }
 
 export function useSession() {
-  const { member, company, server } = use(SignedIn).identity;
+  const { member, company, server, deviceId } = use(SignedIn).identity;
   const { timeZone } = company;
   const today = useClock(({ now }) => wallClock(now, timeZone).date);
   return {
     member,
     company,
     server,
+    deviceId,
     timeZone,
     today,
     owner: isOwner(member),

@@ -33,16 +33,17 @@ export function createConnection({ serverUrl, fetch, clock }) {
     if (drift > Math.abs(roundTrip) + 1000) state.setState({ clockOffset });
   }
 
-  async function exchange({ call, body, token, key, bytes }, signal) {
+  async function exchange({ call, body, upload, token, key, bytes }, signal) {
     const [method, path] = call.split(' ');
     const askedAt = clock();
     const reply = await fetch(serverUrl + path, {
       method,
       signal,
-      body: JSON.stringify(body),
+      body: upload ?? JSON.stringify(body),
       headers: {
         Accept: 'application/json',
         ...(body && { 'Content-Type': 'application/json' }),
+        ...(upload && { 'Content-Type': 'application/octet-stream' }),
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(key && { 'Idempotency-Key': key }),
       },

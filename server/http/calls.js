@@ -1,0 +1,89 @@
+// Runs a route's handler: role, validation, one transaction, and events after the commit. A call
+// comes here the same way whether it is a request of its own or one of a batch.
+import { isOwner } from '#domain/crew/roster.js';
+import { keepRefusal, onlyOnce, writeKeyOf } from './idempotency.js';
+import { forbidden, invalid } from './refusals.js';
+
+/**
+ * @typedef {object} Call
+ * @property {object} [session] As `sessions.find` gives it. A visitor has none.
+ * @property {string} path
+ * @property {string} [key] Its Idempotency-Key.
+ * @property {object} params
+ * @property {object} query
+ * @property {*} [body]
+ */
+
+function validate(schema, input) {
+  if (!schema) return undefined;
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const fields = {};
+  for (const { path, message } of error.issues.slice(0, 20))
+    fields[path.join('.') || 'body'] ??= message;
+  throw invalid(fields);
+}
+
+export async function requireAccess(route, { member }, { limits }) {
+  await limits.member(member.id);
+  if (route.access !== 'member' && !isOwner(member)) throw forbidden();
+}
+
+const answerWith = (ctx, work) => async (db) => {
+  ctx.db = db;
+  const reply = await work(ctx);
+  return { status: ctx.status, reply };
+};
+
+/**
+ * Gives `work(ctx)`, or for a repeated Idempotency-Key the first answer. A company's writes run one
+ * at a time, so that what one of them reads still holds when it commits.
+ */
+export async function inCompanyTransaction(ctx, work) {
+  const { status, reply } = await ctx.deps.db.transaction(async (db) => {
+    await db.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [ctx.company.id]);
+    return onlyOnce({ ...ctx, db }, () => answerWith(ctx, work)(db));
+  });
+  Object.assign(ctx, { status, db: ctx.deps.db });
+  return reply;
+}
+
+async function perform(route, ctx) {
+  const answer = answerWith(ctx, route.handle);
+  if (route.snapshot) return ctx.db.snapshot(answer);
+  if (route.method === 'get' || !ctx.company || route.unlocked?.(ctx)) return answer(ctx.db);
+  const reply = await inCompanyTransaction(ctx, route.handle);
+  return { status: ctx.status, reply };
+}
+
+/**
+ * @param {Call} call With `req` and `res` if it is a request of its own.
+ * @returns {Promise<{status: number, reply: *, publish: () => void}>} `publish` sends its events.
+ */
+export async function runCall(route, call, deps) {
+  const { session, req, res } = call;
+  const changes = [];
+  const ctx = {
+    deps,
+    db: deps.db,
+    session,
+    member: session?.member,
+    company: session?.company,
+    deviceId: session?.deviceId,
+    now: new Date().toISOString(),
+    params: validate(route.params, call.params),
+    query: validate(route.query, call.query),
+    body: route.rawBody ? (call.body ?? Buffer.alloc(0)) : validate(route.body, call.body),
+    status: route.status,
+    writeKey: writeKeyOf(route, call),
+    announce: (topic, payload = {}) => changes.push({ topic, payload }),
+    req,
+    res,
+  };
+  const { status, reply } = await perform(route, ctx).catch((error) => {
+    changes.length = 0;
+    return keepRefusal(ctx, error);
+  });
+  const publish = () => changes.length && deps.live.publish(ctx.company.id, changes);
+  return { status, reply: reply ?? {}, publish };
+}
