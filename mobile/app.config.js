@@ -5,7 +5,7 @@ module.exports = {
   name: 'Boat Tours',
   slug: 'boat-tours',
   version: require('./package.json').version,
-  orientation: 'portrait',
+  orientation: 'default',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
@@ -32,5 +32,8 @@ module.exports = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     'expo-secure-store',
+    'expo-localization',
+    // iOS 27 does not start an app that lacks the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
 };

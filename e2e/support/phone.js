@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import QRCode from 'qrcode';
 import { findChromium } from '../../scripts/programs.js';
 
@@ -20,6 +21,11 @@ function filmCanvas() {
   };
 }
 
+function countTaps() {
+  window.taps = 0;
+  addEventListener('click', () => window.taps++, { capture: true });
+}
+
 function storedSession({ url, token, member, company, server }) {
   const items = { token, identity: JSON.stringify({ member, company, server }) };
   const localStorage = Object.entries(items).map(([name, value]) => ({ name, value }));
@@ -36,12 +42,23 @@ export async function newPhone(browser, person, { camera = true, ...options } = 
     storageState: person.token && storedSession(person),
     ...options,
   });
+  await context.addInitScript(countTaps);
   if (camera) await context.addInitScript(filmCanvas);
   return newTab(context, person.url);
 }
 
+/** A tall phone has a notch and a home bar, a short one only a status bar, and a laptop neither. */
+function insetsOf(width, height) {
+  if (width > height) return { top: 0, bottom: 0 };
+  return height > 800 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
+}
+
 async function newTab(context, url) {
   const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  const setInsets = ({ width, height }) =>
+    devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: insetsOf(width, height) });
+  await setInsets(page.viewportSize());
 
   // Screens that are covered stay in the document.
   const uncovered = page.locator(':not([aria-hidden="true"] *)');
@@ -53,6 +70,25 @@ async function newTab(context, url) {
     context,
     go: (path = '') => page.goto(`${url}/app/${path}`),
     newTab: () => newTab(context, url),
+    async resize(width, height) {
+      await setInsets({ width, height });
+      await page.setViewportSize({ width, height });
+    },
+    /** Two taps on one spot, 200 ms apart, whatever is there by the second. */
+    async doubleTap(control) {
+      await control.click({ trial: true });
+      const { x, y, width, height } = await control.boundingBox();
+      const mouse = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+      const click = () =>
+        Promise.all(
+          ['mousePressed', 'mouseReleased'].map((type) =>
+            devTools.send('Input.dispatchMouseEvent', { ...mouse, type }),
+          ),
+        );
+      await Promise.all([click(), sleep(200).then(click)]);
+    },
+    /** How many taps the app has had since the page was loaded. */
+    taps: () => page.evaluate(() => window.taps),
     text: (text) => seen(page.getByText(text)).first(),
     id: (testId, hasText) => seen(page.getByTestId(testId)).filter({ hasText }),
     field: (label) => seen(page.getByLabel(label, { exact: true })),

@@ -23,6 +23,10 @@
       #root {
         display: flex;
       }
+      /* The toast library's own containers would take taps meant for the screen under them. */
+      #toasts * {
+        pointer-events: none !important;
+      }
     </style>
   </head>
   <body>

@@ -6,9 +6,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from '@/components/AppFrame';
 import { typefaces } from '@/components/theme';
 import { SignedIn, useDevice } from '@/hooks/device';
+import { keepPhoneUpright } from '@/platform/orientation';
 import { Navigator } from '@/screens/Navigator';
 
 SplashScreen.preventAutoHideAsync();
+keepPhoneUpright();
 
 export function App() {
   const device = useDevice();

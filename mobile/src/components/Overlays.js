@@ -1,44 +1,45 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Toasts from 'react-native-toast-notifications';
-import { toastRef, useQuestion } from '@/hooks/feedback';
-import { Stack, Text } from './basics';
+import { toastRef, useOpenToasts, useQuestion } from '@/hooks/feedback';
+import { Text } from './basics';
 import { Button } from './buttons';
-import { centred, corner, palette, space, tones } from './theme';
+import { Sheet } from './Sheet';
+import { TapShield } from './TapShield';
+import { COLUMN, corner, palette, space, tones } from './theme';
 
 // Alert.alert does nothing in a browser.
-function Dialog({ title, body, yes, no = 'Go back', danger, answer }) {
-  return (
-    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
-        <Stack style={styles.dialog}>
-          <Text kind="heading" role="heading">
-            {title}
-          </Text>
-          {body ? (
-            <ScrollView tabIndex={0}>
-              <Text>{body}</Text>
-            </ScrollView>
-          ) : null}
-          <Button kind={danger ? 'danger' : 'main'} label={yes} onPress={() => answer(true)} />
-          <Button label={no} onPress={() => answer(false)} />
-        </Stack>
-      </View>
-    </Modal>
-  );
-}
-
-const renderToast = ({ message, type }) => (
-  <View
-    role="status"
-    aria-live="polite"
-    testID="toast"
-    style={[styles.toast, type === 'danger' && styles.failure]}
+const Dialog = ({ title, body, yes, or, no = 'Go back', danger, answer }) => (
+  <Sheet
+    title={title}
+    closeLabel={no}
+    onClose={() => answer(false)}
+    actions={
+      <>
+        <Button kind={danger ? 'danger' : 'main'} label={yes} onPress={() => answer(true)} />
+        {or ? <Button label={or} onPress={() => answer('or')} /> : null}
+      </>
+    }
   >
-    <Text tone="light" numberOfLines={5}>
-      {message}
-    </Text>
-  </View>
+    {body ? <Text>{body}</Text> : null}
+  </Sheet>
 );
+
+// The library can leave a toast that has ended in the tree, where a screen reader still finds it.
+const Toast = ({ id, message, type }) =>
+  useOpenToasts(({ ids }) => ids.includes(id)) && (
+    <View
+      role="status"
+      aria-live="polite"
+      testID="toast"
+      style={[styles.toast, type === 'danger' && styles.failure]}
+    >
+      <Text tone="light" numberOfLines={5}>
+        {message}
+      </Text>
+    </View>
+  );
+
+const renderToast = (props) => <Toast {...props} />;
 
 /** Draws the questions and toasts of hooks/feedback.js. */
 export function Overlays() {
@@ -46,8 +47,8 @@ export function Overlays() {
   return (
     <>
       {question && <Dialog {...question} />}
-      {/* A toast never takes a tap that was meant for the screen under it. */}
-      <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      {/* Toasts take no taps. In a browser, the rule for this id in index.html sees to that. */}
+      <View id="toasts" pointerEvents="none" style={StyleSheet.absoluteFill}>
         <Toasts
           ref={toastRef}
           offsetBottom={130}
@@ -56,24 +57,16 @@ export function Overlays() {
           renderToast={renderToast}
         />
       </View>
+      <TapShield />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...centred, flex: 1, padding: space.gutter, backgroundColor: palette.scrim },
-  dialog: {
-    width: '100%',
-    maxWidth: 400,
-    maxHeight: '85%',
-    padding: space.gutter,
-    borderRadius: corner.card,
-    backgroundColor: palette.card,
-  },
   toast: {
-    pointerEvents: 'none',
-    maxWidth: '90%',
+    maxWidth: COLUMN,
     marginVertical: space.hair,
+    marginHorizontal: space.gutter,
     padding: space.gap,
     borderRadius: corner.control,
     backgroundColor: palette.ink,

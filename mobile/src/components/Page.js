@@ -7,7 +7,7 @@ import { Button } from './buttons';
 import { Callout } from './cards';
 import { Awaiting } from './states';
 import { ConnectionNotice } from './ConnectionNotice';
-import { palette, space, TARGET } from './theme';
+import { COLUMN, palette, space, TARGET } from './theme';
 
 const TabHeader = ({ caption, title, actions }) => (
   <Row>
@@ -53,9 +53,20 @@ export const scrolling = () => ({
 /**
  * The frame of every signed-in screen. A `caption` makes it a tab. `pinned` stays under the header
  * and `footer` above the keyboard. With `list`, the children scroll themselves, as a Rows does.
- * Its `ref` has `toTop()`.
+ * It is a column, unless it is `wide`. Its `ref` has `toTop()`.
  */
-export function Page({ caption, title, subtitle, actions, pinned, footer, list, ref, children }) {
+export function Page({
+  caption,
+  title,
+  subtitle,
+  actions,
+  pinned,
+  footer,
+  list,
+  wide,
+  ref,
+  children,
+}) {
   const scroller = useRef();
   const offset = useRef(0);
   const follow = ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y);
@@ -66,7 +77,7 @@ export function Page({ caption, title, subtitle, actions, pinned, footer, list, 
   const insets = useSafeAreaInsets();
   const Header = caption ? TabHeader : InnerHeader;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, !wide && styles.column]}>
       <Stack gap="tight" style={[styles.header, { paddingTop: insets.top + space.tight }]}>
         <Header {...{ caption, title, subtitle, actions }} />
         <ConnectionNotice />
@@ -91,8 +102,8 @@ export function Page({ caption, title, subtitle, actions, pinned, footer, list, 
   );
 }
 
-/** A long list, drawn as it is scrolled. */
-export const Rows = ({ items, render, header, footer, empty }) => (
+/** A long list, drawn as it is scrolled. Other props are a FlatList's. */
+export const Rows = ({ items, render, header, footer, empty, ...list }) => (
   <FlatList
     {...scrolling()}
     data={items}
@@ -104,6 +115,7 @@ export const Rows = ({ items, render, header, footer, empty }) => (
     ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
     ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
     ListEmptyComponent={empty}
+    {...list}
   />
 );
 
@@ -129,6 +141,7 @@ export const LoadedPage = ({ loaded, title, children }) =>
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
+  column: { alignSelf: 'center', width: '100%', maxWidth: COLUMN },
   header: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
   corner: { minWidth: TARGET },
   content: { padding: space.gutter, paddingTop: space.hair, gap: space.gap },

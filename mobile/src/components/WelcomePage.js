@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack, Text } from './basics';
 import { Button } from './buttons';
 import { Callout } from './cards';
-import { corner, palette, space, TARGET } from './theme';
+import { COLUMN, corner, palette, space, TARGET } from './theme';
 
 /** The frame of the signed-out screens: a form on a white sheet under the brand. */
 export function WelcomePage({ title, form, submitLabel, links, children }) {
@@ -40,7 +40,7 @@ export function WelcomePage({ title, form, submitLabel, links, children }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.ink },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN },
   top: { padding: space.wide, paddingVertical: 32 },
   logo: {
     width: TARGET,

@@ -1,8 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import mapValues from 'lodash/mapValues.js';
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text as NativeText, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { lettering, palette, space, tones } from './theme';
+
+export { Touch } from './Touch';
 
 const textStyles = StyleSheet.create(lettering);
 const inks = StyleSheet.create(mapValues(tones, ({ ink }) => ({ color: ink })));
@@ -21,16 +23,6 @@ export const Icon = memo(function Icon({ name, size = 20, tone, color = tones[to
   return <Ionicons aria-hidden name={name} size={size} color={color ?? palette.ink} />;
 });
 
-/** Anything that can be tapped, and shows that it was. */
-export const Touch = ({ style, role = 'button', disabled, ...rest }) => (
-  <Pressable
-    role={role}
-    disabled={disabled}
-    style={({ pressed }) => [style, (pressed || disabled) && styles.dimmed]}
-    {...rest}
-  />
-);
-
 export const Stack = ({ gap = 'gap', grow, style, ...rest }) => (
   <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />
 );
@@ -46,7 +38,6 @@ export const Row = ({ gap = 'tight', wrap, top, spread, style, ...rest }) => (
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centre: { textAlign: 'center' },
-  dimmed: { opacity: 0.55 },
   grow: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { ask, showFailure } from '@/hooks/feedback';
+import { ask } from '@/hooks/feedback';
 import { dial } from '@/platform/phone-call';
 import { Icon, Text, Touch } from './basics';
 import { centred, corner, outline, palette, space, TARGET, tones } from './theme';
@@ -34,8 +34,6 @@ export function Button({
       const work = onPress();
       if (work?.then) setBusy(true);
       await work;
-    } catch (error) {
-      showFailure(error);
     } finally {
       pressed.current = false;
       setBusy(false);

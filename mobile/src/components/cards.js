@@ -60,21 +60,21 @@ export const FactRow = ({ label, children }) =>
     </Row>
   ) : null;
 
-export const Meter = ({ label, value, of, tone, ...rest }) => (
-  <Row gap="gap" {...rest}>
-    {label && <Text kind="caption">{label}</Text>}
-    <View style={styles.track}>
-      <View
-        style={[
-          styles.level,
-          { width: `${Math.min(100, (100 * value) / (of || 1))}%` },
-          tone && { backgroundColor: tones[tone].ink },
-        ]}
-      />
-    </View>
-    <Text kind="mono">{`${value}/${of}`}</Text>
-  </Row>
-);
+/** `held` is drawn after `value`, as an outline, and is not counted in the figure. */
+export function Meter({ label, value, held, of, tone, ...rest }) {
+  const widthOf = (part) => ({ width: `${Math.min(100, (100 * part) / (of || 1))}%` });
+  return (
+    <Row gap="gap" {...rest}>
+      {label && <Text kind="caption">{label}</Text>}
+      <View style={styles.track}>
+        <View style={[widthOf(value), { backgroundColor: tones[tone]?.ink ?? palette.ink }]} />
+        {held > 0 && <View style={[widthOf(held), styles.held]} />}
+      </View>
+      {held > 0 && <Text kind="tiny" tone="blue">{`${held} held`}</Text>}
+      <Text kind="mono">{`${value}/${of}`}</Text>
+    </Row>
+  );
+}
 
 /** `figures` has each value under its label. `toneOf` can colour some of them. */
 export const Figures = ({ figures, toneOf = {}, inset }) => (
@@ -175,8 +175,15 @@ const styles = StyleSheet.create({
   factIcon: { paddingTop: 2 },
   factLabel: { width: 92, flexShrink: 0 },
   factValue: { flex: 1 },
-  track: { flex: 1, height: 6, borderRadius: 3, backgroundColor: palette.line, overflow: 'hidden' },
-  level: { height: 6, backgroundColor: palette.ink },
+  track: {
+    flex: 1,
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: palette.line,
+    overflow: 'hidden',
+  },
+  held: { borderWidth: 1, borderColor: tones.blue.ink, backgroundColor: tones.blue.fill },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     ...surface,

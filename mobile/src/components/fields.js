@@ -1,12 +1,15 @@
 // Labelled inputs for a form from useSchemaForm, each with its error beside it.
 import clamp from 'lodash/clamp.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
+import { useSession } from '@/hooks/device';
+import { listErrors } from '@/hooks/form';
 import { ClockPicker } from '@/platform/ClockPicker';
 import { Row, Stack, Text } from './basics';
 import { Button } from './buttons';
 import { Chips, Option } from './choices';
+import { useWide } from './layout';
 import { corner, lettering, outline, palette, space, TARGET, tones } from './theme';
 
 const VERBATIM = { autoCorrect: false, autoCapitalize: 'none' };
@@ -23,6 +26,12 @@ const KEYBOARDS = {
 export function Field({ form, name, label, hint, children }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { error } = fieldState;
+  const { fieldsOnScreen } = form;
+  useEffect(() => {
+    fieldsOnScreen.add(name);
+    return () => void fieldsOnScreen.delete(name);
+  }, [fieldsOnScreen, name]);
+
   return (
     <Stack gap="hair">
       <Text kind="caption">{label}</Text>
@@ -30,15 +39,20 @@ export function Field({ form, name, label, hint, children }) {
       {hint ? <Text kind="aside">{hint}</Text> : null}
       {error && (
         <Text kind="aside" tone="red" role="alert">
-          {error.message}
+          {listErrors(error)[0]?.[1]}
         </Text>
       )}
     </Stack>
   );
 }
 
+/** At a desk, Enter saves. A phone's return key only closes its keyboard. */
+const useEnterKey = (form) =>
+  useWide() ? { onSubmitEditing: form.submit, blurOnSubmit: false } : {};
+
 export function TextField({ form, name, label, hint, kind, ...input }) {
   const [hidden, setHidden] = useState(kind === 'password');
+  const enterKey = useEnterKey(form);
   return (
     <Field {...{ form, name, label, hint }}>
       {({ ref, value, onChange, onBlur }, error) => (
@@ -56,6 +70,7 @@ export function TextField({ form, name, label, hint, kind, ...input }) {
               kind === 'notes' && styles.notes,
               error && styles.wrong,
             ]}
+            {...enterKey}
             {...KEYBOARDS[kind]}
             {...input}
           />
@@ -74,52 +89,60 @@ export function TextField({ form, name, label, hint, kind, ...input }) {
 }
 
 /** Large buttons for wet thumbs, around a number that can also be typed. */
-export const StepperField = ({ least = 1, most, step = 1, ...field }) => (
-  <Field {...field}>
-    {({ ref, value, onChange }) => {
-      const move = (by) => onChange(clamp((Number(value) || 0) + by, least, most));
-      return (
-        <Row>
-          <Button
-            grow
-            iconOnly
-            icon="remove"
-            label={`Lower ${field.label}`}
-            onPress={() => void move(-step)}
-          />
-          <TextInput
-            ref={ref}
-            aria-label={field.label}
-            inputMode="numeric"
-            selectTextOnFocus
-            value={String(value)}
-            onChangeText={(text) => onChange(/^\s*\d+\s*$/.test(text) ? Number(text) : text)}
-            style={[styles.box, styles.number]}
-          />
-          <Button
-            grow
-            iconOnly
-            icon="add"
-            label={`Raise ${field.label}`}
-            onPress={() => void move(step)}
-          />
-        </Row>
-      );
-    }}
-  </Field>
-);
+export function StepperField({ least = 1, most, step = 1, ...field }) {
+  const enterKey = useEnterKey(field.form);
+  return (
+    <Field {...field}>
+      {({ ref, value, onChange }) => {
+        const move = (by) => onChange(clamp((Number(value) || 0) + by, least, most));
+        return (
+          <Row>
+            <Button
+              grow
+              repeatable
+              iconOnly
+              icon="remove"
+              label={`Lower ${field.label}`}
+              onPress={() => void move(-step)}
+            />
+            <TextInput
+              ref={ref}
+              aria-label={field.label}
+              inputMode="numeric"
+              selectTextOnFocus
+              {...enterKey}
+              value={String(value)}
+              onChangeText={(text) => onChange(/^\s*\d+\s*$/.test(text) ? Number(text) : text)}
+              style={[styles.box, styles.number]}
+            />
+            <Button
+              grow
+              repeatable
+              iconOnly
+              icon="add"
+              label={`Raise ${field.label}`}
+              onPress={() => void move(step)}
+            />
+          </Row>
+        );
+      }}
+    </Field>
+  );
+}
 
 /** `mode` is date or time. */
+export const ClockInput = (picker) => (
+  <ClockPicker
+    {...picker}
+    company={useSession().company}
+    boxStyle={styles.box}
+    textStyle={styles.clock}
+  />
+);
+
 export const ClockField = ({ mode, ...field }) => (
   <Field {...field}>
-    {({ value, onChange }) => (
-      <ClockPicker
-        {...{ mode, value, onChange }}
-        label={field.label}
-        boxStyle={styles.box}
-        textStyle={styles.clock}
-      />
-    )}
+    {({ value, onChange }) => <ClockInput {...{ mode, value, onChange }} label={field.label} />}
   </Field>
 );
 

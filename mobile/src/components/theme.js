@@ -31,6 +31,7 @@ export const space = { hair: 4, tight: 8, gap: 12, gutter: 16, wide: 24 };
 export const corner = { badge: 4, control: 8, card: 12 };
 export const TARGET = 48;
 export const COLUMN = 560;
+export const WIDE = 900;
 
 export const typefaces = {
   PlexRegular: require('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf'),

@@ -3,22 +3,39 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import get from 'lodash/get.js';
 import isEqual from 'lodash/isEqual.js';
 import pickBy from 'lodash/pickBy.js';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ask, showPaywall } from './feedback';
+import { ask, messageOf, showPaywall } from './feedback';
+
+/** Each message in react-hook-form's tree of errors, as `[path, message]`. */
+export const listErrors = (error, path = []) =>
+  typeof error.message === 'string'
+    ? [[path.join('.'), error.message]]
+    : Object.entries(error).flatMap(([name, inner]) => listErrors(inner ?? {}, [...path, name]));
 
 /**
  * A form that is checked by the server's own schema. `save` gets all the values, and those that
- * were changed. What it throws is shown beside its field, and nothing typed is dropped unasked.
+ * were changed. What it throws is shown beside its field or, if that is not on screen, as the form's
+ * `problem`. That goes once a value changes, or `dependsOn` does: a number or text that stands for
+ * any cause outside the fields. Nothing typed is dropped unasked.
  */
-export function useSchemaForm({ schema, values, save, guarded = true, onDiscard }) {
+export function useSchemaForm({ schema, values, save, guarded = true, onDiscard, dependsOn }) {
   const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: values });
-  const { isDirty, errors, defaultValues } = form.formState;
-  const leaving = useRef(false);
+  const { isDirty, defaultValues } = form.formState;
+  const [fieldsOnScreen] = useState(() => new Set());
+  const [problem, setProblem] = useState();
+  const saving = useRef(false);
+
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => setProblem(undefined) }),
+    [subscribe],
+  );
+  useEffect(() => () => setProblem(undefined), [dependsOn]);
 
   usePreventRemove(guarded && isDirty, async ({ data }) => {
-    if (!leaving.current) {
+    if (!saving.current) {
       const agreed = await ask({
         title: 'Discard what you typed?',
         yes: 'Discard',
@@ -31,29 +48,37 @@ export function useSchemaForm({ schema, values, save, guarded = true, onDiscard 
     navigation.dispatch(data.action);
   });
 
+  const isOnScreen = (path) =>
+    [...fieldsOnScreen].some((name) => `${path}.`.startsWith(`${name}.`));
+  const showUnplaced = (errors) => setProblem(errors.find(([path]) => !isOnScreen(path))?.[1]);
+
   function showRefusal(error) {
-    const fields = Object.entries(error.fields ?? {}).filter(
-      ([name]) => get(defaultValues, name) !== undefined,
-    );
-    for (const [name, message] of fields) form.setError(name, { message }, { shouldFocus: true });
-    if (fields.length === 0) form.setError('root', { message: error.message });
-    if (error.code === 'plan_limit') showPaywall(error.limit);
+    const errors = Object.entries(error.fields ?? {});
+    for (const [name, message] of errors.filter(([path]) => isOnScreen(path)))
+      form.setError(name, { message }, { shouldFocus: true });
+    if (errors.length) showUnplaced(errors);
+    else setProblem(messageOf(error));
+    if (error.code === 'plan_limit') showPaywall(error.limit, submit);
   }
 
   async function saveValid(valid) {
+    if (saving.current) return;
     // The schema turns a blank into null, which is no change from a blank.
     const changed = pickBy(
       valid,
-      (value, name) => !isEqual(value ?? '', defaultValues[name] ?? ''),
+      (value, name) => !isEqual(value ?? '', get(defaultValues, name) ?? ''),
     );
-    leaving.current = true;
+    saving.current = true;
+    setProblem(undefined);
     try {
       await save(valid, changed);
     } catch (error) {
       showRefusal(error);
     }
-    leaving.current = false;
+    saving.current = false;
   }
 
-  return { ...form, submit: () => form.handleSubmit(saveValid)(), problem: errors.root?.message };
+  const submit = () => form.handleSubmit(saveValid, (errors) => showUnplaced(listErrors(errors)))();
+
+  return { ...form, submit, problem, fieldsOnScreen };
 }

@@ -1,45 +1,66 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
-import { formatDate, wallClock } from '#domain/time.js';
+import { formatDate, formatTime, toIso } from '#domain/time.js';
 
-const IOS_DISPLAYS = { date: 'inline', time: 'spinner' };
+const MODES = {
+  date: {
+    display: 'inline',
+    format: formatDate,
+    toDate: (date) => new Date(`${date}T12:00:00Z`),
+    fromDate: (picked) => toIso(picked).slice(0, 10),
+  },
+  time: {
+    display: 'spinner',
+    format: formatTime,
+    toDate: (time) => new Date(`2020-01-01T${time}:00Z`),
+    fromDate: (picked) => toIso(picked).slice(11, 16),
+  },
+};
 
 /**
  * Picks a date (YYYY-MM-DD) or a time (HH:mm), as `mode` says. The picker runs in UTC, so that the
  * phone's own time zone cannot shift the company's wall clock.
  */
-export function ClockPicker({ mode, value, onChange, label, testID, boxStyle, textStyle }) {
+export function ClockPicker({ mode, value, onChange, company, label, boxStyle, textStyle }) {
   const [open, setOpen] = useState(false);
-  const inline = Platform.OS === 'ios';
+  const { display, format, toDate, fromDate } = MODES[mode];
+  const picker = {
+    mode,
+    value: toDate(value),
+    timeZoneName: 'UTC',
+    is24Hour: company.clockHours !== 12,
+    onValueChange(_event, picked) {
+      if (mode === 'date') setOpen(false);
+      onChange(fromDate(picked));
+    },
+  };
 
-  function pick(_event, picked) {
-    setOpen(inline && mode === 'time');
-    onChange(wallClock(picked, 'UTC')[mode]);
-  }
+  // As a component, Android's dialog would snap back to `value` whenever the form is redrawn.
+  const press = () =>
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open({ ...picker, firstDayOfWeek: company.weekStartsOn })
+      : setOpen(!open);
+  // iOS takes its clock from a locale.
+  const clockLocale = picker.is24Hour ? 'en-GB' : 'en-US';
 
   return (
     <>
       <Pressable
         role="button"
         aria-label={label}
-        aria-valuetext={value}
-        testID={testID}
+        aria-valuetext={format(value, company)}
         style={boxStyle}
-        onPress={() => setOpen(!open)}
+        onPress={press}
       >
-        <Text style={textStyle}>{mode === 'date' ? formatDate(value) : value}</Text>
+        <Text style={textStyle}>{format(value, company)}</Text>
       </Pressable>
       {open && (
         <DateTimePicker
-          mode={mode}
-          value={new Date(mode === 'date' ? `${value}T12:00:00Z` : `2020-01-01T${value}:00Z`)}
-          timeZoneName="UTC"
-          is24Hour
-          display={inline ? IOS_DISPLAYS[mode] : 'default'}
+          {...picker}
+          display={display}
+          locale={mode === 'time' ? clockLocale : undefined}
           themeVariant="light"
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
         />
       )}
     </>

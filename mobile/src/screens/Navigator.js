@@ -3,8 +3,8 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import mapValues from 'lodash/mapValues.js';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components';
-import { ScreenGuard } from '@/components/ScreenGuard';
+import { Icon, useWide } from '@/components';
+import { OwnersOnly, ScreenGuard } from '@/components/ScreenGuard';
 import { lettering, palette } from '@/components/theme';
 import { InView } from '@/hooks/behaviours';
 import { navigationRef } from '@/hooks/feedback';
@@ -41,14 +41,23 @@ const screensOf = ({ Screen }, routes) =>
   ));
 
 const WhileInView = ({ children }) => <InView value={useIsFocused()}>{children}</InView>;
-const screenLayout = ({ children }) => (
+const screenLayout = ({ route, children }) => (
   <WhileInView>
-    <ScreenGuard>{children}</ScreenGuard>
+    <ScreenGuard>
+      {INNER[route.name]?.owner ? <OwnersOnly>{children}</OwnersOnly> : children}
+    </ScreenGuard>
   </WhileInView>
 );
 
+const SIDE_RAIL = {
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarActiveBackgroundColor: palette.inset,
+};
+
 function Tabs() {
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
   useNoticeToasts();
   usePurchaseReport();
 
@@ -62,7 +71,7 @@ function Tabs() {
       fontSize: 12,
       lineHeight: 16,
     },
-    tabBarStyle: { height: 60 + bottom, elevation: 0 },
+    ...(wide ? SIDE_RAIL : { tabBarStyle: { height: 60 + bottom, elevation: 0 } }),
     tabBarIcon: ({ focused, color }) => (
       <Icon name={`${TABS[route.name].icon}${focused ? '' : '-outline'}`} size={24} color={color} />
     ),

@@ -1,0 +1,2 @@
+// A page cannot lock the screen's orientation.
+export const keepPhoneUpright = () => {};
