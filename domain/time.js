@@ -2,7 +2,9 @@
 // so that each kind compares as text.
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
-import memoize from 'lodash/memoize.js';
+import { offsetAt } from './zones.js';
+
+export { isTimeZone } from './zones.js';
 
 dayjs.extend(utc);
 
@@ -13,48 +15,28 @@ export const DAY = 24 * HOUR;
 /** How many days, from today, every device keeps for use with no signal. */
 export const KEPT_DAYS = { manifests: 2, rota: 8 };
 
-/** In the order of a week, numbered as JavaScript numbers them. */
-export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((label, index) => ({
-  label,
-  value: (index + 1) % 7,
-}));
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-// Plain digits are the only output of Intl that is the same on Hermes, in browsers and in Node.
-const digitsIn = memoize(
-  (timeZone) =>
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    }),
-);
+// A sign-in stored by 0.1.0 has no local habits until the server next answers.
+const firstWeekday = (company) => company?.weekStartsOn ?? 1;
 
-// Intl is slow, and is mostly asked about the present minute.
-let latest = {};
+/** In the order of the company's week, numbered as JavaScript numbers them. */
+export const weekdaysOf = (company) =>
+  WEEKDAY_NAMES.map((_, index) => (firstWeekday(company) + index) % 7).map((value) => ({
+    label: WEEKDAY_NAMES[value],
+    value,
+  }));
+export const WEEKDAYS = weekdaysOf();
 
 function wallMillis(instant, timeZone) {
-  const asked = `${Math.floor(new Date(instant) / MINUTE)} ${timeZone}`;
-  if (asked === latest.asked) return latest.wall;
-  const digits = digitsIn(timeZone).format(new Date(instant)).match(/\d+/g);
-  const [month, day, year, hour, minute] = digits.map(Number);
-  latest = { asked, wall: Date.UTC(year, month - 1, day, hour % 24, minute) };
-  return latest.wall;
+  const millis = new Date(instant).getTime();
+  return millis + offsetAt(millis, timeZone) * MINUTE;
 }
 
 export const toIso = (instant) => new Date(instant).toISOString();
 const asDate = (day) => day.format('YYYY-MM-DD');
 
-export function isTimeZone(name) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
-  } catch {
-    return false;
-  }
-}
+export const addMinutes = (instant, minutes) => toIso(Date.parse(instant) + minutes * MINUTE);
 
 export function wallClock(instant, timeZone) {
   const wall = toIso(wallMillis(instant, timeZone));
@@ -70,9 +52,16 @@ export function toInstant(date, time, timeZone) {
   return instant === undefined ? null : toIso(instant);
 }
 
+/** Like toInstant, but a skipped time becomes the first one that the clocks show after it. */
+export function firstInstantFrom(date, time, timeZone) {
+  const instant = toInstant(date, time, timeZone);
+  if (instant) return instant;
+  const next = addMinutes(`${date}T${time}:00Z`, 1);
+  return firstInstantFrom(next.slice(0, 10), next.slice(11, 16), timeZone);
+}
+
 // Chile and Cuba change their clocks at midnight, so a day can begin at 01:00.
-export const startOfDay = (date, timeZone) =>
-  toInstant(date, '00:00', timeZone) ?? toInstant(date, '01:00', timeZone);
+export const startOfDay = (date, timeZone) => firstInstantFrom(date, '00:00', timeZone);
 
 /** Every time that follows from a local start and a duration, or null if the start is skipped. */
 export function tripSpan({ date, time, durationMin }, timeZone) {
@@ -105,8 +94,8 @@ export const weekdayOf = (date) => new Date(date).getUTCDay();
 export const datesBetween = (from, to) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
 
-export function weekOf(date) {
-  const from = addDays(date, -((weekdayOf(date) + 6) % 7));
+export function weekOf(date, company) {
+  const from = addDays(date, -((weekdayOf(date) + 7 - firstWeekday(company)) % 7));
   return { from, to: addDays(from, 6) };
 }
 
@@ -115,9 +104,9 @@ export const monthOf = (date) => ({
   to: asDate(dayjs.utc(date).endOf('month')),
 });
 
-/** The first date, and after it each chosen weekday up to `until`. */
+/** Each chosen weekday from `date` to `until`. */
 export const repeatDates = ({ date, weekdays, until }) =>
-  datesBetween(date, until).filter((day) => day === date || weekdays.includes(weekdayOf(day)));
+  datesBetween(date, until).filter((day) => weekdays.includes(weekdayOf(day)));
 
 export const formatDay = (date) => dayjs.utc(date).format('ddd D MMM');
 export const formatDate = (date) => dayjs.utc(date).format('ddd D MMM YYYY');

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  formatTime,
   MINUTE,
   noLaterThan,
   overlaps,
@@ -10,8 +11,10 @@ import {
   toIso,
   tripSpan,
   wallClock,
+  weekdaysOf,
   weekOf,
 } from './time.js';
+import { isTimeZone, learnZone } from './zones.js';
 
 test.each([
   ['an ordinary time', '2027-07-01', '09:00', 'Europe/Lisbon', '2027-07-01T08:00:00.000Z'],
@@ -75,16 +78,39 @@ test('back-to-back spans do not overlap, and an open end overlaps all that is la
   expect(overlaps(span('3', null), span('2', '3'))).toBe(false);
 });
 
-test('a series has its first date and then the chosen weekdays', () => {
+test('a series falls only on the chosen weekdays', () => {
   expect(repeatDates({ date: '2027-01-06', weekdays: [0, 1], until: '2027-01-11' })).toEqual([
-    '2027-01-06',
     '2027-01-10',
     '2027-01-11',
   ]);
 });
 
-test('a Sunday ends its week', () => {
-  expect(weekOf('2027-01-10')).toEqual({ from: '2027-01-04', to: '2027-01-10' });
+test.each([
+  [1, 'Mon', '2027-01-04', '2027-01-10'],
+  [0, 'Sun', '2027-01-10', '2027-01-16'],
+  [6, 'Sat', '2027-01-09', '2027-01-15'],
+])('a week can start on day %i, %s', (weekStartsOn, label, from, to) => {
+  expect(weekOf('2027-01-10', { weekStartsOn })).toEqual({ from, to });
+  expect(weekdaysOf({ weekStartsOn })[0]).toEqual({ label, value: weekStartsOn });
+});
+
+test('a 12-hour clock has noon and midnight the right way round', () => {
+  const times = ['00:05', '09:00', '12:00', '17:30', '24:00'];
+  expect(times.map((time) => formatTime(time, { clockHours: 12 })).join()).toBe(
+    '12:05 am,9:00 am,12:00 pm,5:30 pm,12:00 am',
+  );
+  expect(times.map((time) => formatTime(time, { clockHours: 24 }))).toEqual(times);
+});
+
+test('a device follows the table that it was sent, even for a name that it does not know', () => {
+  const timeZone = 'Atlantic/Newly_Named';
+  expect(wallClock('2027-07-01T12:00:00Z', timeZone).date).toMatch(/^2027-07-0[12]$/);
+  const changes = [Date.parse('2027-07-01T02:00Z') / MINUTE];
+  learnZone({ timeZone, zoneRules: { changes, offsets: [-60, 0] } });
+  expect(
+    ['00:59', '01:00', '02:00'].map((time) => toInstant('2027-07-01', time, timeZone)),
+  ).toEqual(['2027-07-01T01:59:00.000Z', null, '2027-07-01T02:00:00.000Z']);
+  expect(isTimeZone(timeZone)).toBe(true);
 });
 
 test('a time in the future becomes now', () => {

@@ -8,7 +8,7 @@ import { found } from '#server/http/refusals.js';
 import { listMembers } from './members/queries.js';
 import { listTripsAround } from './queries.js';
 
-const withPeople = async (ctx, departures, range) => ({
+export const withPeople = async (ctx, departures, range) => ({
   departures,
   members: await listMembers(ctx),
   unavailability: await listDaysOff(ctx, range),

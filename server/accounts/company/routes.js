@@ -1,22 +1,21 @@
-import { accountDeletion, companyChanges } from '#domain/accounts/schemas.js';
-import { minutesOf } from '#domain/time.js';
-import { freeBoats, holdBoats, setSpans } from '#server/departures/queries.js';
-import { requireSpan } from '#server/departures/scheduling.js';
+import { z } from 'zod';
+import { companyChanges } from '#domain/accounts/company.js';
+import { accountDeletion } from '#domain/accounts/schemas.js';
+import { formatWhen, toInstant } from '#domain/time.js';
 import { invalid } from '#server/http/refusals.js';
-import { deleteCompany, getCompany, listOpenTrips, updateCompany } from './queries.js';
+import { keepLocalTimes } from './local-times/keeping.js';
+import { deleteCompany, getCompany, getStoredZone, updateCompany } from './queries.js';
+import * as replies from './replies.js';
 
-/** Tickets show local times, so those stay and the instants move. */
-async function keepLocalTimes(ctx, timeZone) {
-  const trips = await listOpenTrips(ctx);
-  const ids = trips.map(({ id }) => id);
-  const spans = trips.map((trip) => ({
-    id: trip.id,
-    ...requireSpan({ ...trip, durationMin: minutesOf(trip) }, timeZone),
-  }));
-  await freeBoats(ctx, ids);
-  await setSpans(ctx, spans);
-  await holdBoats(ctx, ids);
-  for (const id of ids) ctx.announce('departure', { id });
+async function changeZone(ctx, timeZone) {
+  if (timeZone === (await getStoredZone(ctx)).timeZone) return;
+  const skipped = (await keepLocalTimes(ctx, timeZone)).find(
+    (trip) => !trip.cancelled && !toInstant(trip.date, trip.time, timeZone),
+  );
+  if (!skipped) return;
+  throw invalid({
+    timeZone: `The clocks there skip ${formatWhen(skipped, ctx.company)}. Move that trip first`,
+  });
 }
 
 // Phones capitalise, and curl apostrophes, as one types.
@@ -24,25 +23,35 @@ const asTyped = (name) =>
   name.normalize('NFKC').toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ');
 
 export const routes = [
-  { call: 'GET /company', summary: 'Read the company', access: 'member', handle: getCompany },
+  {
+    call: 'GET /company',
+    operation: 'getCompany',
+    summary: 'Read the company, with its time zone’s offsets',
+    access: 'member',
+    reply: replies.company,
+    handle: getCompany,
+  },
   {
     call: 'PATCH /company',
-    summary: 'Edit the company. In a new time zone, coming trips keep their local times',
+    operation: 'editCompany',
+    summary: 'Edit the company. In a new time zone, plans keep their local times',
     access: 'owner',
     body: companyChanges,
+    reply: replies.company,
     async handle(ctx) {
-      const { timeZone = ctx.company.timeZone } = ctx.body;
       await updateCompany(ctx, ctx.body);
-      if (timeZone !== ctx.company.timeZone) await keepLocalTimes(ctx, timeZone);
+      if (ctx.body.timeZone) await changeZone(ctx, ctx.body.timeZone);
       ctx.announce('company');
       return getCompany(ctx);
     },
   },
   {
     call: 'DELETE /account',
+    operation: 'deleteAccount',
     summary: 'Delete the company with all its data and logins',
     access: 'owner',
     body: accountDeletion,
+    reply: z.object({}),
     // One statement, after which there is no company to keep an Idempotency-Key for.
     unlocked: () => true,
     async handle(ctx) {

@@ -1,0 +1,5 @@
+/** More than all the guests of a plan can be moved by together, so that seating always comes first. */
+export const LEFT_OUT = 1e11;
+
+/** Guest-minutes away from the old time. With no gap, the party is left out. */
+export const costOf = (party, gap) => party.size * (gap ? Math.abs(gap.at - party.at) : LEFT_OUT);

@@ -1,0 +1,67 @@
+// People plan by the clock, and tickets show it. So in a new zone, or under newer rules for the
+// same one, plans keep their local times and their instants move. What was logged stays as it is.
+import { addDays, addMinutes, firstInstantFrom, minutesOf, startOfDay } from '#domain/time.js';
+import { offsetByRules, offsetByRuntime } from '#domain/zones.js';
+import { getStoredZone, setZone } from '../queries.js';
+import { listInstants, listTripsFrom, setInstants, setTripInstants } from './queries.js';
+
+/** Plans that are stored only as instants. */
+const PLANNED = [
+  { table: 'departures', columns: ['postponed_from'] },
+  { table: 'downtimes', columns: ['start_at', 'end_at'] },
+];
+
+/** A clock change can fold a short span to nothing, and then it keeps its length. */
+const endAfter = (startAt, endAt, before) =>
+  endAt > startAt ? endAt : addMinutes(startAt, minutesOf(before));
+
+function retimed(trip, timeZone, now) {
+  const startAt = firstInstantFrom(trip.date, trip.time, timeZone);
+  const dayEnd = startOfDay(addDays(trip.endDate, 1), timeZone);
+  const endAt =
+    trip.endTime === '24:00' ? dayEnd : firstInstantFrom(trip.endDate, trip.endTime, timeZone);
+  // The change neither completes a trip nor reopens one.
+  const closesAt = trip.closesAt > now && dayEnd > now ? dayEnd : trip.closesAt;
+  return { ...trip, startAt, endAt: endAfter(startAt, endAt, trip), closesAt };
+}
+
+/** Gives the trips whose instants moved. With no `newZone`, only the rules are new. */
+export async function keepLocalTimes(ctx, newZone) {
+  const old = await getStoredZone(ctx);
+  const timeZone = newZone ?? old.timeZone;
+
+  function oldClock(instant) {
+    const millis = Date.parse(instant);
+    const offset = old.zoneRules
+      ? offsetByRules(millis, old.zoneRules)
+      : offsetByRuntime(millis, old.timeZone);
+    return addMinutes(instant, offset);
+  }
+
+  function sameClock(instant) {
+    const [, date, time, seconds] = /(.+)T(.{5})(.+)/.exec(oldClock(instant));
+    return firstInstantFrom(date, time, timeZone).slice(0, 16) + seconds;
+  }
+
+  for (const place of PLANNED) {
+    const rows = (await listInstants(ctx, place)).map(({ id, instants: [startAt, endAt] }) => {
+      const start = sameClock(startAt);
+      return {
+        id,
+        instants: [start, endAt && endAfter(start, sameClock(endAt), { startAt, endAt })],
+      };
+    });
+    await setInstants(ctx, place, rows);
+  }
+
+  const trips = await listTripsFrom(ctx, oldClock(ctx.now).slice(0, 10));
+  const moved = trips
+    .map((trip) => retimed(trip, timeZone, ctx.now))
+    .filter((trip, at) =>
+      ['startAt', 'endAt', 'closesAt'].some((key) => trip[key] !== trips[at][key]),
+    );
+  await setTripInstants(ctx, moved);
+  await setZone(ctx, timeZone);
+  for (const topic of ['company', 'boat', 'departure']) ctx.announce(topic);
+  return moved;
+}
