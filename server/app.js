@@ -49,6 +49,7 @@ export async function startServer(
       const impatience = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await Promise.all([deps.live.close(), stopJobs()]);
       clearTimeout(impatience);
+      deps.mailer?.close?.();
       await db.close();
     },
   };

@@ -1,5 +1,12 @@
 /** How many of each thing a company has without a subscription. Bookings are per month. */
-export const FREE_PLAN = { boats: 1, activities: 1, bookings: 20, publicLink: 0, reminders: 0 };
+export const FREE_PLAN = {
+  boats: 1,
+  activities: 1,
+  bookings: 20,
+  publicLink: 0,
+  reminders: 0,
+  holds: 0,
+};
 
 export const PLAN_MESSAGES = {
   boats: `The free plan has room for ${FREE_PLAN.boats} boat.`,
@@ -7,6 +14,7 @@ export const PLAN_MESSAGES = {
   bookings: `The free plan has room for ${FREE_PLAN.bookings} bookings a month.`,
   publicLink: 'The public link needs a subscription.',
   reminders: 'Reminders need a subscription.',
+  holds: 'Holding seats needs a subscription.',
 };
 
 export const isSubscribed = ({ active, expiresAt }, now) =>

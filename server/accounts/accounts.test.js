@@ -5,7 +5,7 @@ import { newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { listen } from '#testing/sockets.js';
 
-const { url, sql } = await testServer({ TRUST_PROXY: '1' });
+const { url, sql } = await testServer({ TRUST_PROXY: '1', SIGNUP: 'open' });
 const joining = (code) => ({ code, name: 'Sam', email: newEmail(), password: PASSWORD });
 
 test('emails ignore case, outer spaces and pasted marks, and have one account each', async () => {

@@ -5,6 +5,11 @@ export const insertCompany = (db, { name, timeZone, replyEmail }) =>
     replyEmail,
   ]);
 
+export const hasCompany = (db) => db.row('select id from companies limit 1').then(Boolean);
+
+export const lockSignUps = (db) =>
+  db.rows(`select pg_advisory_xact_lock(hashtextextended('sign-up', 0))`);
+
 export const findLogin = (db, email) =>
   db.row('select id, company_id, password_hash from members where email = $1', [email]);
 

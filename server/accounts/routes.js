@@ -1,11 +1,31 @@
+import { createRequire } from 'node:module';
+import { z } from 'zod';
 import * as schemas from '#domain/accounts/schemas.js';
 import { insertRecord } from '#server/db/records.js';
-import { invalid, unauthenticated } from '#server/http/refusals.js';
+import { invalid, Refusal, unauthenticated } from '#server/http/refusals.js';
 import { describeSession, signInAs } from './identity.js';
-import { claimMember, findLogin, insertCompany, redeemInvite } from './queries.js';
+import {
+  claimMember,
+  findLogin,
+  hasCompany,
+  insertCompany,
+  lockSignUps,
+  redeemInvite,
+} from './queries.js';
+import * as replies from './replies.js';
 import { hashPassword, passwordMatches } from './secrets.js';
 import { endSession } from './sessions.js';
 import { TIME_ZONES } from './company/time-zones.js';
+
+const { version } = createRequire(import.meta.url)('../../package.json');
+
+const signupOpen = async (db, { SIGNUP }) => SIGNUP === 'open' || !(await hasCompany(db));
+
+async function requireSignupOpen(db, settings) {
+  if (await signupOpen(db, settings)) return;
+  const message = 'This server takes no new companies. Ask your Owner for an invite.';
+  throw new Refusal(403, 'signup_closed', message);
+}
 
 const newLogin = async ({ name, email, password }) => ({
   name,
@@ -26,14 +46,35 @@ async function joinCompany(db, code, login) {
 
 export const routes = [
   {
+    call: 'GET /server',
+    operation: 'getServer',
+    summary: 'What this server is, and what it offers before signing in',
+    access: 'anyone',
+    reply: replies.serverFacts,
+    handle: async ({ db, deps }) => ({
+      product: 'boat-tours',
+      version,
+      signupOpen: await signupOpen(db, deps.settings),
+      mailReady: Boolean(deps.mailer),
+    }),
+  },
+  {
     call: 'POST /auth/signup',
+    operation: 'signUp',
     summary: 'Create a company and its first Owner',
     access: 'anyone',
     body: schemas.signUp,
     status: 201,
+    reply: replies.signedIn,
     async handle(ctx) {
+      const { settings, limits } = ctx.deps;
+      await requireSignupOpen(ctx.db, settings);
+      await limits.signUp(ctx.req.ip);
       const login = await newLogin(ctx.body);
       const owner = await ctx.db.transaction(async (db) => {
+        // Another sign-up may have become the first while the password was being hashed.
+        await lockSignUps(db);
+        await requireSignupOpen(db, settings);
         const company = await insertCompany(db, ctx.body.company);
         return insertRecord({ db, company }, 'members', { ...login, role: 'owner' });
       });
@@ -42,9 +83,11 @@ export const routes = [
   },
   {
     call: 'POST /auth/login',
+    operation: 'signIn',
     summary: 'Sign in',
     access: 'anyone',
     body: schemas.signIn,
+    reply: replies.signedIn,
     handle: (ctx) =>
       ctx.deps.limits.guess(ctx.req.ip, ctx.body.email, async () => {
         const login = await findLogin(ctx.db, ctx.body.email);
@@ -55,10 +98,12 @@ export const routes = [
   },
   {
     call: 'POST /auth/join',
+    operation: 'joinCompany',
     summary: 'Join a company with an invite code',
     access: 'anyone',
     body: schemas.join,
     status: 201,
+    reply: replies.signedIn,
     handle: (ctx) =>
       ctx.deps.limits.guess(ctx.req.ip, null, async () => {
         const login = await newLogin(ctx.body);
@@ -69,8 +114,10 @@ export const routes = [
   },
   {
     call: 'POST /auth/logout',
+    operation: 'signOut',
     summary: 'End this sign-in',
     access: 'member',
+    reply: z.object({}),
     async handle(ctx) {
       await endSession(ctx.db, ctx.req.session.tokenHash);
       ctx.announce('access');
@@ -78,14 +125,18 @@ export const routes = [
   },
   {
     call: 'GET /session',
+    operation: 'getSession',
     summary: 'The signed-in member and their company',
     access: 'member',
+    reply: replies.session,
     handle: describeSession,
   },
   {
     call: 'GET /time-zones',
+    operation: 'listTimeZones',
     summary: 'The time zones that a company can choose',
     access: 'anyone',
+    reply: z.array(z.string()),
     handle: () => TIME_ZONES,
   },
 ];

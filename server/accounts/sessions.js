@@ -7,7 +7,8 @@ const FIND = `
   select s.token_hash, s.used_at < now() - interval '1 day' as stale,
     json_build_object('id', m.id, 'name', m.name, 'role', m.role) as member,
     json_build_object('id', c.id, 'name', c.name, 'timeZone', c.time_zone,
-      'clockHours', c.clock_hours, 'entitlement',
+      'clockHours', c.clock_hours, 'weekStartsOn', c.week_starts_on,
+      'restoredAt', iso(c.restored_at), 'entitlement',
       json_build_object('active', c.plan_active, 'expiresAt', iso(c.plan_expires_at))) as company
   from sessions s
   join members m on m.id = s.member_id
@@ -20,7 +21,7 @@ export function createSessions(db) {
   const loader = new DataLoader(
     async (hashes) => {
       const sessions = await db.rows(FIND, [[...new Set(hashes)]]);
-      for (const { tokenHash } of sessions.filter((session) => session.stale)) {
+      for (const { tokenHash } of sessions.filter(({ stale }) => stale && db.hasRoom())) {
         await db.rows('update sessions set used_at = now() where token_hash = $1', [tokenHash]);
       }
       const byHash = keyBy(sessions, 'tokenHash');

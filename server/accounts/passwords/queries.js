@@ -11,12 +11,12 @@ export async function issueResetCode(db, email) {
        insert into password_resets (member_id, company_id, code_hash, expires_at)
        select id, company_id, $2, now() + interval '${RESET_MINUTES} minutes' from members where email = $1
        on conflict (member_id) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at
-       returning company_id
+       returning company_id, expires_at
      )
-     select c.name as company_name, c.reply_email from issued join companies c on c.id = company_id`,
+     select c.name as company_name, c.reply_email, expires_at from issued join companies c on c.id = company_id`,
     [email, digest(code)],
   );
-  return company && { code, company };
+  return company && { code, company, expiresAt: company.expiresAt };
 }
 
 export const redeemResetCode = (db, email, code) =>
@@ -27,10 +27,11 @@ export const redeemResetCode = (db, email, code) =>
     [email, digest(code)],
   );
 
-/** Also ends every sign-in but the one that `keptSession` names. */
+/** Also ends any reset code, and every sign-in but the one that `keptSession` names. */
 export const setPassword = (db, memberId, passwordHash, keptSession = '') =>
   db.rows(
-    `with ended as (delete from sessions where member_id = $1 and token_hash <> $3)
+    `with ended as (delete from sessions where member_id = $1 and token_hash <> $3),
+       spent as (delete from password_resets where member_id = $1)
      update members set password_hash = $2 where id = $1 and active`,
     [memberId, passwordHash, keptSession],
   );

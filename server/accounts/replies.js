@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+export const session = z.object({
+  member: z.object({ id: z.uuid() }),
+  company: z.object({ id: z.uuid() }),
+  server: z.object({
+    mailReady: z.boolean(),
+    liveForecast: z.boolean(),
+    publicUrl: z.string().nullable(),
+  }),
+});
+
+export const signedIn = session.extend({ token: z.string() }).meta({ id: 'SignedIn' });
+
+export const serverFacts = z.object({
+  product: z.literal('boat-tours'),
+  version: z.string(),
+  signupOpen: z.boolean(),
+  mailReady: z.boolean(),
+});
+
+export const resetCode = z.object({
+  email: z.string(),
+  code: z.string(),
+  expiresAt: z.iso.datetime(),
+});
+
+export const entitlement = z.object({
+  active: z.boolean(),
+  expiresAt: z.iso.datetime().nullable(),
+});
+
+export const usage = z.object({ boats: z.int(), activities: z.int(), bookings: z.int() });
