@@ -4,6 +4,7 @@ import { daysBetween, isTimeZone, toIso } from './time.js';
 
 export const LIMITS = {
   name: 120,
+  place: 300,
   notes: 2000,
   capacity: 300,
   crew: 20,
@@ -42,16 +43,17 @@ const blankAsNull = (schema) => schema.nullable().overwrite((value) => value || 
 
 const EMAIL_HELP = 'Enter an email address, such as name@example.com';
 // Wide enough for any script, and narrow enough that it is one recipient in a mail header.
-const EMAIL = /^[^\s@"<>(),;:\\]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+const MAILBOX = /^[^\s\p{Cc}@"<>()[\],;:\\]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+const STRAY_DOT_OR_HYPHEN = /^\.|\.\.|\.@|@(.*\.)?-|@.*-(\.|$)/;
+const isEmail = (value) => MAILBOX.test(value) && !STRAY_DOT_OR_HYPHEN.test(value);
 const emailText = text(254, EMAIL_HELP).overwrite(withoutInvisibles).trim().toLowerCase();
 
-export const email = emailText
-  .refine((value) => EMAIL.test(value), EMAIL_HELP)
-  .meta({ example: 'name@example.com' });
+export const email = emailText.refine(isEmail, EMAIL_HELP).meta({ example: 'name@example.com' });
 export const optionalEmail = blankAsNull(
-  emailText.refine((value) => !value || EMAIL.test(value), EMAIL_HELP),
+  emailText.refine((value) => !value || isEmail(value), EMAIL_HELP),
 );
-export const optionalPhone = blankAsNull(text(40));
+export const optionalText = (most) => blankAsNull(text(most));
+export const optionalPhone = optionalText(40);
 
 export const password = z
   .string('Enter your password')

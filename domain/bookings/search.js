@@ -1,38 +1,52 @@
 import deburr from 'lodash/deburr.js';
 import { cleanCode, isTicketCode, withoutInvisibles } from '../codes.js';
+import { DETAILS } from './details.js';
+import { nationalNumber, phoneDigits, withPlainDigits } from './phones.js';
 
-const PHONE = /^[\d\s+()./-]+$/;
+const PHONE = /^[\d\s+()./\u2010-\u2015-]+$/;
 const MAIL_DOMAIN = /@\S+/;
-
-const digitsOf = (text) => text.replace(/\D/g, '');
+const HEBREW_MARKS = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g;
+const ARABIC_MARKS = /[\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u0640]/g;
 
 // With the domain, "Mai" would find everyone at gmail.com.
 const withoutDomain = (text) => text.replace(MAIL_DOMAIN, '@');
 
-const fold = (text) =>
-  deburr(withoutInvisibles(text).normalize('NFKD'))
+const withoutMarks = (text) =>
+  /^[ -~]*$/.test(text)
+    ? text
+    : deburr(withPlainDigits(withoutInvisibles(text).normalize('NFKD')))
+        .replace(HEBREW_MARKS, '')
+        .replace(ARABIC_MARKS, '');
+
+/** Text without its case, accents, vowel marks and most punctuation, for comparing. */
+export const fold = (text) =>
+  withoutMarks(text)
     .toLowerCase()
     .replace(/ς/g, 'σ')
     .replace(/['’ʼ`]/g, '')
-    .replace(/[\s,/_()\u2010-\u2015-]+/g, ' ');
+    .replace(/[\s,/_()\u05be\u2010-\u2015-]+/g, ' ');
 
-const searchable = (...texts) => texts.map((text) => (text ? ` ${fold(text)}` : '')).join('');
+const searchable = (text) => (text && typeof text === 'string' ? ` ${fold(text)}` : '');
+
+// The other details are found as they were typed.
+const SEARCHED_AS = {
+  guestEmail: withoutDomain,
+  guestPhone: phoneDigits,
+  guestNames: (names) => names.join(' '),
+  reference: (reference) => `${reference} ${fold(reference).replace(/[ .]/g, '')}`,
+};
 
 /** What a booking is found by. The server stores it; a device works it out from the manifest. */
-export const searchText = ({ guestName, guestEmail, guestPhone }) =>
-  searchable(
-    guestName,
-    guestEmail && withoutDomain(guestEmail),
-    guestPhone && digitsOf(guestPhone),
-  );
+export const searchText = (booking) =>
+  Object.keys(DETAILS)
+    .filter((field) => booking[field])
+    .map((field) => searchable(SEARCHED_AS[field]?.(booking[field]) ?? booking[field]))
+    .join('');
 
 /** The pieces that must all occur in a searchText, in any order. */
 export function searchWords(typed) {
-  const folded = fold(withoutDomain(typed));
-  // The leading zero of a national number is absent from its international form.
-  const words = PHONE.test(folded)
-    ? [digitsOf(folded).replace(/^0+(?=\d{4})/, '')]
-    : folded.split(' ');
+  const plain = withoutMarks(typed);
+  const words = PHONE.test(plain) ? [nationalNumber(plain)] : fold(withoutDomain(plain)).split(' ');
   // One or two letters must start a word, or "Li" would be lost among Olivia and William.
   return words.filter(Boolean).map((word) => word.replace(/^[a-z]{1,2}$/, ' $&'));
 }
@@ -49,7 +63,7 @@ export function textMatcher(typed) {
 
 const foldedBookings = new WeakMap();
 
-/** Gives a test of a booking against a typed name, phone, email or start of a ticket code. */
+/** Gives a test of a booking against typed details or the start of a ticket code. */
 export function bookingMatcher(typed) {
   const words = searchWords(typed);
   const domain = typedDomain(typed);

@@ -1,66 +1,86 @@
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
-import { searchText } from '#domain/bookings/search.js';
-import { boatOn, freeSeats, suggestBoat } from '#domain/bookings/seats.js';
+import { edited } from '#domain/bookings/booking.js';
 import { tripName } from '#domain/words.js';
 import { undoCheckinsOf } from '#server/boarding/checkins/queries.js';
-import { getRecord, insertRecord, updateRecord } from '#server/db/records.js';
-import { getDeparture } from '#server/departures/view.js';
+import { getRecords } from '#server/db/records.js';
+import { found } from '#server/http/refusals.js';
 import { mailBookings } from '#server/messages/queries.js';
+import { EDITABLE, insertHistory, updateBookings } from './queries.js';
+import { getBookings } from './view.js';
 
-// History keeps the names that a boat and a trip had at the time.
-async function describe(ctx, booking, changes) {
-  const described = mapValues(changes, (to, field) => ({ from: booking[field], to }));
-  const names = {
-    boatId: async (id) => (await getRecord(ctx, 'boats', id)).name,
-    departureId: async (id) => tripName(await getRecord(ctx, 'departures', id)),
-  };
-  for (const [field, nameOf] of Object.entries(names)) {
-    if (changes[field])
-      described[field] = { from: await nameOf(booking[field]), to: await nameOf(changes[field]) };
+/** History keeps the names that a boat and a trip had at the time. */
+async function recordHistory(ctx, edits) {
+  async function namesFrom(table, field, nameOf) {
+    const ids = edits
+      .filter(({ changes }) => field in changes)
+      .flatMap(({ booking, changed }) => [booking[field], changed[field]]);
+    const records = ids.length ? await getRecords(ctx, table, [...new Set(ids)]) : [];
+    return mapValues(keyBy(records, 'id'), nameOf);
   }
-  return described;
+  const names = {
+    boatId: await namesFrom('boats', 'boatId', (boat) => boat.name),
+    departureId: await namesFrom('departures', 'departureId', (trip) =>
+      tripName(trip, ctx.company),
+    ),
+  };
+  const shown = (field, value) => names[field]?.[value] ?? value;
+  const entries = edits.map(({ booking, changes }) => ({
+    id: booking.id,
+    changes: mapValues(omit(changes, 'partyId'), (to, field) => ({
+      from: shown(field, booking[field]),
+      to: shown(field, to),
+    })),
+  }));
+  await insertHistory(
+    ctx,
+    entries.filter(({ changes }) => Object.keys(changes).length),
+  );
 }
 
-function mailFor(changes, changed) {
+function mailFor({ changes, changed }) {
   if (changed.status === 'cancelled') return changes.status ? 'cancel' : null;
   return changes.departureId || changes.status || changes.guestEmail ? 'ticket' : null;
 }
 
-/** A party that moves with no boat named keeps its own if it can, or gets the suggested one. */
-async function boatAfterMove(ctx, { departureId, boatId, partySize }) {
-  const departure = await getDeparture(ctx, departureId);
-  const own = boatOn(departure, boatId);
-  if (own && freeSeats(own) >= partySize) return boatId;
-  return (suggestBoat(departure.boats, partySize) ?? departure.boats[0]).boatId;
-}
+/**
+ * Edits, moves, cancels or restores any number of bookings, each given as its `id` and the fields
+ * to change. Seats are judged once all have changed, so parties can swap boats. `ashore` says that
+ * guests who lose their seats by it have stepped off.
+ */
+export async function changeBookings(ctx, wanted, options = {}) {
+  const { mail = true, announce = true } = options;
+  const bookings = keyBy(await getBookings(ctx, map(wanted, 'id')), 'id');
+  const edits = wanted
+    .map((fields) => {
+      const booking = found(bookings[fields.id]);
+      const changes = pickBy(
+        pick(fields, EDITABLE),
+        (value, field) => value !== undefined && !isEqual(value, booking[field]),
+      );
+      return { booking, changes, changed: edited(booking, changes) };
+    })
+    .filter(({ changes }) => Object.keys(changes).length);
+  if (edits.length === 0) return;
 
-/** Edits, moves, cancels or restores a booking. Fields that would not change are ignored. */
-export async function changeBooking(ctx, booking, wanted, { silent = false } = {}) {
-  const { id } = booking;
-  const changed = { ...booking, ...wanted };
-  const changesTrip = changed.departureId !== booking.departureId;
-  if (changesTrip && !wanted.boatId) changed.boatId = await boatAfterMove(ctx, changed);
+  for (const { booking, changes } of edits)
+    if (changes.departureId) await undoCheckinsOf(ctx, booking);
+  await updateBookings(ctx, map(edits, 'changed'));
+  await recordHistory(ctx, edits);
 
-  const changes = pickBy(changed, (value, field) => value !== booking[field]);
-  if (Object.keys(changes).length === 0) return;
-
-  await updateRecord(ctx, 'bookings', id, {
-    ...changes,
-    searchText: searchText(changed),
-    ...(changesTrip && { lastReminderAt: null }),
-    ...((changesTrip || changes.status === 'confirmed') && { noShow: false }),
-  });
-  await insertRecord(ctx, 'booking_changes', {
-    bookingId: id,
-    memberId: ctx.member.id,
-    changes: await describe(ctx, booking, changes),
-  });
-  if (changesTrip) {
-    await undoCheckinsOf(ctx, booking);
-    ctx.announce('booking', { id, departureId: booking.departureId });
+  const mailed = mail ? groupBy(edits.filter(mailFor), mailFor) : {};
+  for (const [kind, ofKind] of Object.entries(mailed))
+    await mailBookings(ctx, map(ofKind, 'booking.id'), kind);
+  for (const { booking, changed } of announce ? edits : []) {
+    for (const departureId of new Set([booking.departureId, changed.departureId]))
+      ctx.announce('booking', { id: booking.id, departureId });
   }
-  const kind = mailFor(changes, changed);
-  if (kind && !silent) await mailBookings(ctx, [id], kind);
-  ctx.announce('booking', { id, departureId: changed.departureId });
 }
+
+export const changeBooking = (ctx, { id }, wanted) => changeBookings(ctx, [{ id, ...wanted }]);

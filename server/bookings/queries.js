@@ -1,31 +1,74 @@
+import snakeCase from 'lodash/snakeCase.js';
+import { DETAILS } from '#domain/bookings/details.js';
+import { BOOKING_FIELDS } from '#domain/bookings/booking.js';
+import { searchText } from '#domain/bookings/search.js';
 import { queueMailSql } from '#server/messages/queries.js';
-import { BOOKING_COLUMNS } from './view.js';
 
-const WRITTEN = `id, company_id, departure_id, boat_id, ticket_code, guest_name, guest_email,
-  guest_phone, search_text, party_size, notes, created_by, created_at`;
+const COLUMN_OF = BOOKING_FIELDS.map((field) => [field, snakeCase(field)]);
 
-// Several bookings lock several boats. They give up on a lock long before it could be a deadlock.
+/** A booking under its columns' names, added to `row`. */
+export function toRow(booking, row = {}) {
+  for (const [field, column] of COLUMN_OF) row[column] = booking[field] ?? undefined;
+  row.search_text = searchText(booking);
+  return row;
+}
+
+const INSERTED = `${BOOKING_FIELDS.map(snakeCase)}, search_text, company_id, created_by, created_at,
+  seats_from_hold, write_key`;
+
+// With $4, it gives up on a lock long before that could be a deadlock.
 // The key is looked up row by row: as `not exists`, the plan would read all of applied_writes.
 export const INSERT_BOOKINGS = `
   with b as (
-    insert into bookings (${WRITTEN})
-    select ${WRITTEN}
-    from jsonb_array_elements($3) wanted, jsonb_populate_record(null::bookings, wanted)
-    where (jsonb_array_length($3) = 1 or set_config('lock_timeout', '50ms', true) is not null)
-      and (select key from applied_writes
-        where member_id = created_by and key = wanted ->> 'write_key') is null
-    order by departure_id, boat_id
-    on conflict (id, company_id) do nothing
+    insert into bookings (${INSERTED})
+    select ${INSERTED} from json_populate_recordset(null::bookings, $3)
+    where (select not $4 or set_config('lock_timeout', '50ms', true) is not null)
+      and (select key from applied_writes where member_id = created_by and key = write_key) is null
+    on conflict do nothing
     returning *
-  ), mail as (${queueMailSql('b')})
-  select ${BOOKING_COLUMNS} from b`;
+  ), mail as (${queueMailSql('b', '$1::text is not null')})
+  select company_id || ticket_code as saved from b`;
 
-/** Seats, bookings, tickets and emails in one statement. A repeated request gives no row. */
-export const insertBookings = ({ db, mailer }, rows) =>
-  db.rows(INSERT_BOOKINGS, ['ticket', Boolean(mailer), JSON.stringify(rows)]);
+/**
+ * Seats, bookings, tickets and emails in one statement. Says of each row whether it went in, which
+ * it does not if its id, key or ticket code is known already.
+ */
+export async function insertRows({ db, mailer }, rows, { mail = true, impatient = false } = {}) {
+  const values = [mail ? 'ticket' : null, Boolean(mailer), JSON.stringify(rows), impatient];
+  const saved = new Set((await db.rows(INSERT_BOOKINGS, values)).map((row) => row.saved));
+  return rows.map((row) => saved.delete(row.company_id + row.ticket_code));
+}
 
-export const clearNoShows = ({ db }, departureId) =>
-  db.rows('update bookings set no_show = false where departure_id = $1 and no_show', [departureId]);
+export const EDITABLE = [
+  ...Object.keys(DETAILS),
+  ...['partySize', 'partyId', 'departureId', 'boatId', 'status', 'noShow'],
+];
+const UPDATED = [...EDITABLE.map(snakeCase), 'search_text'];
+
+/** A reminder that went out for another trip, or to another address, no longer counts. */
+export const updateBookings = ({ db, company }, bookings) =>
+  db.rows(
+    `update bookings b set ${UPDATED.map((column) => `${column} = wanted.${column}`)},
+       last_reminder_at = case when b.departure_id = wanted.departure_id
+         and b.guest_email = wanted.guest_email then b.last_reminder_at end
+     from json_populate_recordset(null::bookings, $2) wanted
+     where b.id = wanted.id and b.company_id = $1`,
+    [company.id, JSON.stringify(bookings.map((booking) => toRow(booking)))],
+    { prepare: false },
+  );
+
+export const clearNoShows = ({ db }, departureIds) =>
+  db.rows('update bookings set no_show = false where departure_id = any($1) and no_show', [
+    [departureIds].flat(),
+  ]);
+
+/** Each entry is `{ id, changes }`. */
+export const insertHistory = ({ db, company, member }, entries) =>
+  db.rows(
+    `insert into booking_changes (company_id, member_id, booking_id, changes)
+     select $1, $2, * from json_to_recordset($3) as entry(id uuid, changes json)`,
+    [company.id, member.id, JSON.stringify(entries)],
+  );
 
 /** Oldest first. The first entry, with no changes, is the booking being made. */
 export const listHistory = ({ db, company }, id) =>
@@ -40,3 +83,12 @@ export const listHistory = ({ db, company }, id) =>
      order by changed_at`,
     [company.id, id],
   );
+
+/** The id of the booking that this request's Idempotency-Key has made, if any. */
+export const findIdByKey = async ({ db, member, writeKey }) =>
+  (
+    await db.row('select id from bookings where write_key = $1 and created_by = $2', [
+      writeKey,
+      member.id,
+    ])
+  )?.id;

@@ -1,75 +1,76 @@
-import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
 import { isNoShow } from '#domain/boarding/aboard.js';
 import { noShow } from '#domain/boarding/schemas.js';
 import * as schemas from '#domain/bookings/schemas.js';
-import { noLaterThan } from '#domain/time.js';
+import { boatOn, freeSeats, suggestBoat } from '#domain/bookings/seats.js';
+import { subscribed } from '#server/accounts/plan/allowance.js';
+import { getDeparture } from '#server/departures/view.js';
 import { conflict, found } from '#server/http/refusals.js';
-import { requirePlan, subscribed } from '#server/accounts/plan/allowance.js';
-import { changeBooking } from './editing.js';
+import { bookParty } from './booking.js';
+import { changeBookings } from './editing.js';
 import { listHistory } from './queries.js';
-import { saveBooking } from './saving.js';
-import { searchBookings } from './search.js';
+import * as replies from './replies.js';
 import { getBooking } from './view.js';
 
-async function book(ctx, wanted) {
-  const { id = randomUUID() } = wanted;
-  const createdAt = noLaterThan(ctx.now, wanted.createdAt);
-  const booking = await saveBooking(ctx, { ...wanted, id, createdAt });
-  if (!booking) {
-    ctx.status = 200;
-    return getBooking(ctx, id);
-  }
-  await requirePlan(ctx, 'bookings', createdAt);
-  ctx.announce('booking', { id, departureId: booking.departureId });
-  return booking;
+/** A party that moves with no boat named keeps its own if it can, or gets the suggested one. */
+async function withBoat(ctx, edits) {
+  if (!edits.departureId || edits.boatId) return edits;
+  const booking = await getBooking(ctx, edits.id);
+  if (booking.departureId === edits.departureId) return edits;
+  const { partySize } = { ...booking, ...edits };
+  const departure = await getDeparture(ctx, edits.departureId);
+  const own = boatOn(departure, booking.boatId);
+  const boat = own && freeSeats(own) >= partySize ? own : suggestBoat(departure.boats, partySize);
+  return { ...edits, boatId: (boat ?? departure.boats[0]).boatId };
 }
 
-const editHandler = (changesFor, options) => async (ctx) => {
-  const booking = await getBooking(ctx, ctx.params.id);
-  await changeBooking(ctx, booking, changesFor(ctx, booking), options);
-  return getBooking(ctx, booking.id);
-};
+async function changeOne(ctx, edits, options) {
+  await changeBookings(ctx, [await withBoat(ctx, { ...edits, id: ctx.params.id })], options);
+  return getBooking(ctx, ctx.params.id);
+}
 
 export const routes = [
   {
     call: 'POST /bookings',
+    operation: 'createBooking',
     summary: 'Book a party on a boat. A repeated id answers 200 with the same booking',
     access: 'member',
     body: schemas.newBooking,
     status: 201,
-    // One statement does it all, unless there is a monthly limit to count against.
-    unlocked: subscribed,
-    handle: (ctx) => book(ctx, ctx.body),
+    reply: replies.booking,
+    // One statement does it all, unless there is a monthly limit to count or a hold to draw on.
+    unlocked: (ctx) => subscribed(ctx) && !ctx.body.holdId && !ctx.body.ticketCode,
+    async handle(ctx) {
+      const [booking] = await bookParty(ctx, ctx.body, [
+        { id: ctx.body.id, writeKey: ctx.writeKey },
+      ]);
+      return booking;
+    },
   },
   {
     call: 'POST /split-bookings',
+    operation: 'createSplitBooking',
     summary: 'Book one party over several boats, all or none',
     access: 'member',
     body: schemas.splitBooking,
     status: 201,
-    async handle(ctx) {
-      const bookings = [];
-      for (const part of ctx.body.parts) bookings.push(await book(ctx, { ...ctx.body, ...part }));
-      return bookings;
-    },
-  },
-  {
-    call: 'GET /bookings',
-    summary: 'Find bookings by name, phone, email or ticket code',
-    access: 'member',
-    query: schemas.guestSearch,
-    handle: (ctx) => searchBookings(ctx, ctx.query.q),
+    reply: z.array(replies.booking),
+    handle: (ctx) => bookParty(ctx, ctx.body, ctx.body.parts),
   },
   {
     call: 'GET /bookings/:id',
+    operation: 'getBooking',
     summary: 'Read a booking',
     access: 'member',
+    reply: replies.booking,
     handle: (ctx) => getBooking(ctx, ctx.params.id),
   },
   {
     call: 'GET /bookings/:id/history',
+    operation: 'getBookingHistory',
     summary: 'Who made a booking and who changed what',
     access: 'member',
+    reply: replies.history,
     async handle(ctx) {
       const history = await listHistory(ctx, ctx.params.id);
       return found(history.length > 0 && history);
@@ -77,28 +78,32 @@ export const routes = [
   },
   {
     call: 'PATCH /bookings/:id',
+    operation: 'updateBooking',
     summary: 'Edit, move, cancel or restore a booking',
     access: 'owner',
     body: schemas.bookingChanges,
-    handle: editHandler((ctx) => ctx.body),
+    reply: replies.booking,
+    handle: (ctx) => changeOne(ctx, ctx.body, ctx.body),
   },
   {
     call: 'PUT /bookings/:id/no-show',
+    operation: 'setNoShow',
     summary: 'Mark a party as not having come. It keeps its seats',
     access: 'member',
     body: noShow,
-    handle: editHandler((ctx) => ctx.body),
+    reply: replies.booking,
+    handle: (ctx) => changeOne(ctx, ctx.body),
   },
   {
     call: 'POST /bookings/:id/release',
+    operation: 'releaseNoShow',
     summary: 'Cancel a no-show without an email, to free its seats',
     access: 'owner',
-    handle: editHandler(
-      (_ctx, booking) => {
-        if (isNoShow(booking)) return { status: 'cancelled' };
+    reply: replies.booking,
+    async handle(ctx) {
+      if (!isNoShow(await getBooking(ctx, ctx.params.id)))
         throw conflict('not_no_show', 'That party has boarded or is no longer a no-show.');
-      },
-      { silent: true },
-    ),
+      return changeOne(ctx, { status: 'cancelled' }, { mail: false });
+    },
   },
 ];

@@ -1,48 +1,46 @@
+import { randomUUID } from 'node:crypto';
 import DataLoader from 'dataloader';
-import keyBy from 'lodash/keyBy.js';
 import { withCheckins } from '#domain/boarding/aboard.js';
+import { freshBooking } from '#domain/bookings/booking.js';
 import { TICKET_CODE_LENGTH } from '#domain/codes.js';
-import { searchText } from '#domain/bookings/search.js';
+import { noLaterThan } from '#domain/time.js';
 import { randomCode } from '#server/accounts/secrets.js';
-import { insertBookings } from './queries.js';
-
-const saveAlone = async (deps, row) => (await insertBookings(deps, [row]))[0];
+import { insertRows, toRow } from './queries.js';
 
 /** Bookings that arrive together share one statement, and so one wait for the disk. */
 export function createBookingBatches(deps) {
-  async function save(rows) {
-    try {
-      const saved = keyBy(await insertBookings(deps, rows), 'ticketCode');
-      return rows.map((row) => saved[row.ticket_code]);
-    } catch (error) {
-      // One full boat fails the whole statement, so each is then given an answer of its own.
-      return rows.length === 1 ? [error] : rows.map((row) => saveAlone(deps, row));
-    }
-  }
+  const saveAlone = async (row) => (await insertRows(deps, [row]))[0];
+  const save = async (rows) =>
+    rows.length === 1
+      ? rows.map(saveAlone)
+      : // One full or locked boat fails the whole statement, so each is then tried by itself.
+        insertRows(deps, rows, { impatient: true }).catch(() => rows.map(saveAlone));
   return new DataLoader(save, { cache: false, maxBatchSize: 16 });
 }
 
-/** Gives nothing for a repeated request. */
-export async function saveBooking({ db, company, member, deps, writeKey }, booking) {
-  const row = {
-    id: booking.id,
-    company_id: company.id,
-    departure_id: booking.departureId,
-    boat_id: booking.boatId,
-    ticket_code: randomCode(TICKET_CODE_LENGTH),
-    guest_name: booking.guestName,
-    guest_email: booking.guestEmail,
-    guest_phone: booking.guestPhone,
-    search_text: searchText(booking),
-    party_size: booking.partySize,
-    notes: booking.notes ?? '',
-    created_by: member.id,
-    created_at: booking.createdAt,
-    write_key: writeKey,
-  };
-  const inTransaction = db !== deps.db;
-  const saved = await (inTransaction
-    ? saveAlone({ ...deps, db }, row)
-    : deps.bookingBatches.load(row));
-  return saved && withCheckins(saved, []);
+/**
+ * Saves any number of bookings, all or none, and gives them in the same order. One that was saved
+ * before is given as undefined. With `mail: false`, no ticket is emailed.
+ */
+export async function insertBookings({ db, company, member, deps, now }, wanted, options) {
+  const bookings = wanted.map((one) => {
+    const booking = freshBooking(one);
+    booking.id ??= randomUUID();
+    booking.ticketCode ??= randomCode(TICKET_CODE_LENGTH);
+    return booking;
+  });
+  const rows = wanted.map(({ createdAt, seatsFromHold = 0, writeKey }, index) =>
+    toRow(bookings[index], {
+      company_id: company.id,
+      created_by: member.id,
+      created_at: noLaterThan(now, createdAt),
+      seats_from_hold: seatsFromHold,
+      write_key: writeKey,
+    }),
+  );
+  const canShareStatement = db === deps.db && rows.length === 1 && !options;
+  const saved = canShareStatement
+    ? [await deps.bookingBatches.load(rows[0])]
+    : await insertRows({ db, mailer: deps.mailer }, rows, options);
+  return bookings.map((booking, index) => (saved[index] ? withCheckins(booking, []) : undefined));
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { bookingFor, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
-import { saveBooking } from './saving.js';
+import { insertBookings } from './saving.js';
 
 const { url, deps, sql } = await testServer();
 
@@ -10,11 +10,9 @@ const { url, deps, sql } = await testServer();
 async function desk() {
   const owner = await signUp(url);
   const trip = await owner.addTrip();
-  const save = (partySize, id = randomUUID()) =>
-    saveBooking(
-      { ...owner, deps, db: deps.db },
-      bookingFor(trip, partySize, { id, createdAt: new Date() }),
-    );
+  const ctx = { ...owner, deps, db: deps.db, now: new Date().toISOString() };
+  const save = async (partySize, id = randomUUID()) =>
+    (await insertBookings(ctx, [bookingFor(trip, partySize, { id })]))[0];
   return { owner, trip, save };
 }
 

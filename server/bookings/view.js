@@ -1,9 +1,10 @@
 // A Booking as the API gives it.
+import snakeCase from 'lodash/snakeCase.js';
 import { withCheckins } from '#domain/boarding/aboard.js';
+import { BOOKING_FIELDS } from '#domain/bookings/booking.js';
 import { found } from '#server/http/refusals.js';
 
-export const BOOKING_COLUMNS = `b.id, b.departure_id, b.boat_id, b.ticket_code, b.guest_name,
-  b.guest_email, b.guest_phone, b.party_size, b.notes, b.status, b.no_show, b.last_reminder_at`;
+export const BOOKING_COLUMNS = BOOKING_FIELDS.map((field) => `b.${snakeCase(field)}`).join(', ');
 
 /** The check-ins `c` that stand on a departure `d`, and how they are listed. */
 export const ACTIVE_CHECKINS = `checkins c
@@ -31,5 +32,10 @@ export const getBookings = (ctx, ids) => selectBookings(ctx, 'b.id = any($2)', i
 export const findByTicket = async (ctx, code) =>
   (await selectBookings(ctx, 'b.ticket_code = $2', code))[0];
 
-export const listBookings = (ctx, departureId) =>
-  selectBookings(ctx, 'b.departure_id = $2 order by b.search_text, b.id', departureId);
+export const listBookingsOn = (ctx, departureIds) =>
+  selectBookings(ctx, 'b.departure_id = any($2) order by b.search_text, b.id', departureIds);
+
+export const listBookings = (ctx, departureId) => listBookingsOn(ctx, [departureId]);
+
+export const listParts = (ctx, partyId) =>
+  selectBookings(ctx, 'b.party_id = $2 order by d.start_at, b.id', partyId);

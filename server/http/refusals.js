@@ -1,3 +1,5 @@
+import { TOO_MANY_CHILDREN } from '#domain/bookings/schemas.js';
+
 /** An answer of "no" that a client can act on. */
 export class Refusal extends Error {
   constructor(status, code, message, details) {
@@ -32,6 +34,7 @@ export function found(record) {
 
 const BY_CONSTRAINT = {
   seats_within_capacity: () => conflict('boat_full', 'Boat full'),
+  children_within_party: () => invalid({ children: TOO_MANY_CHILDREN }),
   one_trip_at_a_time: () => conflict('boat_busy', 'That boat is on another trip at that time.'),
   boat_keeps_its_bookings: () =>
     conflict('has_bookings', 'That boat still holds bookings. Move or cancel them first.'),
