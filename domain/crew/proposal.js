@@ -1,8 +1,7 @@
 import countBy from 'lodash/countBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { obstacles } from './warnings.js';
-import { activePeople, buildRoster, canSkipper, crewOf, minutesWorked } from './roster.js';
-import { isOpen } from '../bookings/seats.js';
+import { needsCrew, obstacles } from './warnings.js';
+import { activePeople, addDuty, buildRoster, canSkipper, crewOf, minutesWorked } from './roster.js';
 import { overlaps } from '../time.js';
 
 const POSTS = ['captain', 'deckhand'];
@@ -27,10 +26,9 @@ function startDraft(rota, fleet) {
   const copy = (boat) => ({ ...boat, deckhandIds: [...boat.deckhandIds] });
   const departures = rota.departures.map((trip) => ({ ...trip, boats: trip.boats.map(copy) }));
   const people = activePeople(buildRoster({ ...rota, departures }));
-  const sailings = departures
-    .filter(isOpen)
+  const duties = departures
     .flatMap((trip) => trip.boats.map((boat) => ({ trip, boat })))
-    .filter(({ boat }) => boat.active && !boat.outOfService);
+    .filter(needsCrew);
   const assignments = [];
 
   const candidates = ({ boat, post }) =>
@@ -47,19 +45,19 @@ function startDraft(rota, fleet) {
   function assign(person, { trip, boat, post }) {
     if (post === 'captain') boat.captainId = person.id;
     else boat.deckhandIds.push(person.id);
-    person.duties.push({ trip, boat });
+    addDuty(person, { trip, boat });
     assignments.push({ departureId: trip.id, boatId: boat.boatId, memberId: person.id, post });
   }
 
-  return { sailings, assignments, candidates, usualCrew, assign };
+  return { duties, assignments, candidates, usualCrew, assign };
 }
 
 /** Puts their usual crew, where free, on the boats for which `isNew({ trip, boat })` holds. */
 export function assignUsualCrew(rota, fleet, isNew) {
   const draft = startDraft(rota, fleet);
   for (const post of POSTS) {
-    for (const sailing of draft.sailings.filter(isNew)) {
-      const place = { ...sailing, post };
+    for (const duty of draft.duties.filter(isNew)) {
+      const place = { ...duty, post };
       const free = draft.usualCrew(place).filter((person) => !obstacles(person, place).length);
       for (const person of free) draft.assign(person, place);
     }
@@ -90,14 +88,14 @@ function explainGap(place, hindrances) {
 /** Proposes people for the empty places on trips that leave in a range of dates and are not over. */
 export function proposeCrew(rota, fleet, { from, to, now }) {
   const draft = startDraft(rota, fleet);
-  const wanted = draft.sailings.filter(
+  const wanted = draft.duties.filter(
     ({ trip }) => trip.date >= from && trip.date <= to && trip.endAt > now,
   );
 
   const gaps = POSTS.flatMap((post) => {
-    const places = wanted.map((sailing) => ({ ...sailing, post }));
+    const places = wanted.map((duty) => ({ ...duty, post }));
     const captainless =
-      post === 'deckhand' ? draft.sailings.filter(({ boat }) => !boat.captainId) : [];
+      post === 'deckhand' ? draft.duties.filter(({ boat }) => !boat.captainId) : [];
 
     function hindrance(person, place) {
       const [obstacle] = obstacles(person, place);

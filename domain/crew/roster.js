@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { minutesOf, weekdayOf } from '../time.js';
+import { datesBetween, formatHours, minutesOf, weekdayOf } from '../time.js';
 
 export const STAFF_ROLES = ['captain', 'deckhand'];
 export const ROLES = ['owner', ...STAFF_ROLES];
@@ -8,6 +8,17 @@ export const ROLES = ['owner', ...STAFF_ROLES];
 export const isOwner = (member) => member.role === 'owner';
 export const canSkipper = (member) => member.role !== 'deckhand';
 export const crewOf = (boat) => [boat.captainId, ...boat.deckhandIds].filter(Boolean);
+
+export const datesOf = ({ date, endDate }) =>
+  date === endDate ? [date] : datesBetween(date, endDate);
+
+/** A duty is one boat of one trip, as `{ trip, boat }`. */
+export function addDuty(person, duty) {
+  person.duties.push(duty);
+  for (const date of datesOf(duty.trip)) (person.dutiesByDate[date] ??= []).push(duty);
+}
+
+export const dutiesOn = (person, date) => person.dutiesByDate[date] ?? [];
 
 /** A rota by person: each member with their days off, certificates and duties, under their id. */
 export function buildRoster({ members, unavailability, certificates, departures }) {
@@ -21,18 +32,22 @@ export function buildRoster({ members, unavailability, certificates, departures 
         daysOff: daysOff[member.id] ?? [],
         certificates: papers[member.id] ?? [],
         duties: [],
+        dutiesByDate: {},
       },
     ]),
   );
   for (const trip of departures.filter(({ status }) => status !== 'cancelled')) {
     for (const boat of trip.boats) {
-      for (const id of crewOf(boat)) roster.get(id)?.duties.push({ trip, boat });
+      for (const id of crewOf(boat)) if (roster.has(id)) addDuty(roster.get(id), { trip, boat });
     }
   }
   return roster;
 }
 
 export const activePeople = (roster) => [...roster.values()].filter((person) => person.active);
+
+/** A skipper who is the whole company has no need of a rota. */
+export const isOnePerson = (people) => people.filter(({ active }) => active).length === 1;
 
 /** Marked absences and the regular day off. One with no times lasts the whole day. */
 export function absencesOn(person, date) {
@@ -41,8 +56,8 @@ export function absencesOn(person, date) {
   return regular ? [...marked, { date, note: 'Regular day off' }] : marked;
 }
 
-export const absenceHours = ({ fromTime, toTime }) =>
-  fromTime ? `${fromTime}–${toTime}` : 'all day';
+export const absenceHours = ({ fromTime, toTime }, company) =>
+  fromTime ? formatHours({ time: fromTime, endTime: toTime }, company) : 'all day';
 
 /** A trip's hours count towards the date on which it leaves. */
 export const minutesWorked = (person, { from, to }) =>

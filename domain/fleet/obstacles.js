@@ -20,6 +20,9 @@ import { isLapsedOn } from './dated-items.js';
  * @property {boolean} blocks If false it is a warning: the boat is not suggested, but can be chosen.
  */
 
+/** A downtime that is over stops nothing, so a trip that it held up can sail late. */
+export const isOver = ({ endAt }, now) => endAt !== null && endAt <= now;
+
 const indexes = new WeakMap();
 
 /** A planner asks about thousands of trips, so a fleet's facts are sorted by boat only once. */
@@ -66,7 +69,7 @@ export function boatObstacles(boatId, trip, fleet) {
   return [
     ...(facts.boat?.active === false ? [block('boat_inactive', 'Inactive')] : []),
     ...facts.downtimes
-      .filter((downtime) => overlaps(downtime, trip))
+      .filter((downtime) => overlaps(downtime, trip) && !isOver(downtime, now))
       .map(({ reason }) => block('boat_out_of_service', `Out of service: ${reason}`)),
     ...tripsAround(trip, facts)
       .filter((other) => other.id !== trip.id && overlaps(other, trip))
