@@ -41,3 +41,11 @@ export const detailsOf = (party) => mapValues(DETAILS, ({ blank }, field) => par
 /** The name of a party that was booked at the jetty without one. */
 export const WALK_UP = 'Walk-up';
 export const isWalkUp = (party) => party.guestName === WALK_UP;
+
+/** The details that were filled in, other than the name, as `[label, text]`. */
+export const filledDetails = (party) =>
+  Object.entries(DETAILS)
+    .map(([field, { label }]) => [label, field !== 'guestName' && detailText(party[field])])
+    .filter(([, shown]) => shown);
+
+export const detailText = (value) => [value || []].flat().join(', ');

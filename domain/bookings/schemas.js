@@ -60,11 +60,17 @@ export const splitBooking = withChildrenInside(
 const changes = details
   .extend({ partySize, departureId: id, boatId: id, status: z.enum(['confirmed', 'cancelled']) })
   .partial();
-const ashore = explained(z.boolean(), 'Guests who lose their seats by this have stepped off');
+const steppedOff = {
+  ashore: explained(z.boolean(), 'Guests who lose their seats by this have stepped off'),
+  ashoreAt: explained(instant, 'When they did, if the change waited on a device'),
+};
 
-export const bookingChanges = changes.extend({ ashore });
+export const bookingChanges = changes.extend(steppedOff);
 
-export const partyChanges = z.object({ parts: partsOf(changes.extend({ id }), 1), ashore });
+export const partyChanges = z.object({
+  parts: partsOf(changes.extend({ id: id.meta({ table: 'bookings' }) }), 1),
+  ...steppedOff,
+});
 
 export const guestSearch = z.object({ q: requiredText('Type something to search for', 254) });
 

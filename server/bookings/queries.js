@@ -92,3 +92,13 @@ export const findIdByKey = async ({ db, member, writeKey }) =>
       member.id,
     ])
   )?.id;
+
+/** A guest who was promised a seat has one now. */
+export async function clearPromise(ctx, bookingId) {
+  const cleared = await ctx.db.rows(
+    `delete from flags where company_id = $1 and subject_id = $2 and kind = 'promised_seat'
+     returning id`,
+    [ctx.company.id, bookingId],
+  );
+  if (cleared.length) ctx.announce('flag');
+}

@@ -1,8 +1,10 @@
+import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import { z } from 'zod';
 import { isNoShow } from '#domain/boarding/aboard.js';
 import { noShow } from '#domain/boarding/schemas.js';
 import * as schemas from '#domain/bookings/schemas.js';
-import { boatOn, freeSeats, suggestBoat } from '#domain/bookings/seats.js';
+import { sameBoatOrSuggested } from '#domain/bookings/seats.js';
 import { subscribed } from '#server/accounts/plan/allowance.js';
 import { getDeparture } from '#server/departures/view.js';
 import { conflict, found } from '#server/http/refusals.js';
@@ -10,7 +12,8 @@ import { bookParty } from './booking.js';
 import { changeBookings } from './editing.js';
 import { listHistory } from './queries.js';
 import * as replies from './replies.js';
-import { getBooking } from './view.js';
+import { getBooking, getBookings } from './view.js';
+import { withdrawWalkUp } from './withdrawing.js';
 
 /** A party that moves with no boat named keeps its own if it can, or gets the suggested one. */
 async function withBoat(ctx, edits) {
@@ -19,8 +22,7 @@ async function withBoat(ctx, edits) {
   if (booking.departureId === edits.departureId) return edits;
   const { partySize } = { ...booking, ...edits };
   const departure = await getDeparture(ctx, edits.departureId);
-  const own = boatOn(departure, booking.boatId);
-  const boat = own && freeSeats(own) >= partySize ? own : suggestBoat(departure.boats, partySize);
+  const boat = sameBoatOrSuggested(departure, booking.boatId, partySize);
   return { ...edits, boatId: (boat ?? departure.boats[0]).boatId };
 }
 
@@ -41,10 +43,8 @@ export const routes = [
     // One statement does it all, unless there is a monthly limit to count or a hold to draw on.
     unlocked: (ctx) => subscribed(ctx) && !ctx.body.holdId && !ctx.body.ticketCode,
     async handle(ctx) {
-      const [booking] = await bookParty(ctx, ctx.body, [
-        { id: ctx.body.id, writeKey: ctx.writeKey },
-      ]);
-      return booking;
+      const answer = await bookParty(ctx, ctx.body, [{ id: ctx.body.id, writeKey: ctx.writeKey }]);
+      return Array.isArray(answer) ? answer[0] : answer;
     },
   },
   {
@@ -84,6 +84,33 @@ export const routes = [
     body: schemas.bookingChanges,
     reply: replies.booking,
     handle: (ctx) => changeOne(ctx, ctx.body, ctx.body),
+  },
+  {
+    call: 'PATCH /split-bookings',
+    operation: 'updateSplitBooking',
+    summary: 'Change several parts of a split party, all or none. The party is told once',
+    access: 'owner',
+    body: schemas.partyChanges,
+    reply: z.array(replies.booking),
+    async handle(ctx) {
+      const { parts } = ctx.body;
+      const placed = [];
+      for (const part of parts) placed.push(await withBoat(ctx, part));
+      await changeBookings(ctx, placed, ctx.body);
+      const changed = keyBy(await getBookings(ctx, map(parts, 'id')), 'id');
+      return parts.map(({ id }) => changed[id]);
+    },
+  },
+  {
+    call: 'POST /bookings/:id/withdraw',
+    operation: 'withdrawWalkUp',
+    summary: 'Take back one’s own booking named "Walk-up". Its seats return to their hold',
+    access: 'member',
+    reply: replies.booking,
+    async handle(ctx) {
+      await withdrawWalkUp(ctx, ctx.params.id);
+      return getBooking(ctx, ctx.params.id);
+    },
   },
   {
     call: 'PUT /bookings/:id/no-show',

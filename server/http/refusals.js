@@ -37,7 +37,10 @@ const BY_CONSTRAINT = {
   children_within_party: () => invalid({ children: TOO_MANY_CHILDREN }),
   one_trip_at_a_time: () => conflict('boat_busy', 'That boat is on another trip at that time.'),
   boat_keeps_its_bookings: () =>
-    conflict('has_bookings', 'That boat still holds bookings. Move or cancel them first.'),
+    conflict(
+      'has_bookings',
+      'That boat still holds bookings or held seats. Move, cancel or release them first.',
+    ),
   boat_is_in_service: () =>
     conflict('boat_out_of_service', 'That boat is out of service for this trip.'),
   boat_is_on_departure: () => notFound('That boat is not on this departure.'),
