@@ -1,58 +1,106 @@
-const REMINDER_GAP = `interval '12 hours'`;
-
-/**
- * Queues mail of kind $1 for those of some bookings `b` that have an email. $2 says whether mail
- * is set up; if it is not, the message has failed already.
- */
-export const queueMailSql = (bookings, condition = 'true') => `
-  insert into messages (company_id, booking_id, kind, due_at, result, problem, sent_at)
-  select b.company_id, b.id, $1, state.*
-  from ${bookings}, (
+/** How a message starts out, for a booking `b`. With no mail server ($2) it has failed already. */
+const EMAIL_STATE = `left join (
     select now(), null, null, null::timestamptz where $2
     union all select null, 'failed', 'not_set_up', now() where not $2
-  ) state
+  ) state on b.guest_email is not null`;
+
+/** Queues mail of kind $1 for each party with an email among some new bookings `b`. */
+export const queueMailSql = (bookings, condition = 'true') => `
+  insert into messages (company_id, booking_id, departure_id, kind, due_at, result, problem, sent_at)
+  select distinct on (b.company_id, coalesce(b.party_id, b.id))
+    b.company_id, b.id, b.departure_id, $1, state.*
+  from ${bookings} ${EMAIL_STATE}
   where b.guest_email is not null and ${condition}`;
 
-const queueMail = (condition) => (ctx, value, kind) =>
-  ctx.db.rows(queueMailSql('bookings b', `b.company_id = $3 and ${condition}`), [
-    kind,
-    Boolean(ctx.deps.mailer),
-    ctx.company.id,
-    value,
-  ]);
-
-export const mailBookings = queueMail('b.id = any($4)');
-export const mailDeparture = queueMail(`b.departure_id = $4 and b.status = 'confirmed'`);
-
-export const resetReminders = ({ db }, departureId) =>
+/** Each message is News, with a `bookingId` and perhaps a `changeId` and a `fromDepartureId`. */
+export const insertMessages = ({ db, deps, company }, messages) =>
   db.rows(
-    `with reset as (update bookings set last_reminder_at = null where departure_id = $1 returning id, company_id)
-     delete from messages
-     where (booking_id, company_id) in (table reset) and kind = 'reminder' and due_at is not null`,
-    [departureId],
+    `insert into messages (company_id, booking_id, departure_id, from_departure_id, kind, was, reason,
+       change_id, due_at, result, problem, sent_at)
+     select b.company_id, b.id, b.departure_id, "fromDepartureId", kind, was, reason, "changeId", state.*
+     from jsonb_to_recordset($3) as news
+       ("bookingId" uuid, "fromDepartureId" uuid, kind text, was jsonb, reason text, "changeId" uuid)
+     join bookings b on b.id = "bookingId" and b.company_id = $1 ${EMAIL_STATE}
+     where b.guest_email is not null or "changeId" is not null`,
+    [company.id, Boolean(deps.mailer), JSON.stringify(messages)],
+    { prepare: false },
   );
 
-/** A departure's confirmed parties, with whether each is reminded and whether mail reaches it. */
-export const listRecipients = ({ db, deps }, departureId) =>
+export const IS_TOLD = `(m.told_at is not null or m.result is not distinct from 'sent')`;
+
+/**
+ * The bookings on some departures and those with some ids. `latest` lists the last change and the
+ * last reminder that each was to hear of.
+ */
+export const listAddressees = ({ db, company }, { departureIds = [], bookingIds = [] }) =>
   db.rows(
-    `select b.id, b.guest_name, b.guest_phone, b.party_size,
-       $2 and b.guest_email is not null as mailable,
-       coalesce(mail.reminder_waiting or b.last_reminder_at > now() - ${REMINDER_GAP}, false) as reminded,
-       coalesce(mail.results[1] = 'failed', false) as last_failed
-     from bookings b cross join lateral (
-       select bool_or(kind = 'reminder' and due_at is not null) as reminder_waiting,
-         array_agg(result order by sent_at desc) as results
-       from messages m where m.booking_id = b.id and m.company_id = b.company_id
-     ) mail
-     where b.departure_id = $1 and b.status = 'confirmed' order by b.search_text, b.id`,
-    [departureId, Boolean(deps.mailer)],
+    `select b.id, b.party_id, b.departure_id, b.boat_id, b.status, b.guest_name, b.guest_email,
+       b.guest_phone, b.party_size, b.last_reminder_at,
+       coalesce((select json_agg(json_build_object('id', m.id, 'kind', m.kind, 'was', m.was,
+           'reason', m.reason, 'changeId', m.change_id, 'departureId', m.departure_id,
+           'fromDepartureId', m.from_departure_id, 'told', ${IS_TOLD}, 'toldAt', iso(m.told_at),
+           'waiting', m.due_at is not null, 'result', m.result))
+         from messages m where m.booking_id = b.id and m.company_id = b.company_id
+           and m.change_id is not null and m.withdrawn is not true), '[]') as latest
+     from bookings b
+     where b.company_id = $1 and (b.departure_id = any($2) or b.id = any($3))
+     order by b.search_text, b.id`,
+    [company.id, departureIds, bookingIds],
+    { prepare: false },
   );
 
-export const listMessageLog = ({ db }, departureId) =>
+/** The bookings of a departure whose last email failed. */
+export const listUnreached = async ({ db }, departureId) =>
+  (
+    await db.rows(
+      `select distinct on (booking_id) booking_id, result from messages
+       where departure_id = $1 and result is not null order by booking_id, sent_at desc`,
+      [departureId],
+    )
+  ).flatMap(({ bookingId, result }) => (result === 'failed' ? [bookingId] : []));
+
+/** Mail that waits behind `trouble` has failed as surely as the one message that was tried. */
+export const listMessageLog = ({ db }, departureId, trouble) =>
   db.rows(
-    `select m.id, m.booking_id, b.guest_name, m.kind, m.sent_at, m.result, m.problem,
-       m.due_at is not null as retrying
-     from bookings b join messages m on m.booking_id = b.id and m.company_id = b.company_id
-     where b.departure_id = $1 and m.result is not null order by m.sent_at desc, m.id`,
-    [departureId],
+    `select m.id, m.booking_id, b.guest_name, m.kind, coalesce(m.sent_at, $2) as sent_at,
+       coalesce(m.result, 'failed') as result,
+       case when m.result is null then $3 else m.problem end as problem,
+       case when m.result is null then $4 else m.answer end as answer,
+       m.due_at is not null as retrying, m.withdrawn
+     from messages m join bookings b on b.id = m.booking_id and b.company_id = m.company_id
+     where (m.departure_id = $1 or m.from_departure_id = $1)
+       and (m.result is not null or (m.due_at is not null and $2::timestamptz is not null))
+     order by 5 desc, m.id`,
+    [departureId, trouble?.at, trouble?.problem, trouble?.answer],
   );
+
+export const countWaiting = async ({ db, company }) =>
+  (
+    await db.row('select count(*) from messages where company_id = $1 and due_at is not null', [
+      company.id,
+    ])
+  ).count;
+
+export const resetReminders = ({ db }, departureIds) =>
+  db.rows(
+    `update bookings set last_reminder_at = null
+     where departure_id = any($1) and last_reminder_at is not null`,
+    [[departureIds].flat()],
+  );
+
+export { mailBookings } from './telling.js';
+export async function mailDeparture(ctx, id, kind) {
+  const { tellGuests } = await import('./telling.js');
+  const { wallClock } = await import('#domain/time.js');
+  const trip = await ctx.db.row('select * from departures where id = $1', [id]);
+  const startAt = trip.postponedFrom ?? trip.startAt;
+  const before =
+    kind === 'cancel'
+      ? trip
+      : { ...trip, ...wallClock(startAt, ctx.company.timeZone), startAt: '' };
+  const after = { ...trip, status: kind === 'cancel' ? 'cancelled' : 'scheduled' };
+  await tellGuests(ctx, {
+    trips: [{ before, after }],
+    reason: kind === 'cancel' ? null : trip.postponeReason,
+  });
+}

@@ -1,14 +1,30 @@
-const SELECT = `
-  select b.ticket_code, b.departure_id, b.guest_name, b.guest_email, b.party_size, boat.name as boat_name,
-    d.activity_name, d.meeting_point, d.date, d.time, d.closes_at, d.postponed_from, d.postpone_reason,
-    d.cancelled as trip_cancelled, d.cancelled or b.status = 'cancelled' as cancelled,
-    c.name as company_name, c.reply_email, c.time_zone
-  from bookings b
-  join departures d on d.id = b.departure_id
-  join boats boat on boat.id = b.boat_id
-  join companies c on c.id = b.company_id`;
+/** A booking `b` on its departure `d`, and the other parts of its split party there, as `p`. */
+export const PARTS = `(
+  select b.ticket_code, b.boat_id, b.party_size, d.cancelled or b.status = 'cancelled' as cancelled
+  union all
+  select o.ticket_code, o.boat_id, o.party_size, d.cancelled or o.status = 'cancelled' from bookings o
+  where b.party_id is not null and o.departure_id = d.id and o.party_id = b.party_id and o.id <> b.id
+) p`;
 
-export const ticketByCode = (db, code) => db.row(`${SELECT} where b.ticket_code = $1`, [code]);
+export const TICKET_COLUMNS = `b.departure_id, b.guest_name, b.guest_email,
+  d.activity_name, d.meeting_point, d.date, d.time, d.start_at, d.closes_at, d.postponed_from,
+  d.cancelled as trip_cancelled, d.cancelled or b.status = 'cancelled' as cancelled,
+  (select json_agg(json_build_object('ticketCode', p.ticket_code, 'boatName', boat.name,
+      'partySize', p.party_size, 'cancelled', p.cancelled) order by boat.name, p.ticket_code)
+   from ${PARTS} join boats boat on boat.id = p.boat_id) as parts`;
+
+const FROM = 'bookings b join departures d on d.id = b.departure_id';
+
+export const ticketByCode = (db, code) =>
+  db.row(
+    `select ${TICKET_COLUMNS},
+       json_build_object('name', c.name, 'timeZone', c.time_zone, 'clockHours', c.clock_hours) as company
+     from ${FROM} join companies c on c.id = b.company_id where b.ticket_code = $1`,
+    [code],
+  );
 
 export const ticketOfBooking = (db, companyId, bookingId) =>
-  db.row(`${SELECT} where b.company_id = $1 and b.id = $2`, [companyId, bookingId]);
+  db.row(`select ${TICKET_COLUMNS} from ${FROM} where b.company_id = $1 and b.id = $2`, [
+    companyId,
+    bookingId,
+  ]);

@@ -1,17 +1,34 @@
 import { listOwnerIds } from '#server/crew/members/queries.js';
 
-export async function notify(ctx, memberIds, { title, body, departureId = null }) {
-  if (memberIds.length === 0) return;
+/**
+ * @typedef {object} Notice
+ * @property {string} title
+ * @property {string} body Every line of it: the inbox folds a long one.
+ * @property {string} [departureId] What a tap on it opens.
+ * @property {string} [boatId] What a tap opens if it has no departure.
+ */
+
+/** @param {(Notice & { memberId: string })[]} notices */
+export async function notifyEach(ctx, notices) {
+  if (notices.length === 0) return;
   await ctx.db.rows(
-    `insert into notices (company_id, member_id, title, body, departure_id)
-     select $1, unnest($2::uuid[]), $3, $4, $5`,
-    [ctx.company.id, [...new Set(memberIds)], title, body, departureId],
+    `insert into notices (company_id, member_id, title, body, departure_id, boat_id)
+     select $1, notice.* from jsonb_to_recordset($2)
+       as notice ("memberId" uuid, title text, body text, "departureId" uuid, "boatId" uuid)`,
+    [ctx.company.id, JSON.stringify(notices)],
   );
   ctx.announce('notice');
 }
 
+export const notify = (ctx, memberIds, notice) =>
+  notifyEach(
+    ctx,
+    [...new Set(memberIds)].map((memberId) => ({ ...notice, memberId })),
+  );
+
+/** Leaves out the Owner who is acting, if there is one. */
 export async function notifyOwners(ctx, notice) {
-  const others = (await listOwnerIds(ctx)).filter((id) => id !== ctx.member.id);
+  const others = (await listOwnerIds(ctx)).filter((id) => id !== ctx.member?.id);
   await notify(ctx, others, notice);
 }
 

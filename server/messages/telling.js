@@ -1,0 +1,89 @@
+// Decides what each party must hear after a change. A party has one latest piece of news: a later
+// one takes its place, and starts from what the party had really heard.
+import { randomUUID } from 'node:crypto';
+import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
+import { getRecords } from '#server/db/records.js';
+import { withdrawMessages } from './outbox.js';
+import { listParties } from './parties.js';
+import { insertMessages, resetReminders } from './queries.js';
+
+const factsOf = (departure) => ({
+  departureId: departure.id,
+  ...pick(departure, 'date', 'time', 'meetingPoint'),
+});
+
+function kindOf({ before, after }) {
+  if (after.status === 'cancelled') return 'cancel';
+  if (after.startAt !== before.startAt) return 'postpone';
+  return after.meetingPoint === before.meetingPoint ? null : 'ticket';
+}
+
+/**
+ * Tells guests of trips that were retimed, given another meeting point or cancelled, and of moves
+ * off cancelled trips. Called once all of it is written. Gives the id of the list of guests to tell.
+ *
+ * @param {object} change
+ * @param {{ before: object, after: object }[]} change.trips Departures.
+ * @param {{ bookingId: string, fromDepartureId: string }[]} [change.moves]
+ * @param {'weather' | 'other'} [change.reason]
+ */
+export async function tellGuests(ctx, { trips, moves = [], reason }) {
+  const changeId = randomUUID();
+  const changed = keyBy(trips.filter(kindOf), 'before.id');
+  const moved = keyBy(moves, 'bookingId');
+  const leftIds = moves.map((move) => move.fromDepartureId);
+  const left = keyBy(await getRecords(ctx, 'departures', leftIds), 'id');
+  const parties = await listParties(ctx, {
+    departureIds: Object.keys(changed),
+    bookingIds: Object.keys(moved),
+  });
+  const booked = parties.filter((party) => party.status === 'confirmed');
+
+  const messages = booked.map(({ id, departureId, lastChange }) => {
+    const fromDepartureId = moved[id]?.fromDepartureId;
+    const unheard = lastChange?.told ? null : lastChange;
+    return {
+      bookingId: id,
+      changeId,
+      fromDepartureId,
+      kind: fromDepartureId ? 'postpone' : kindOf(changed[departureId]),
+      was: unheard?.was ?? factsOf(left[fromDepartureId] ?? changed[departureId].before),
+      reason: reason ?? unheard?.reason,
+    };
+  });
+  const overtaken = booked.flatMap((party) => party.latest.map(({ id }) => id));
+  const retimed = trips.filter((trip) => kindOf(trip) === 'postpone').map(({ after }) => after.id);
+  await withdrawMessages(ctx.db, overtaken);
+  await resetReminders(ctx, retimed);
+  await insertMessages(ctx, messages);
+  if (messages.length > 0) ctx.announce('telling');
+  return changeId;
+}
+
+/** What takes the place of a party's last change, if an edit of its booking bears on that. */
+function followUp({ lastChange, departureId }, kind) {
+  if (!lastChange) return null;
+  const { changeId } = lastChange;
+  const hasMoved = lastChange.departureId !== departureId;
+  const fromDepartureId = lastChange.fromDepartureId ?? (hasMoved ? lastChange.departureId : null);
+  if (hasMoved || kind === 'cancel' || lastChange.kind === 'cancel')
+    return { changeId, fromDepartureId };
+  // A ticket for a corrected address carries the news that never reached the old one.
+  return lastChange.told ? null : lastChange;
+}
+
+/** Emails a ticket or a cancellation for bookings that were edited: one for each party. */
+export async function mailBookings(ctx, bookingIds, kind) {
+  const overtaken = [];
+  const messages = (await listParties(ctx, { bookingIds })).map((party) => {
+    const news = followUp(party, kind);
+    if (news) overtaken.push(party.lastChange.id);
+    return { kind, ...news, bookingId: party.id };
+  });
+  if (overtaken.length > 0) {
+    await withdrawMessages(ctx.db, overtaken);
+    ctx.announce('telling');
+  }
+  await insertMessages(ctx, messages);
+}
