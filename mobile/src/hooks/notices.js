@@ -1,17 +1,18 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { firstFew } from '#domain/words.js';
 import { createPush } from '@/platform/push';
 import { reportError } from '@/platform/report-error';
 import { savePushToken } from '@/services/account';
 import * as notices from '@/services/notices';
-import { online, useRead } from './behaviours';
+import { queued, useRead } from './behaviours';
 import { device, useSession, useWorkspace } from './device';
 import { toast } from './feedback';
 
 const MOST_TOASTS = 3;
 
 export const useNotices = () => useRead(notices.list());
-export const markNoticesRead = online(notices.markRead);
+export const markNoticesRead = queued('readNotices');
 
 // With no signal the token and the notices stay where they are, until the next try.
 const attempt = (request) => device.send(request).catch(reportError);
@@ -32,6 +33,9 @@ const pushOver = (cache) =>
       ),
   });
 
+const showNotice = ({ title, body }) =>
+  toast([title, ...firstFew(body.split('\n'), 2)].join('\n'), { duration: 6000 });
+
 /** Registers for Push and shows each notice as a toast, once. */
 export function useNoticeToasts() {
   const { cache } = useWorkspace();
@@ -42,8 +46,5 @@ export function useNoticeToasts() {
     if (!registered) push.register();
   }, [push, registered]);
 
-  useEffect(
-    () => push.onReceive(({ title, body }) => toast(`${title}\n${body}`, { duration: 6000 })),
-    [push],
-  );
+  useEffect(() => push.onReceive(showNotice), [push]);
 }

@@ -1,7 +1,13 @@
 import { openURL } from 'expo-linking';
 
-/** Dials the first number in a phone as it was typed, such as "+44 (0)7700 900123 room 12". */
-export function dial(phone) {
+/** The first number in a phone as it was typed, such as "+44 (0)7700 900123 room 12". */
+function numberIn(phone) {
   const [number] = /\+?\d[\d\s()./-]*/.exec(phone.replace(/(\+\d+\s*)\(0\)/, '$1')) ?? [''];
-  return openURL(`tel:${number.replace(/[^\d+]/g, '')}`);
+  return number.replace(/[^\d+]/g, '');
 }
+
+export const dial = (phone) => openURL(`tel:${numberIn(phone)}`);
+
+/** Opens the phone's messages app. Android looks for the words after a "?", and iOS after a "&". */
+export const composeText = (phone, words) =>
+  openURL(`sms:${numberIn(phone)}?&body=${encodeURIComponent(words)}`);

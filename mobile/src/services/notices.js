@@ -1,7 +1,7 @@
+import { applyWrites } from '@/writes';
 import { invalidating, read } from './requests';
 
-const change = invalidating('notice');
+const overlay = (notices, writes) => applyWrites('notices', notices, writes);
 
-export const list = () => read('/notices', ['notice']);
-export const deliver = () => change('POST /notices/deliver');
-export const markRead = (ids) => change('POST /notices/read', { ids });
+export const list = () => read('/notices', ['notice'], { overlay });
+export const deliver = () => invalidating('notice')('POST /notices/deliver');

@@ -1,1 +1,2 @@
-export {};
+export { markTold } from './mark-told';
+export { readNotices } from './read-notices';

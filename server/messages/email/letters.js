@@ -11,9 +11,10 @@ const isFuture = (instant) => Date.parse(instant) > Date.now();
 const asLines = (facts) => facts.map(({ label, value }) => `${label}: ${value}`).join('\n');
 
 /** The bookings of the party that a message is still true of. */
-function partsConcerned({ kind, changeId, departureId }, ticket) {
+function partsConcerned({ kind, was, departureId }, ticket) {
   if (kind === 'cancel') return ticket.parts.filter((part) => part.cancelled);
-  if (departureId !== ticket.departureId || (changeId && !isFuture(ticket.closesAt))) return [];
+  const isTooLate = (was || kind !== 'ticket') && !isFuture(ticket.closesAt);
+  if (isTooLate || departureId !== ticket.departureId) return [];
   return ticket.parts.filter((part) => !part.cancelled);
 }
 

@@ -1,14 +1,14 @@
 import { groupedCode } from '#domain/codes.js';
-import { tripName } from '#domain/words.js';
 import { Button, Card, Row, Text } from '@/components';
+import { TicketButtons } from '@/components/messages/TicketButtons';
 import { QrCode } from '@/components/QrCode';
 import { useSession } from '@/hooks/device';
 import { toast } from '@/hooks/feedback';
 import { resendTicket } from '@/hooks/messages';
-import { share } from '@/hooks/sharing';
 
-export function TicketCard({ booking: { id, ticketCode, guestEmail }, departure }) {
-  const { publicUrl } = useSession();
+export function TicketCard({ booking, departure }) {
+  const { id, ticketCode, guestEmail } = booking;
+  const { server } = useSession();
   return (
     <Card>
       <QrCode text={ticketCode} label="The ticket’s QR code" />
@@ -19,15 +19,8 @@ export function TicketCard({ booking: { id, ticketCode, guestEmail }, departure 
         A photo of this is a valid ticket.
       </Text>
       <Row wrap>
-        <Button
-          grow
-          icon="share-outline"
-          label="Share link"
-          onPress={() =>
-            share(`Your ticket for ${tripName(departure)}: ${publicUrl}/t/${ticketCode}`)
-          }
-        />
-        {guestEmail && (
+        <TicketButtons {...{ booking, departure }} />
+        {guestEmail && server.mailReady && (
           <Button
             grow
             icon="mail-outline"

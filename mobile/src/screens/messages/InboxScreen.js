@@ -1,37 +1,10 @@
-import { formatInstant } from '#domain/time.js';
-import {
-  Age,
-  Awaiting,
-  Badge,
-  Button,
-  Card,
-  Empty,
-  Headline,
-  Page,
-  Rows,
-  Text,
-} from '@/components';
-import { useSession } from '@/hooks/device';
+import { Age, Awaiting, Button, Empty, Page, Rows } from '@/components';
 import { markNoticesRead, useNotices } from '@/hooks/notices';
+import { Notice } from './Notice';
 
-export function InboxScreen({ navigation }) {
-  const { company } = useSession();
+export function InboxScreen() {
   const notices = useNotices();
   const unread = notices.data?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
-
-  const render = ({ title, body, read, createdAt, departureId }) => (
-    <Card
-      testID="notice"
-      onPress={
-        departureId ? () => navigation.navigate('Departure', { id: departureId }) : undefined
-      }
-    >
-      <Headline over={formatInstant(createdAt, company)} name={title}>
-        {!read && <Badge tone="blue" label="New" />}
-      </Headline>
-      <Text>{body}</Text>
-    </Card>
-  );
 
   return (
     <Page
@@ -42,7 +15,7 @@ export function InboxScreen({ navigation }) {
           <Button
             icon="checkmark-done"
             label="Mark all as read"
-            onPress={() => markNoticesRead(unread)}
+            onPress={() => markNoticesRead({ ids: unread })}
           />
         )
       }
@@ -50,7 +23,7 @@ export function InboxScreen({ navigation }) {
       <Rows
         items={notices.data}
         header={<Age of={notices} />}
-        render={render}
+        render={(notice) => <Notice notice={notice} />}
         empty={
           notices.data ? (
             <Empty

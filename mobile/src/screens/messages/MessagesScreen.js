@@ -1,37 +1,39 @@
+import { MAIL_PROBLEMS } from '#domain/messages/problems.js';
 import { formatInstant } from '#domain/time.js';
 import { tripName } from '#domain/words.js';
 import {
+  Age,
+  Awaiting,
   Badge,
   Button,
-  Callout,
-  ExpandableList,
   Card,
+  Empty,
   Fact,
   Headline,
-  Loaded,
   Page,
-  Section,
-  Text,
+  Rows,
 } from '@/components';
-import { useSession } from '@/hooks/device';
-import { retryMessage, useMessages } from '@/hooks/messages';
-import { GuestLine } from '@/components/bookings/GuestLine';
 import { departureScreen } from '@/components/departures/with-manifest';
+import { useSession } from '@/hooks/device';
+import { retryMessage, useMessageLog } from '@/hooks/messages';
+import { NoMailNotice } from './NoMailNotice';
 
 const KINDS = {
   ticket: 'Ticket',
   reminder: 'Reminder',
-  postpone: 'Postponement',
+  postpone: 'New time',
   cancel: 'Cancellation',
 };
-const PROBLEMS = {
-  not_set_up: 'Email was not set up.',
-  unreachable: 'The mail server did not take it.',
-  rejected: 'The mail server refused it. Check the address.',
-};
+
+function NextStep({ message }) {
+  const { server } = useSession();
+  if (message.withdrawn) return <Fact>It is out of date, so it will not be sent.</Fact>;
+  if (message.retrying) return <Fact icon="refresh">It will be tried again.</Fact>;
+  return server.mailReady && <Button label="Retry" onPress={() => retryMessage(message.id)} />;
+}
 
 function Message({ message }) {
-  const { company, server } = useSession();
+  const { company } = useSession();
   const failed = message.result === 'failed';
   return (
     <Card testID="message">
@@ -39,55 +41,41 @@ function Message({ message }) {
         <Badge tone={failed ? 'red' : 'green'} label={message.result} />
       </Headline>
       <Fact icon="time-outline">{formatInstant(message.sentAt, company)}</Fact>
-      <Fact tone="red">{PROBLEMS[message.problem]}</Fact>
-      {message.retrying && <Fact icon="refresh">It will be tried again.</Fact>}
-      {failed && !message.retrying && server.mailReady && (
-        <Button label="Retry" onPress={() => retryMessage(message.id)} />
-      )}
+      <Fact tone="red">{MAIL_PROBLEMS[message.problem]}</Fact>
+      <Fact icon="server-outline">{message.answer}</Fact>
+      {failed && <NextStep message={message} />}
     </Card>
   );
 }
 
 function Messages({ departure }) {
-  const { server } = useSession();
+  const { company } = useSession();
+  const log = useMessageLog(departure.id);
   return (
-    <Page title="Messages and calls" subtitle={tripName(departure)}>
-      {!server.mailReady && (
-        <Callout
-          title="Email is not set up"
-          detail="No guest gets an email until this server has an SMTP_URL."
-        />
-      )}
-      <Loaded of={useMessages(departure.id)}>
-        {({ log, guests: { toCall } }) => (
+    <Page list title="Message log" subtitle={tripName(departure, company)}>
+      <Rows
+        items={log.data}
+        header={
           <>
-            <Section title="Guests to call" testID="to-call">
-              <ExpandableList
-                items={toCall}
-                most={10}
-                render={(guest) => (
-                  <Card key={guest.id}>
-                    <GuestLine guest={guest} />
-                  </Card>
-                )}
-              />
-              {toCall.length === 0 && (
-                <Text kind="aside">There is nobody whom email does not reach.</Text>
-              )}
-            </Section>
-            <Section title="Message log">
-              <ExpandableList
-                items={log}
-                most={10}
-                render={(message) => <Message key={message.id} message={message} />}
-              />
-              {log.length === 0 && <Text kind="aside">No emails yet.</Text>}
-            </Section>
+            <NoMailNotice />
+            <Age of={log} />
           </>
-        )}
-      </Loaded>
+        }
+        render={(message) => <Message message={message} />}
+        empty={
+          log.data ? (
+            <Empty
+              icon="mail-outline"
+              title="No emails yet"
+              detail="Tickets, reminders and changes that are emailed to guests appear here."
+            />
+          ) : (
+            <Awaiting of={log} />
+          )
+        }
+      />
     </Page>
   );
 }
 
-export const MessagesScreen = departureScreen('Messages and calls', Messages);
+export const MessagesScreen = departureScreen('Message log', Messages);
