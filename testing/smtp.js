@@ -2,8 +2,15 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { freePort } from './scratch.js';
 
-/** A real SMTP server that keeps what it takes. It knows no mailbox at nowhere.example. */
-export async function startSmtp() {
+/** What a handler gives smtp-server to answer with, such as "553 5.7.1 Not your address". */
+export const smtpAnswer = (line) =>
+  Object.assign(new Error(line.slice(4)), { responseCode: Number(line.slice(0, 3)) });
+
+/**
+ * A real SMTP server that keeps what it is given. It knows no mailbox at nowhere.example.
+ * `beforeAnswer(mail)` may delay its answer to a message, or throw one. The rest are smtp-server's.
+ */
+export async function startSmtp({ beforeAnswer = () => {}, ...options } = {}) {
   const port = await freePort();
   const received = [];
   let server;
@@ -17,10 +24,13 @@ export async function startSmtp() {
         onRcptTo: ({ address }, _session, done) =>
           done(address.endsWith('@nowhere.example') ? new Error(`No mailbox ${address}`) : null),
         onData: (stream, _session, done) =>
-          simpleParser(stream, { skipImageLinks: true }).then((mail) => {
-            received.push(mail);
-            done();
-          }, done),
+          simpleParser(stream, { skipImageLinks: true })
+            .then((mail) => {
+              received.push(mail);
+              return beforeAnswer(mail);
+            })
+            .then(() => done(), done),
+        ...options,
       });
       // A sender that is killed leaves in the middle of a message.
       server.on('error', () => {});

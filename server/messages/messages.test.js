@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { PNG } from 'pngjs';
 import { afterAll, expect, test } from 'vitest';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
+import { boatPath, newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { startSmtp } from '#testing/smtp.js';
 import { createLog } from '#server/log.js';
@@ -13,7 +13,7 @@ afterAll(() => smtp.stop());
 const logged = [];
 const log = createLog({ LOG_LEVEL: 'debug' }, { write: (line) => logged.push(line) });
 const { url, sql } = await testServer(
-  { SMTP_URL: smtp.url, PUBLIC_URL: 'https://tours.example/' },
+  { SMTP_URL: smtp.url, PUBLIC_URL: 'https://tours.example/', SIGNUP: 'open' },
   { log },
 );
 const owner = await signUp(url);
@@ -24,6 +24,8 @@ const subjects = ({ guestEmail }) =>
   smtp.mailTo(guestEmail).map(({ subject }) => subject.split(':')[0]);
 const logOf = (trip) => owner.call(`GET /message-logs?departureId=${trip.id}`);
 const guestOn = (trip, fields) => owner.book(trip, 2, { guestEmail: newEmail(), ...fields });
+const postpone = ({ id, date }, time, person = owner) =>
+  person.call(`POST /departures/${id}/postpone`, { date, time, reason: 'weather' });
 
 test('a ticket has the trip’s facts and an inline QR that decodes on black', async () => {
   const trip = await owner.addTrip();
@@ -160,6 +162,11 @@ test('with SMTP down mail waits and then goes out, less a reminder for a cancell
   await expect
     .poll(() => logOf(trip))
     .toMatchObject(Array(4).fill({ result: 'failed', retrying: true }));
+  expect(await owner.call(`POST /departures/${trip.id}/reminders`)).toMatchObject({
+    recipients: 2,
+    skipped: 0,
+    toCall: [{}, {}],
+  });
   await owner.call(`PATCH /bookings/${leaving.id}`, { status: 'cancelled' });
   await smtp.start();
   await drained();
@@ -187,6 +194,89 @@ test('a rejected reminder does not start the 12 hours, can be retried, and is lo
   await owner.call(`POST /message-logs/${failed.id}/retry`);
   await drained();
   expect(subjects(mended).sort()).toEqual(['Reminder', 'Your ticket']);
+});
+
+test('a corrected address ends the 12 hours, and a boat that has left gets no reminders', async () => {
+  const trip = await owner.addTrip({ boats: [10, 10] });
+  const [waiting, gone] = [await guestOn(trip), await guestOn(trip, { boat: 1 })];
+  await owner.call(`POST ${boatPath(trip, 1)}/head-counts`, { leg: 'out', guests: 2, crew: 1 });
+  const remind = () => owner.call(`POST /departures/${trip.id}/reminders`);
+  expect(await remind()).toEqual({ recipients: 1, skipped: 0, toCall: [] });
+  await drained();
+  const corrected = await owner.call(`PATCH /bookings/${waiting.id}`, { guestEmail: newEmail() });
+  expect((await remind()).recipients).toBe(1);
+  await drained();
+  expect(subjects(corrected).sort()).toEqual(['Reminder', 'Your ticket']);
+  expect(subjects(gone)).toEqual(['Your ticket']);
+});
+
+test('a trip that leaves earlier is never called postponed, and times follow the company’s clock', async () => {
+  const company = await signUp(url);
+  await sql('update companies set clock_hours = 12 where id = $1', [company.company.id]);
+  const trip = await company.addTrip({ time: '17:00' });
+  const { guestEmail, ticketCode } = await company.book(trip, 2, { guestEmail: newEmail() });
+  await drained();
+  await postpone(trip, '16:30', company);
+  await drained();
+
+  const { subject, text } = smtp.mailTo(guestEmail)[1];
+  const page = await company.call(`GET /t/${ticketCode}`);
+  expect(subject).toMatch(/^Leaves earlier: .*4:30 pm/);
+  expect(text).toMatch(/5:00 pm leaves earlier[^]*at 4:30 pm/);
+  expect(page).toMatch(/Leaves earlier than .*5:00 pm[^]*at 4:30 pm/);
+  expect(text + page).not.toMatch(/postpone/i);
+});
+
+test('two postponements while mail is down make one email, from the time that the guest knew', async () => {
+  const trip = await owner.addTrip();
+  const guest = await guestOn(trip);
+  await drained();
+  await smtp.stop();
+  await postpone(trip, '11:00');
+  await expect.poll(() => logOf(trip)).toMatchObject([{ retrying: true }, { result: 'sent' }]);
+  await postpone(trip, '15:00');
+  await smtp.start();
+  await drained();
+  expect(subjects(guest)).toEqual(['Your ticket', 'Postponed']);
+  expect(smtp.mailTo(guest.guestEmail)[1].text).toMatch(/09:00 is postponed[^]*15:00/);
+  expect(smtp.mailTo(guest.guestEmail)[1].text).not.toContain('11:00');
+});
+
+test('a moved guest’s messages stay in the log of the trip that they were about', async () => {
+  const [first, second] = [await owner.addTrip(), await owner.addTrip()];
+  const { id } = await guestOn(first);
+  await postpone(first, '11:00');
+  await drained();
+  await owner.call(`PATCH /bookings/${id}`, { departureId: second.id });
+  await drained();
+  expect((await logOf(first)).map(({ kind }) => kind)).toContain('postpone');
+  expect(await logOf(second)).toMatchObject([{ kind: 'ticket' }]);
+});
+
+test('a split party gets one email with every ticket, and hears each thing once', async () => {
+  const trip = await owner.addTrip({ boats: [4, 4] });
+  const parts = await owner.call('POST /split-bookings', {
+    departureId: trip.id,
+    guestName: 'Bo Lind',
+    guestEmail: newEmail(),
+    parts: trip.boats.map(({ boatId }) => ({ boatId, partySize: 3 })),
+  });
+  await drained();
+  await owner.call(`POST /departures/${trip.id}/reminders`);
+  await drained();
+  await postpone(trip, '11:00');
+  await drained();
+  const page = await owner.call(`GET /t/${parts[1].ticketCode}`);
+  await owner.call(`POST /departures/${trip.id}/cancel`);
+  await drained();
+
+  expect(subjects(parts[0])).toEqual(['Your ticket', 'Reminder', 'Postponed', 'Cancelled']);
+  const [ticket] = smtp.mailTo(parts[0].guestEmail);
+  expect(ticket.attachments).toHaveLength(2);
+  for (const { ticketCode } of parts) {
+    expect(ticket.text).toContain(ticketCode);
+    expect(page).toContain(ticketCode);
+  }
 });
 
 test('an emailed code resets a password once, and ends the old sign-ins', async () => {

@@ -3,16 +3,16 @@
 const ABOUT_ONE_MESSAGE = ['MAIL FROM', 'RCPT TO', 'DATA'];
 
 // Servers often wait until RCPT TO or DATA to refuse the sender, so the command does not tell.
-const BLAMES_SENDER = /\b(sender|from address|send ?as|relay|authenticat|not owned)/i;
+const NAMES_SENDER = /\b(sender|from address)/i;
+const NAMES_POLICY = /\b(relay|authenticat|5\.7\.\d|5\.1\.[78]\b)/i;
 // RFC 3463: the destination's address, or a mailbox that is disabled or full.
-const MAILBOX_STATUS = /^5\.(1\.([0-46]|10)|2\.[12])$/;
+const NAMES_MAILBOX = /\b5\.(1\.([0-46]|10)|2\.[12])\b/;
 
 function blamesRecipient({ command, responseCode, response }) {
   const words = response.replace(/\S+@\S+/g, '');
-  if (command === 'MAIL FROM' || BLAMES_SENDER.test(words)) return false;
-  const [status] = /\b5\.\d+\.\d+\b/.exec(words) ?? [];
-  if (MAILBOX_STATUS.test(status)) return true;
-  const isPolicy = /^5\.(7\.|1\.[78]$)/.test(status) || [530, 553, 554].includes(responseCode);
+  if (command === 'MAIL FROM' || NAMES_SENDER.test(words)) return false;
+  if (NAMES_MAILBOX.test(words)) return true;
+  const isPolicy = NAMES_POLICY.test(words) || [530, 553, 554].includes(responseCode);
   return command === 'RCPT TO' && !isPolicy;
 }
 
