@@ -1,14 +1,10 @@
 import { z } from 'zod';
-import { code, email, instant, newPassword, password, requiredText, timeZone } from '../fields.js';
+import { code, email, instant, newPassword, password, requiredText } from '../fields.js';
+import { newCompany } from './company.js';
 
-const company = z.object({
-  name: requiredText('Enter the company’s name'),
-  timeZone,
-  replyEmail: email,
-});
 const newLogin = z.object({ name: requiredText('Enter your name'), email, password: newPassword });
 
-export const signUp = newLogin.extend({ company });
+export const signUp = newLogin.extend({ company: newCompany });
 export const signIn = z.object({ email, password });
 export const join = newLogin.extend({ code });
 
@@ -16,10 +12,10 @@ export const passwordChange = z.object({ currentPassword: password, password: ne
 export const resetRequest = z.object({ email });
 export const passwordReset = z.object({ email, code, password: newPassword });
 
-export const companyChanges = company.partial();
 export const accountDeletion = z.object({ companyName: requiredText('Type the company’s name') });
 export const entitlement = z.object({
   active: z.boolean(),
   expiresAt: instant.nullable().default(null),
 });
 export const publicLink = z.object({ enabled: z.boolean() });
+export { companyChanges } from './company.js';

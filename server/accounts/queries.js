@@ -1,10 +1,3 @@
-export const insertCompany = (db, { name, timeZone, replyEmail }) =>
-  db.row('insert into companies (name, time_zone, reply_email) values ($1, $2, $3) returning id', [
-    name,
-    timeZone,
-    replyEmail,
-  ]);
-
 export const hasCompany = (db) => db.row('select id from companies limit 1').then(Boolean);
 
 export const lockSignUps = (db) =>

@@ -3,19 +3,13 @@ import { z } from 'zod';
 import * as schemas from '#domain/accounts/schemas.js';
 import { insertRecord } from '#server/db/records.js';
 import { invalid, Refusal, unauthenticated } from '#server/http/refusals.js';
+import { insertCompany } from './company/queries.js';
+import { TIME_ZONES } from './company/time-zones.js';
 import { describeSession, signInAs } from './identity.js';
-import {
-  claimMember,
-  findLogin,
-  hasCompany,
-  insertCompany,
-  lockSignUps,
-  redeemInvite,
-} from './queries.js';
+import { claimMember, findLogin, hasCompany, lockSignUps, redeemInvite } from './queries.js';
 import * as replies from './replies.js';
 import { hashPassword, passwordMatches } from './secrets.js';
 import { endSession } from './sessions.js';
-import { TIME_ZONES } from './company/time-zones.js';
 
 const { version } = createRequire(import.meta.url)('../../package.json');
 

@@ -62,6 +62,7 @@ export function createLimits({ db, settings }) {
   const byAddress = stored('address', 50);
   const byTarget = stored('target', 100);
   const resetMails = stored('reset', 3);
+  const testMails = stored('test-mail', 10);
   const signUpsByAddress = stored('signup', 5, DAY_SECONDS);
   const signUps = stored('signups', 50, DAY_SECONDS);
 
@@ -69,6 +70,7 @@ export function createLimits({ db, settings }) {
     member: (id) => spend(members, id),
     visitor: (address) => spend(visitors, address),
     resetMail: (email) => spend(resetMails, digest(email)),
+    testMail: (companyId) => spend(testMails, companyId),
 
     // The embedded database has one connection and PostgreSQL ten. Unlocked writes are mostly
     // bookings, which share a statement.

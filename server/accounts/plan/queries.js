@@ -4,7 +4,7 @@ export const countUsage = ({ db, company }, monthStart, monthEnd) =>
        (select count(*) from boats where company_id = $1 and active) as boats,
        (select count(*) from activities where company_id = $1 and not retired) as activities,
        (select count(*) from bookings
-        where company_id = $1 and created_at >= $2 and created_at < $3) as bookings`,
+        where company_id = $1 and received_at >= $2 and received_at < $3) as bookings`,
     [company.id, monthStart, monthEnd],
   );
 
