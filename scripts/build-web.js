@@ -1,6 +1,10 @@
+import fs from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { EXPO_ENV, MOBILE, QUIET, ROOT, run } from './run.js';
+import { copyFonts } from './web-fonts.js';
 
 const output = path.join(ROOT, 'web');
 
@@ -9,6 +13,8 @@ run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', '../web'], {
   env: { ...EXPO_ENV, WEB_BASE_URL: '/app' },
   ...QUIET,
 });
+
+copyFonts(path.join(output, 'fonts'));
 
 // Only the app's own files are listed, so no reply of the API is ever cached.
 await generateSW({
@@ -25,3 +31,14 @@ await generateSW({
   clientsClaim: true,
   cleanupOutdatedCaches: true,
 });
+
+// Brotli at its best is too slow to run for each request.
+async function compress(file) {
+  await fs.writeFile(`${file}.br`, await promisify(brotliCompress)(await fs.readFile(file)));
+}
+const names = await fs.readdir(output, { recursive: true });
+await Promise.all(
+  names
+    .filter((name) => /\.(js|css|wasm|ttf)$/.test(name))
+    .map((name) => compress(path.join(output, name))),
+);

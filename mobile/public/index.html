@@ -10,6 +10,7 @@
     <title>Boat Tours</title>
     <link rel="manifest" href="/app/manifest.json" />
     <link rel="apple-touch-icon" href="/app/icon.png" />
+    <link rel="stylesheet" href="/app/fonts/fonts.css" />
     <style>
       html,
       body,

@@ -76,8 +76,7 @@ export function TextField({ form, name, label, hint, kind, ...input }) {
           />
           {kind === 'password' && (
             <Button
-              iconOnly
-              icon={hidden ? 'eye-outline' : 'eye-off-outline'}
+              repeatable
               label={hidden ? 'Show' : 'Hide'}
               onPress={() => setHidden(!hidden)}
             />

@@ -1,3 +1,5 @@
+import { fonts } from '@/platform/fonts';
+
 export const palette = {
   page: '#F8F9FA',
   card: '#FFFFFF',
@@ -33,14 +35,8 @@ export const TARGET = 48;
 export const COLUMN = 560;
 export const WIDE = 900;
 
-export const typefaces = {
-  PlexRegular: require('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf'),
-  PlexBold: require('@expo-google-fonts/ibm-plex-sans/700Bold/IBMPlexSans_700Bold.ttf'),
-  MonoBold: require('@expo-google-fonts/jetbrains-mono/700Bold/JetBrainsMono_700Bold.ttf'),
-};
-
-const face = (fontFamily, fontSize, lineHeight, more) => ({
-  fontFamily,
+const face = (font, fontSize, lineHeight, more) => ({
+  ...font,
   fontSize,
   lineHeight,
   color: palette.ink,
@@ -48,20 +44,20 @@ const face = (fontFamily, fontSize, lineHeight, more) => ({
 });
 
 export const lettering = {
-  title: face('PlexBold', 28, 34, { letterSpacing: -0.5 }),
-  heading: face('PlexBold', 18, 24),
-  strong: face('PlexBold', 16, 22),
-  body: face('PlexRegular', 16, 22),
-  aside: face('PlexRegular', 14, 20, { color: palette.quiet }),
-  caption: face('PlexBold', 12, 16, {
+  title: face(fonts.bold, 28, 34, { letterSpacing: -0.5 }),
+  heading: face(fonts.bold, 18, 24),
+  strong: face(fonts.bold, 16, 22),
+  body: face(fonts.regular, 16, 22),
+  aside: face(fonts.regular, 14, 20, { color: palette.quiet }),
+  caption: face(fonts.bold, 12, 16, {
     color: palette.quiet,
     letterSpacing: 1.2,
     textTransform: 'uppercase',
   }),
-  figure: face('MonoBold', 26, 32),
-  mono: face('MonoBold', 16, 22),
-  label: face('MonoBold', 14, 22, { color: palette.quiet }),
-  tiny: face('MonoBold', 12, 16, { color: palette.quiet }),
+  figure: face(fonts.mono, 26, 32),
+  mono: face(fonts.mono, 16, 22),
+  label: face(fonts.mono, 14, 22, { color: palette.quiet }),
+  tiny: face(fonts.mono, 12, 16, { color: palette.quiet }),
 };
 
 export const outline = (borderColor, borderRadius) => ({

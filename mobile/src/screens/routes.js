@@ -1,8 +1,4 @@
-// Every screen, with its address in a browser. Metro loads a screen when its `load` is first called.
-import { JoinScreen } from './accounts/JoinScreen';
-import { ResetPasswordScreen } from './accounts/ResetPasswordScreen';
-import { SignInScreen } from './accounts/SignInScreen';
-import { SignUpScreen } from './accounts/SignUpScreen';
+// Every signed-in screen. navigation.js describes a Route.
 import { CalendarScreen } from './departures/CalendarScreen';
 import { FleetScreen } from './fleet/FleetScreen';
 import { ScanScreen } from './boarding/ScanScreen';
@@ -23,13 +19,6 @@ export const TABS = {
   Scan: { load: () => ScanScreen, path: 'scan', icon: 'qr-code' },
   Fleet: { load: () => FleetScreen, path: 'fleet', icon: 'boat' },
   Settings: { load: () => SettingsScreen, path: 'settings', icon: 'settings' },
-};
-
-export const SIGNED_OUT = {
-  SignIn: { load: () => SignInScreen, path: 'sign-in' },
-  SignUp: { load: () => SignUpScreen, path: 'sign-up' },
-  Join: { load: () => JoinScreen, path: 'join' },
-  ResetPassword: { load: () => ResetPasswordScreen, path: 'reset-password' },
 };
 
 export const INNER = {

@@ -1,0 +1,14 @@
+import { JoinScreen } from './accounts/JoinScreen';
+import { ResetPasswordScreen } from './accounts/ResetPasswordScreen';
+import { SignInScreen } from './accounts/SignInScreen';
+import { SignUpScreen } from './accounts/SignUpScreen';
+import { StackNavigator } from './navigation';
+
+const routes = {
+  SignIn: { load: () => SignInScreen, path: 'sign-in' },
+  SignUp: { load: () => SignUpScreen, path: 'sign-up' },
+  Join: { load: () => JoinScreen, path: 'join' },
+  ResetPassword: { load: () => ResetPasswordScreen, path: 'reset-password' },
+};
+
+export const SignedOutNavigator = (props) => <StackNavigator routes={routes} {...props} />;

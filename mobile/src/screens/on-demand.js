@@ -1,0 +1,2 @@
+// An installed app carries all its code.
+export { SignedInNavigator } from './SignedInNavigator';
