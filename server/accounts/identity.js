@@ -3,9 +3,10 @@ import { getMember } from '#server/crew/members/queries.js';
 import { openSession } from './sessions.js';
 
 /** Who is signed in, and what this server can do for them. */
-export const describeSession = async (ctx) => ({
+export const describeSession = async (ctx, { deviceId }) => ({
   member: await getMember(ctx, ctx.member.id),
   company: await getCompany(ctx),
+  deviceId,
   server: {
     mailReady: Boolean(ctx.deps.mailer),
     liveForecast: ctx.deps.weather.live,
@@ -16,5 +17,6 @@ export const describeSession = async (ctx) => ({
 /** From here on the request is that member's. */
 export async function signInAs(ctx, member) {
   Object.assign(ctx, { member, company: { id: member.companyId } });
-  return { token: await openSession(ctx.db, member), ...(await describeSession(ctx)) };
+  const session = await openSession(ctx.db, member);
+  return { token: session.token, ...(await describeSession(ctx, session)) };
 }

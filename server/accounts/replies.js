@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const session = z.object({
   member: z.object({ id: z.uuid() }),
   company: z.object({ id: z.uuid() }),
+  deviceId: z.guid().meta({ description: 'Names this sign-in in the holds that it makes' }),
   server: z.object({
     mailReady: z.boolean(),
     liveForecast: z.boolean(),

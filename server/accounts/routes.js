@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { z } from 'zod';
 import * as schemas from '#domain/accounts/schemas.js';
+import { releaseDeviceHolds } from '#server/bookings/holds/queries.js';
 import { insertRecord } from '#server/db/records.js';
 import { invalid, Refusal, unauthenticated } from '#server/http/refusals.js';
 import { insertCompany } from './company/queries.js';
@@ -109,11 +110,12 @@ export const routes = [
   {
     call: 'POST /auth/logout',
     operation: 'signOut',
-    summary: 'End this sign-in',
+    summary: 'End this sign-in, and give back the seats that its device holds',
     access: 'member',
     reply: z.object({}),
     async handle(ctx) {
-      await endSession(ctx.db, ctx.req.session.tokenHash);
+      await releaseDeviceHolds(ctx);
+      await endSession(ctx.db, (ctx.session ?? ctx.req.session).tokenHash);
       ctx.announce('access');
     },
   },
@@ -123,7 +125,7 @@ export const routes = [
     summary: 'The signed-in member and their company',
     access: 'member',
     reply: replies.session,
-    handle: describeSession,
+    handle: (ctx) => describeSession(ctx, ctx.session ?? ctx.req.session),
   },
   {
     call: 'GET /time-zones',

@@ -4,7 +4,7 @@ import { digest } from '#server/http/digest.js';
 import { randomToken } from './secrets.js';
 
 const FIND = `
-  select s.token_hash, s.used_at < now() - interval '1 day' as stale,
+  select s.token_hash, s.device_id, s.used_at < now() - interval '1 day' as stale,
     json_build_object('id', m.id, 'name', m.name, 'role', m.role) as member,
     json_build_object('id', c.id, 'name', c.name, 'timeZone', c.time_zone,
       'clockHours', c.clock_hours, 'weekStartsOn', c.week_starts_on,
@@ -36,12 +36,11 @@ export function createSessions(db) {
 
 export async function openSession(db, member) {
   const token = randomToken();
-  await db.rows('insert into sessions (token_hash, company_id, member_id) values ($1, $2, $3)', [
-    digest(token),
-    member.companyId,
-    member.id,
-  ]);
-  return token;
+  const { deviceId } = await db.row(
+    'insert into sessions (token_hash, company_id, member_id) values ($1, $2, $3) returning device_id',
+    [digest(token), member.companyId, member.id],
+  );
+  return { token, deviceId };
 }
 
 export const endSession = (db, tokenHash) =>

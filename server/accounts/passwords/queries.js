@@ -6,17 +6,14 @@ export const RESET_MINUTES = 30;
 /** Replaces any earlier code. Gives nothing if nobody signs in with that email. */
 export async function issueResetCode(db, email) {
   const code = randomCode(8);
-  const company = await db.row(
-    `with issued as (
-       insert into password_resets (member_id, company_id, code_hash, expires_at)
-       select id, company_id, $2, now() + interval '${RESET_MINUTES} minutes' from members where email = $1
-       on conflict (member_id) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at
-       returning company_id, expires_at
-     )
-     select c.name as company_name, c.reply_email, expires_at from issued join companies c on c.id = company_id`,
+  const issued = await db.row(
+    `insert into password_resets (member_id, company_id, code_hash, expires_at)
+     select id, company_id, $2, now() + interval '${RESET_MINUTES} minutes' from members where email = $1
+     on conflict (member_id) do update set code_hash = excluded.code_hash, expires_at = excluded.expires_at
+     returning company_id, expires_at`,
     [email, digest(code)],
   );
-  return company && { code, company, expiresAt: company.expiresAt };
+  return issued && { code, ...issued };
 }
 
 export const redeemResetCode = (db, email, code) =>

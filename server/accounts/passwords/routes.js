@@ -3,6 +3,7 @@ import { passwordChange, passwordReset, resetRequest } from '#domain/accounts/sc
 import { getRecord } from '#server/db/records.js';
 import { conflict, forbidden, invalid } from '#server/http/refusals.js';
 import { requireMailer } from '#server/messages/mailer.js';
+import { queueLetter } from '#server/messages/outbox.js';
 import { signInAs } from '../identity.js';
 import * as replies from '../replies.js';
 import { hashPassword, passwordMatches } from '../secrets.js';
@@ -36,7 +37,7 @@ export const routes = [
         ctx.db,
         id,
         await hashPassword(ctx.body.password),
-        ctx.req.session.tokenHash,
+        (ctx.session ?? ctx.req.session).tokenHash,
       );
       ctx.announce('access');
     },
@@ -50,14 +51,11 @@ export const routes = [
     reply: z.object({}),
     async handle(ctx) {
       const { email } = ctx.body;
-      const mailer = requireMailer(ctx);
+      requireMailer(ctx);
       await ctx.deps.limits.resetMail(email);
       const reset = await issueResetCode(ctx.db, email);
-      if (!reset) return;
-      // Not awaited, or the wait would tell a stranger that the account exists.
-      mailer
-        .send(reset.company, resetLetter(email, reset.code))
-        .catch((err) => ctx.deps.log.warn({ err }, 'A reset code was not sent'));
+      if (reset)
+        await queueLetter(ctx.db, reset.companyId, resetLetter(email, reset.code), RESET_MINUTES);
     },
   },
   {
