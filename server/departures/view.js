@@ -17,9 +17,8 @@ const SELECT = `
         'captainId', crew.captains[1], 'deckhandIds', coalesce(crew.deckhands, '{}'),
         'outOfService', (select reason from downtime_during(s.boat_id, s.during)
           order by start_at, id limit 1),
-        'lastLeg', (select leg from head_counts h
-          where h.departure_id = d.id and h.boat_id = s.boat_id and h.counted_at >= d.boarding_from
-          order by h.counted_at desc limit 1)
+        'guestsAboard', s.guests_aboard, 'lastLeg', s.last_leg,
+        'castOffAt', iso(s.cast_off_at), 'backAt', iso(s.back_at)
       ) order by b.name, b.id)
      from departure_boats s
      join boats b on b.id = s.boat_id
@@ -46,8 +45,14 @@ export const getDepartures = (ctx, ids) =>
 /** Holds for a departure `d` that runs on any date from $2 to $3. None spans over three dates. */
 export const RUNS_IN_RANGE = 'd.date between $2::date - 2 and $3 and d.end_date >= $2';
 
+/** A cancelled trip that never had a booking, or anyone aboard, leaves the calendar. */
+const ON_CALENDAR = `(not d.cancelled or d.bookings_moved_off
+  or (select true from bookings where departure_id = d.id limit 1)
+  or (select true from checkins where departure_id = d.id limit 1)
+  or (select true from head_counts where departure_id = d.id limit 1))`;
+
 export async function listDepartures(ctx, { from, to }) {
-  const rest = `${RUNS_IN_RANGE} order by d.start_at, d.id limit ${MOST_LISTED + 1}`;
+  const rest = `${RUNS_IN_RANGE} and ${ON_CALENDAR} order by d.start_at, d.id limit ${MOST_LISTED + 1}`;
   const departures = await selectDepartures(ctx, rest, [from, to]);
   if (departures.length <= MOST_LISTED) return departures;
   throw invalid({ to: `More than ${MOST_LISTED} departures match. Ask for fewer days` });

@@ -6,9 +6,10 @@ import {
   datesBetween,
   formatDay,
   formatMonth,
-  WEEKDAYS,
+  weekdaysOf,
   weekOf,
 } from '#domain/time.js';
+import { useSession } from '@/hooks/device';
 import { Row, Stack, Text, Touch } from './basics';
 import { Button } from './buttons';
 import { centred, corner, outline, palette, TARGET, tones } from './theme';
@@ -19,27 +20,30 @@ const PERIODS = {
   day: { step: addDays, name: formatDay },
   week: {
     step: (date, weeks) => addDays(date, 7 * weeks),
-    name: (date) => Object.values(weekOf(date)).map(dayAndMonth).join(' – '),
+    name: (date, company) => Object.values(weekOf(date, company)).map(dayAndMonth).join(' – '),
   },
   month: { step: addMonths, name: formatMonth },
 };
 
 /** Steps a date by a `period`: a day, a week or a month. */
 export function Pager({ period, date, onChange }) {
+  const { company } = useSession();
   const { step, name } = PERIODS[period];
   return (
     <Row spread>
       <Button
         iconOnly
+        repeatable
         icon="chevron-back"
         label={`Previous ${period}`}
         onPress={() => onChange(step(date, -1))}
       />
       <Text kind="heading" centre>
-        {name(date)}
+        {name(date, company)}
       </Text>
       <Button
         iconOnly
+        repeatable
         icon="chevron-forward"
         label={`Next ${period}`}
         onPress={() => onChange(step(date, 1))}
@@ -76,7 +80,7 @@ export const WeekLine = (props) => <View style={styles.week} {...props} />;
 
 export const WeekdayNames = () => (
   <WeekLine aria-hidden>
-    {WEEKDAYS.map(({ label }) => (
+    {weekdaysOf(useSession().company).map(({ label }) => (
       <Text key={label} kind="tiny" centre style={styles.cell}>
         {label}
       </Text>
@@ -86,6 +90,7 @@ export const WeekdayNames = () => (
 
 /** The days of a range, in weeks. `describe(date)` gives a day's other DayCell props. */
 export function DayGrid({ range: { from, to }, today, describe, onPress }) {
+  const { company } = useSession();
   function cell(date) {
     if (date < from || date > to) return <View key={date} style={[styles.cell, styles.blank]} />;
     const { spoken, ...look } = describe(date);
@@ -105,7 +110,7 @@ export function DayGrid({ range: { from, to }, today, describe, onPress }) {
   return (
     <Stack gap="hair">
       <WeekdayNames />
-      {chunk(datesBetween(weekOf(from).from, weekOf(to).to), 7).map((week) => (
+      {chunk(datesBetween(weekOf(from, company).from, weekOf(to, company).to), 7).map((week) => (
         <WeekLine key={week[0]}>{week.map(cell)}</WeekLine>
       ))}
     </Stack>

@@ -26,4 +26,4 @@ create table unseated_bookings (
   foreign key (booking_id, company_id) references bookings on delete cascade,
   foreign key (company_id, departure_id) references departures (company_id, id) on delete cascade
 );
-create index on unseated_bookings (departure_id);
+create index on unseated_bookings (company_id, departure_id);

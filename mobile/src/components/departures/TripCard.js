@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { crewWarnings } from '#domain/crew/warnings.js';
 import { isOpen } from '#domain/bookings/seats.js';
-import { formatDay } from '#domain/time.js';
+import { movedLabel } from '#domain/departures/moved.js';
+import { formatDay, formatHours } from '#domain/time.js';
 import { Badge, Card, Fact, Headline, Meter } from '@/components';
+import { useSession } from '@/hooks/device';
 
 const CREW_BADGES = { no_captain: 'No captain', short_crew: 'Short of crew' };
 
-function badgesOf(trip, roster) {
-  if (!isOpen(trip))
-    return [trip.status === 'cancelled' ? ['red', 'Cancelled'] : ['grey', 'Completed']];
+/** Each is `[tone, label]`, the most urgent first. */
+export function badgesOf(trip, roster) {
+  // A boat can be out on a trip that was cancelled meanwhile, or whose day is over.
+  const atSea = trip.boats.some((boat) => boat.lastLeg === 'out') && ['blue', 'At sea'];
+  if (trip.status === 'cancelled') return [['red', 'Cancelled'], atSea].filter(Boolean);
+  if (!isOpen(trip)) return [atSea || ['grey', 'Completed']];
   const [crewWarning] = roster
     ? trip.boats.flatMap((boat) => crewWarnings(roster, trip, boat))
     : [];
@@ -16,16 +21,17 @@ function badgesOf(trip, roster) {
     trip.boats.some((boat) => boat.outOfService) && ['red', 'Out of service'],
     crewWarning && ['amber', CREW_BADGES[crewWarning.kind] ?? 'Crew conflict'],
     trip.weatherFlag && ['amber', 'Weather'],
-    trip.postponedFrom && ['blue', 'Postponed'],
-    trip.boats.some((boat) => boat.lastLeg === 'out') && ['blue', 'At sea'],
+    trip.postponedFrom && ['blue', movedLabel(trip)],
+    atSea,
+    trip.private && ['grey', 'Private'],
   ].filter(Boolean);
 }
 
-export const tripHours = (trip, dated) =>
-  `${dated ? `${formatDay(trip.date)} ` : ''}${trip.time}–${trip.endTime}`;
+export const tripHours = (trip, dated, company) =>
+  `${dated ? `${formatDay(trip.date)} ` : ''}${formatHours(trip, company)}`;
 
 export const TripHeadline = ({ trip, roster, dated }) => (
-  <Headline over={tripHours(trip, dated)} name={trip.activityName}>
+  <Headline over={tripHours(trip, dated, useSession().company)} name={trip.activityName}>
     {badgesOf(trip, roster).map(([tone, label]) => (
       <Badge key={label} tone={tone} label={label} />
     ))}
@@ -35,12 +41,12 @@ export const TripHeadline = ({ trip, roster, dated }) => (
 /** A departure in a list. With a `boat` it shows that boat's seats, and `children` as its facts. */
 export function TripCard({ trip, boat, seatless, children, ...headline }) {
   const navigation = useNavigation();
-  const { seatsBooked, capacity } = boat ?? trip;
+  const { seatsBooked, seatsHeld, capacity } = boat ?? trip;
   return (
     <Card testID="trip-card" onPress={() => navigation.navigate('Departure', { id: trip.id })}>
       <TripHeadline trip={trip} {...headline} />
       {children ?? <Fact icon="boat-outline">{trip.boats.map(({ name }) => name).join(', ')}</Fact>}
-      {!seatless && <Meter value={seatsBooked} of={capacity} />}
+      {!seatless && <Meter value={seatsBooked} held={seatsHeld} of={capacity} />}
     </Card>
   );
 }
