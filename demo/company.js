@@ -94,7 +94,7 @@ async function fillTrip({ call }, trip, seed) {
   }
 }
 
-export async function createDemoCompany(url, { timeZone, domain }) {
+export async function createDemoCompany(url, { timeZone, domain, days = 7 }) {
   const login = (role, name) => ({ name, email: demoEmail(role, domain), password: DEMO_PASSWORD });
   const company = { name: 'Blue Lagoon Tours', timeZone, replyEmail: demoEmail('hello', domain) };
   const owner = await createClient(url).enter('signup', {
@@ -132,12 +132,12 @@ export async function createDemoCompany(url, { timeZone, domain }) {
   const series = await inTurn(TOURS, async ({ time, boats: used, ...activity }) => {
     const boatIds = used.map((index) => boats[index].id);
     const { id } = await call('POST /activities', { ...activity, defaultBoatIds: boatIds });
-    const days = {
-      date: addDays(today, -6),
-      until: addDays(today, 7),
+    const season = {
+      date: addDays(today, 1 - days),
+      until: addDays(today, days),
       weekdays: [0, 1, 2, 3, 4, 5, 6],
     };
-    return call('POST /departure-series', { activityId: id, time, boatIds, ...days });
+    return call('POST /departure-series', { activityId: id, time, boatIds, ...season });
   });
   await inTurn(series.flat(), (trip, index) => fillTrip(owner, trip, index));
 

@@ -4,33 +4,32 @@ import axe from 'axe-core';
 import { zoneWhereItIs } from '#testing/company.js';
 import { createDemoCompany } from '../demo/company.js';
 import { expect, test } from './support/fixtures.js';
-import { screensOf } from './support/screens.js';
+import { AREAS, screensOf } from './support/screens.js';
 
-// Runs in the page. What scrolls sideways on purpose, or is clipped, cannot overflow.
-function overflowing() {
-  const contained = (node) =>
-    node && (/auto|scroll/.test(getComputedStyle(node).overflowX) || contained(node.parentElement));
-  return [...document.querySelectorAll('body :not([aria-hidden="true"] *)')]
-    .filter(
-      (node) =>
-        node.getBoundingClientRect().right > innerWidth + 1 && !contained(node.parentElement),
-    )
-    .map((node) => node.textContent);
-}
+const SIZES = [
+  [1280, 800],
+  [320, 568],
+  [390, 844],
+];
 
-async function inspect({ page }, name) {
+async function inspect({ page, resize }, name) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  for (const [width, height] of [
-    [320, 640],
-    [390, 844],
-  ]) {
-    await page.setViewportSize({ width, height });
-    await expect.poll(() => page.evaluate(overflowing), `${name} at ${width}`).toEqual([]);
+  for (const [width, height] of SIZES) {
+    await resize(width, height);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}/${name}.png` });
+    const faults = () =>
+      page.evaluate(async () => ({
+        overflowing: window.checks.overflowing(),
+        covered: await window.checks.covered(),
+      }));
+    await expect
+      .configure({ soft: true })
+      .poll(faults, `${name} at ${width}`)
+      .toEqual({ overflowing: [], covered: [] });
   }
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
   expect
@@ -43,15 +42,31 @@ async function inspect({ page }, name) {
 
 async function tour(phone, paths) {
   for (const [name, path] of Object.entries(paths)) {
-    await phone.go(path);
+    await phone.visit(path);
     await inspect(phone, name);
   }
 }
 
+async function doubleTapEachKindOfControl(phone, paths) {
+  const tried = [];
+  for (const [name, path] of Object.entries(paths)) {
+    for (let address; ;) {
+      if (address !== phone.page.url()) await phone.visit(path);
+      address = phone.page.url();
+      const tap = await phone.page.evaluate((kinds) => window.checks.doubleTapNext(kinds), tried);
+      if (!tap) break;
+      expect.soft(tap.reached, `a second tap on ${tap.kind} in ${name}`).toBeNull();
+      tried.push(tap.kind);
+    }
+  }
+  expect(tried.length).toBeGreaterThan(Object.keys(paths).length);
+}
+
 async function demo({ url }) {
   const people = await createDemoCompany(url, {
-    timeZone: zoneWhereItIs(6),
+    timeZone: zoneWhereItIs(8),
     domain: `${randomUUID().slice(0, 4)}.example`,
+    days: 2,
   });
   // Their toasts would cover the first screen.
   for (const person of Object.values(people)) await person.call('POST /notices/deliver');
@@ -60,7 +75,7 @@ async function demo({ url }) {
 
 test('signed-out and empty screens', async ({ open, server, owner }) => {
   await tour(await open(server), {
-    'sign-in': '',
+    'sign-in': 'sign-in',
     'sign-up': 'sign-up',
     join: 'join',
     'reset-password': 'reset-password',
@@ -74,40 +89,48 @@ test('signed-out and empty screens', async ({ open, server, owner }) => {
   });
 });
 
-test('booking and boarding screens', async ({ open, server }) => {
-  const { owner, captain, areas, bookings } = await demo(server);
-  const office = await open(owner);
-  await tour(office, areas.booking);
-  await office.fill({ 'Name, phone, email or code': 'diaz' });
-  await expect(office.id('guest-hit').nth(5)).toBeVisible();
-  await inspect(office, 'search');
-
-  const deck = await open(captain);
-  await captain.call('POST /checkins', { bookingId: bookings[1].id });
-  await tour(deck, {
-    'ticket-page': `../t/${bookings[0].ticketCode}`,
-    'my-trips': '',
-    ...areas.boarding,
+for (const area of AREAS) {
+  test(`${area} screens`, async ({ open, server }) => {
+    const { owner, areas, boatId } = await demo(server);
+    if (area === 'fleet')
+      await owner.call('POST /downtimes', { boatId, reason: 'Port engine will not start' });
+    const phone = await open(owner);
+    await tour(phone, areas[area]);
+    await doubleTapEachKindOfControl(phone, areas[area]);
   });
+}
+
+test('a captain’s screens, the verdicts and the public pages', async ({ open, server }) => {
+  const { owner, captain, areas, bookings } = await demo(server);
+  const deck = await open(captain);
+  await tour(deck, { 'my-trips': '', search: 'search' });
+  await deck.page.getByRole('textbox').fill('diaz');
+  await expect(deck.id('guest-hit').nth(2)).toBeVisible();
+  await inspect(deck, 'search');
+
+  await captain.call('POST /checkins', { bookingId: bookings[1].id });
+  await deck.visit(areas.boarding.scanner);
   const codes = { red: 'hello', amber: bookings[1].ticketCode, green: bookings[0].ticketCode };
   for (const [result, code] of Object.entries(codes)) {
     await deck.showCode(code);
     await expect(deck.id(`verdict-${result}`)).toBeVisible();
     await inspect(deck, `scan-${result}`);
   }
-});
 
-test('fleet, crew and settings screens', async ({ open, server }) => {
-  const { owner, areas, boatId } = await demo(server);
-  const { publicSlug } = await owner.call('GET /company');
-  await owner.call('POST /invite-codes', { role: 'deckhand' });
-  await owner.call('POST /downtimes', { boatId, reason: 'Port engine will not start' });
-  await tour(await open(owner), {
-    ...areas.fleet,
-    ...areas.crew,
-    ...areas.settings,
-    'public-page': `../public/${publicSlug}`,
-  });
+  for (const path of [
+    areas.fleet['boat-form'],
+    areas.departures.postpone,
+    areas.crew.invites,
+    areas.accounts.company,
+  ]) {
+    await deck.visit(path);
+    await expect(deck.text('Only an Owner can do this')).toBeVisible();
+  }
+
+  await deck.go(`../t/${bookings[0].ticketCode}`);
+  await inspect(deck, 'ticket-page');
+  await deck.go(`../public/${(await owner.call('GET /company')).publicSlug}`);
+  await inspect(deck, 'public-page');
 });
 
 test('long names', async ({ open, owner }) => {

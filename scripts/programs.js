@@ -9,7 +9,8 @@ export const findOnPath = (name) =>
 
 /** The system's Chromium. Without one, Playwright uses its own. */
 export const findChromium = () =>
-  process.env.CHROMIUM_PATH ?? findOnPath('chromium') ?? findOnPath('google-chrome');
+  process.env.CHROMIUM_PATH ??
+  ['chromium-headless-shell', 'chromium', 'google-chrome'].map(findOnPath).find(Boolean);
 
 /** The folder of PostgreSQL's server programs, if they are installed. */
 export function findPostgres() {

@@ -1,30 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import QRCode from 'qrcode';
 import { findChromium } from '../../scripts/programs.js';
+import { filmCanvas, holdUp } from './camera.js';
+import { installChecks } from './in-page.js';
 
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
 };
-
-// Runs in the page: the camera films a canvas, on which a test can hold up a picture.
-function filmCanvas() {
-  if (!navigator.mediaDevices) return;
-  navigator.mediaDevices.getUserMedia = async () => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 360 });
-    const pen = canvas.getContext('2d');
-    setInterval(() => {
-      pen.fillRect(0, 0, 480, 360);
-      if (window.heldUp?.complete) pen.drawImage(window.heldUp, 90, 30, 300, 300);
-    }, 50);
-    return canvas.captureStream(20);
-  };
-}
-
-function countTaps() {
-  window.taps = 0;
-  addEventListener('click', () => window.taps++, { capture: true });
-}
 
 function storedSession({ url, token, member, company, server }) {
   const items = { token, identity: JSON.stringify({ member, company, server }) };
@@ -42,7 +24,7 @@ export async function newPhone(browser, person, { camera = true, ...options } = 
     storageState: person.token && storedSession(person),
     ...options,
   });
-  await context.addInitScript(countTaps);
+  await context.addInitScript(installChecks);
   if (camera) await context.addInitScript(filmCanvas);
   return newTab(context, person.url);
 }
@@ -69,6 +51,16 @@ async function newTab(context, url) {
     page,
     context,
     go: (path = '') => page.goto(`${url}/app/${path}`),
+    /** Opens an address as the browser's Back and Forward do, without loading the app again. */
+    async visit(path) {
+      await page.getByRole('button').first().waitFor();
+      await page.evaluate(async (address) => {
+        history.pushState(null, '', address);
+        dispatchEvent(new PopStateEvent('popstate'));
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      }, `/app/${path}`);
+      await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+    },
     newTab: () => newTab(context, url),
     async resize(width, height) {
       await setInsets({ width, height });
@@ -76,16 +68,9 @@ async function newTab(context, url) {
     },
     /** Two taps on one spot, 200 ms apart, whatever is there by the second. */
     async doubleTap(control) {
-      await control.click({ trial: true });
-      const { x, y, width, height } = await control.boundingBox();
-      const mouse = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
-      const click = () =>
-        Promise.all(
-          ['mousePressed', 'mouseReleased'].map((type) =>
-            devTools.send('Input.dispatchMouseEvent', { ...mouse, type }),
-          ),
-        );
-      await Promise.all([click(), sleep(200).then(click)]);
+      await page.evaluate(() => window.checks.repeatNextTap());
+      await control.click();
+      await page.evaluate(() => window.secondTap);
     },
     /** How many taps the app has had since the page was loaded. */
     taps: () => page.evaluate(() => window.taps),
@@ -108,10 +93,7 @@ async function newTab(context, url) {
     },
     /** Holds a PNG in front of the camera, or with nothing takes it away. */
     holdUp: (png) =>
-      page.evaluate((data) => {
-        window.heldUp =
-          data && Object.assign(new Image(), { src: `data:image/png;base64,${data}` });
-      }, png?.toString('base64')),
+      page.evaluate(holdUp, png && `data:image/png;base64,${png.toString('base64')}`),
     showCode: async (text) => phone.holdUp(await QRCode.toBuffer(text, { width: 300 })),
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
   };

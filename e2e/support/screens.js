@@ -1,5 +1,7 @@
 import { addDays, wallClock } from '#domain/time.js';
 
+export const AREAS = ['departures', 'bookings', 'boarding', 'fleet', 'crew', 'accounts'];
+
 /** The address of every signed-in screen, by area, in a company that has trips today. */
 export async function screensOf({ call, company }) {
   const today = wallClock(Date.now(), company.timeZone).date;
@@ -12,13 +14,15 @@ export async function screensOf({ call, company }) {
   const sailing = `${departure}/boats/${boatId}`;
   const [boat, member] = [`boats/${boatId}`, `crew/${captainId}`];
   const areas = {
-    booking: {
+    departures: {
       calendar: 'calendar',
       today: '',
       departure,
       'departure-form': 'departure-form',
       postpone: `${departure}/postpone`,
       messages: `${departure}/messages`,
+    },
+    bookings: {
       'booking-form': `${departure}/book`,
       booking,
       'edit-booking': `${booking}/edit`,
@@ -55,7 +59,7 @@ export async function screensOf({ call, company }) {
       rota: 'fleet?section=rota',
       proposal: `proposal?from=${addDays(today, 7)}&to=${addDays(today, 13)}`,
     },
-    settings: {
+    accounts: {
       activities: 'fleet?section=activities',
       'activity-form': 'activity-form',
       settings: 'settings',
