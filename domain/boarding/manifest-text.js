@@ -1,9 +1,10 @@
 import { isNoShow, partiesOf, tally } from './aboard.js';
+import { LEG_NAMES } from './sailings.js';
 import { holdsSeats } from '../bookings/seats.js';
 import { wallClock } from '../time.js';
 import { count, tripName } from '../words.js';
 
-export const LEG_NAMES = { out: 'Cast off', back: 'Back ashore' };
+export { LEG_NAMES };
 
 export function boardingStatus(party) {
   const { guestsAboard, partySize } = party;

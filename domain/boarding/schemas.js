@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { guestName, partySize } from '../bookings/schemas.js';
-import { id, instant, whole } from '../fields.js';
+import { id, ids, instant, whole } from '../fields.js';
+import { isUsableCode, LONGEST_CODE } from './tickets.js';
 
 const explained = (schema, description) => schema.optional().meta({ description });
 
 export const newCheckin = z
   .object({
     id: id.optional(),
-    code: explained(z.string(), 'Whatever was scanned or typed'),
+    code: explained(z.string(), 'A ticket code, a booking’s reference or a linked voucher'),
     bookingId: id.optional(),
     checkedInAt: instant.optional(),
     guests: explained(partySize, 'How many of the party are aboard in all; by default everyone'),
@@ -27,7 +28,27 @@ export const noShow = z.object({ noShow: z.boolean() });
 
 export const headCount = z.object({ guests: whole(0, 999), crew: whole(0, 99) });
 
+export const leg = z.enum(['out', 'back']);
+
 export const newHeadCount = headCount.extend({
-  leg: z.enum(['out', 'back']),
+  id: id.optional(),
+  leg,
   countedAt: instant.optional(),
+  corrects: explained(id, 'For a recount, the count that it corrects'),
+});
+
+export const takenBackLeg = z.object({
+  leg,
+  countIds: explained(ids(200), 'The counts that were seen; by default all of the sailing’s'),
+  takenBackAt: instant.optional(),
+});
+
+export const uncountedReturn = z.object({ closedAt: instant.optional() });
+
+export const voucher = z.object({
+  code: z
+    .string('Scan or type the code')
+    .trim()
+    .refine(isUsableCode, `Use a readable code of at most ${LONGEST_CODE} characters`)
+    .meta({ example: 'GYG-48213' }),
 });

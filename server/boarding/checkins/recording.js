@@ -1,32 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { typedTicketCode } from '#domain/bookings/search.js';
-import { noLaterThan } from '#domain/time.js';
+import { boatIdOf } from '#domain/boarding/aboard.js';
+import { withBoarding } from '#domain/boarding/manifest.js';
+import { chooseTicket } from '#domain/boarding/tickets.js';
 import { judgeScan } from '#domain/boarding/verdict.js';
-import { findBooking, findByTicket } from '#server/bookings/view.js';
-import { findRecord, insertRecord } from '#server/db/records.js';
+import { noLaterThan, wallClock } from '#domain/time.js';
+import { findBooking } from '#server/bookings/view.js';
+import { findRecord } from '#server/db/records.js';
 import { getDeparture } from '#server/departures/view.js';
-import { raiseFlag } from '../flags/queries.js';
 import { invalid } from '#server/http/refusals.js';
-import { undoCheckin } from './queries.js';
+import { getPartyLog } from '../log.js';
+import { findTickets } from '../vouchers/queries.js';
+import { changeParty } from '../writing.js';
+import { flagDisagreement } from './disagreements.js';
+import { insertCheckin, markUndone } from './queries.js';
 
-const REPEATS = ['already_aboard', 'partly_aboard'];
-
-const DISAGREEMENTS = {
-  unknown: 'boarded on a booking that was not saved',
-  booking_cancelled: 'boarded on a cancelled ticket',
-  departure_cancelled: 'boarded a cancelled trip',
-  other_date: 'boarded on a ticket for another date',
-  other_departure: 'boarded, but is booked on another trip',
-  other_boat: 'boarded, but is booked on another boat',
-  already_aboard: 'was admitted twice on one ticket',
-  partly_aboard: 'was admitted twice on one ticket',
-  trip_over: 'was checked in after the trip came back',
-};
+const BOARDING_REASONS = ['valid', 'already_aboard', 'partly_aboard'];
 
 /** How many of the party this scan puts aboard; none if it changes nothing. */
 function guestsToRecord(scan, booking, verdict, at) {
   if (scan.admitted) return scan.guests ?? booking?.partySize;
-  if (verdict.result !== 'green' && !REPEATS.includes(verdict.reason)) return 0;
+  if (!BOARDING_REASONS.includes(verdict.reason)) return 0;
   if (scan.guests > booking.partySize)
     throw invalid({ guests: `The party has only ${booking.partySize}` });
   if (verdict.result === 'green') return scan.guests ?? booking.partySize;
@@ -34,55 +27,62 @@ function guestsToRecord(scan, booking, verdict, at) {
   return at < booking.checkedInAt ? booking.guestsAboard : 0;
 }
 
+async function ticketOf(ctx, scan, at) {
+  if (scan.bookingId) {
+    const booking = await findBooking(ctx, scan.bookingId);
+    return { booking, departure: booking && (await getDeparture(ctx, booking.departureId)) };
+  }
+  const today = wallClock(at, ctx.company.timeZone).date;
+  return chooseTicket(await findTickets(ctx, scan.code), { text: scan.code, today, target: scan });
+}
+
+/** Gives the check-in, if there is one. */
+export async function undoCheckin(ctx, id) {
+  const checkin = await findRecord(ctx, 'checkins', id);
+  if (!checkin || checkin.undone) return checkin;
+  const log = await getPartyLog(ctx, checkin);
+  const checkins = log.checkins.filter((other) => other.id !== id);
+  await changeParty(ctx, checkin, { ...log, checkins }, () => markUndone(ctx, id));
+  return checkin;
+}
+
 /** Judges a scan as of its time, and logs it if it boards anyone. */
 export async function recordScan(ctx, scan) {
   const { id = randomUUID() } = scan;
-  const answer = async ({ result, reason }, bookingId) => ({
-    result,
-    reason,
-    booking: (await findBooking(ctx, bookingId)) ?? null,
-  });
-
-  const earlier = await findRecord(ctx, 'checkins', id);
-  if (earlier) return { id, ...(await answer(earlier, earlier.bookingId)) };
+  const earlier = scan.id && (await findRecord(ctx, 'checkins', id));
+  if (earlier) {
+    const { result, reason, bookingId } = earlier;
+    return { id, result, reason, booking: (await findBooking(ctx, bookingId)) ?? null };
+  }
 
   if (scan.replaces && scan.admitted) await undoCheckin(ctx, scan.replaces);
-  const booking = await (scan.bookingId
-    ? findBooking(ctx, scan.bookingId)
-    : findByTicket(ctx, typedTicketCode(scan.code)));
-  const departure = booking && (await getDeparture(ctx, booking.departureId));
   const at = noLaterThan(ctx.now, scan.checkedInAt);
-  const verdict = judgeScan({
-    booking,
-    departure,
-    at,
-    timeZone: ctx.company.timeZone,
-    target: scan,
-  });
+  const ticket = await ticketOf(ctx, scan, at);
+  const { booking = null } = ticket;
+  const verdict = judgeScan({ ...ticket, at, timeZone: ctx.company.timeZone, target: scan });
 
   // The boat that the party really boarded outranks the booking, which may have moved since.
-  const party = {
-    bookingId: booking?.id ?? scan.bookingId,
-    departureId: scan.departureId ?? booking?.departureId,
-    boatId: scan.boatId ?? booking?.boatId,
-    guestName: booking?.guestName ?? scan.guestName,
-    guests: guestsToRecord(scan, booking, verdict, at),
-  };
-  if (!Object.values(party).every(Boolean))
-    return { id: null, ...verdict, booking: booking ?? null };
-
-  await insertRecord(ctx, 'checkins', {
+  const checkin = {
     id,
-    ...party,
-    ...verdict,
+    bookingId: booking?.id ?? scan.bookingId,
+    guestName: booking?.guestName ?? scan.guestName,
+    boatId: scan.boatId ?? (booking && boatIdOf(booking)),
+    guests: guestsToRecord(scan, booking, verdict, at),
     checkedInAt: at,
     memberId: ctx.member.id,
-  });
-  const foreseen = (scan.topUp || scan.replaces) && REPEATS.includes(verdict.reason);
-  if (scan.admitted && verdict.result !== 'green' && !foreseen) {
-    const detail = `${party.guestName} ${DISAGREEMENTS[verdict.reason]}`;
-    await raiseFlag(ctx, party.departureId, party.bookingId, { kind: verdict.reason, detail });
+    memberName: ctx.member.name,
+  };
+  const entry = { ...checkin, departureId: scan.departureId ?? booking?.departureId };
+  if (!Object.values(entry).every(Boolean)) return { id: null, ...verdict, booking };
+
+  const before = await getPartyLog(ctx, entry);
+  const log = { ...before, checkins: [...before.checkins, checkin] };
+  await changeParty(ctx, entry, log, () => insertCheckin(ctx, entry, verdict));
+  if (scan.admitted) {
+    const knewOfOthers = scan.topUp || scan.replaces;
+    const { aboard } = withBoarding({}, before);
+    await flagDisagreement(ctx, entry, { reason: verdict.reason, aboard, knewOfOthers });
   }
-  ctx.announce('booking', { id: party.bookingId, departureId: party.departureId });
-  return { id, ...(await answer(verdict, party.bookingId)) };
+  const onOwnTrip = booking?.departureId === entry.departureId;
+  return { id, ...verdict, booking: onOwnTrip ? withBoarding(booking, log) : booking };
 }

@@ -1,8 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import sortBy from 'lodash/sortBy.js';
-import { partiesOf } from '#domain/boarding/aboard.js';
-import { groupedCode } from '#domain/codes.js';
-import { boardingStatus } from '#domain/boarding/manifest-text.js';
+import { boatIdOf, partiesOf, partyStatus } from '#domain/boarding/aboard.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { wallClock } from '#domain/time.js';
 
@@ -15,24 +13,23 @@ const COLUMNS = [
   'Checked in',
   'Phone',
   'Email',
-  'Ticket',
   'Notes',
 ];
 
 // A spreadsheet would read bare digits as a number, and drop the leading zero.
 const keptAsText = (phone) => (/^\d+$/.test(phone) ? `'${phone}` : phone);
 
+/** It leaves the app, so it holds no ticket code, reference or voucher, any of which would board. */
 export function manifestCsv(manifest, timeZone) {
   const rows = partiesOf(manifest).map((party) => [
-    boatOn(manifest.departure, party.boatId)?.name,
+    boatOn(manifest.departure, boatIdOf(party))?.name,
     party.guestName,
     party.partySize,
     party.guestsAboard,
-    boardingStatus(party),
+    partyStatus(party, manifest.departure).label,
     party.checkedInAt && wallClock(party.checkedInAt, timeZone).time,
     keptAsText(party.guestPhone),
     party.guestEmail,
-    party.ticketCode && groupedCode(party.ticketCode),
     party.notes,
   ]);
   // Excel takes a file for UTF-8 only if it starts with a byte order mark.

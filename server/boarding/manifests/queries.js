@@ -1,25 +1,22 @@
-import { withCheckins } from '#domain/boarding/aboard.js';
-import { CHECKIN_LIST, listBookings, ACTIVE_CHECKINS } from '#server/bookings/view.js';
-import { getDeparture } from '#server/departures/view.js';
-import { listHeadCounts } from '../head-counts/queries.js';
+import groupBy from 'lodash/groupBy.js';
+import { manifestFrom } from '#domain/boarding/manifest.js';
+import { BOOKING_COLUMNS } from '#server/bookings/view.js';
+import { getDepartures } from '#server/departures/view.js';
+import { found } from '#server/http/refusals.js';
+import { getLogs, VOUCHERS } from '../log.js';
 
-async function listUnlisted({ db }, departureId) {
-  const parties = await db.rows(
-    `select d.id as departure_id, party.* from departures d cross join lateral (
-       select c.booking_id as id, min(c.guest_name) as guest_name, min(c.boat_id::text) as boat_id,
-         max(c.guests) as party_size, ${CHECKIN_LIST} as checkins
-       from ${ACTIVE_CHECKINS}
-         and c.booking_id not in (select id from bookings where departure_id = $1)
-       group by c.booking_id
-     ) party where d.id = $1 order by party.guest_name, party.id`,
-    [departureId],
+/** In time order, in three queries however many there are. Another company's ids give nothing. */
+export async function getManifests(ctx, ids) {
+  if (ids.length === 0) return [];
+  const departures = await getDepartures(ctx, ids);
+  const bookings = await ctx.db.rows(
+    `select ${BOOKING_COLUMNS}, ${VOUCHERS} from bookings b
+     where b.departure_id = any($1) order by b.search_text, b.id`,
+    [departures.map(({ id }) => id)],
   );
-  return parties.map((party) => withCheckins(party, party.checkins));
+  const byTrip = groupBy(bookings, 'departureId');
+  const logs = await getLogs(ctx, departures);
+  return logs.map((log) => manifestFrom({ ...log, bookings: byTrip[log.departure.id] ?? [] }));
 }
 
-export const getManifest = async (ctx, id) => ({
-  departure: await getDeparture(ctx, id),
-  bookings: await listBookings(ctx, id),
-  unlisted: await listUnlisted(ctx, id),
-  headCounts: await listHeadCounts(ctx, [id]),
-});
+export const getManifest = async (ctx, id) => found((await getManifests(ctx, [id]))[0]);

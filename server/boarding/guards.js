@@ -1,0 +1,115 @@
+// What a change of plan must ask of the boat's log, and tell it, before that change is written.
+import sortBy from 'lodash/sortBy.js';
+import { stepsAshoreFor, whyNotChange } from '#domain/boarding/aboard.js';
+import { turnedBack } from '#domain/boarding/sailings.js';
+import { noLaterThan, startOfDay, toIso, wallClock } from '#domain/time.js';
+import { conflict } from '#server/http/refusals.js';
+import { listOpenSailings } from './sailings/queries.js';
+import { changeLoggedTrips } from './writing.js';
+
+export { listOpenSailings };
+
+// Not ctx.now: a check-in that began later may have had the company's lock first.
+const now = () => toIso(Date.now());
+
+const hasTurnedBack = (ctx, departure) =>
+  turnedBack(departure, wallClock(ctx.now, ctx.company.timeZone).date);
+
+export const atSeaMessage = ({ boatName }) =>
+  `${boatName} is at sea on this trip. Log Back ashore first.`;
+
+async function refuseAtSea(ctx, places) {
+  const open = await listOpenSailings(
+    ctx,
+    places.map(({ departureId }) => departureId),
+  );
+  const sailing = open.find((each) =>
+    places.some(
+      ({ departureId, boatId = each.boatId }) =>
+        departureId === each.departureId && boatId === each.boatId,
+    ),
+  );
+  if (!sailing) return;
+  const { departureId, boatId } = sailing;
+  throw conflict('at_sea', atSeaMessage(sailing), { departureId, boatId });
+}
+
+// Logged even for an empty boat, since check-ins from before may still be waiting on a device.
+const logSteps = (ctx, steps) =>
+  changeLoggedTrips(
+    ctx,
+    steps.map(({ departureId }) => departureId),
+    () =>
+      ctx.db.rows(
+        `with steps as (
+           insert into steps_ashore (company_id, member_id, departure_id, boat_id, booking_id,
+             still_aboard, stepped_at, boarding_from)
+           select $1, $2, * from json_to_recordset($3) as t("departureId" uuid, "boatId" uuid,
+             "bookingId" uuid, "stillAboard" integer, "steppedAt" timestamptz, "boardingFrom" timestamptz)
+           returning departure_id, boarding_from
+         )
+         update departures d set boarding_from = steps.boarding_from from steps
+         where d.id = steps.departure_id and steps.boarding_from is not null`,
+        [ctx.company.id, ctx.member.id, JSON.stringify(steps)],
+      ),
+  );
+
+async function logEveryoneOff(ctx, places) {
+  if (places.length === 0) return;
+  const steppedAt = now();
+  await logSteps(
+    ctx,
+    places.map((place) => ({ ...place, stillAboard: 0, steppedAt })),
+  );
+}
+
+/** `changes` are `{ booking, changed }`. Refuses any that would unseat people who are aboard. */
+export async function stepPartiesAshore(ctx, changes, { ashore, ashoreAt } = {}) {
+  const refusals = changes.flatMap(({ booking, changed }) => whyNotChange(booking, changed) ?? []);
+  if (refusals.length === 0) return;
+  const [{ code, message, guests }] = sortBy(refusals, (refusal) => refusal.code !== 'at_sea');
+  if (code === 'at_sea' || !ashore) throw conflict(code, message, { guests });
+
+  const at = noLaterThan(now(), ashoreAt);
+  const steps = changes.flatMap(({ booking, changed }) =>
+    stepsAshoreFor(booking, changed, at).map((step) => ({
+      ...step,
+      departureId: booking.departureId,
+    })),
+  );
+  await logSteps(ctx, steps);
+}
+
+export async function logTripsCancelled(ctx, departures) {
+  const places = departures.map((departure) => ({
+    departureId: departure.id,
+    boardingFrom: hasTurnedBack(ctx, departure) ? now() : null,
+  }));
+  await refuseAtSea(ctx, places);
+  await logEveryoneOff(ctx, places);
+}
+
+/** `moves` are `{ departure, date }`. Guests stay aboard through a mere delay. */
+export async function logTripsMoved(ctx, moves) {
+  await refuseAtSea(
+    ctx,
+    moves.map(({ departure }) => ({ departureId: departure.id })),
+  );
+  const places = moves
+    .filter(({ departure, date }) => date !== departure.date || hasTurnedBack(ctx, departure))
+    .map(({ departure, date }) => ({
+      departureId: departure.id,
+      boardingFrom: [now(), startOfDay(date, ctx.company.timeZone)].sort()[1],
+    }));
+  await logEveryoneOff(ctx, places);
+}
+
+/** For boats, each `{ departureId, boatId }`, that are reseated or taken off their trips. */
+export async function logBoatsEmptied(ctx, boats) {
+  const places = boats.map(({ departureId, boatId }) => ({ departureId, boatId }));
+  await refuseAtSea(ctx, places);
+  await logEveryoneOff(ctx, places);
+}
+
+/** After boats have joined or left: one may have a log already, or have been the last still to sail. */
+export const settleTrips = (ctx, departureIds) => changeLoggedTrips(ctx, departureIds, () => {});

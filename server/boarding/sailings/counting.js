@@ -1,0 +1,78 @@
+// Logging and correcting the legs of a sailing.
+import { randomUUID } from 'node:crypto';
+import { closeBefore, closeUncounted, takeBack } from '#domain/boarding/head-counts.js';
+import { unplannedSailing } from '#domain/boarding/problems.js';
+import { noLaterThan } from '#domain/time.js';
+import { findRecord, getRecord, insertRecord } from '#server/db/records.js';
+import { notifyOwners } from '#server/messages/notices/queries.js';
+import { raiseFlag } from '../flags/queries.js';
+import { changeLog } from '../writing.js';
+import { listOvertaken, markCounts } from './queries.js';
+
+async function changeTrip(ctx, id, write) {
+  const [manifest] = await changeLog(ctx, [id], ([before]) => write(before));
+  ctx.announce('departure', { id });
+  return manifest;
+}
+
+/** Whichever of two cast-offs reaches the server first, the later one closes the earlier. */
+async function changeCounts(ctx, { departureId, boatId }, write) {
+  const manifest = await changeTrip(ctx, departureId, write);
+  for (const overtaken of await listOvertaken(ctx, boatId)) {
+    await changeTrip(ctx, overtaken.departureId, (log) =>
+      markCounts(ctx, closeBefore(log, overtaken.next)),
+    );
+  }
+  return manifest;
+}
+
+async function tellIfUnplanned(ctx, manifest, sailing) {
+  const flag = unplannedSailing(sailing, manifest, ctx.company);
+  if (!flag) return;
+  const { departureId, boatId, boatName } = sailing;
+  await raiseFlag(ctx, departureId, boatId, flag);
+  await notifyOwners(ctx, {
+    title: `${boatName} has sailed`,
+    body: `${flag.detail}.`,
+    departureId,
+  });
+}
+
+export async function logCount(ctx, { id = randomUUID(), countedAt, ...count }) {
+  const earlier = await findRecord(ctx, 'head_counts', id);
+  if (earlier) {
+    ctx.status = 200;
+    return earlier;
+  }
+  const manifest = await changeCounts(ctx, count, () =>
+    insertRecord(ctx, 'head_counts', {
+      ...count,
+      id,
+      countedAt: noLaterThan(ctx.now, countedAt),
+      memberId: ctx.member.id,
+    }),
+  );
+  const begun = manifest.sailings.find((sailing) => sailing.id === id && sailing.out);
+  if (begun) await tellIfUnplanned(ctx, manifest, begun);
+  return getRecord(ctx, 'head_counts', id);
+}
+
+export async function takeBackLeg(ctx, sailingId, { leg, countIds, takenBackAt }) {
+  const mark = { takenBackAt: noLaterThan(ctx.now, takenBackAt), takenBackBy: ctx.member.name };
+  const allCounts = ({ sailings }) =>
+    sailings.map(({ counts }) => counts.map(({ id }) => id)).find((ids) => ids.includes(sailingId));
+  await changeCounts(ctx, await getRecord(ctx, 'head_counts', sailingId), (log) =>
+    markCounts(ctx, takeBack(log, { ...mark, leg, countIds: countIds ?? allCounts(log) ?? [] })),
+  );
+}
+
+export async function closeSailing(ctx, sailingId, { closedAt }) {
+  const closure = {
+    sailingId,
+    closedAt: noLaterThan(ctx.now, closedAt),
+    closedBy: ctx.member.name,
+  };
+  await changeCounts(ctx, await getRecord(ctx, 'head_counts', sailingId), (log) =>
+    markCounts(ctx, closeUncounted(log, closure)),
+  );
+}

@@ -1,0 +1,78 @@
+import keyBy from 'lodash/keyBy.js';
+import pick from 'lodash/pick.js';
+import uniq from 'lodash/uniq.js';
+import { manifestFrom } from '#domain/boarding/manifest.js';
+import { atSeaOn, listedAtSea, sailingsFrom } from '#domain/boarding/sailings.js';
+import { getDepartures } from '#server/departures/view.js';
+import { getLogs } from '../log.js';
+
+const logsOfTrips = async (ctx, ids) =>
+  ids.length ? getLogs(ctx, await getDepartures(ctx, ids)) : [];
+
+const tripIdsOf = (sailings) => uniq(sailings.map(({ departureId }) => departureId));
+
+/** Of those trips, or without any of the whole company. */
+export const listOpenSailings = ({ db, company }, departureIds = null) =>
+  db.rows(
+    `select s.id, s.departure_id, s.boat_id, b.name as boat_name, s.cast_off_at, s.due_at
+     from sailings s join boats b on b.id = s.boat_id
+     where s.company_id = $1 and s.back_at is null and ($2::uuid[] is null or s.departure_id = any($2))
+     order by s.cast_off_at`,
+    [company.id, departureIds],
+  );
+
+export async function listAtSea(ctx) {
+  const logs = await logsOfTrips(ctx, tripIdsOf(await listOpenSailings(ctx)));
+  const rows = logs.flatMap((log) => atSeaOn({ ...log, sailings: sailingsFrom(log) }));
+  return listedAtSea(rows, ctx.now);
+}
+
+/** One boat's `headCounts` and `sailings` on those trips. Each sailing names its trip. */
+export async function listLogbook(ctx, boatId, departureIds) {
+  const logs = await logsOfTrips(ctx, departureIds);
+  const own = (entries) => entries.filter((entry) => entry.boatId === boatId);
+  return {
+    headCounts: own(logs.flatMap(({ headCounts }) => headCounts)),
+    sailings: logs.flatMap((log) =>
+      own(manifestFrom({ ...log, bookings: [] }).sailings).map((sailing) => ({
+        ...sailing,
+        ...pick(log.departure, 'activityName', 'date', 'time'),
+      })),
+    ),
+  };
+}
+
+/** The latest that cast off `before` an instant, newest first, whatever became of their trips. */
+export async function listSailingsOfBoat(ctx, boatId, { before, limit }) {
+  const page = await ctx.db.rows(
+    `select id, departure_id from sailings where company_id = $1 and boat_id = $2 and cast_off_at < $3
+     order by cast_off_at desc limit $4`,
+    [ctx.company.id, boatId, before, limit],
+  );
+  const byId = keyBy((await listLogbook(ctx, boatId, tripIdsOf(page))).sailings, 'id');
+  return page.flatMap(({ id }) => byId[id] ?? []);
+}
+
+/** A boat's open sailings after which it has cast off again, each with that `next` cast-off. */
+export const listOvertaken = ({ db, company }, boatId) =>
+  db.rows(
+    `select s.departure_id, json_build_object('id', next.id, 'boatId', s.boat_id,
+       'countedAt', iso(next.cast_off_at)) as next
+     from sailings s cross join lateral (
+       select id, cast_off_at from sailings where boat_id = s.boat_id and cast_off_at > s.cast_off_at
+       order by cast_off_at limit 1
+     ) next
+     where s.company_id = $1 and s.back_at is null and s.boat_id = $2`,
+    [company.id, boatId],
+  );
+
+/** Saves what was taken back or closed. A count's figures never change. */
+export const markCounts = ({ db, company }, headCounts) =>
+  db.rows(
+    `update head_counts h set taken_back_at = t."takenBackAt", taken_back_by = t."takenBackBy",
+       closed_at = t."closedAt", closed_by = t."closedBy", next_cast_off_id = t."nextCastOffId"
+     from json_to_recordset($2) as t(id uuid, "takenBackAt" timestamptz, "takenBackBy" text,
+       "closedAt" timestamptz, "closedBy" text, "nextCastOffId" uuid)
+     where h.company_id = $1 and h.id = t.id`,
+    [company.id, JSON.stringify(headCounts)],
+  );
