@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boatSeats } from '#server/bookings/holds/replies.js';
 
 const id = z.guid();
 const instant = z.iso.datetime();
@@ -17,6 +18,7 @@ export const departureBoat = z
     captainId: id.nullable(),
     deckhandIds: z.array(id),
     outOfService: z.string().nullable(),
+    ...boatSeats,
     lastLeg: z.enum(['out', 'back']).nullable(),
   })
   .meta({ id: 'DepartureBoat' });
@@ -44,6 +46,7 @@ export const departure = z
     weatherFlag: z.boolean(),
     capacity: z.int(),
     seatsBooked: z.int(),
+    seatsHeld: z.int(),
     boats: z.array(departureBoat),
   })
   .meta({ id: 'Departure' });

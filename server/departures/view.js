@@ -1,6 +1,7 @@
 // A Departure as the API gives it.
 import { withTotals } from '#domain/bookings/seats.js';
 import { addDays, wallClock } from '#domain/time.js';
+import { BOAT_HOLDS } from '#server/bookings/holds/queries.js';
 import { found, invalid } from '#server/http/refusals.js';
 
 const MOST_LISTED = 8000;
@@ -15,13 +16,14 @@ const SELECT = `
         'boatId', b.id, 'name', b.name, 'active', s.capacity > 0, 'minCrew', b.min_crew,
         'capacity', s.capacity, 'seatsBooked', s.seats_booked,
         'captainId', crew.captains[1], 'deckhandIds', coalesce(crew.deckhands, '{}'),
-        'outOfService', (select reason from downtime_during(s.boat_id, s.during)
-          order by start_at, id limit 1),
+        'seatsHeld', s.seats_held, 'holds', ${BOAT_HOLDS}, 'seatsFree', seats.seats_free,
+        'guestsUnseated', seats.guests_unseated, 'outOfService', seats.out_of_service,
         'guestsAboard', s.guests_aboard, 'lastLeg', s.last_leg,
         'castOffAt', iso(s.cast_off_at), 'backAt', iso(s.back_at)
       ) order by b.name, b.id)
      from departure_boats s
      join boats b on b.id = s.boat_id
+     cross join lateral seats_of(s) seats
      cross join lateral (
        select array_agg(member_id) filter (where post = 'captain') as captains,
          array_agg(member_id order by member_id) filter (where post = 'deckhand') as deckhands
