@@ -1,30 +1,14 @@
-import sumBy from 'lodash/sumBy.js';
-import { holdsSeats, withTotals } from '#domain/bookings/seats.js';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { applyWrites } from '@/writes';
+import { draftOf, manifestOf } from '@/writes/manifest-draft';
+
+const lastViews = new WeakMap();
 
 /** A manifest as it will be once these queued writes have reached the server. */
-export function overlayManifest({ departure, bookings, unlisted, headCounts }, writes) {
-  const byId = (parties) => new Map(parties.map((party) => [party.id, party]));
-  const draft = {
-    departure,
-    bookings: byId(bookings),
-    unlisted: byId(unlisted),
-    headCounts: [...headCounts],
-    listOf: (id) => (draft.bookings.has(id) ? draft.bookings : draft.unlisted),
-  };
-  applyWrites('manifest', draft, writes);
-
-  const seated = [...draft.bookings.values()].filter(holdsSeats);
-  const boats = departure.boats.map((boat) => ({
-    ...boat,
-    seatsBooked: sumBy(seated, (booking) =>
-      booking.boatId === boat.boatId ? booking.partySize : 0,
-    ),
-  }));
-  return {
-    departure: withTotals({ ...departure, boats }),
-    bookings: [...draft.bookings.values()],
-    unlisted: [...draft.unlisted.values()].filter((party) => party.guestsAboard > 0),
-    headCounts: draft.headCounts,
-  };
+export function overlayManifest(manifest, writes) {
+  const predicted = manifestOf(applyWrites('manifest', draftOf(manifest), writes));
+  // Parties that did not change stay the same objects, so that their rows are not drawn again.
+  const view = replaceEqualDeep(lastViews.get(manifest) ?? manifest, predicted);
+  lastViews.set(manifest, view);
+  return view;
 }

@@ -1,22 +1,21 @@
 // Boarding on a device: from a scanned code to a verdict and a queued check-in.
 import min from 'lodash/min.js';
-import sortBy from 'lodash/sortBy.js';
-import { typedTicketCode } from '#domain/bookings/search.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { chooseTicket, codeMatcher, isUsableCode } from '#domain/boarding/tickets.js';
 import { judgeScan } from '#domain/boarding/verdict.js';
+import { cleanCode } from '#domain/codes.js';
+import { wallClock } from '#domain/time.js';
 import { overlaid } from '@/offline/overlaid';
 import * as boarding from './boarding';
+import { createBoardingLog } from './boarding-log';
 import * as departures from './departures';
 
-export function createScanner(device) {
-  const workspace = () => device.state.getState().workspace;
-  const identity = () => device.state.getState().identity;
+const EMPTY_LOG = { unlisted: [], pastCheckins: [], stepsAshore: [], headCounts: [] };
 
-  /** Freshest first, since a party that has moved may still be on an older list. */
-  function cachedManifests() {
-    const { cache, view } = workspace();
-    const reads = cache.alwaysCached().filter((read) => read.departureId && cache.answerTo(read));
-    return sortBy(reads, (read) => -cache.answerTo(read).askedAt).map(view);
-  }
+export function createScanner(device) {
+  const log = createBoardingLog(device);
+  const workspace = () => device.state.getState().workspace;
+  const timeZone = () => device.state.getState().identity.company.timeZone;
 
   function oldestList() {
     const { cache } = workspace();
@@ -27,71 +26,58 @@ export function createScanner(device) {
     return min(lists.map((read) => cache.answerTo(read)?.fetchedAt));
   }
 
-  function findCached(code) {
-    for (const { departure, bookings } of cachedManifests()) {
-      const booking = bookings.find(({ ticketCode }) => ticketCode === code);
-      if (booking) return { booking, departure };
-    }
+  function findCached(text) {
+    const manifests = log.cachedManifests();
+    const find = (matches) =>
+      manifests.flatMap(({ departure, bookings }) =>
+        bookings.filter(matches).map((booking) => ({ booking, departure })),
+      );
+    // Nearly every scan is of a ticket, which is found without reading each reference.
+    const code = cleanCode(text);
+    const tickets = find(({ ticketCode }) => ticketCode === code);
+    return uniqBy(tickets.length ? tickets : find(codeMatcher(text)), 'booking.id');
   }
 
-  async function askServer(code) {
+  /** Its manifest is not cached, but this device may already have a check-in of it waiting. */
+  function withQueue({ booking, departure }) {
+    const body = { departure, bookings: [booking], ...EMPTY_LOG };
+    const { writes } = workspace().queue.state.getState();
+    const { bookings } = overlaid(departures.manifest(departure.id), { body }, writes);
+    return bookings
+      .filter(({ id }) => id === booking.id)
+      .map((own) => ({ departure, booking: own }));
+  }
+
+  async function findTicket(text, target) {
+    if (!isUsableCode(text)) return {};
+    const scan = { text, target, today: wallClock(device.now(), timeZone()).date };
+    const cached = findCached(text);
+    if (cached.length) return chooseTicket(cached, scan);
     try {
-      const { booking, departure } = await device.send(boarding.lookUpTicket(code));
-      const body = { departure, bookings: [booking], unlisted: [], headCounts: [] };
-      const { writes } = workspace().queue.state.getState();
-      const { bookings } = overlaid(departures.manifest(departure.id), { body }, writes);
-      return { departure, booking: bookings.find(({ id }) => id === booking.id) };
+      return chooseTicket((await device.send(boarding.findTickets(text))).flatMap(withQueue), scan);
     } catch (error) {
       return error.isFinal ? {} : { unanswered: true, listedAt: oldestList() };
     }
   }
 
-  /** Says how many of a party are aboard in all. None undoes its check-ins. */
-  async function setAboard(party, guests, at = device.now()) {
-    const { queue } = workspace();
-    const tooHigh = party.checkins.filter((checkin) => checkin.guests > guests);
-    // A lower count corrects the first check-in that was too high, and keeps its time.
-    const corrected = guests > 0 ? tooHigh.shift() : undefined;
-    const { id: bookingId, departureId, boatId, guestName } = party;
-    const subject = { bookingId, departureId, guestName };
-    if (guests > 0) {
-      const { member } = identity();
-      const args = {
-        ...subject,
-        id: device.newId(),
-        boatId,
-        guests,
-        checkedInAt: corrected?.checkedInAt ?? at,
-        topUp: party.guestsAboard > 0,
-        replaces: corrected?.id,
-        memberId: member.id,
-        memberName: member.name,
-      };
-      await queue.add({ kind: 'checkIn', args });
-    }
-    for (const { id } of tooHigh)
-      await queue.add({ kind: 'undoCheckIn', args: { ...subject, checkinId: id } });
-  }
-
   /** The verdict is given at once; `stored` settles when a green's check-in is in the queue. */
   function admit(ticket, target) {
     const at = device.now();
-    const verdict = judgeScan({ ...ticket, at, target, timeZone: identity().company.timeZone });
+    const verdict = judgeScan({ ...ticket, at, target, timeZone: timeZone() });
     const stored =
       verdict.result === 'green'
-        ? setAboard(ticket.booking, ticket.booking.partySize, at)
+        ? log.setAboard(ticket.booking, ticket.booking.partySize)
         : Promise.resolve();
     return { ...ticket, ...verdict, at, stored };
   }
 
   return {
-    cachedManifests,
-    setAboard,
+    ...log,
     admit,
-    /** Only a well-formed code that is not cached asks the server. */
+    /** Only a code that is not cached asks the server. `code` is given if it could be linked. */
     async scan(text, target) {
-      const code = typedTicketCode(text);
-      return admit(code ? (findCached(code) ?? (await askServer(code))) : {}, target);
+      const outcome = admit(await findTicket(text, target), target);
+      return isUsableCode(text) ? { ...outcome, code: text } : outcome;
     },
   };
 }

@@ -1,6 +1,3 @@
-import pick from 'lodash/pick.js';
-import unionBy from 'lodash/unionBy.js';
-import { withCheckins } from '#domain/boarding/aboard.js';
 import { count } from '#domain/words.js';
 
 /**
@@ -12,27 +9,13 @@ export const checkIn = {
     call: 'POST /checkins',
     body: { ...body, admitted: true },
   }),
-
   invalidates: ({ departureId }) => [{ topic: 'booking', departureId }],
-
+  subjects: ({ bookingId }) => [bookingId],
   described: ({ guestName, guests }) => `Check in ${guestName}, ${count(guests, 'guest')}`,
-
   applied: {
-    manifest(draft, args) {
-      if (args.checkedInAt < draft.departure.boardingFrom) return;
-      const { bookingId: id, departureId, boatId, guestName, guests } = args;
-      const parties = draft.listOf(id);
-      const party = parties.get(id) ?? {
-        id,
-        departureId,
-        boatId,
-        guestName,
-        partySize: guests,
-        checkins: [],
-      };
-      const others = party.checkins.filter((checkin) => checkin.id !== args.replaces);
-      const checkin = pick(args, 'id', 'guests', 'checkedInAt', 'memberId', 'memberName');
-      parties.set(id, withCheckins(party, unionBy(others, [checkin], 'id')));
+    manifest(draft, { departureId, topUp, replaces, ...checkin }) {
+      draft.checkins.delete(replaces);
+      if (!draft.checkins.has(checkin.id)) draft.checkins.set(checkin.id, checkin);
     },
   },
 };

@@ -1,16 +1,23 @@
-import { LEG_NAMES } from '#domain/boarding/manifest-text.js';
+import { addCount, closeBefore } from '#domain/boarding/head-counts.js';
+import { LEG_NAMES } from '#domain/boarding/sailings.js';
+import { countChange, setCounts } from './count-changes';
 
-/** Takes `{ departureId, boatId, boatName, memberName, leg, guests, crew, countedAt }`. */
+/** Also takes `{ id, leg, guests, crew, countedAt, corrects, memberName }`. */
 export const countHeads = {
-  request: ({ departureId, boatId, leg, guests, crew, countedAt }) => ({
+  ...countChange,
+  request: ({ departureId, boatId, id, leg, guests, crew, countedAt, corrects }) => ({
     call: `POST /departures/${departureId}/boats/${boatId}/head-counts`,
-    body: { leg, guests, crew, countedAt },
+    body: { id, leg, guests, crew, countedAt, corrects },
   }),
-  invalidates: ({ departureId }) => [{ topic: 'departure', departureId }],
-  described: ({ leg, boatName }) => `${LEG_NAMES[leg]}: ${boatName}`,
+  described: ({ leg, boatName, corrects }) =>
+    `${LEG_NAMES[leg]}${corrects ? ', recounted' : ''}: ${boatName}`,
   applied: {
-    manifest(draft, { boatName, ...headCount }, { state }) {
-      draft.headCounts.push({ ...headCount, pending: state === 'waiting' });
+    manifest(draft, args, write) {
+      const { timeZone, otherTripIds, ...fields } = args;
+      const count = { id: write.id, ...fields, pending: write.state === 'waiting' };
+      const change = (headCounts) => setCounts(draft, headCounts, args, count.countedAt);
+      if (count.departureId === draft.departure.id) change(addCount(draft, count));
+      if (otherTripIds?.includes(draft.departure.id)) change(closeBefore(draft, count));
     },
   },
 };

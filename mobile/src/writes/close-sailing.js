@@ -1,0 +1,15 @@
+import { closeUncounted } from '#domain/boarding/head-counts.js';
+import { countChange, setCounts } from './count-changes';
+
+/** Also takes `{ sailingId, closedAt, closedBy }`. */
+export const closeSailing = {
+  ...countChange,
+  request: ({ sailingId, closedAt }) => ({
+    call: `POST /sailings/${sailingId}/close`,
+    body: { closedAt },
+  }),
+  described: ({ boatName }) => `Return not counted: ${boatName}`,
+  applied: {
+    manifest: (draft, args) => setCounts(draft, closeUncounted(draft, args), args, args.closedAt),
+  },
+};
