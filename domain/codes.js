@@ -19,3 +19,12 @@ export const cleanCode = (typed) =>
 export const isTicketCode = (code) => TICKET_CODE.test(code);
 
 export const groupedCode = (code) => code.match(/.{1,4}/g).join('-');
+
+/** A ticket code made from the random bits of a UUID that is used for nothing else. */
+export function ticketCodeFrom(uuid) {
+  const base = CODE_ALPHABET.length;
+  const digits = BigInt(`0x1${uuid.replace(/-/g, '')}`).toString(base);
+  return [...digits.slice(-TICKET_CODE_LENGTH)]
+    .map((digit) => CODE_ALPHABET[parseInt(digit, base)])
+    .join('');
+}

@@ -1,6 +1,8 @@
 // A party that fits no single boat is several bookings, which share a `partyId`.
 import sumBy from 'lodash/sumBy.js';
-import { detailsOf } from './details.js';
+import { detailsOf, isWalkUp } from './details.js';
+import { nationalNumber } from './phones.js';
+import { fold } from './search.js';
 
 export const partyKey = (booking) => booking.partyId ?? booking.id;
 
@@ -47,3 +49,14 @@ export const wholeParty = (parts) => ({
   infants: sumBy(parts, (part) => part.infants ?? 0),
   guestNames: parts.flatMap((part) => part.guestNames ?? []),
 });
+
+const nameOf = ({ guestName }) => fold(guestName).trim().split(' ').sort().join(' ');
+const contactsOf = ({ guestEmail, guestPhone }) =>
+  [guestEmail, guestPhone && nationalNumber(guestPhone)].filter(Boolean);
+
+/** The same name, with an email or a phone in common or with neither having any. */
+export function isSameGuest(one, other) {
+  if (isWalkUp(one) || nameOf(one) !== nameOf(other)) return false;
+  const [ours, theirs] = [contactsOf(one), contactsOf(other)];
+  return ours.length + theirs.length === 0 || ours.some((contact) => theirs.includes(contact));
+}

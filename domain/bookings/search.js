@@ -3,6 +3,8 @@ import { cleanCode, isTicketCode, withoutInvisibles } from '../codes.js';
 import { DETAILS } from './details.js';
 import { nationalNumber, phoneDigits, withPlainDigits } from './phones.js';
 
+export const MOST_FOUND = 50;
+
 const PHONE = /^[\d\s+()./\u2010-\u2015-]+$/;
 const MAIL_DOMAIN = /@\S+/;
 const HEBREW_MARKS = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g;

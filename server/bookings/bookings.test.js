@@ -58,7 +58,7 @@ test('a party moved to another departure keeps its ticket, gets it again and boa
   const [from, to] = [await owner.addTrip(), await owner.addTrip({ time: '14:00' })];
   const booking = await owner.book(from, 3, { guestEmail: 'ana@example.com' });
   await owner.call('POST /checkins', { bookingId: booking.id });
-  expect((await edit(booking, { departureId: to.id })).body).toMatchObject({
+  expect((await edit(booking, { departureId: to.id, ashore: true })).body).toMatchObject({
     ticketCode: booking.ticketCode,
     boatId: to.boats[0].boatId,
     checkedInAt: null,

@@ -8,10 +8,10 @@ import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import { edited } from '#domain/bookings/booking.js';
 import { tripName } from '#domain/words.js';
-import { undoCheckinsOf } from '#server/boarding/checkins/queries.js';
+import { stepPartiesAshore } from '#server/boarding/guards.js';
 import { getRecords } from '#server/db/records.js';
 import { found } from '#server/http/refusals.js';
-import { mailBookings } from '#server/messages/queries.js';
+import { mailBookings } from '#server/messages/telling.js';
 import { EDITABLE, insertHistory, updateBookings } from './queries.js';
 import { getBookings } from './view.js';
 
@@ -69,8 +69,7 @@ export async function changeBookings(ctx, wanted, options = {}) {
     .filter(({ changes }) => Object.keys(changes).length);
   if (edits.length === 0) return;
 
-  for (const { booking, changes } of edits)
-    if (changes.departureId) await undoCheckinsOf(ctx, booking);
+  await stepPartiesAshore(ctx, edits, options);
   await updateBookings(ctx, map(edits, 'changed'));
   await recordHistory(ctx, edits);
 

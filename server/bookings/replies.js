@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import mapValues from 'lodash/mapValues.js';
 import { DETAILS } from '#domain/bookings/details.js';
+import { partyLog } from '#server/boarding/shapes.js';
 
 const id = z.guid();
 const instant = z.iso.datetime();
@@ -25,9 +26,7 @@ export const booking = z
     noShow: z.boolean(),
     lastReminderAt: instant.nullable(),
     ...mapValues(DETAILS, typeOf),
-    guestsAboard: z.int(),
-    checkedInAt: instant.nullable(),
-    checkedInBy: id.nullable(),
+    ...partyLog,
   })
   .meta({ id: 'Booking' });
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import DataLoader from 'dataloader';
-import { withCheckins } from '#domain/boarding/aboard.js';
 import { freshBooking } from '#domain/bookings/booking.js';
 import { TICKET_CODE_LENGTH } from '#domain/codes.js';
 import { noLaterThan } from '#domain/time.js';
 import { randomCode } from '#server/accounts/secrets.js';
+import { withPartyLog } from '#server/boarding/log.js';
 import { insertRows, toRow } from './queries.js';
 
 /** Bookings that arrive together share one statement, and so one wait for the disk. */
@@ -42,5 +42,5 @@ export async function insertBookings({ db, company, member, deps, now }, wanted,
   const saved = canShareStatement
     ? [await deps.bookingBatches.load(rows[0])]
     : await insertRows({ db, mailer: deps.mailer }, rows, options);
-  return bookings.map((booking, index) => (saved[index] ? withCheckins(booking, []) : undefined));
+  return bookings.map((booking, index) => (saved[index] ? withPartyLog(booking) : undefined));
 }

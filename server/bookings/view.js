@@ -1,28 +1,20 @@
 // A Booking as the API gives it.
 import snakeCase from 'lodash/snakeCase.js';
-import { withCheckins } from '#domain/boarding/aboard.js';
 import { BOOKING_FIELDS } from '#domain/bookings/booking.js';
+import { PARTY_LOG, withPartyLog } from '#server/boarding/log.js';
 import { found } from '#server/http/refusals.js';
 
 export const BOOKING_COLUMNS = BOOKING_FIELDS.map((field) => `b.${snakeCase(field)}`).join(', ');
 
-/** The check-ins `c` that stand on a departure `d`, and how they are listed. */
-export const ACTIVE_CHECKINS = `checkins c
-  where c.departure_id = d.id and not c.undone and c.checked_in_at >= d.boarding_from`;
-export const CHECKIN_LIST = `json_agg(json_build_object('id', c.id, 'guests', c.guests,
-  'checkedInAt', iso(c.checked_in_at), 'memberId', c.member_id,
-  'memberName', (select name from members where id = c.member_id)))`;
-
 // The company is checked on the departure, or the planner reads the index of all its bookings.
 const SELECT = `
-  select ${BOOKING_COLUMNS},
-    (select ${CHECKIN_LIST} from ${ACTIVE_CHECKINS} and c.booking_id = b.id) as checkins
+  select ${BOOKING_COLUMNS}, ${PARTY_LOG}
   from bookings b join departures d on d.id = b.departure_id
   where d.company_id = $1`;
 
 async function selectBookings({ db, company }, rest, value) {
   const rows = await db.rows(`${SELECT} and ${rest}`, [company.id, value]);
-  return rows.map((booking) => withCheckins(booking, booking.checkins));
+  return rows.map(withPartyLog);
 }
 
 export const findBooking = async (ctx, id) => (await selectBookings(ctx, 'b.id = $2', id))[0];

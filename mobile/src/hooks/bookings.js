@@ -1,13 +1,25 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import pick from 'lodash/pick.js';
+import unionBy from 'lodash/unionBy.js';
 import { useEffect, useState } from 'react';
-import { boatOn, freeSeats } from '#domain/bookings/seats.js';
+import { guestsOn, whyNotChange } from '#domain/boarding/aboard.js';
+import { WALK_UP } from '#domain/bookings/details.js';
+import { drawOnHolds, ownHolds } from '#domain/bookings/holds.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import * as bookings from '@/services/bookings';
-import { submit, useRead, useWrites } from './behaviours';
+import * as departures from '@/services/departures';
+import { queued, submit, useRead, useWrites } from './behaviours';
+import { setAboard } from './boarding';
+import { askIfAshore, askIfPrivate, BOAT_FULL, requireSeats, whoIsAboard } from './booking-checks';
 import { device, useWorkspace } from './device';
 
-const BOAT_FULL = 'Boat full — choose another boat';
 const TYPING_PAUSE_MS = 150;
+
+const workspace = () => device.state.getState().workspace;
+const thisDevice = () => ({
+  deviceId: device.state.getState().identity.deviceId,
+  newId: device.newId,
+});
 
 export function useGuestSearch(typed) {
   const [settled, setSettled] = useState('');
@@ -22,62 +34,128 @@ export function useGuestSearch(typed) {
 }
 
 export const useHistory = (booking) => useRead(bookings.history(booking));
+export const useSuggestions = () => useRead(bookings.suggestions()).data;
 
-/** The refused write that would have made this booking. */
-export const useRefusedBooking = (bookingId) =>
-  useWrites().find(
-    (write) => write.refusal && write.args.parts?.some(({ id }) => id === bookingId),
+/** Asks the server which trip a booking is on, if `wanted`. */
+export const useTripIdOf = (id, wanted) =>
+  useRead(bookings.parts(id), { enabled: wanted }).data?.find((part) => part.id === id)
+    ?.departureId;
+
+export const isOnServer = ({ ticketCode, promised, refusal }) =>
+  Boolean(ticketCode) && !promised && !refusal;
+
+/** The rest of a split party, each with its `departure` and `boatName`. Other trips need signal. */
+export function useOtherParts(booking, { departure, bookings: listed }) {
+  const known = useRead(bookings.parts(booking.id), {
+    enabled: isOnServer(booking) && Boolean(booking.partyId),
+  });
+  if (!booking.partyId) return [];
+  const here = listed
+    .filter(({ partyId }) => partyId === booking.partyId)
+    .map((part) => ({ ...part, departure, boatName: boatOn(departure, part.boatId)?.name }));
+  const elsewhere = (known.data ?? []).filter(({ departureId }) => departureId !== departure.id);
+  return unionBy(here, elsewhere, 'id').filter(({ id }) => id !== booking.id);
+}
+
+const refusedWriteOf = (writes, bookingId) =>
+  writes.find(
+    ({ kind, args, refusal }) =>
+      kind === 'book' && refusal && args.parts.some(({ id }) => id === bookingId),
   );
 
-export const editBooking = (booking, edits) =>
-  submit({ kind: 'editBooking', args: { booking, edits } });
-export const setNoShow = (booking, noShow) => submit({ kind: 'noShow', args: { booking, noShow } });
-export const releaseSeats = (booking) => submit({ kind: 'releaseSeats', args: { booking } });
+/** The refused write that would have made this booking. */
+export const useRefusedBooking = (bookingId) => refusedWriteOf(useWrites(), bookingId);
 
-/** Spares a wait, and with no signal a promise that cannot be kept. The server has the last word. */
-export function requireSeats(departure, boatId, seats) {
-  const boat = boatOn(departure, boatId);
-  if (seats > 0 && !(boat && freeSeats(boat) >= seats)) throw new Error(BOAT_FULL);
+const errorFrom = (refusal) =>
+  Object.assign(new Error(), refusal, refusal.code === 'boat_full' && { message: BOAT_FULL });
+
+export const setNoShow = queued(bookings.setNoShow);
+export const releaseSeats = queued(bookings.releaseSeats);
+
+/**
+ * Changes a booking, or several parts of one party; each change is `{ booking, edits, to? }`. Guests
+ * aboard are asked about first. Gives the write's state, or null if the person went back.
+ */
+export async function editBookings(changes, aboard = whoIsAboard(changes)) {
+  if (aboard && !(await askIfAshore(aboard))) return null;
+  // The server may yet refuse a booking that is waiting, and its edits with it, but not a check-in.
+  for (const { booking, edits } of changes.filter((one) => !isOnServer(one.booking))) {
+    const leaving = whyNotChange(booking, { ...booking, ...edits })?.guests;
+    if (leaving) await setAboard(booking, booking.guestsAboard - leaving);
+  }
+  const steppedOff = aboard && { ashore: true, ashoreAt: device.now() };
+  const { id, state, refusal } = await submit(
+    bookings.edit(changes.map((one) => ({ ...one, edits: { ...one.edits, ...steppedOff } }))),
+  );
+  if (!refusal) return state;
+  await workspace().queue.remove(id);
+  // Another device boarded them a moment ago.
+  if (refusal.code === 'guests_aboard') return editBookings(changes, refusal);
+  throw errorFrom(refusal);
 }
 
 /**
- * For a form that makes one queued write. Each try takes the place of the last, as the first does
- * of `refused`, a write that is being put right. A refusal is thrown, for the form to show.
+ * For a form that makes one booking. Each try takes the place of the last, as the first does of
+ * `earlier`: a refused write, or just its `args`. A refusal is thrown, for the form to show.
  */
-export function useBookingWrite(refused) {
+export function useBookingWrite(earlier) {
   const { queue } = useWorkspace();
-  const [writeId] = useState(() => refused?.id ?? device.newId());
-
-  async function attempt(draft) {
-    const { refusal, state } = await submit(draft, writeId);
-    if (!refusal) return state;
-    const message = refusal.code === 'boat_full' ? BOAT_FULL : refusal.message;
-    throw Object.assign(new Error(message), { code: refusal.code, limit: 'bookings' });
-  }
+  const [writeId] = useState(() => earlier?.id ?? device.newId());
+  const lastTry = () => (queue.find(writeId) ?? earlier)?.args;
 
   return {
-    edit: (booking, edits) => attempt({ kind: 'editBooking', args: { booking, edits } }),
-
-    book(departure, guest, seats) {
-      for (const { boatId, partySize } of seats) requireSeats(departure, boatId, partySize);
-      // Ids are kept, so that a party that has boarded stays checked in.
-      const earlier = queue.find(writeId)?.args;
-      const parts = seats.map((part, index) => ({
+    /** Gives the write. Ids and tickets are kept, so that a party that has boarded stays aboard. */
+    async book(departure, guest, wanted) {
+      const seats = wanted.map((part, index) => ({
         ...part,
-        id: earlier?.parts[index]?.id ?? device.newId(),
+        ...pick(lastTry()?.parts[index], 'id', 'ticketCode'),
       }));
-      return attempt({
-        kind: 'book',
-        args: {
-          departure: pick(departure, 'id', 'activityName', 'date', 'time'),
-          guest,
-          parts,
-          createdAt: earlier?.createdAt ?? device.now(),
-        },
-      });
+      for (const part of seats) {
+        const boarded = viewBooking(departure.id, part.id);
+        const partySize = part.partySize - (boarded ? guestsOn(boarded, part.boatId) : 0);
+        requireSeats(departure, { ...part, partySize, ...thisDevice() });
+      }
+      const createdAt = lastTry()?.createdAt ?? device.now();
+      const draft = bookings.book({ departure, guest, seats, createdAt }, thisDevice());
+      const write = await submit(draft, writeId);
+      if (write.refusal) throw errorFrom(write.refusal);
+      return { ...write, ...draft };
     },
 
     /** Leaving the form dismisses a refusal that was seen in it, but not one that came before. */
-    discard: () => !refused && queue.find(writeId)?.refusal && queue.remove(writeId),
+    discard: () => !earlier?.id && queue.find(writeId)?.refusal && queue.remove(writeId),
   };
+}
+
+/** A booking as this device's manifest shows it just now. */
+export const viewBooking = (departureId, id) =>
+  workspace()
+    .view(departures.manifest(departureId))
+    ?.bookings.find((booking) => booking.id === id);
+
+/**
+ * Books an unnamed party without waiting for the server. Gives it as the manifest shows it, or null
+ * if the person thought better of adding it to a private trip.
+ */
+export async function bookWalkUp(departure, boatId, partySize) {
+  const seats = [{ boatId, partySize }];
+  requireSeats(departure, { ...seats[0], ...thisDevice() });
+  if (!(await askIfPrivate(departure))) return null;
+
+  const guest = { guestName: WALK_UP, partySize };
+  const draft = bookings.book({ departure, guest, seats, createdAt: device.now() }, thisDevice());
+  await workspace().queue.add(draft);
+
+  const own = ownHolds(boatOn(departure, boatId), thisDevice().deviceId);
+  const draws = own.length ? drawOnHolds(own, own[0], partySize) : [];
+  return {
+    ...viewBooking(departure.id, draft.args.parts[0].id),
+    drawn: draws.map((draw, index) => ({ hold: own[index], seats: draw.seats })),
+  };
+}
+
+export function undoWalkUp(party) {
+  const { queue } = workspace();
+  const refused = refusedWriteOf(queue.state.getState().writes, party.id);
+  return refused ? queue.remove(refused.id) : queue.add(bookings.withdraw(party));
 }

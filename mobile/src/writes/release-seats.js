@@ -4,6 +4,7 @@ import { editBooking } from './edit-booking';
 export const releaseSeats = {
   request: ({ booking }) => ({ call: `POST /bookings/${booking.id}/release` }),
   invalidates: editBooking.invalidates,
+  subjects: editBooking.subjects,
   described: ({ booking }) => `Release the seats of ${booking.guestName}`,
   applied: {
     manifest: (draft, { booking }, write) =>

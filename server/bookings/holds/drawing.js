@@ -1,6 +1,6 @@
 // Bookings that name a hold.
 import sumBy from 'lodash/sumBy.js';
-import { drawOnHolds } from '#domain/bookings/holds.js';
+import { drawOnHolds, underHold } from '#domain/bookings/holds.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { findRecord } from '#server/db/records.js';
 import { getDeparture } from '#server/departures/view.js';
@@ -29,10 +29,8 @@ export async function withHold(ctx, booking) {
   if (hold.departureId !== booking.departureId || !boatIds.includes(booking.boatId))
     throw invalid({ holdId: 'That hold is on another boat or trip' });
   return {
-    ...booking,
+    ...underHold(booking, hold),
     hold,
-    boatId: hold.boatId,
-    source: booking.source ?? (hold.deviceId ? null : hold.label),
     promised:
       Boolean(hold.deviceId) &&
       (Boolean(booking.ticketCode) || booking.partySize <= hold.seats - hold.seatsTaken),

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { canKeepSeats } from '#domain/bookings/holds.js';
 import { holdRelease, newHold, newHoldSeries } from '#domain/bookings/schemas.js';
 import { isOpen, sameBoatOrSuggested } from '#domain/bookings/seats.js';
 import { isOwner } from '#domain/crew/roster.js';
 import { LIMITS } from '#domain/fields.js';
-import { addDays, addMinutes, KEPT_DAYS } from '#domain/time.js';
+import { addDays, addMinutes } from '#domain/time.js';
 import { requirePlan } from '#server/accounts/plan/allowance.js';
 import { getDeparture, selectDepartures, today } from '#server/departures/view.js';
 import { forbidden, found, invalid } from '#server/http/refusals.js';
@@ -64,7 +65,7 @@ export const routes = [
       }
       const departure = await getDeparture(ctx, wanted.departureId);
       await requirePlan(ctx, 'holds');
-      if (forDevice && departure.date >= addDays(today(ctx), KEPT_DAYS.manifests))
+      if (forDevice && !canKeepSeats(departure, today(ctx)))
         throw invalid({ departureId: 'A device can hold seats only for today and tomorrow' });
 
       const deviceId = forDevice ? ctx.deviceId : null;

@@ -1,6 +1,6 @@
+import { MOST_FOUND } from '#domain/bookings/search.js';
 import { BOOKING_COLUMNS } from '../view.js';
 
-const MOST_FOUND = 50;
 const RECENT = 10_000;
 
 // The index works on runs of three letters or digits; without one it would read every booking.
