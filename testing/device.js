@@ -2,11 +2,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
 import { createDevice } from '@/offline/device';
 import * as departures from '@/services/departures';
 import { createScanner } from '@/services/scanner';
-import { alwaysCached } from '@/services/always-cached';
+import { cachePolicy } from '@/services/cache-policy';
 import { writeKinds } from '@/writes';
+import { PASSWORD } from './company.js';
 
 export const requestOf = writeKinds.request;
 
@@ -18,32 +20,48 @@ export const hang = (_url, { signal }) =>
 
 export const noSignal = () => Promise.reject(new TypeError('Network request failed'));
 
+/** The calls that a device's request makes, alone or as a batch, such as `GET /boats`. */
+export function callsIn(url, { method, body }) {
+  const { pathname } = new URL(url);
+  if (pathname === '/read-batches') return JSON.parse(body).reads.map(({ path }) => `GET ${path}`);
+  if (pathname === '/write-batches') return JSON.parse(body).writes.map(({ call }) => call);
+  return [`${method} ${pathname}`];
+}
+
+export const isWrite = (url, request) => !callsIn(url, request)[0].startsWith('GET');
+
 export async function until(condition, what, seconds = 30) {
   for (const deadline = Date.now() + seconds * 1000; !(await condition()); await sleep(5))
     if (Date.now() > deadline) throw new Error(`Gave up waiting until ${what}.`);
 }
 
 /**
- * A signed-in device. `fetch`, `skew` and `storageFull` can be changed as it runs, and `rows` is its
- * storage, which alone outlives a `restart`.
+ * A signed-in device. `fetch`, `skew` and `quota` can be changed as it runs. `rows` is its storage,
+ * which holds `quota` characters and alone outlives a `restart`.
  */
-export async function openDevice({ url, token, member, company }, { rows, ...setup } = {}) {
+export async function openDevice({ url, token, ...person }, { rows, ...setup } = {}) {
   let life;
   const self = {
     rows:
       rows ??
       new Map([
         ['token', token],
-        ['identity', JSON.stringify({ member, company })],
+        ['identity', JSON.stringify(pick(person, 'member', 'company', 'server', 'deviceId'))],
       ]),
     fetch: setup.fetch ?? fetch,
     skew: 0,
-    storageFull: false,
+    quota: setup.quota ?? Infinity,
 
     workspace: () => self.device.state.getState().workspace,
     writes: () => self.workspace().queue.state.getState().writes,
     manifest: (trip) => self.workspace().view(departures.manifest(trip.id)),
     enqueue: (draft, id) => self.workspace().queue.add(draft, id),
+
+    signIn: ({ member }) =>
+      self.device.enter({
+        call: 'POST /auth/login',
+        body: { email: member.email, password: PASSWORD },
+      }),
 
     edit: (booking, edits) => self.enqueue({ kind: 'editBooking', args: { booking, edits } }),
 
@@ -97,9 +115,11 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
         };
       const storage = {
         getItem: alive((key) => self.rows.get(key) ?? null),
-        setItem: alive((key, value) =>
-          self.storageFull ? Promise.reject(new Error('Disk full')) : self.rows.set(key, value),
-        ),
+        setItem: alive((key, value) => {
+          const used = () => sumBy([...new Map(self.rows).set(key, value).values()], 'length');
+          if (self.quota < Infinity && used() > self.quota) throw new Error('Disk full');
+          self.rows.set(key, value);
+        }),
         removeItem: alive((key) => self.rows.delete(key)),
         getAllKeys: alive(() => [...self.rows.keys()]),
         multiGet: alive((keys) => keys.map((key) => [key, self.rows.get(key)])),
@@ -109,7 +129,7 @@ export async function openDevice({ url, token, member, company }, { rows, ...set
         storage,
         tokenStore: storage,
         newId: randomUUID,
-        alwaysCached,
+        policy: cachePolicy,
         writeKinds,
         clock: () => Date.now() + self.skew,
         ...setup,

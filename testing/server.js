@@ -27,7 +27,7 @@ export async function emptyDatabase() {
 export async function testServer(settings = {}, replacements = {}) {
   const database = settings.DATABASE_URL || settings.DATA_DIR ? {} : await emptyDatabase();
   const server = await startServer(
-    readSettings({ PORT: 0, LOG_LEVEL: 'error', ...database, ...settings }),
+    readSettings({ PORT: 0, LOG_LEVEL: 'error', SIGNUP: 'open', ...database, ...settings }),
     replacements,
   );
   running.push(server);

@@ -29,6 +29,8 @@ export async function requireAccess(route, { member }, { limits }) {
   if (route.access !== 'member' && !isOwner(member)) throw forbidden();
 }
 
+const inFairShare = ({ deps, company }, lane, work) => deps.limits.share(company.id, lane, work);
+
 const answerWith = (ctx, work) => async (db) => {
   ctx.db = db;
   const reply = await work(ctx);
@@ -40,18 +42,22 @@ const answerWith = (ctx, work) => async (db) => {
  * at a time, so that what one of them reads still holds when it commits.
  */
 export async function inCompanyTransaction(ctx, work) {
-  const { status, reply } = await ctx.deps.db.transaction(async (db) => {
-    await db.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [ctx.company.id]);
-    return onlyOnce({ ...ctx, db }, () => answerWith(ctx, work)(db));
-  });
+  const { status, reply } = await inFairShare(ctx, 'locked', () =>
+    ctx.deps.db.transaction(async (db) => {
+      await db.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [ctx.company.id]);
+      return onlyOnce({ ...ctx, db }, () => answerWith(ctx, work)(db));
+    }),
+  );
   Object.assign(ctx, { status, db: ctx.deps.db });
   return reply;
 }
 
 async function perform(route, ctx) {
   const answer = answerWith(ctx, route.handle);
-  if (route.snapshot) return ctx.db.snapshot(answer);
-  if (route.method === 'get' || !ctx.company || route.unlocked?.(ctx)) return answer(ctx.db);
+  const unlocked = () => (route.snapshot ? ctx.db.snapshot(answer) : answer(ctx.db));
+  if (!ctx.company || route.holdsCalls) return unlocked();
+  if (route.method === 'get' || route.snapshot) return inFairShare(ctx, 'read', unlocked);
+  if (route.unlocked?.(ctx)) return inFairShare(ctx, 'unlocked', unlocked);
   const reply = await inCompanyTransaction(ctx, route.handle);
   return { status: ctx.status, reply };
 }

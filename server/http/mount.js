@@ -46,5 +46,5 @@ const respond = (route, deps) => async (req, res) => {
   publish();
 };
 
-export const mountRoute = (app, route, deps) =>
-  app[route.method](route.path, admit(route, deps), readBody(route), respond(route, deps));
+export const mountRoute = (app, route, deps, middleware = []) =>
+  app[route.method](route.path, middleware, admit(route, deps), readBody(route), respond(route, deps));

@@ -68,7 +68,8 @@ export const online =
   (requestFor) =>
   async (...args) => {
     const request = requestFor(...args);
-    const reply = await device.send(request);
-    if (request.changes.length) await workspace()?.cache.refresh(request.changes);
+    if (request.changes.length === 0 || !workspace()) return device.send(request);
+    const reply = await workspace().sendChange(request);
+    await workspace()?.cache.refresh(request.changes);
     return reply;
   };

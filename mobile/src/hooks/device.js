@@ -6,24 +6,22 @@ import { create, useStore } from 'zustand';
 import { isOwner } from '#domain/crew/roster.js';
 import { toIso, wallClock } from '#domain/time.js';
 import { createDevice } from '@/offline/device';
+import { placeFor } from '@/offline/server-places';
 import { keepAppOffline, onOtherTabWrite } from '@/platform/browser-shell';
-import { serverUrl } from '@/platform/server-address';
+import { builtInServer } from '@/platform/server-address';
 import { tokenStore } from '@/platform/token-store';
 import { onWakeUp } from '@/platform/wake-ups';
-import { alwaysCached } from '@/services/always-cached';
+import { cachePolicy } from '@/services/cache-policy';
 import { writeKinds } from '@/writes';
 
 // Not randomUUID, which a browser withholds from a plain HTTP address on the jetty's own network.
 const newId = () => uuid({ random: getRandomValues(new Uint8Array(16)) });
 
-export const device = createDevice({
-  serverUrl,
-  storage: AsyncStorage,
-  tokenStore,
-  newId,
-  alwaysCached,
-  writeKinds,
-});
+export const device = createDevice({ newId, policy: cachePolicy, writeKinds });
+
+/** Opens what this device holds for that server, or with no address for the one used last. */
+export const startAt = async (address) =>
+  device.start(await placeFor(address, { storage: AsyncStorage, tokenStore }));
 
 const useClock = create(() => ({ now: device.now() }));
 const tick = () => useClock.setState({ now: device.now() });
@@ -31,7 +29,7 @@ const tick = () => useClock.setState({ now: device.now() });
 /** Starts the device, for the root of the app. Gives `{ started, identity, workspace }`. */
 export function useDevice() {
   useEffect(() => {
-    device.start().then(tick).then(keepAppOffline);
+    startAt(builtInServer).then(tick).then(keepAppOffline);
     const ticking = setInterval(tick, 30_000);
     const endings = [
       () => clearInterval(ticking),
@@ -70,7 +68,7 @@ export function useSession() {
     timeZone,
     today,
     owner: isOwner(member),
-    publicUrl: server.publicUrl ?? serverUrl,
+    publicUrl: server.publicUrl ?? use(SignedIn).serverUrl,
   };
 }
 

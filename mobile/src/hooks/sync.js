@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { describeWrite } from '@/writes';
+import { writeKinds } from '@/writes';
 import { submit, useWrites } from './behaviours';
 import { device, useSession, useWorkspace } from './device';
 
@@ -18,7 +18,7 @@ export function useSync() {
     storageFailed: queueFailed || cacheFailed,
     waiting: writes.filter((write) => write.state === 'waiting'),
     refused: writes.filter((write) => write.state === 'refused'),
-    describe: (write) => describeWrite(write, company),
+    describe: (write) => writeKinds.described(write, company),
     syncNow: catchUp,
     retry: (write) => submit(write, write.id),
     dismiss: queue.remove,

@@ -21,19 +21,21 @@ const silence = () =>
     message: 'The server cannot be reached. Check your connection and try again.',
   });
 
+/**
+ * @typedef {object} Request
+ * @property {string} call Such as `POST /boats`.
+ * @property {object} [body]
+ * @property {Uint8Array | string} [upload] A file, in place of a JSON body.
+ * @property {boolean} [bytes] Whether the reply is a file.
+ * @property {string} [key] Its Idempotency-Key.
+ * @property {number} [timeout]
+ */
+
 /** The one HTTP client. It learns from each answer whether the server is there, and its time. */
-export function createConnection({ serverUrl, fetch, clock }) {
-  const state = createStore(() => ({ reachable: true, clockOffset: 0 }));
+export function createConnection({ fetch, clock, onServerTime }) {
+  const state = createStore(() => ({ reachable: true }));
 
-  function setClock(serverTime, askedAt) {
-    const roundTrip = clock() - askedAt;
-    const clockOffset = Math.round(serverTime - askedAt - roundTrip / 2);
-    // A slow answer says little about the time, and a small drift is not worth storing.
-    const drift = Math.abs(clockOffset - state.getState().clockOffset);
-    if (drift > Math.abs(roundTrip) + 1000) state.setState({ clockOffset });
-  }
-
-  async function exchange({ call, body, upload, token, key, bytes }, signal) {
+  async function exchange({ serverUrl, call, body, upload, token, key, bytes }, signal) {
     const [method, path] = call.split(' ');
     const askedAt = clock();
     const reply = await fetch(serverUrl + path, {
@@ -51,23 +53,35 @@ export function createConnection({ serverUrl, fetch, clock }) {
     // A Wi-Fi sign-in page or a proxy can answer with any status, but not with this header.
     const serverTime = Number(reply.headers.get('Server-Time'));
     if (!serverTime) throw silence();
-    setClock(serverTime, askedAt);
+    onServerTime(serverTime, askedAt);
     const content =
       bytes && reply.ok ? new Uint8Array(await reply.arrayBuffer()) : await reply.json();
     return { status: reply.status, content };
   }
 
-  async function send({ timeout = TIMEOUT_MS, ...request }) {
+  async function answerTo({ timeout = TIMEOUT_MS, ...request }) {
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), timeout);
     const answer = await exchange(request, deadline.signal).catch(() => null);
     clearTimeout(timer);
-
-    state.setState({ reachable: answer !== null && answer.status < 500 });
-    if (!answer) throw silence();
-    if (answer.status >= 400) throw new RequestError(answer.status, answer.content);
-    return answer.content;
+    return answer;
   }
 
-  return { state, send, now: () => new Date(clock() + state.getState().clockOffset).toISOString() };
+  const isHealthy = async ({ serverUrl }) =>
+    (await answerTo({ serverUrl, call: 'GET /health' }))?.status === 200;
+
+  /** @param {Request & {serverUrl: string, token?: string}} request */
+  async function send(request) {
+    const answer = await answerTo(request);
+    const fromHealthyServer = answer?.status === 500 && (await isHealthy(request));
+    state.setState({ reachable: answer?.status < 500 || fromHealthyServer });
+    if (!answer) throw silence();
+    if (answer.status < 400) return answer.content;
+    throw new RequestError(answer.status, {
+      ...answer.content,
+      ...(fromHealthyServer && { fromHealthyServer }),
+    });
+  }
+
+  return { state, send };
 }

@@ -1,12 +1,17 @@
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
+import { learnZone } from '#domain/zones.js';
 import { reportError } from '@/platform/report-error';
 import { connectLive } from '@/realtime/live-updates';
 import { createConnection } from './connection';
-import { cacheStorage, openWorkspace, queueStorageOf } from './workspace';
+import { createEndedSessions } from './ended-sessions';
+import { cacheStorage } from './prefixed-storage';
+import { createServerClock } from './server-clock';
+import { openWorkspace } from './workspace';
 
 const DEFAULTS = {
   clock: () => Date.now(),
+  uptime: () => performance.now(),
   fetch: (...args) => fetch(...args),
   connectLive,
   retryMs: 1000,
@@ -18,76 +23,119 @@ const DEFAULTS = {
  * and clock are passed in, so that the simulation runs this same code.
  */
 export function createDevice(dependencies) {
-  const setup = { ...DEFAULTS, ...dependencies };
-  const { storage, tokenStore } = setup;
-  const connection = createConnection(setup);
+  const serverClock = createServerClock({ ...DEFAULTS, ...dependencies });
+  let setup = { ...DEFAULTS, ...dependencies, now: serverClock.now };
+  const connection = createConnection({ ...setup, onServerTime: serverClock.learn });
   const state = createStore(() => ({
     started: false,
+    serverUrl: null,
     identity: null,
     workspace: null,
+    endedSessions: null,
     expired: false,
   }));
+  const ended = () => state.getState().endedSessions;
   let token = null;
 
-  const readJson = async (key) => JSON.parse(await storage.getItem(key));
-  // Both are learnt again from the next answer, so a failure to store them loses nothing.
-  const note = (key, value) => storage.setItem(key, JSON.stringify(value)).catch(reportError);
+  // What is stored this way can be learnt again, so a failure to read or store it stops nothing.
+  const recall = (key) => setup.storage.getItem(key).then(JSON.parse).catch(reportError);
+  const note = (key, value) => setup.storage.setItem(key, JSON.stringify(value)).catch(reportError);
 
-  connection.state.subscribe(
-    ({ clockOffset }, before) =>
-      clockOffset !== before.clockOffset && note('clockOffset', clockOffset),
-  );
+  serverClock.state.subscribe(({ offset, readAt }, before) => {
+    if (offset !== before.offset) note('clockOffset', offset);
+    if (readAt !== before.readAt) note('clockReadAt', readAt);
+  });
 
-  // Bound to one token, so that a write can never go out under the next person's name.
-  const sendAs = (own) => (request) =>
-    connection.send({ ...request, token: own }).catch(async (error) => {
-      if (error.status === 401 && own && own === token) await forget({ expired: true });
-      throw error;
-    });
+  // Bound to one token and its server, so that nothing can go out under the next person's name.
+  const senderTo =
+    ({ serverUrl }) =>
+    (own) =>
+    (request) =>
+      connection.send({ ...request, serverUrl, token: own }).catch(async (error) => {
+        if (error.status === 401 && own && own === token) await turnedAway();
+        throw error;
+      });
 
   function learnIdentity({ path, body }) {
     if (path !== '/session' || isEqual(body, state.getState().identity)) return;
+    learnZone(body.company);
     state.setState({ identity: body });
     note('identity', body);
   }
 
   async function open(identity, newToken) {
-    token = newToken;
+    learnZone(identity.company);
     const workspace = await openWorkspace(setup, {
       connection,
-      token,
-      send: sendAs(token),
+      token: newToken,
+      send: senderTo(setup)(newToken),
       member: identity.member,
       onAnswer: learnIdentity,
     });
+    token = newToken;
     state.setState({ identity, workspace, expired: false });
   }
 
-  function close(more) {
+  function closeWorkspace(more) {
     token = null;
     state.getState().workspace?.close();
     state.setState({ identity: null, workspace: null, ...more });
   }
 
-  /** Guest data goes. The queue stays, for when the same person signs in again. */
-  async function forget(more) {
-    close(more);
-    await Promise.all([
-      tokenStore.removeItem('token'),
-      storage.removeItem('identity'),
-      cacheStorage(storage).clear(),
-    ]);
+  const forgetSignIn = ({ storage, tokenStore } = setup) =>
+    Promise.all([tokenStore.removeItem('token').catch(reportError), storage.removeItem('identity')]);
+
+  const wipeCache = ({ storage } = setup) =>
+    Promise.all([cacheStorage(storage).clear(), storage.removeItem('cacheKeptFor')]);
+
+  async function signOut() {
+    const signIn = [state.getState().identity, token];
+    closeWorkspace();
+    await wipeCache();
+    const session = await ended().add(...signIn);
+    await forgetSignIn();
+    ended().tryToFinish(session);
   }
 
-  /** Opens on what is stored, without waiting for the server. */
-  async function start() {
-    const [stored, identity, clockOffset] = await Promise.all([
-      tokenStore.getItem('token'),
-      readJson('identity'),
-      readJson('clockOffset'),
+  async function turnedAway(place = setup) {
+    const { identity } = state.getState();
+    const signIn = [identity, token];
+    closeWorkspace({ expired: true });
+    const session = await ended().add(...signIn);
+    await forgetSignIn();
+    const { outcome, restoredAt } = (await ended().tryToFinish(session)) ?? {};
+    // If a restore ended the sign-in, this cache may hold the only copy of the bookings that it lost.
+    if (outcome === 'signed_out' && restoredAt > (identity.server?.restoredAt ?? ''))
+      await note('cacheKeptFor', identity.member.id);
+    else if (!token) await wipeCache(place);
+  }
+
+  function close() {
+    closeWorkspace();
+    ended()?.stop();
+  }
+
+  /**
+   * Opens on what is stored, without waiting for the server.
+   * @param {{serverUrl: string | null, storage: object, tokenStore: object}} [place]
+   */
+  async function start(place) {
+    close();
+    setup = { ...setup, ...place };
+    const endedSessions = createEndedSessions(setup, {
+      sendAs: senderTo(setup),
+      isSignedIn: ({ id }) => state.getState().identity?.member.id === id,
+    });
+    state.setState({ serverUrl: setup.serverUrl, endedSessions, expired: false });
+
+    const [stored, identity, offset, readAt, cacheKeptFor] = await Promise.all([
+      setup.tokenStore.getItem('token').catch(reportError),
+      ...['identity', 'clockOffset', 'clockReadAt', 'cacheKeptFor'].map(recall),
     ]);
-    connection.state.setState({ clockOffset: clockOffset ?? 0 });
-    if (stored && identity) await open(identity, stored);
+    serverClock.state.setState({ offset: Number(offset) || 0, readAt: readAt ?? 0 });
+    if (stored && identity) await open(identity, stored).catch(reportError);
+    else if (!identity && !cacheKeptFor) await wipeCache().catch(reportError);
+    await endedSessions.load().catch(reportError);
     state.setState({ started: true });
   }
 
@@ -96,35 +144,31 @@ export function createDevice(dependencies) {
     connection,
     start,
     close,
-    now: connection.now,
+    signOut,
+    now: serverClock.now,
     newId: setup.newId,
-    send: (request) => sendAs(token)(request),
+    send: (request) => senderTo(setup)(token)(request),
 
     /** Sends a request that answers with a token: sign-in, sign-up, joining or a reset. */
     async enter(request) {
-      const { token: granted, ...identity } = await connection.send(request);
-      await cacheStorage(storage).clear();
-      await storage.setItem('identity', JSON.stringify(identity));
-      await tokenStore.setItem('token', granted);
+      const place = setup;
+      const { token: granted, ...identity } = await senderTo(place)(null)(request);
+      await ended().makeWayFor(identity.member);
+      if (place.serverUrl !== setup.serverUrl) return;
+      if ((await recall('cacheKeptFor')) !== identity.member.id) await wipeCache();
+      await place.storage.setItem('identity', JSON.stringify(identity));
+      await place.tokenStore.setItem('token', granted).catch(reportError);
       await open(identity, granted);
     },
 
-    signOut() {
-      // With no signal the token cannot be revoked, but it is gone from here and will expire.
-      connection.send({ call: 'POST /auth/logout', token }).catch(reportError);
-      return forget();
-    },
-
     /** For an account that is deleted, whose unsent work can never go out. */
-    async erase({ member }) {
-      await forget({ expired: false });
-      await queueStorageOf(storage, member).clear();
+    async erase(identity) {
+      closeWorkspace({ expired: false });
+      await Promise.all([forgetSignIn(), wipeCache()]);
+      await ended().dismiss(identity);
     },
 
-    noticeOtherTab(key) {
-      if (key !== 'token') return state.getState().workspace?.noticeOtherTab(key);
-      close();
-      return start();
-    },
+    noticeOtherTab: (key) =>
+      key === 'token' ? start() : state.getState().workspace?.noticeOtherTab(key),
   };
 }

@@ -1,17 +1,21 @@
 import { QueryClient } from '@tanstack/react-query';
-import pLimit from 'p-limit';
-import { concerns } from './overlaid';
-import { createStoredReads } from './stored-reads';
 import { coalesce } from './coalesce';
-
-// A phone opens five or six connections to a server. The rest stay free for writes and screens.
-const BACKGROUND_REQUESTS = 3;
+import { concerns } from './overlaid';
+import { createReadBatches } from './read-batches';
+import { createStoredReads } from './stored-reads';
 
 /**
- * Answers from the server, in memory and in storage. A read is `{ path, topics }`, perhaps with a
- * `departureId` that narrows its topics, an `overlay`, and `memoryOnly` if it is not worth storing.
+ * @typedef {object} Read
+ * @property {string} path
+ * @property {string[]} topics The changes that make it stale.
+ * @property {string} [departureId] Narrows its topics to one departure.
+ * @property {(body, writes) => *} [overlay] Applies queued writes to it.
+ * @property {boolean} [memoryOnly] It is not worth storing.
  */
-export function createReadCache({ companyId, storage, send, sequence, now, pauseMs, onStored }) {
+
+/** Answers from the server, in memory and in storage. */
+export function createReadCache({ companyId, onStored, onRestore, ...setup }) {
+  const { policy, send, sequence, now, pauseMs } = setup;
   const client = new QueryClient({
     // Changes, not age, make an answer stale, and "offline" is for the connection to say.
     defaultOptions: {
@@ -20,14 +24,35 @@ export function createReadCache({ companyId, storage, send, sequence, now, pause
   });
   const queries = client.getQueryCache();
   const keyOf = (path) => [companyId, path];
-  let kept = new Map();
-  const stored = createStoredReads({ storage, isNeeded: (path) => kept.has(path) });
-  const storedAsOf = new Map();
-  const inBackground = pLimit(BACKGROUND_REQUESTS);
+  const pathOf = (query) => query.queryKey[1];
+  const answerAt = (path) => client.getQueryData(keyOf(path));
+  const answers = () => queries.getAll().flatMap((query) => query.state.data ?? []);
 
-  async function ask({ path }) {
-    const askedAt = sequence.next();
-    return { path, askedAt, body: await send({ call: `GET ${path}` }), fetchedAt: now() };
+  let kept = new Map();
+  const stored = createStoredReads({ ...setup, isNeeded: (path) => kept.has(path) });
+  const storedAsOf = new Map();
+  const batches = createReadBatches({ ...setup, answerAt, beforeAnswers: noticeRestore });
+
+  let lastRestore = '';
+  const isFromBefore = (restoredAt) => (answer) =>
+    answer.restoredAt !== undefined && (answer.restoredAt ?? '') < restoredAt;
+
+  /** What the server has lost is known only from the answers held, so none is replaced till then. */
+  async function noticeRestore(restoredAt) {
+    if (!(restoredAt > lastRestore)) return;
+    const outdated = answers().filter(isFromBefore(restoredAt));
+    if (outdated.length) await onRestore(outdated);
+    lastRestore = restoredAt;
+    if (outdated.length) refreshAll();
+  }
+
+  async function ask({ path, memoryOnly, departureId }) {
+    if (memoryOnly) {
+      const askedAt = sequence.next();
+      return { path, askedAt, body: await send({ call: `GET ${path}` }), fetchedAt: now() };
+    }
+    const inView = queries.get(client.defaultQueryOptions({ queryKey: keyOf(path) }).queryHash);
+    return batches.ask(path, { background: Boolean(departureId) && !inView?.isActive() });
   }
 
   const optionsFor = (read) => ({
@@ -37,40 +62,75 @@ export function createReadCache({ companyId, storage, send, sequence, now, pause
     ...(read.memoryOnly && { gcTime: 60_000 }),
   });
 
-  const stopStoring = queries.subscribe(async ({ action, query }) => {
-    if (action?.type !== 'success' || action.manual || query.meta.memoryOnly) return;
-    const answer = query.state.data;
-    if (await stored.save(answer)) storedAsOf.set(answer.path, answer.askedAt);
+  async function store(answer) {
+    // With no older copy in storage, nothing there can hide a write that has left the queue.
+    if ((await stored.save(answer)) || !stored.has(answer.path))
+      storedAsOf.set(answer.path, answer.askedAt);
     onStored(answer);
+  }
+
+  function forget(query) {
+    query.setState({ data: undefined });
+    stored.remove(pathOf(query));
+    storedAsOf.set(pathOf(query), sequence.next());
+  }
+
+  const stopWatching = queries.subscribe(({ type, action, query }) => {
+    if (type === 'observerAdded') batches.hurry(pathOf(query));
+    if (!action || action.manual || query.meta?.memoryOnly) return;
+    if (action.type === 'success') store(query.state.data);
+    if (action.type === 'error' && action.error.status === 404) forget(query);
   });
 
   // Fetches nothing if a screen has asked meanwhile. A failure stays with its query.
-  const fetchKept = (read) => kept.has(read.path) && client.query(optionsFor(read)).catch(() => {});
-  // Manifests are too many to ask for at once on a weak signal.
-  const keepFresh = (read) => (read.departureId ? inBackground(fetchKept, read) : fetchKept(read));
+  const fetchKept = (path) =>
+    kept.has(path) && client.query(optionsFor(kept.get(path))).catch(() => {});
 
-  const keptRead = ({ queryKey: [, path] }) => kept.get(path);
+  const isUnseenManifest = (query) => kept.get(pathOf(query))?.departureId && !query.isActive();
+
+  /** Refetches the manifests whose versions differ from the index's. The rest are as fresh as it. */
+  async function compareWith(index) {
+    const versions = policy.versionsIn(index.body);
+    const { askedAt, fetchedAt, restoredAt } = index;
+    await Promise.all(
+      queries.findAll({ predicate: isUnseenManifest }).map(async (query) => {
+        const path = pathOf(query);
+        const held = await fetchKept(path);
+        if (!held || held.askedAt >= askedAt) return;
+        if (!held.version || held.version !== versions.get(path)) return refetch(query);
+        const answer = { ...held, askedAt, fetchedAt, restoredAt };
+        client.setQueryData(keyOf(path), answer);
+        const isStored = stored.has(path) && storedAsOf.get(path) === held.askedAt;
+        if (isStored && held.restoredAt === restoredAt) storedAsOf.set(path, askedAt);
+        else await store(answer);
+      }),
+    );
+    onStored(index);
+  }
 
   /** The only place that invalidates. */
   const refetch = coalesce(pauseMs, async (query) => {
     const only = { predicate: (each) => each === query };
     // An answer that is on its way may be from before the change.
     await client.cancelQueries(only);
-    const unseen = !query.isActive() && keptRead(query);
+    const unseen = !query.isActive();
     await client.invalidateQueries(only);
-    if (unseen) await keepFresh(unseen);
+    const answer = unseen && (await fetchKept(pathOf(query)));
+    if (answer?.path === policy.versionIndex.path) await compareWith(answer);
   });
 
   const refetchWhere = (predicate) => Promise.all(queries.findAll({ predicate }).map(refetch));
+  const refreshAll = () => refetchWhere((query) => !isUnseenManifest(query));
 
   return {
     client,
     state: stored.state,
     optionsFor,
-    answerTo: (read) => client.getQueryData(keyOf(read.path)),
+    answers,
+    answerTo: (read) => answerAt(read.path),
     alwaysCached: () => [...kept.values()],
-
-    refreshAll: () => refetchWhere(() => true),
+    giveWay: stored.giveWay,
+    refreshAll,
 
     retryFailed: () =>
       refetchWhere(
@@ -81,7 +141,7 @@ export function createReadCache({ companyId, storage, send, sequence, now, pause
     refresh: (changes) =>
       Promise.all(
         queries.getAll().map((query) => {
-          const read = query.meta ?? keptRead(query);
+          const read = query.meta ?? kept.get(pathOf(query));
           if (!read || !concerns(read, changes)) return;
           const fresh = refetch(query);
           return query.isActive() || !read.departureId ? fresh : undefined;
@@ -92,7 +152,11 @@ export function createReadCache({ companyId, storage, send, sequence, now, pause
     keep(reads) {
       const added = reads.filter(({ path }) => !kept.has(path));
       kept = new Map(reads.map((read) => [read.path, read]));
-      added.forEach(keepFresh);
+      added.forEach(({ path }) => fetchKept(path));
+      for (const query of lastRestore ? queries.findAll({ type: 'inactive' }) : []) {
+        const answer = query.state.data;
+        if (answer && !kept.has(answer.path) && isFromBefore(lastRestore)(answer)) forget(query);
+      }
     },
 
     /** Whether storage holds what an accepted write did, so that the write itself can go. */
@@ -105,15 +169,23 @@ export function createReadCache({ companyId, storage, send, sequence, now, pause
       ),
 
     async load() {
-      for (const answer of await stored.load()) {
+      const loaded = await stored.load();
+      const index = loaded.find(({ path }) => path === policy.versionIndex.path);
+      const versions = policy.versionsIn(index?.body ?? []);
+      for (const answer of loaded) {
+        const { path, version, askedAt } = answer;
+        if (version && version === versions.get(path) && index.askedAt > askedAt)
+          Object.assign(answer, { askedAt: index.askedAt, fetchedAt: index.fetchedAt });
         sequence.passed(answer.askedAt);
-        storedAsOf.set(answer.path, answer.askedAt);
-        client.setQueryData(keyOf(answer.path), answer);
+        storedAsOf.set(path, answer.askedAt);
+        client.setQueryData(keyOf(path), { restoredAt: null, ...answer });
       }
     },
 
     stop() {
-      stopStoring();
+      stopWatching();
+      batches.stop();
+      stored.stop();
       kept.clear();
       client.clear();
     },

@@ -12,52 +12,107 @@ const KEPT_MS = 3 * DAY;
 
 const bytesOf = (text) => new TextEncoder().encode(text).length;
 
-/** The cache's copy in storage, a row for each answer. What `isNeeded` is never pruned. */
-export function createStoredReads({ storage, isNeeded }) {
+/**
+ * The cache's copy in storage, a row for each answer. When space is short, the answers that nobody
+ * `isNeeded` give way first, and then those whose subject is furthest from now.
+ */
+export function createStoredReads({ storage, policy, isNeeded, now }) {
   const state = createStore(() => ({ unstored: [] }));
   const rows = new Map();
-  const remember = ({ path, fetchedAt }, size) => rows.set(path, { path, fetchedAt, size });
 
-  async function prune(now) {
-    let size = sumBy([...rows.values()], 'size');
-    for (const row of sortBy([...rows.values()], 'fetchedAt')) {
-      const recent = Date.parse(now) - Date.parse(row.fetchedAt) < KEPT_MS;
-      if (isNeeded(row.path) || (recent && size <= MOST_IN_ALL)) continue;
-      size -= row.size;
-      rows.delete(row.path);
-      await storage.remove(row.path);
-    }
+  const rowFor = (answer, size) => ({
+    path: answer.path,
+    fetchedAt: answer.fetchedAt,
+    about: policy.instantOf(answer),
+    size,
+  });
+
+  function firstToGo(candidates) {
+    const time = Date.parse(now());
+    const distance = ({ path, about, fetchedAt }) =>
+      about || !isNeeded(path) ? Math.abs(Date.parse(about ?? fetchedAt) - time) : 0;
+    return sortBy(candidates, [({ path }) => isNeeded(path), (row) => -distance(row)]);
+  }
+
+  function setStored(path, stored) {
+    const others = state.getState().unstored.filter((other) => other !== path);
+    state.setState({ unstored: (stored ? others : [...others, path]).filter(isNeeded) });
+  }
+
+  const remove = (path) => rows.delete(path) && storage.remove(path).catch(reportError);
+
+  function evict({ path }) {
+    setStored(path, false);
+    return remove(path);
   }
 
   async function write(answer) {
     const json = JSON.stringify(answer);
-    const size = bytesOf(json);
-    if (size > MOST_IN_A_ROW) return false;
-    remember(answer, size);
-    await Promise.all([
-      prune(answer.fetchedAt),
-      rows.has(answer.path) && storage.put(answer.path, json),
-    ]);
-    return true;
+    const row = rowFor(answer, bytesOf(json));
+    if (row.size > MOST_IN_A_ROW) return false;
+    rows.set(row.path, row);
+
+    const all = firstToGo([...rows.values()]);
+    const oldest = new Date(Date.parse(now()) - KEPT_MS).toISOString();
+    let excess = sumBy(all, 'size') - MOST_IN_ALL;
+    const evictions = [];
+    for (const other of all) {
+      if (excess <= 0 && (isNeeded(other.path) || other.fetchedAt > oldest)) continue;
+      excess -= other.size;
+      evictions.push(evict(other));
+    }
+
+    // A browser may give less space than that. Only what matters less then gives way.
+    while (rows.get(row.path) === row) {
+      try {
+        await Promise.all([...evictions, storage.put(row.path, json)]);
+        return true;
+      } catch (error) {
+        const [next] = firstToGo([...rows.values()]);
+        if (next === row) throw error;
+        await evict(next);
+      }
+    }
+    return false;
+  }
+
+  function open([path, json]) {
+    try {
+      const answer = JSON.parse(json);
+      if (answer.path !== path || typeof answer.body !== 'object' || !answer.body)
+        throw new Error(`The cached ${path} is damaged.`);
+      const opened = policy.open(answer);
+      rows.set(path, rowFor(opened, json.length));
+      return opened;
+    } catch (error) {
+      reportError(error);
+      storage.remove(path).catch(reportError);
+      return [];
+    }
   }
 
   return {
     state,
+    remove,
+    has: (path) => rows.has(path),
 
-    async load() {
-      return (await storage.readAll()).map((json) => {
-        const answer = JSON.parse(json);
-        remember(answer, bytesOf(json));
-        return answer;
-      });
-    },
+    /** An answer that cannot be read is dropped. */
+    load: async () => (await storage.readAll()).flatMap(open),
 
     /** Gives whether it was stored. A needed answer that was not stays listed in `unstored`. */
     async save(answer) {
       const saved = await write(answer).catch(reportError);
-      const others = state.getState().unstored.filter((path) => path !== answer.path);
-      state.setState({ unstored: (saved ? others : [...others, answer.path]).filter(isNeeded) });
-      return saved;
+      setStored(answer.path, saved);
+      return Boolean(saved);
     },
+
+    /** Gives up one answer's space for the write queue, if there is any left to give. */
+    async giveWay() {
+      const [row] = firstToGo([...rows.values()]);
+      if (row) await evict(row);
+      return Boolean(row);
+    },
+
+    stop: () => rows.clear(),
   };
 }

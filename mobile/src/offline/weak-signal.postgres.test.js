@@ -1,54 +1,94 @@
+import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
+import { DAY } from '#domain/time.js';
+import { fillTrips } from '#testing/bulk.js';
 import { signUp } from '#testing/company.js';
-import { hang, noSignal, until } from '#testing/device.js';
+import { callsIn, hang, noSignal, until } from '#testing/device.js';
 import { testServer } from '#testing/server.js';
 import { testDevice } from '#testing/test-device.js';
+import { manifest } from '@/services/departures';
 import { boats } from '@/services/fleet';
 
-const { url } = await testServer();
+const { url, sql } = await testServer();
 
 async function busyDay() {
   const owner = await signUp(url);
   const trips = [];
-  while (trips.length < 8) trips.push(await owner.addTrip());
+  while (trips.length < 8) trips.push(await owner.addTrip({ boats: [300] }));
+  await fillTrips(sql, owner, { parties: 200 });
   // With no socket, every request is one that the test has caused.
   const phone = await testDevice(owner, { connectLive: () => () => {} });
-  return { owner, trips, phone, cache: phone.workspace().cache };
+  const traffic = { manifests: [], bytes: 0, toLose: 0 };
+  phone.fetch = async (to, request) => {
+    if (traffic.toLose-- > 0) return noSignal();
+    traffic.manifests.push(...callsIn(to, request).filter((call) => call.endsWith('/manifest')));
+    const reply = await fetch(to, request);
+    const received = gzipSync(await reply.clone().text());
+    traffic.bytes += (request.body?.length ?? 0) + received.length;
+    return reply;
+  };
+  return { owner, trips, phone, traffic, cache: phone.workspace().cache };
 }
 
-test('when the signal comes and goes, only what failed is asked for again', async () => {
-  const { owner, trips, phone, cache } = await busyDay();
-  const asked = [];
-  let toLose = 0;
-  phone.fetch = (to, request) => {
-    asked.push(new URL(to).pathname);
-    return toLose-- > 0 ? noSignal() : fetch(to, request);
-  };
+const readOf = (trip) => `GET ${manifest(trip.id).path}`;
 
-  async function loseRefetchOf(trip) {
-    await owner.book(trip, 2);
-    [asked.length, toLose] = [0, 1];
-    await cache.refresh([{ topic: 'booking', departureId: trip.id }]);
-    await until(() => phone.manifest(trip).bookings.length && phone.isFresh(), 'it is fresh');
-    return new Set(asked.filter((path) => path.endsWith('/manifest')));
-  }
-
-  expect((await loseRefetchOf(trips[0])).size, 'the first loss may have been long').toBe(8);
-  await phone.settle();
-  expect([...(await loseRefetchOf(trips[1]))]).toEqual([`/departures/${trips[1].id}/manifest`]);
+test('one booking on a trip of 200 parties costs another device under 2 kB', async () => {
+  const { owner, trips, phone, traffic, cache } = await busyDay();
+  await owner.book(trips[0], 2);
+  await cache.refresh([{ topic: 'booking', departureId: trips[0].id }]);
+  await until(phone.isFresh, 'it is fresh');
+  expect(phone.manifest(trips[0])).toEqual(await owner.manifest(trips[0]));
+  expect(traffic.bytes).toBeLessThan(2000);
 });
 
-test('slow manifests leave connections free, and hold up no write or list', async () => {
+test('catching up asks only for the manifests that changed, and renews the age of all', async () => {
+  const { owner, trips, phone, traffic, cache } = await busyDay();
+  const storedKey = `cache:${manifest(trips[0].id).path}`;
+  const yesterday = new Date(Date.now() - DAY).toISOString();
+  const old = JSON.stringify({ ...JSON.parse(phone.rows.get(storedKey)), fetchedAt: yesterday });
+  phone.rows.set(storedKey, old);
+  await cache.refreshAll();
+  expect(traffic.manifests).toEqual([]);
+  expect(traffic.bytes).toBeLessThan(2000);
+
+  await owner.book(trips[3], 2);
+  await cache.refreshAll();
+  expect(traffic.manifests).toEqual([readOf(trips[3])]);
+  expect(phone.manifest(trips[3]).bookings).toHaveLength(201);
+
+  const { fetchedAt } = cache.answerTo(manifest(trips[0].id));
+  phone.fetch = noSignal;
+  await phone.restart();
+  expect(phone.rows.get(storedKey), 'an unchanged manifest is not stored again').toBe(old);
+  expect(phone.workspace().cache.answerTo(manifest(trips[0].id)).fetchedAt).toBe(fetchedAt);
+});
+
+test('when the signal comes and goes, only what failed is asked for again', async () => {
+  const { owner, trips, phone, traffic, cache } = await busyDay();
+  for (const trip of trips.slice(0, 2)) {
+    await owner.book(trip, 2);
+    Object.assign(traffic, { manifests: [], toLose: 1 });
+    await cache.refresh([{ topic: 'booking', departureId: trip.id }]);
+    await until(() => phone.manifest(trip).bookings.length === 201, 'the booking shows');
+    await phone.settle();
+    expect(new Set(traffic.manifests)).toEqual(new Set([readOf(trip)]));
+  }
+});
+
+test('slow manifests take one connection, and hold up no write or list', async () => {
   const { owner, trips, phone, cache } = await busyDay();
   let hanging = 0;
   phone.fetch = (to, request) =>
-    to.endsWith('/manifest') ? (hanging++, hang(to, request)) : fetch(to, request);
-  phone.workspace().catchUp();
+    callsIn(to, request).includes(readOf(trips[7]))
+      ? (hanging++, hang(to, request))
+      : fetch(to, request);
 
+  for (const count of [9, 10]) {
+    await owner.addBoat();
+    await cache.refresh([{ topic: 'boat' }]);
+    expect(phone.workspace().view(boats())).toHaveLength(count);
+  }
   await phone.book(trips[0], 2);
-  await expect.poll(async () => (await owner.reload(trips[0])).seatsBooked).toBe(2);
-  await owner.addBoat();
-  await cache.refresh([{ topic: 'boat' }]);
-  expect(phone.workspace().view(boats())).toHaveLength(9);
-  expect(hanging).toBe(3);
+  await expect.poll(async () => (await owner.manifest(trips[0])).bookings.length).toBe(201);
+  expect(hanging).toBe(1);
 });

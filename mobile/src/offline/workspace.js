@@ -1,34 +1,34 @@
 import throttle from 'lodash/throttle.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { reportError } from '@/platform/report-error';
 import { POLL_MS } from '@/realtime/live-updates';
 import { overlaid } from './overlaid';
+import { cacheStorage, queueStorage } from './prefixed-storage';
 import { createReadCache } from './read-cache';
+import { withRetryKeys } from './retry-keys';
 import { createSequence } from './sequence';
-import { prefixedStorage } from './prefixed-storage';
 import { createWriteQueue } from './write-queue';
 
 // Longer than this, and a queue of guests is better served by "Pending".
 const ANSWER_WAIT_MS = 2000;
 
-export const cacheStorage = (storage) => prefixedStorage(storage, 'cache:');
-export const queueStorageOf = (storage, member) => prefixedStorage(storage, `queue:${member.id}:`);
+const LOST_IN_RESTORE = {
+  code: 'server_restored',
+  message: 'The server was put back to a backup from before this was saved.',
+};
 
 /** One signed-in person's cache, queue and live updates, and what makes them act on each other. */
 export async function openWorkspace(setup, { connection, send, token, member, onAnswer }) {
-  const { storage, serverUrl, newId, alwaysCached, writeKinds, connectLive, retryMs, pauseMs } =
-    setup;
-  const sequence = createSequence(setup.clock);
-  const queueStorage = queueStorageOf(storage, member);
+  const { storage, serverUrl, policy, writeKinds, connectLive, retryMs } = setup;
+  const shared = { ...setup, send, sequence: createSequence(setup.clock) };
+  const writeStorage = queueStorage(storage, member);
   const writes = () => queue.state.getState().writes;
   let closed = false;
 
   const cache = createReadCache({
+    ...shared,
     companyId: member.companyId,
     storage: cacheStorage(storage),
-    send,
-    sequence,
-    pauseMs,
-    now: connection.now,
     onStored(answer) {
       if (closed) return;
       onAnswer(answer);
@@ -38,26 +38,28 @@ export async function openWorkspace(setup, { connection, send, token, member, on
           ? writeKinds.isSaved(write, answer.body)
           : write.state === 'accepted' && cache.hasCaughtUp(write);
       const done = writes().filter(isDone);
-      // A failure shows in the banner, and the next answer tries again.
+      // A failure shows in the connection notice, and the next answer tries again.
       if (done.length) queue.remove(...done.map(({ id }) => id)).catch(reportError);
+    },
+    async onRestore(outdated) {
+      await queue.reopen(await policy.findLost(outdated, send), LOST_IN_RESTORE);
+      queue.flush();
     },
   });
   const queue = createWriteQueue({
-    storage: queueStorage,
-    send,
-    sequence,
-    newId,
-    writeKinds,
-    retryMs,
+    ...shared,
+    storage: writeStorage,
+    makeRoom: cache.giveWay,
     onAdded: () => updateAlwaysCached(),
-    onAnswer: (write) => cache.refresh(write.changes),
+    onAnswers(answered) {
+      const changes = answered.flatMap((write) => write.changes);
+      cache.refresh(uniqBy(changes, ({ topic, departureId }) => topic + departureId));
+    },
   });
 
+  const bodyOf = (read) => cache.answerTo(read)?.body;
   const updateAlwaysCached = () =>
-    closed ||
-    cache.keep(
-      alwaysCached({ member, writes: writes(), bodyOf: (read) => cache.answerTo(read)?.body }),
-    );
+    closed || cache.keep(policy.alwaysCached({ member, writes: writes(), bodyOf }));
 
   function catchUp() {
     queue.flush();
@@ -75,10 +77,9 @@ export async function openWorkspace(setup, { connection, send, token, member, on
   // Its answer, or its silence, sets `reachable`, and a 401 signs the person out.
   const probe = () => send({ call: 'GET /session' }).catch(reportError);
 
-  await Promise.all([cache.load(), queue.load()]);
+  await Promise.all([cache.load().catch(reportError), queue.load().catch(reportError)]);
   updateAlwaysCached();
-  // One request first, so that with no signal dozens of them do not delay the first screen.
-  probe().then(() => !closed && connection.state.getState().reachable && catchUp());
+  catchUp();
 
   const probing = setInterval(() => connection.state.getState().reachable || probe(), 3 * retryMs);
   const endings = [
@@ -107,6 +108,9 @@ export async function openWorkspace(setup, { connection, send, token, member, on
       return answer && overlaid(read, answer, writes());
     },
 
+    /** Sends a change that needs a connection. Trying it again after a lost reply is safe. */
+    sendChange: withRetryKeys(send, setup),
+
     /** Queues a write, and gives it once the server has answered or is plainly not about to. */
     async submit(draft, replacesId) {
       const id = await queue.add(draft, replacesId);
@@ -126,7 +130,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
       });
     },
 
-    noticeOtherTab: (key) => queueStorage.holds(key) && queue.load().then(updateAlwaysCached),
+    noticeOtherTab: (key) => writeStorage.holds(key) && queue.load().then(updateAlwaysCached),
 
     close() {
       closed = true;

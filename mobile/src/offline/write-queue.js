@@ -1,139 +1,164 @@
-import omit from 'lodash/omit.js';
-import sortBy from 'lodash/sortBy.js';
-import { createStore } from 'zustand/vanilla';
+import { createStoredWrites } from './stored-writes';
+import { nextBatch, sendTogether } from './write-batches';
 
 const MOST_DOUBLINGS = 4;
 const DRAWING_MS = 60;
 
-export const STORAGE_FULL = 'This device could not store that. Free some space and try again.';
+/** After this many 500s from a healthy server, a write is shown as failing and others go past it. */
+export const FAULTS_ALLOWED = 3;
+
+const ignore = () => {};
 
 /**
- * One person's writes: stored first, then sent one at a time, in order, until the server answers.
- * A write is `waiting`, then `refused` until someone dismisses it, or `accepted` until the cache has
- * caught up with it. "Being sent" is never stored, so a crash cannot strand a write.
+ * One person's writes: stored first, then sent in order until the server answers. A write is
+ * `waiting`, then `refused` until someone dismisses it, or `accepted` until the cache holds it.
  */
-export function createWriteQueue({
-  storage,
-  send,
-  sequence,
-  newId,
-  writeKinds,
-  retryMs,
-  onAdded,
-  onAnswer,
-}) {
-  const state = createStore(() => ({ writes: [], storageFailed: false }));
-  let inOrder = new Map();
-  const find = (id) => inOrder.get(id);
-  const nextWaiting = () => state.getState().writes.find((write) => write.state === 'waiting');
-  const show = () => state.setState({ writes: [...inOrder.values()], storageFailed: false });
+export function createWriteQueue({ onAdded = ignore, onAnswers = ignore, ...setup }) {
+  const { send, sequence, newId, writeKinds, retryMs } = setup;
+  const stored = createStoredWrites({ makeRoom: ignore, ...setup });
+  const { state, find } = stored;
 
-  let mutex = Promise.resolve();
-  /** One storage operation runs at a time, so that memory and storage change in the same order. */
-  function withMutex(work) {
-    const result = mutex.then(work).catch((cause) => {
-      state.setState({ storageFailed: true });
-      throw new Error(STORAGE_FULL, { cause });
-    });
-    mutex = result.catch(() => {});
-    return result;
-  }
-
-  const save = (write) => storage.put(write.id, JSON.stringify(omit(write, 'changes')));
-  const withChanges = (write) => ({ ...write, changes: writeKinds.invalidates(write) });
-
-  async function store(write) {
-    await save(write);
-    inOrder.set(write.id, withChanges(write));
-    show();
-  }
-
-  async function open(json) {
-    const stored = JSON.parse(json);
-    if (stored.version === writeKinds.version) return withChanges(stored);
-    const write = writeKinds.upgrade(stored);
-    await save(write);
-    return withChanges(write);
-  }
-
-  async function deliver(write) {
-    const outcome = await send({ ...writeKinds.request(write), key: write.key }).then(
-      (reply) => ({ state: 'accepted', reply, acceptedAt: sequence.next() }),
-      (error) => {
-        if (!error.isFinal) throw error;
-        return { state: 'refused', refusal: { code: error.code, message: error.message } };
-      },
-    );
-    if (stopped) return;
-    // Another tab may have dealt with it meanwhile.
-    await withMutex(() => find(write.id)?.state === 'waiting' && store({ ...write, ...outcome }));
-    onAnswer(write);
-  }
-
+  // Both are by Idempotency-Key.
+  const faults = new Map();
+  const restTimers = new Map();
   let stopped = false;
-  let sending = false;
+  let sending;
   let failures = 0;
   let retry;
 
-  async function flush() {
-    if (sending) return;
-    sending = true;
+  /** Gives whether the queue goes on without this write for a while. */
+  function setAside({ id, key }, error) {
+    if (error.status !== 500) return false;
+    faults.set(key, (faults.get(key) ?? 0) + (error.fromHealthyServer ? 1 : 0));
+    if (faults.get(key) < FAULTS_ALLOWED) return false;
+    const wake = () => restTimers.delete(key) && flush();
+    restTimers.set(key, setTimeout(wake, retryMs * 2 ** MOST_DOUBLINGS));
+    state.setState(({ failing }) => ({ failing: [...new Set(failing).add(id)] }));
+    return true;
+  }
+
+  function withAnswer(write, { reply, error }) {
+    if (!error) return { ...write, state: 'accepted', reply, acceptedAt: sequence.next() };
+    const { status, ...details } = error;
+    return { ...write, state: 'refused', refusal: { ...details, message: error.message } };
+  }
+
+  /** A refused write takes in the later ones that edit it, and is tried again as that latest draft. */
+  function withRevisions(answered) {
+    const writes = new Map([...state.getState().writes, ...answered].map((each) => [each.id, each]));
+    const remove = new Set();
+    const put = answered.map((write) => {
+      if (!write.refusal || remove.has(write.id)) return write;
+      const isLater = ({ id, order, state: now }) =>
+        order > write.order && now !== 'accepted' && !remove.has(id);
+      const { args, absorbed } = writeKinds.revised(write, [...writes.values()].filter(isLater)) ?? {};
+      if (!absorbed) return write;
+      for (const id of args ? absorbed : [write.id, ...absorbed]) remove.add(id);
+      return args ? fromDraft({ kind: write.kind, args }, write.id) : write;
+    });
+    return { put: put.filter(({ id }) => !remove.has(id)), remove: [...remove] };
+  }
+
+  async function deliver(batch) {
+    const results = await sendTogether(
+      send,
+      batch.map(({ request }) => request),
+    ).catch((error) => {
+      // Sent one by one, they show which of them is the cause.
+      if (error.isFinal || error.fromHealthyServer)
+        for (const { write } of batch) faults.set(write.key, 0);
+      throw error;
+    });
+    if (stopped) return;
+
+    const answered = results.flatMap((result, index) =>
+      !result.error || result.error.isFinal ? withAnswer(batch[index].write, result) : [],
+    );
+    // Another tab, or a person, may have dealt with one meanwhile.
+    const isAsSent = ({ id, key }) => find(id)?.state === 'waiting' && find(id).key === key;
+    if (answered.length) {
+      await stored.change(() => withRevisions(answered.filter(isAsSent)));
+      onAnswers(answered);
+    }
+    const { error } = results.at(-1);
+    if (error && !error.isFinal && !setAside(batch[results.length - 1].write, error)) throw error;
+  }
+
+  async function sendAll() {
+    const next = () =>
+      nextBatch(state.getState().writes, {
+        writeKinds,
+        isResting: ({ key }) => restTimers.has(key),
+        goesAlone: ({ key }) => faults.has(key),
+      });
     clearTimeout(retry);
     try {
-      while (!stopped && nextWaiting()) {
-        await deliver(nextWaiting());
+      for (let batch = next(); batch.length && !stopped; batch = next()) {
+        await deliver(batch);
         failures = 0;
       }
-    } catch {
+      return true;
+    } catch (error) {
+      state.setState({ delay: error.message });
       if (!stopped) retry = setTimeout(flush, retryMs * 2 ** Math.min(failures++, MOST_DOUBLINGS));
-    } finally {
-      sending = false;
+      return false;
     }
   }
+
+  /** Gives whether all that can be sent has been answered. If not, it tries again by itself. */
+  const flush = () => (sending ??= sendAll().finally(() => (sending = undefined)));
+
+  // Always with a new key, or the server would repeat its refusal of the write that this replaces.
+  const fromDraft = ({ kind, args }, id) => ({
+    version: writeKinds.version,
+    kind,
+    args,
+    id,
+    key: newId(),
+    order: find(id)?.order ?? sequence.next(),
+    state: 'waiting',
+  });
 
   return {
     state,
     find,
     flush,
-
-    load: () =>
-      withMutex(async () => {
-        const writes = await Promise.all((await storage.readAll()).map(open));
-        for (const write of writes) sequence.passed(write.acceptedAt ?? write.order);
-        inOrder = new Map(sortBy(writes, 'order', 'id').map((write) => [write.id, write]));
-        show();
-      }),
+    load: stored.load,
 
     /** With the id of a refused write, this takes its place, so that what was typed is never lost. */
-    async add({ kind, args }, id = newId()) {
-      const order = find(id)?.order ?? sequence.next();
-      // A new key, or the server would repeat its refusal.
-      const write = {
-        version: writeKinds.version,
-        kind,
-        args,
-        id,
-        key: newId(),
-        order,
-        state: 'waiting',
-      };
-      await withMutex(() => store(write));
+    async add(draft, id = newId()) {
+      const write = fromDraft(draft, id);
+      await stored.change(() => ({ put: [write] }));
       onAdded();
       // A scan's verdict is drawn before the network is woken for it.
       setTimeout(flush, DRAWING_MS);
       return id;
     },
 
-    remove: (...ids) =>
-      withMutex(async () => {
-        await Promise.all(ids.map(storage.remove));
-        for (const id of ids) inOrder.delete(id);
-        show();
-      }),
+    /**
+     * For a server that has lost its latest work. What it accepted is sent again, and the `lost`
+     * drafts, each with an `id`, are listed under `refusal` for a person to save again.
+     */
+    async reopen(lost, refusal) {
+      await stored.change(() => ({
+        put: [
+          ...state
+            .getState()
+            .writes.filter((write) => write.state === 'accepted')
+            .map(({ reply, acceptedAt, ...write }) => ({ ...write, state: 'waiting' })),
+          ...lost
+            .filter(({ id }) => !find(id))
+            .map((draft) => ({ ...fromDraft(draft, draft.id), state: 'refused', refusal })),
+        ],
+      }));
+      onAdded();
+    },
+
+    remove: (...ids) => stored.change(() => ({ remove: ids })),
 
     stop() {
       stopped = true;
-      clearTimeout(retry);
+      [retry, ...restTimers.values()].forEach((timer) => clearTimeout(timer));
     },
   };
 }

@@ -2,12 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PASSWORD, signUp } from '#testing/company.js';
-import { never, noSignal, requestOf, until } from '#testing/device.js';
+import { callsIn, isWrite, never, noSignal, requestOf, until } from '#testing/device.js';
 import { testServer } from '#testing/server.js';
 import { testDevice } from '#testing/test-device.js';
-import { STORAGE_FULL } from './write-queue';
+import { STORAGE_FULL } from './stored-writes';
 
-const { url } = await testServer();
+const { url, sql } = await testServer({ LOG_LEVEL: 'silent' });
 
 async function jetty(boats = [10]) {
   const owner = await signUp(url);
@@ -29,7 +29,7 @@ test.each([
 ])('a write outlasts %s, and the cache stays whole', async (_name, trouble) => {
   const { owner, trip, phone } = await jetty();
   let tries = 0;
-  phone.fetch = (_url, { method }) => ((tries += method === 'POST'), trouble());
+  phone.fetch = (...request) => ((tries += isWrite(...request)), trouble());
   await phone.book(trip, 3);
   await phone.workspace().catchUp();
   await until(() => tries > 3, 'it has been retried');
@@ -82,7 +82,7 @@ test('a refusal is withdrawn if its booking turns out to be saved', async () => 
 
 test('an accepted write stays in view until the cache holds it', async () => {
   const { trip, phone } = await jetty();
-  phone.fetch = (to, request) => (request.method === 'GET' ? noSignal() : fetch(to, request));
+  phone.fetch = (to, request) => (isWrite(to, request) ? fetch(to, request) : noSignal());
   await phone.book(trip, 2);
   await until(() => phone.writes()[0].state === 'accepted', 'it is accepted');
   await phone.restart();
@@ -91,34 +91,60 @@ test('an accepted write stays in view until the cache holds it', async () => {
   ]);
 });
 
-test('a 401 signs out and wipes the cache, and the write waits for its maker', async () => {
+test('a backlog goes in one request, in order, and each write gets its own answer', async () => {
   const { owner, trip, phone } = await jetty();
   phone.fetch = noSignal;
-  await phone.book(trip, 2);
-  await owner.call('POST /auth/logout');
-  phone.fetch = fetch;
-  await expect.poll(() => [...phone.rows.keys()]).toEqual([expect.stringMatching(/^queue:/)]);
-  expect(phone.device.state.getState()).toMatchObject({ identity: null, expired: true });
+  for (const partySize of [4, 4, 4, 2]) await phone.book(trip, partySize);
+  await phone.workspace().queue.flush();
 
-  await phone.device.enter({
-    call: 'POST /auth/login',
-    body: { email: owner.member.email, password: PASSWORD },
-  });
+  const requests = [];
+  phone.fetch = (to, request) => {
+    if (isWrite(to, request)) requests.push(callsIn(to, request));
+    return fetch(to, request);
+  };
+  const third = phone.writes()[2].id;
   await phone.settle();
-  expect(phone.manifest(trip).bookings).toMatchObject([{ ticketCode: expect.any(String) }]);
+  expect(requests).toEqual([Array(4).fill('POST /bookings')]);
+  expect(phone.writes()).toMatchObject([{ id: third, refusal: { code: 'boat_full' } }]);
+  expect((await owner.reload(trip)).seatsBooked).toBe(10);
 });
 
-test('a deleted account leaves nothing on its device, not even a refused booking', async () => {
+test('a write that keeps drawing a 500 is shown, and holds up only its own booking', async () => {
   const { owner, trip, phone } = await jetty();
-  await phone.book(trip, 11);
+  await sql(`alter table bookings add constraint a_bug check (guest_name <> 'Unlucky')`);
+  phone.fetch = noSignal;
+  const id = await phone.book(trip, 1, 'Unlucky');
+  await phone.edit({ id, departureId: trip.id }, { notes: 'Edited' });
+  await phone.book(trip, 2, 'Lucky');
+  phone.fetch = fetch;
+
+  await expect.poll(() => phone.writes().length).toBe(2);
+  expect(phone.writes()).toMatchObject([{ state: 'waiting' }, { state: 'waiting' }]);
+  expect(phone.workspace().queue.state.getState().failing).toEqual([phone.writes()[0].id]);
+  expect(phone.device.connection.state.getState().reachable).toBe(true);
+  expect((await owner.manifest(trip)).bookings).toMatchObject([{ guestName: 'Lucky' }]);
+
+  await sql('alter table bookings drop constraint a_bug');
   await phone.settle();
-  await phone.device.erase(owner);
-  expect([...phone.rows.keys()]).toEqual([]);
+  expect(await owner.call(`GET /bookings/${id}`)).toMatchObject({ notes: 'Edited' });
+});
+
+test('a retried change is made once after a lost reply, and afresh after any answer', async () => {
+  const { owner, phone } = await jetty();
+  const body = await owner.tripRequest({ time: '15:00' });
+  const addTrip = () =>
+    phone.workspace().sendChange({ call: 'POST /departures', body, changes: [{ topic: 'trip' }] });
+
+  phone.fetch = (...request) => fetch(...request).then(noSignal);
+  await expect(addTrip()).rejects.toMatchObject({ code: 'offline' });
+  phone.fetch = fetch;
+  expect(await addTrip()).toMatchObject({ time: '15:00' });
+  await expect(addTrip()).rejects.toMatchObject({ code: 'boat_busy' });
 });
 
 test('a write that cannot be stored fails aloud and is not sent', async () => {
   const { owner, trip, phone } = await jetty();
-  phone.storageFull = true;
+  phone.quota = 0;
   await expect(phone.book(trip, 2)).rejects.toThrow(STORAGE_FULL);
   await phone.settle();
   expect(phone.workspace().cache.state.getState().unstored).toContain('/departures');
@@ -144,9 +170,7 @@ test('under lost requests, lost replies and crashes, every write applies once an
     phone.fetch = async (to, request) => {
       if (!open) return noSignal();
       await sleep(1);
-      return FATES[(request.method !== 'GET' && left.shift()) || 'answered'](() =>
-        fetch(to, request),
-      );
+      return FATES[(isWrite(to, request) && left.shift()) || 'answered'](() => fetch(to, request));
     };
     const id = await phone.book(trip, 1);
     const notes = Array.from({ length: edits }, (_, index) => `Edit ${index}`);

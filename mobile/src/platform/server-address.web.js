@@ -1,1 +1,1 @@
-export const serverUrl = location.origin;
+export const builtInServer = location.origin;

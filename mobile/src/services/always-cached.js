@@ -3,6 +3,7 @@ import * as activities from './activities';
 import * as crew from './crew';
 import * as departures from './departures';
 import * as fleet from './fleet';
+import { guestsToTell } from './messages';
 import * as notices from './notices';
 
 /** What every device keeps without anyone opening it, so that a day can be run with no signal. */
@@ -22,6 +23,7 @@ export function alwaysCached({ member, writes, bodyOf }) {
     crew.rota(),
     crew.daysOff(member.id),
     crew.rosteredTrips(member.id),
+    guestsToTell(),
     notices.list(),
   ];
 }

@@ -13,6 +13,10 @@ import { upgrade, VERSION } from './upgrade';
  *   gives the view with the write applied, or changes it in place if it is a draft. Applying a
  *   write twice must change nothing, since one whose reply was lost is still in the queue.
  * @property {boolean} [appliedWhenRefused]
+ * @property {(args) => string[]} [subjects] What it is about, by default its kind. A write that
+ *   keeps failing holds up only those that share a subject with it.
+ * @property {(args, later) => {args: object | null, absorbed: string[]} | void} [revised] Once it
+ *   is refused: its args with the later writes that edit it, or null if they cancel it.
  * @property {(args, body) => boolean} [isSaved] Whether a read shows a refused write saved after all.
  */
 
@@ -25,10 +29,11 @@ export const writeKinds = {
   upgrade,
   request: ({ kind, args }) => KINDS[kind].request(args),
   invalidates: ({ kind, args }) => KINDS[kind].invalidates(args),
+  described: ({ kind, args }, company) => KINDS[kind].described(args, company),
+  subjects: ({ kind, args }) => KINDS[kind].subjects?.(args) ?? [kind],
+  revised: ({ kind, args }, later) => KINDS[kind].revised?.(args, later),
   isSaved: ({ kind, args }, body) => Boolean(KINDS[kind].isSaved?.(args, body)),
 };
-
-export const describeWrite = ({ kind, args }, company) => KINDS[kind].described(args, company);
 
 /** The view of that name, as it will be once these writes have reached the server. */
 export const applyWrites = (name, first, writes) =>

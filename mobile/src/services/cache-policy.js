@@ -1,0 +1,45 @@
+// What the cache is told about reads, so that it need know no kind of record.
+import chunk from 'lodash/chunk.js';
+import sortBy from 'lodash/sortBy.js';
+import { MOST_BOOKINGS_CHECKED } from '#domain/sync/limits.js';
+import * as book from '@/writes/book';
+import { alwaysCached } from './always-cached';
+import * as departures from './departures';
+import { read } from './requests';
+
+const versionIndex = read('/manifest-versions', []);
+
+const isManifest = ({ path }) => path.endsWith('/manifest');
+
+/** Drafts that save again each booking on these manifests which the server no longer has. */
+async function findLost(answers, send) {
+  const listed = new Map();
+  for (const { body } of sortBy(answers.filter(isManifest), 'askedAt'))
+    for (const booking of body.bookings) listed.set(booking.id, [booking, body.departure]);
+
+  const lost = [];
+  for (const ids of chunk([...listed.keys()], MOST_BOOKINGS_CHECKED))
+    lost.push(...(await send({ call: 'POST /missing-bookings', body: { ids } })));
+  return lost
+    .map((id) => listed.get(id))
+    .filter(([booking]) => booking.status === 'confirmed')
+    .map(([booking, departure]) => ({ id: booking.id, ...book.bookAgain(booking, departure) }));
+}
+
+export const cachePolicy = {
+  alwaysCached: (device) => [versionIndex, ...alwaysCached(device)],
+
+  /** One small read says which manifests have changed, so that the others need not be asked for. */
+  versionIndex,
+  versionsIn: (index) =>
+    new Map(index.map(({ id, version }) => [departures.manifest(id).path, version])),
+
+  /** When an answer matters most. The list of a boat at sea matters now, as any other list does. */
+  instantOf: (answer) =>
+    isManifest(answer) && !answer.body.sailings?.some(({ open }) => open)
+      ? answer.body.departure.startAt
+      : undefined,
+
+  open: (answer) => answer,
+  findLost,
+};

@@ -1,0 +1,57 @@
+import { getManifest } from '#server/boarding/manifests/queries.js';
+import { comingDays, listDepartures } from '#server/departures/view.js';
+import { runReads, runWrites, versionOf } from './batches.js';
+import { listMissingBookings } from './queries.js';
+import * as replies from './replies.js';
+import * as schemas from './schemas.js';
+
+const batch = { access: 'member', holdsCalls: true, largeReply: true };
+
+export const routes = [
+  {
+    ...batch,
+    call: 'POST /write-batches',
+    operation: 'sendWrites',
+    summary: 'Make writes in order, each with its own key and answer. Send unanswered ones again',
+    body: schemas.writeBatch,
+    bodyLimit: '512kb',
+    reply: replies.writeAnswers,
+    handle: async (ctx) => ({ answers: await runWrites(ctx, ctx.body.writes) }),
+  },
+  {
+    ...batch,
+    call: 'POST /read-batches',
+    operation: 'readMany',
+    summary: 'Make several reads, and get only what has changed. Send unanswered ones again',
+    body: schemas.readBatch,
+    reply: replies.readAnswers,
+    handle: async (ctx) => ({
+      restoredAt: ctx.company.restoredAt ?? null,
+      answers: await runReads(ctx, ctx.body.reads),
+    }),
+  },
+  {
+    call: 'GET /manifest-versions',
+    operation: 'listManifestVersions',
+    summary: 'The version of each of today’s and tomorrow’s manifests, by departure',
+    access: 'member',
+    snapshot: true,
+    reply: replies.manifestVersions,
+    async handle(ctx) {
+      const versions = [];
+      for (const { id } of await listDepartures(ctx, comingDays(ctx, 2)))
+        versions.push({ id, version: versionOf(JSON.stringify(await getManifest(ctx, id))) });
+      return versions;
+    },
+  },
+  {
+    call: 'POST /missing-bookings',
+    operation: 'findMissingBookings',
+    summary: 'Which of these bookings the server does not have, as after a restore',
+    access: 'member',
+    body: schemas.bookingIds,
+    snapshot: true,
+    reply: replies.missingBookings,
+    handle: (ctx) => listMissingBookings(ctx, ctx.body.ids),
+  },
+];
