@@ -1,4 +1,4 @@
-import { getManifest } from '#server/boarding/manifests/queries.js';
+import { getManifests } from '#server/boarding/manifests/queries.js';
 import { comingDays, listDepartures } from '#server/departures/view.js';
 import { runReads, runWrites, versionOf } from './batches.js';
 import { listMissingBookings } from './queries.js';
@@ -38,10 +38,11 @@ export const routes = [
     snapshot: true,
     reply: replies.manifestVersions,
     async handle(ctx) {
-      const versions = [];
-      for (const { id } of await listDepartures(ctx, comingDays(ctx, 2)))
-        versions.push({ id, version: versionOf(JSON.stringify(await getManifest(ctx, id))) });
-      return versions;
+      const ids = (await listDepartures(ctx, comingDays(ctx, 2))).map(({ id }) => id);
+      return (await getManifests(ctx, ids)).map((manifest) => ({
+        id: manifest.departure.id,
+        version: versionOf(JSON.stringify(manifest)),
+      }));
     },
   },
   {

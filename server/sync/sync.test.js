@@ -92,7 +92,8 @@ describe('a handover', () => {
     const { owner, trip, leaver } = await removal();
     const inTheWay = await owner.book(trip, 10);
     const writes = [3, 4].map((size) => write('POST /bookings', bookingFor(trip, size)));
-    for (const _ of [1, 2]) await handOver(leaver, writes);
+    await handOver(leaver, writes);
+    await handOver(leaver, writes);
     expect(await owner.call('GET /notices')).toMatchObject([
       { title: 'Dee left 2 unsent changes' },
     ]);

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { PASSWORD, signUp } from '#testing/company.js';
+import { signUp } from '#testing/company.js';
 import { callsIn, isWrite, never, noSignal, requestOf, until } from '#testing/device.js';
 import { testServer } from '#testing/server.js';
 import { testDevice } from '#testing/test-device.js';

@@ -1,5 +1,6 @@
 import { session } from './account';
 import * as activities from './activities';
+import { atSea } from './boarding';
 import * as crew from './crew';
 import * as departures from './departures';
 import * as fleet from './fleet';
@@ -9,10 +10,12 @@ import * as notices from './notices';
 /** What every device keeps without anyone opening it, so that a day can be run with no signal. */
 export function alwaysCached({ member, writes, bodyOf }) {
   const trips = new Set(bodyOf(departures.schedule())?.map(({ id }) => id));
+  for (const { departureId } of bodyOf(atSea()) ?? []) trips.add(departureId);
   for (const { changes } of writes) for (const { departureId } of changes) trips.add(departureId);
   return [
     session(),
     departures.schedule(),
+    atSea(),
     ...[...trips].filter(Boolean).map(departures.manifest),
     activities.list(),
     fleet.boats(),

@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
 import { MOST_BOOKINGS_CHECKED } from '#domain/sync/limits.js';
 import * as book from '@/writes/book';
+import { upgradeManifest } from '@/writes/manifest-upgrade';
 import { alwaysCached } from './always-cached';
 import * as departures from './departures';
 import { read } from './requests';
@@ -40,6 +41,8 @@ export const cachePolicy = {
       ? answer.body.departure.startAt
       : undefined,
 
-  open: (answer) => answer,
+  open: (answer) =>
+    isManifest(answer) ? { ...answer, body: upgradeManifest(answer.body) } : answer,
+
   findLost,
 };
