@@ -21,6 +21,8 @@ function openPlaces({ boat, post }) {
   return Math.max(0, boat.minCrew - 1 - boat.deckhandIds.length);
 }
 
+export const hasEmptyPlace = ({ boat }) => POSTS.some((post) => openPlaces({ boat, post }) > 0);
+
 /** A working copy of a rota, to which people are added without conflict. */
 function startDraft(rota, fleet) {
   const copy = (boat) => ({ ...boat, deckhandIds: [...boat.deckhandIds] });

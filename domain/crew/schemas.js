@@ -73,5 +73,3 @@ export const assignments = z.object({
     .min(1)
     .max(5000),
 });
-
-export const readNotices = z.object({ ids: ids(100) });

@@ -12,6 +12,7 @@ const off = (date, fromTime, toTime) => ({
   unavailability: [{ memberId: 'rui', date, fromTime, toTime }],
 });
 const alsoAt = (time, more) => ({ others: [aTrip(time, [ruiOn('marlin')], more)] });
+const pair = { members: [aPerson('rui', 'captain'), aPerson('eva', 'owner')] };
 const licence = { certificates: [{ memberId: 'rui', title: 'Licence', dueOn: MONDAY }] };
 
 test.each([
@@ -50,7 +51,16 @@ test.each([
     'enough hands but no captain',
     ['no_captain'],
     aTrip('09:00', [aBoat('dart', { deckhandIds: ['rui'] })]),
+    pair,
   ],
+  ['nobody named, in a company of one', [], aTrip('09:00', [aBoat('dart')])],
+  [
+    'a company of one, where two are needed',
+    ['short_crew'],
+    aTrip('09:00', [aBoat('dart', { minCrew: 2 })]),
+  ],
+  ['a boat out of service', [], aTrip('09:00', [aBoat('dart', { outOfService: 'Engine' })]), pair],
+  ['a boat that has left', [], aTrip('09:00', [aBoat('dart', { lastLeg: 'out' })]), pair],
 ])('%s gives %j', (_name, kinds, trip, { others = [], ...parts } = {}) => {
   const roster = buildRoster(
     aRota({ members: [aPerson('rui', 'captain')], departures: [trip, ...others], ...parts }),

@@ -1,43 +1,33 @@
 import sortBy from 'lodash/sortBy.js';
-import { dueWarning } from './dated-items.js';
 import { boatOn, isOpen } from '../bookings/seats.js';
-import { overlaps } from '../time.js';
+import { overlaps, toIso, wallClock } from '../time.js';
+import { dueWarning } from './dated-items.js';
+import { boatObstacles } from './obstacles.js';
 
 export const BOAT_TYPES = ['catamaran', 'fishing', 'speedboat', 'other'];
 
-export const LOGBOOK_PAGE = 20;
+export const TRIPS_A_PAGE = 20;
 
 export const groundsBoat = (fault) => !fault.canSail && !fault.resolvedAt;
-
-const covers = (span, now) => span.startAt <= now && (span.endAt === null || now < span.endAt);
 
 export const tripsOf = (boatId, departures) =>
   departures.filter((trip) => trip.status !== 'cancelled' && boatOn(trip, boatId));
 
-/** A logged cast-off or return knows better than the timetable. */
-function isAtSea(trip, boatId, now) {
-  const { lastLeg } = boatOn(trip, boatId);
-  return isOpen(trip) && (lastLeg ? lastLeg === 'out' : covers(trip, now));
-}
-
-export function boatState(boat, { departures, downtimes }, now) {
-  if (!boat.active) return 'inactive';
-  if (downtimes.some((down) => down.boatId === boat.id && covers(down, now))) {
-    return 'out_of_service';
-  }
-  const atSea = tripsOf(boat.id, departures).some((trip) => isAtSea(trip, boat.id, now));
-  return atSea ? 'on_trip' : 'ready';
-}
-
-/** Why a boat cannot take a trip, or null if it is free. A trip not yet saved has no id. */
-export function whyNotFree(boat, trip, { departures, downtimes }) {
-  if (!boat.active) return 'Inactive';
-  const down = downtimes.find((each) => each.boatId === boat.id && overlaps(each, trip));
-  if (down) return `Out of service: ${down.reason}`;
-  const other = tripsOf(boat.id, departures).find(
-    (each) => each.id !== trip.id && overlaps(each, trip),
+/** "at_sea", "ready", or the code of what would keep a boat from leaving this minute. */
+export function boatState(boatId, fleet) {
+  const { now, company } = fleet;
+  if (fleet.atSea.some((sailing) => sailing.boatId === boatId)) return 'at_sea';
+  const moment = {
+    startAt: now,
+    endAt: toIso(Date.parse(now) + 1),
+    endDate: wallClock(now, company.timeZone).date,
+  };
+  // A logged return knows better than the timetable.
+  const departures = tripsOf(boatId, fleet.departures).filter(
+    (trip) => isOpen(trip) && !boatOn(trip, boatId).lastLeg,
   );
-  return other ? `On ${other.activityName}, ${other.time}–${other.endTime}` : null;
+  const codes = boatObstacles(boatId, moment, { ...fleet, departures }).map(({ code }) => code);
+  return codes.find((code) => code !== 'boat_busy') ?? codes[0] ?? 'ready';
 }
 
 /** A boat's open faults and its services and papers that are due. */

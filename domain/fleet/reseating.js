@@ -1,74 +1,123 @@
+// Taking one boat's guests, holds and crew to the trip's other boats, or to a spare.
+import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { freeSeats } from '../bookings/seats.js';
+import { boatOn, freeSeats } from '../bookings/seats.js';
+import { crewOf } from '../crew/roster.js';
+import { boatObstacle } from './obstacles.js';
+import { pack } from './packing/pack.js';
 
-// Packing is NP-hard. Past this many steps the best seating found so far is the answer.
-const MOST_STEPS = 4000;
+export const guestsIn = (parties) => sumBy(parties, 'partySize');
 
-/** fill[i][n] is the most guests that parties i onwards can put in n seats, taken whole. */
-function fillTable(sizes, mostSeats) {
-  const fill = [Array(mostSeats + 1).fill(0)];
-  for (const size of [...sizes].reverse()) {
-    const [later] = fill;
-    fill.unshift(
-      later.map((n, seats) => (seats < size ? n : Math.max(n, size + later[seats - size]))),
-    );
-  }
-  return fill;
-}
+const onBoat = (list, { boatId }) => list.filter((each) => each.boatId === boatId);
 
-/** Branch and bound. Gives each size, largest first, the index of its boat or null. */
-function pack(sizes, gaps) {
-  const fill = fillTable(sizes, Math.max(0, ...gaps));
-  const usable = (index, free) => sumBy(free, (seats) => fill[index][seats]);
-  const tried = new Set();
-  let best = { seated: -1 };
-
-  function place(choices, free, seated, waiting) {
-    const index = choices.length;
-    if (seated + Math.min(waiting, usable(index, free)) <= best.seated) return;
-    if (index === sizes.length) {
-      best = { seated, choices };
-      return;
-    }
-    const position = `${index}:${sortBy(free)}`;
-    if (tried.has(position) || tried.size > MOST_STEPS) return;
-    tried.add(position);
-
-    const size = sizes[index];
-    const options = free
-      .map((_, boat) => ({ boat, after: free.map((n, at) => (at === boat ? n - size : n)) }))
-      .filter(({ boat, after }) => after[boat] >= 0);
-    const leastWasteFirst = sortBy(
-      options,
-      ({ after }) => -usable(index + 1, after),
-      ({ boat }) => free[boat],
-    );
-    for (const { boat, after } of leastWasteFirst) {
-      place([...choices, boat], after, seated + size, waiting - size);
-    }
-    place([...choices, null], free, seated, waiting - size);
-  }
-
-  place([], gaps, 0, sumBy(sizes));
-  return best.choices;
+/** Gives the records that found a gap, with its boatId, and then the rest. It uses up the gaps. */
+function seatIn(gaps, records, sizeField) {
+  const parties = records.map((record) => ({ record, size: record[sizeField], at: 0 }));
+  const takesAll = gaps.find(({ free }) => free >= sumBy(parties, 'size'));
+  const seating = pack(parties, takesAll ? [takesAll] : gaps);
+  for (const [{ size }, gap] of seating) gap.free -= size;
+  return partition(
+    parties.map((party) => ({ ...party.record, boatId: seating.get(party)?.boatId ?? null })),
+    'boatId',
+  );
 }
 
 /**
- * Seats as many guests as possible in the boats' free seats, keeping parties whole.
- * If the first boat has room for everyone, they stay together on it.
+ * Seats as many guests as can be in the boats' free seats, keeping parties whole, and then the
+ * holds. They stay together on the first boat that has room for them all.
  */
-export function planReseating(parties, boats) {
-  const largestFirst = sortBy(parties, (party) => -party.partySize);
-  const sizes = largestFirst.map((party) => party.partySize);
-  const gaps = boats.map(freeSeats);
-  const choices = pack(sizes, gaps[0] >= sumBy(sizes) ? [gaps[0]] : gaps);
-  const placed = largestFirst.map((party, index) => ({
-    ...party,
-    boatId: boats[choices[index]]?.boatId ?? null,
-  }));
+export function planReseating(parties, boats, holds = []) {
+  const gaps = boats.map((boat) => ({ boatId: boat.boatId, free: freeSeats(boat), at: 0 }));
+  const [moves, unseated] = seatIn(gaps, parties, 'partySize');
+  const withGuestsFirst = sortBy(gaps, (gap) => -guestsIn(onBoat(moves, gap)));
+  const [holdMoves, holdsLeft] = seatIn(withGuestsFirst, holds, 'seatsLeft');
+  return { boats, moves, unseated, holdMoves, holdsLeft };
+}
+
+const asTripBoat = ({ id, name, capacity, minCrew }) => ({
+  boatId: id,
+  name,
+  capacity,
+  minCrew,
+  seatsBooked: 0,
+  seatsHeld: 0,
+  captainId: null,
+  deckhandIds: [],
+  spare: true,
+});
+
+/** The smallest free boat that takes everyone, or else the largest. */
+function suggestSpare(trip, seats, fleet) {
+  const free = fleet.boats.filter(({ id }) => !boatOn(trip, id) && !boatObstacle(id, trip, fleet));
+  const roomy = free.filter(({ capacity }) => capacity >= seats);
+  return minBy(roomy, 'capacity') ?? maxBy(free, 'capacity');
+}
+
+const seatsLeftOver = (plan) => guestsIn(plan.unseated) + sumBy(plan.holdsLeft, 'seatsLeft');
+
+function chooseSeating({ trip, leaving, parties, replacement, findSpare }, fleet) {
+  const others = trip.boats.filter(
+    (boat) => boat !== leaving && !boat.lastLeg && !boatObstacle(boat.boatId, trip, fleet),
+  );
+  const on = (boats) => planReseating(parties, boats, leaving.holds);
+  // An Owner who names a boat that takes everyone means to swap the two.
+  if (replacement?.capacity >= guestsIn(parties)) return on([asTripBoat(replacement), ...others]);
+
+  const without = on(others);
+  if (others.length > 0 && seatsLeftOver(without) === 0) return without;
+  const spare = findSpare
+    ? suggestSpare(trip, guestsIn(parties) + leaving.seatsHeld, fleet)
+    : replacement;
+  if (!spare) return without;
+  const withSpare = on([asTripBoat(spare), ...others]);
+  const helps = seatsLeftOver(withSpare) < seatsLeftOver(without) || seatsLeftOver(withSpare) === 0;
+  return helps ? withSpare : without;
+}
+
+/** Crew go where their guests go: first to a boat that lacks them, and else with most guests. */
+function planCrew(leaving, { boats, moves, unseated }, canStay) {
+  const emptied = { ...leaving, captainId: null, deckhandIds: [], guests: guestsIn(unseated) };
+  const taking = boats.map((boat) => ({ ...boat, guests: guestsIn(onBoat(moves, boat)) }));
+  const choices = sortBy(
+    [...(canStay ? [emptied] : []), ...taking].filter(({ guests, spare }) => guests > 0 || spare),
+    ({ guests }) => -guests,
+  ).map((boat) => ({ ...boat, crew: crewOf(boat) }));
+
+  return crewOf(leaving).flatMap((memberId) => {
+    const held = memberId === leaving.captainId ? 'captain' : 'deckhand';
+    const open = choices.filter(({ crew }) => !crew.includes(memberId));
+    const helm = held === 'captain' && open.find(({ captainId }) => !captainId);
+    const boat = helm || (open.find(({ crew, minCrew }) => crew.length < minCrew) ?? open[0]);
+    if (!boat) return unseated.length > 0 ? [] : [{ memberId, boatId: null, post: held }];
+    boat.crew.push(memberId);
+    if (boat.boatId === leaving.boatId) return [];
+    return [{ memberId, boatId: boat.boatId, post: helm ? 'captain' : 'deckhand' }];
+  });
+}
+
+/**
+ * The whole plan for one boat of one trip. In `crew`, a null boatId takes that person off the trip.
+ * @param {object} job
+ * @param {object} job.trip
+ * @param {object} job.leaving One of the trip's boats.
+ * @param {{id: string, partySize: number}[]} job.parties Those booked on it.
+ * @param {object} [job.replacement] A boat that the Owner chose.
+ * @param {boolean} [job.findSpare] Whether to choose one, where one is needed.
+ */
+export function planTrip(job, fleet) {
+  const { trip, leaving } = job;
+  const seating = chooseSeating(job, fleet);
+  const boatLeaves = seating.boats.length > 0 && seatsLeftOver(seating) === 0;
+  const changes = boatLeaves || seating.moves.length + seating.holdMoves.length > 0;
+  const canStay = !boatObstacle(leaving.boatId, trip, fleet);
   return {
-    moves: placed.filter((party) => party.boatId),
-    unseated: placed.filter((party) => !party.boatId),
+    ...seating,
+    crew: changes ? planCrew(leaving, seating, canStay) : [],
+    guestsAboard: leaving.guestsAboard,
+    boatLeaves,
+    changes,
   };
 }

@@ -23,8 +23,15 @@ export const newDowntime = z.object({
 });
 
 export const reseatingChoice = z.object({ replacementId: id.optional() });
-export const reseatingConfirmation = reseatingChoice.extend({
-  fingerprint: requiredText('Give the fingerprint of the preview'),
+const fingerprint = requiredText('Give the fingerprint of the preview');
+export const reseatingConfirmation = reseatingChoice.extend({ fingerprint });
+
+export const MOST_RESEATED = 1000;
+export const boatReseating = z.object({
+  trips: z
+    .array(z.object({ departureId: id, fingerprint }))
+    .min(1, 'Choose at least one trip')
+    .max(MOST_RESEATED, `Choose at most ${MOST_RESEATED} trips`),
 });
 
 export const newFault = z.object({
@@ -48,4 +55,6 @@ export const newDatedItem = datedItem
   });
 export const datedItemChanges = datedItem.partial();
 
+export const strandedFilter = z.object({ boatId: id.optional() });
+export const comingPage = z.object({ after: instant.optional() });
 export const logbookPage = z.object({ before: instant.optional() });

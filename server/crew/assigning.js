@@ -2,24 +2,19 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { assignUsualCrew } from '#domain/crew/proposal.js';
-import { crewOf } from '#domain/crew/roster.js';
 import { boatOn } from '#domain/bookings/seats.js';
-import { count, firstFew, tripName } from '#domain/words.js';
+import { count, tripName } from '#domain/words.js';
 import { getRecords } from '#server/db/records.js';
 import { found } from '#server/http/refusals.js';
-import { notify } from '#server/messages/notices/queries.js';
-import { insertPlaces, movePlaces } from './queries.js';
+import { notifyEach } from '#server/messages/notices/queries.js';
+import { insertPlaces } from './queries.js';
 import { rotaAround } from './rota.js';
 
-const notifyOthers = (ctx, memberIds, notice) =>
-  notify(
-    ctx,
-    memberIds.filter((id) => id !== ctx.member.id),
-    notice,
-  );
+/** @typedef {{memberId: string, trip: object, boat: object, post: string}} Place */
 
-/** Each assignment with the trip and the boat that it names. */
+/** Each assignment as a Place, with the trip and the boat that it names. */
 export function placesOf(assignments, { departures }) {
   const trips = keyBy(departures, 'id');
   return assignments.map((assignment) => {
@@ -28,42 +23,58 @@ export function placesOf(assignments, { departures }) {
   });
 }
 
-/** One notice a person, however many trips they were given. */
-export async function tellAssigned(ctx, places) {
-  for (const [memberId, own] of Object.entries(
-    groupBy(sortBy(places, 'trip.startAt'), 'memberId'),
-  )) {
-    const lines = own.map(({ trip, boat, post }) => `${tripName(trip)}: ${post} on ${boat.name}`);
-    await notifyOthers(ctx, [memberId], {
-      title: `You have ${count(own.length, 'new trip')}`,
-      body: firstFew(lines).join('\n'),
-      departureId: own.length === 1 ? own[0].departureId : null,
-    });
-  }
+/** One notice a person, with a line for each of their places. Whoever made the change gets none. */
+export function tellOfPlaces(ctx, places, { title, line }) {
+  const others = places.filter(({ memberId }) => memberId !== ctx.member.id);
+  const byMember = groupBy(sortBy(others, 'trip.startAt'), 'memberId');
+  return notifyEach(
+    ctx,
+    Object.entries(byMember).map(([memberId, own]) => ({
+      memberId,
+      title: title(own.length),
+      body: own.map((place) => `${tripName(place.trip, ctx.company)}: ${line(place)}`).join('\n'),
+      departureId: own.length === 1 ? own[0].trip.id : null,
+    })),
+  );
 }
+
+export const tellAssigned = (ctx, places) =>
+  tellOfPlaces(ctx, places, {
+    title: (trips) => `You have ${count(trips, 'new trip')}`,
+    line: ({ boat, post }) => `${post} on ${boat.name}`,
+  });
+
+export const tellPlacesLost = (ctx, places) =>
+  tellOfPlaces(ctx, places, {
+    title: (trips) => `You are off ${trips === 1 ? 'a trip' : `${trips} trips`}`,
+    line: ({ boat }) => `you are no longer on ${boat.name}.`,
+  });
 
 export const tellTakenOff = (ctx, memberIds, trip, boat) =>
-  notifyOthers(ctx, memberIds, {
-    title: 'You are off a trip',
-    body: `${tripName(trip)}: you are no longer on ${boat.name}.`,
-    departureId: trip.id,
-  });
+  tellPlacesLost(
+    ctx,
+    memberIds.map((memberId) => ({ memberId, trip, boat })),
+  );
 
-export async function addUsualCrew(ctx, departureIds, boatIds) {
-  const fleet = await getRecords(ctx, 'boats', boatIds);
-  if (!fleet.some((boat) => boat.usualCaptainId || boat.usualDeckhandIds.length)) return;
-  const rota = await rotaAround(ctx, departureIds);
-  const isNew = ({ trip, boat }) => departureIds.includes(trip.id) && boatIds.includes(boat.boatId);
-  const assignments = assignUsualCrew(rota, fleet, isNew);
+/** Puts their usual crew, where free, on `[{ departureId, boatId }]`. Gives the Places made. */
+export async function addUsualCrew(ctx, tripBoats, options = {}) {
+  if (Array.isArray(options))
+    tripBoats = tripBoats.flatMap((departureId) =>
+      options.map((boatId) => ({ departureId, boatId })),
+    );
+  const { tell = true } = options;
+  const fleet = await getRecords(ctx, 'boats', uniq(tripBoats.map(({ boatId }) => boatId)));
+  const crewed = fleet.filter((boat) => boat.usualCaptainId || boat.usualDeckhandIds.length);
+  const wanted = tripBoats.filter(({ boatId }) => crewed.some(({ id }) => id === boatId));
+  if (wanted.length === 0) return [];
+
+  const rota = await rotaAround(ctx, uniq(wanted.map(({ departureId }) => departureId)));
+  const keys = new Set(wanted.map(({ departureId, boatId }) => departureId + boatId));
+  const assignments = assignUsualCrew(rota, fleet, ({ trip, boat }) =>
+    keys.has(trip.id + boat.boatId),
+  );
   await insertPlaces(ctx, assignments);
-  await tellAssigned(ctx, placesOf(assignments, rota));
-}
-
-export async function transferCrew(ctx, trip, from, to) {
-  await movePlaces(ctx, trip.id, from.boatId, to.boatId);
-  await notifyOthers(ctx, crewOf(from), {
-    title: 'Your boat has changed',
-    body: `${tripName(trip)}: ${to.name} sails in place of ${from.name}.`,
-    departureId: trip.id,
-  });
+  const places = placesOf(assignments, rota);
+  if (tell) await tellAssigned(ctx, places);
+  return places;
 }

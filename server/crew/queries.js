@@ -8,18 +8,13 @@ export const insertPlaces = ({ db, company }, assignments) =>
     [company.id, JSON.stringify(assignments)],
   );
 
-export const deletePlaces = ({ db }, departureId, boatId) =>
-  db.rows('delete from crew_places where departure_id = $1 and boat_id = $2', [
-    departureId,
-    boatId,
-  ]);
-
-export const movePlaces = ({ db }, departureId, fromBoatId, toBoatId) =>
-  db.rows('update crew_places set boat_id = $3 where departure_id = $1 and boat_id = $2', [
-    departureId,
-    fromBoatId,
-    toBoatId,
-  ]);
+export const deletePlaces = ({ db, company }, assignments) =>
+  db.rows(
+    `delete from crew_places using json_to_recordset($2)
+       as place("departureId" uuid, "boatId" uuid, "memberId" uuid)
+     where (company_id, departure_id, boat_id, member_id) = ($1, "departureId", "boatId", "memberId")`,
+    [company.id, JSON.stringify(assignments)],
+  );
 
 /** The departures themselves, and every other that overlaps one of them. */
 export const listTripsAround = (ctx, departureIds) =>

@@ -1,4 +1,3 @@
-import difference from 'lodash/difference.js';
 import { proposeCrew } from '#domain/crew/proposal.js';
 import { personWarnings } from '#domain/crew/warnings.js';
 import { buildRoster, canSkipper, crewOf } from '#domain/crew/roster.js';
@@ -8,11 +7,14 @@ import { boatOn } from '#domain/bookings/seats.js';
 import { KEPT_DAYS } from '#domain/time.js';
 import { listBoats } from '#server/fleet/boats/queries.js';
 import { getRecords, updateRecord } from '#server/db/records.js';
+import { boat as boatReply } from '#server/fleet/replies.js';
+import { departure } from '#server/departures/replies.js';
 import { requireOpen } from '#server/departures/scheduling.js';
 import { comingDays, getDeparture } from '#server/departures/view.js';
 import { conflict, found, invalid } from '#server/http/refusals.js';
-import { placesOf, tellAssigned, tellTakenOff } from './assigning.js';
+import { placesOf, tellAssigned, tellPlacesLost } from './assigning.js';
 import { deletePlaces, insertPlaces } from './queries.js';
+import * as replies from './replies.js';
 import { rotaAround, rotaBetween } from './rota.js';
 
 const postsOf = (crew) =>
@@ -47,7 +49,9 @@ async function assign(ctx, wanted, { confirm }) {
   const places = placesOf(wanted, rota);
   for (const { trip } of places) requireOpen(trip);
 
-  const warnings = places.flatMap((place) => personWarnings(roster.get(place.memberId), place));
+  const warnings = places.flatMap((place) =>
+    personWarnings(roster.get(place.memberId), place, ctx.company),
+  );
   if (warnings.length === 0 || confirm) return places;
   throw conflict('crew_conflict', `${warnings[0].message}.`, { warnings });
 }
@@ -55,30 +59,36 @@ async function assign(ctx, wanted, { confirm }) {
 export const routes = [
   {
     call: 'PUT /departures/:id/boats/:boatId/crew',
+    operation: 'setCrew',
     summary: 'Set a boat’s crew. Warnings about a person need `confirm`',
     access: 'owner',
     body: boatCrew,
+    reply: departure,
     async handle(ctx) {
       const { id, boatId } = ctx.params;
       const trip = requireOpen(await getDeparture(ctx, id));
       const boat = found(boatOn(trip, boatId));
-      const before = postsOf(boat);
+      const [before, wanted] = [boat, ctx.body].map((crew) =>
+        postsOf(crew).map((post) => ({ ...post, departureId: id, boatId })),
+      );
       const isNew = (place) =>
         !before.some(({ memberId, post }) => memberId === place.memberId && post === place.post);
 
-      await deletePlaces(ctx, id, boatId);
-      const wanted = postsOf(ctx.body).map((post) => ({ ...post, departureId: id, boatId }));
+      await deletePlaces(ctx, before);
       await tellAssigned(ctx, (await assign(ctx, wanted, ctx.body)).filter(isNew));
-      await tellTakenOff(ctx, difference(crewOf(boat), crewOf(ctx.body)), trip, boat);
+      const lost = before.filter(({ memberId }) => !crewOf(ctx.body).includes(memberId));
+      await tellPlacesLost(ctx, placesOf(lost, { departures: [trip] }));
       ctx.announce('departure', { id });
       return getDeparture(ctx, id);
     },
   },
   {
     call: 'PUT /boats/:id/usual-crew',
+    operation: 'setUsualCrew',
     summary: 'Set who is put on a boat’s new trips when free',
     access: 'owner',
     body: boatCrew,
+    reply: boatReply,
     async handle(ctx) {
       const { captainId, deckhandIds } = ctx.body;
       const boat = await updateRecord(ctx, 'boats', ctx.params.id, {
@@ -92,16 +102,20 @@ export const routes = [
   },
   {
     call: 'GET /rota',
+    operation: 'getRota',
     summary: 'People, trips, days off and certificates for a range of dates; by default 8 days',
     access: 'member',
     query: optionalRange(LIMITS.rotaDays),
+    reply: replies.rota,
     handle: (ctx) => rotaBetween(ctx, ctx.query.from ? ctx.query : comingDays(ctx, KEPT_DAYS.rota)),
   },
   {
     call: 'GET /rota/proposal',
+    operation: 'proposeCrew',
     summary: 'Propose crew for the empty places, and say why any stays empty',
     access: 'owner',
     query: dateRange(7),
+    reply: replies.proposal,
     handle: async (ctx) =>
       proposeCrew(await rotaBetween(ctx, ctx.query), await listBoats(ctx), {
         ...ctx.query,
@@ -110,10 +124,12 @@ export const routes = [
   },
   {
     call: 'POST /rota/assignments',
+    operation: 'assignCrew',
     summary: 'Apply a proposal, all or none. Refused if it now makes a conflict',
     access: 'owner',
     body: assignments,
     bodyLimit: '1mb',
+    reply: replies.assigned,
     async handle(ctx) {
       const places = await assign(ctx, ctx.body.assignments, { confirm: false });
       await tellAssigned(ctx, places);

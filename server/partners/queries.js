@@ -1,22 +1,21 @@
 export const findPublishedCompany = (db, slug) =>
   db.row(
-    `select id, name, time_zone, plan_active as active, plan_expires_at as expires_at
+    `select id, name, time_zone, clock_hours, plan_active as active, plan_expires_at as expires_at
      from companies where public_slug = $1 and public_enabled`,
     [slug],
   );
 
-/** A boat gives no seats while it is out of service, or once it has cast off. */
+/** `onSale` is false if none of a trip's boats is at the jetty and in service. */
 export const listSlots = ({ db, company }, { from, to }) =>
   db.rows(
-    `select d.date, d.time, d.activity_name,
-       (select coalesce(sum(s.capacity - s.seats_booked), 0) from departure_boats s
-        where s.departure_id = d.id
-          and not exists (select from downtime_during(s.boat_id, s.during))
-          and (d.date > $2 or not exists (select from head_counts h where h.departure_id = d.id
-            and h.boat_id = s.boat_id and h.counted_at >= d.boarding_from))) as seats_left
+    `select d.date, d.time, d.activity_name, boats.*
      from departures d
+     cross join lateral (
+       select coalesce(sum(seats.seats_free), 0) as seats_left,
+         bool_or(seats.out_of_service is null and s.last_leg is null and s.capacity > 0) as on_sale
+       from departure_boats s, seats_of(s) seats where s.departure_id = d.id) boats
      where d.company_id = $1 and d.date between $2 and $3
-       and not d.cancelled and d.start_at > now() and d.closes_at > now()
+       and not d.cancelled and not d.private and d.start_at > now() and d.closes_at > now()
      order by d.start_at, d.activity_name, d.id`,
     [company.id, from, to],
   );

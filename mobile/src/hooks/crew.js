@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { buildRoster } from '#domain/crew/roster.js';
+import { buildRoster, isOnePerson } from '#domain/crew/roster.js';
 import { KEPT_DAYS } from '#domain/time.js';
 import * as crew from '@/services/crew';
 import { online, queued, recordIn, useRead } from './behaviours';
@@ -16,6 +16,8 @@ export function useNames() {
   const { data } = useMembers();
   return (id) => data?.find((member) => member.id === id)?.name ?? '…';
 }
+
+export const useWorksAlone = () => isOnePerson(useMembers().data ?? []);
 
 export const useInvites = () => useRead(crew.invites());
 export const addInvite = online(crew.addInvite);

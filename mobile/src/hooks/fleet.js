@@ -1,33 +1,62 @@
+import { boatObstacle } from '#domain/fleet/obstacles.js';
 import * as fleet from '@/services/fleet';
-import { online, recordIn, submit, together, useRead } from './behaviours';
+import { derived, online, recordIn, submit, together, useRead } from './behaviours';
+import { useAtSea } from './boarding';
 import { useDepartures } from './departures';
-import { device } from './device';
+import { device, useNow, useSession } from './device';
 
 export const useBoats = () => useRead(fleet.boats());
 export const useBoat = (id) => recordIn(useBoats(), id);
 export const useBoatUse = (id) => useRead(fleet.boatUse(id));
+export const useComingTrips = (id, after) => useRead(fleet.comingTrips(id, after));
+export const countComingTrips = async (id) =>
+  (await device.send({ call: `GET ${fleet.boatUse(id).path}` })).comingCount;
 export const useLogbook = (id, before) => useRead(fleet.logbook(id, before));
 export const saveBoat = online(fleet.saveBoat);
 export const deleteBoat = online(fleet.deleteBoat);
 export const setUsualCrew = online(fleet.setUsualCrew);
 
-/** All that says what each boat is doing in a range of dates. */
-export const useFleet = (range) =>
-  together({
+/** Whether there is a boat to swap this one for. */
+export const useHasOtherBoats = (boatId) =>
+  Boolean(useBoats().data?.some(({ id, active }) => active && id !== boatId));
+
+/** The Fleet that boatObstacle asks, for trips in a range of dates. */
+export function useFleet(range) {
+  const { company } = useSession();
+  const now = useNow();
+  const { data: atSea = [] } = useAtSea();
+  const reads = together({
     boats: useBoats(),
     departures: useDepartures(range),
     downtimes: useRead(fleet.downtimes()),
     faults: useFaults(),
     datedItems: useDatedItems(),
   });
+  return derived(reads, (lists) => ({ ...lists, atSea, company, now }));
+}
 
-export const useStrandedTrips = () => useRead(fleet.strandedTrips());
+/** The Fleet around a trip, or today's while there is no trip yet. */
+export function useFleetFor(trip) {
+  const { today } = useSession();
+  return useFleet({ from: trip?.date ?? today, to: trip?.endDate ?? today });
+}
+
+/** Gives a function from a boat's id to its gravest Obstacle for the trip, or null. */
+export function useBoatObstacles(trip) {
+  const { data } = useFleetFor(trip);
+  return (boatId) => (trip && data ? boatObstacle(boatId, trip, data) : null);
+}
+
+export const useStrandedBoats = () => useRead(fleet.strandedBoats());
+export const useStrandedTrips = (boatId) => useRead(fleet.strandedTrips(boatId));
 export const addDowntime = online(fleet.addDowntime);
 export const endDowntime = online(fleet.endDowntime);
 
-export const useReseating = (place, replacementId, enabled) =>
-  useRead(fleet.reseating(place, replacementId), { enabled });
+export const useReseating = (place, replacementId) =>
+  useRead(fleet.reseating(place, replacementId));
 export const reseat = online(fleet.reseat);
+export const useBoatReseating = (id) => useRead(fleet.boatReseating(id), { gcTime: 0 });
+export const reseatBoat = online(fleet.reseatBoat);
 
 export const useFaults = () => useRead(fleet.faults());
 export const resolveFault = online(fleet.resolveFault);

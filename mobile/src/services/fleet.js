@@ -9,6 +9,8 @@ const reseatingPath = ({ departureId, boatId }) =>
 
 export const boats = () => read('/boats', ['boat', 'member']);
 export const boatUse = (id) => read(`/boats/${id}`, SEAT_TOPICS);
+export const comingTrips = (id, after) =>
+  read(`/boats/${id}/coming-trips${after ? `?after=${after}` : ''}`, SEAT_TOPICS);
 export const logbook = (id, before) =>
   read(`/boats/${id}/logbook${before ? `?before=${before}` : ''}`, SEAT_TOPICS);
 export const saveBoat = (id, body) => change(id ? `PATCH /boats/${id}` : 'POST /boats', body);
@@ -16,7 +18,9 @@ export const deleteBoat = (id) => change(`DELETE /boats/${id}`);
 export const setUsualCrew = (id, body) => change(`PUT /boats/${id}/usual-crew`, body);
 
 export const downtimes = () => read('/downtimes', ['boat']);
-export const strandedTrips = () => read('/stranded-trips', SEAT_TOPICS);
+export const strandedBoats = () => read('/stranded-boats', SEAT_TOPICS);
+export const strandedTrips = (boatId) =>
+  read(`/stranded-trips${boatId ? `?boatId=${boatId}` : ''}`, SEAT_TOPICS);
 export const addDowntime = (body) => change('POST /downtimes', body);
 export const endDowntime = (id) => change(`POST /downtimes/${id}/end`);
 
@@ -28,6 +32,11 @@ export const reseating = (place, replacementId) =>
   );
 export const reseat = (place, body) =>
   invalidating('departure')(`POST ${reseatingPath(place)}`, body, place.departureId);
+
+export const boatReseating = (id) =>
+  read(`/boats/${id}/reseating`, [...SEAT_TOPICS, 'upkeep'], { memoryOnly: true });
+export const reseatBoat = (id, trips) =>
+  invalidating('departure')(`POST /boats/${id}/reseating`, { trips });
 
 export const faults = () =>
   read('/faults', ['upkeep'], { overlay: (list, writes) => applyWrites('faults', list, writes) });

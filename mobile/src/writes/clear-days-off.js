@@ -4,6 +4,7 @@ import { count } from '#domain/words.js';
 export const clearDaysOff = {
   request: (body) => ({ call: 'POST /unavailability/clear', body }),
   invalidates: () => [{ topic: 'member' }],
+  subjects: ({ memberId }) => [memberId],
   described: ({ dates }) => `Mark ${count(dates.length, 'day')} available`,
   applied: {
     daysOff: (daysOff, { memberId, dates }) =>

@@ -8,6 +8,7 @@ const keyOf = ({ memberId, date, fromTime, toTime }) => [memberId, date, fromTim
 export const markDaysOff = {
   request: (body) => ({ call: 'POST /unavailability/mark', body }),
   invalidates: () => [{ topic: 'member' }],
+  subjects: ({ memberId }) => [memberId],
   described: ({ dates }) => `Mark ${count(dates.length, 'day')} unavailable`,
   applied: {
     daysOff(daysOff, { dates, ...absence }) {

@@ -4,6 +4,7 @@ import unionBy from 'lodash/unionBy.js';
 export const reportFault = {
   request: ({ memberName, ...body }) => ({ call: 'POST /faults', body }),
   invalidates: () => [{ topic: 'upkeep' }],
+  subjects: ({ id }) => [id],
   described: ({ description }) => `Report a fault: ${description}`,
   applied: {
     faults: (faults, fault, { state }) =>

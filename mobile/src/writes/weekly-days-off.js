@@ -2,6 +2,7 @@
 export const weeklyDaysOff = {
   request: ({ memberId, ...body }) => ({ call: `PUT /members/${memberId}/weekly-days-off`, body }),
   invalidates: () => [{ topic: 'member' }],
+  subjects: ({ memberId }) => [memberId],
   described: () => 'Set regular days off',
   applied: {
     members: (members, { memberId, weekdays }) =>

@@ -25,10 +25,13 @@ export const deleteDaysOff = ({ db }, { memberId, dates }) =>
 
 export const listRosteredTrips = ({ db, company }, memberId) =>
   db.rows(
-    `select distinct d.id, d.activity_name, d.date, d.time, d.end_date, d.end_time
-     from crew_places p join departures d on d.id = p.departure_id
+    `select d.id, d.activity_name, d.date, d.time, d.end_date, d.end_time,
+       string_agg(b.name, ', ' order by b.name) as boat_name
+     from crew_places p
+     join departures d on d.id = p.departure_id
+     join boats b on b.id = p.boat_id
      where p.member_id = $1 and d.company_id = $2 and d.date >= current_date - 3
        and not d.cancelled and d.closes_at > now()
-     order by d.date, d.time, d.id`,
+     group by d.id order by d.date, d.time, d.id`,
     [memberId, company.id],
   );

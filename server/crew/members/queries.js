@@ -20,19 +20,24 @@ export async function listOwnerIds({ db, company }) {
   return owners.map(({ id }) => id);
 }
 
-export const dropFromUsualCrews = ({ db, company }, id) =>
+export const vacateUsualPlaces = ({ db, company }, id) =>
   db.rows(
-    `update boats set usual_captain_id = nullif(usual_captain_id, $2),
-       usual_deckhand_ids = array_remove(usual_deckhand_ids, $2)
-     where company_id = $1`,
+    `update boats b set usual_captain_id = nullif(usual_captain_id, m.id),
+       usual_deckhand_ids = case when m.active then usual_deckhand_ids
+         else array_remove(usual_deckhand_ids, m.id) end
+     from members m
+     where b.company_id = $1 and m.id = $2 and (not m.active or m.role = 'deckhand')`,
     [company.id, id],
   );
 
-export const clearComingPlaces = ({ db }, id) =>
+export const vacatePlaces = ({ db }, id) =>
   db.rows(
-    `delete from crew_places p using departures d
-     where p.member_id = $1 and d.id = p.departure_id and d.start_at > now()
-     returning d.id`,
+    `select p.member_id, json_build_object('name', b.name) as boat,
+       json_build_object('id', d.id, 'activityName', d.activity_name, 'date', d.date, 'time', d.time)
+         as trip
+     from vacate_places(array[$1::uuid]) p
+     join departures d on d.id = p.departure_id
+     join boats b on b.id = p.boat_id`,
     [id],
   );
 

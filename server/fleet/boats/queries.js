@@ -1,4 +1,4 @@
-import { LOGBOOK_PAGE } from '#domain/fleet/boats.js';
+import { TRIPS_A_PAGE } from '#domain/fleet/boats.js';
 import { selectDepartures } from '#server/departures/view.js';
 
 export const listBoats = ({ db, company }) =>
@@ -9,7 +9,7 @@ export const listBoats = ({ db, company }) =>
 /** The boat's trips that have not ended, which take no bookings until this transaction does. */
 export const lockComingTrips = ({ db }, boatId) =>
   db.rows(
-    `select d.id, d.activity_name, d.date, d.time, s.seats_booked
+    `select d.id, d.activity_name, d.date, d.time, s.seats_booked, s.seats_held
      from departure_boats s join departures d on d.id = s.departure_id
      where s.boat_id = $1 and upper(s.during) > now() and d.closes_at > now()
      order by d.start_at for no key update of s`,
@@ -36,17 +36,40 @@ export const dropFromActivities = ({ db, company }, boatId) =>
     [company.id, boatId],
   );
 
-const tripsOfBoat = (when, order) => (ctx, boatId, instant) =>
+// A trip is in the logbook once its time is up or its boat has left, and until then it is coming.
+const COMING =
+  'from departure_boats where boat_id = $2 and upper(during) > $3 and last_leg is null';
+
+export const listComingTrips = (ctx, boatId, after) =>
   selectDepartures(
     ctx,
-    `d.id = any(array(select departure_id from departure_boats
-       where boat_id = $2 and upper(during) ${when} $3 order by upper(during) ${order} limit ${LOGBOOK_PAGE}))
-     order by d.start_at ${order}`,
-    [boatId, instant],
+    `d.id = any(array(select departure_id ${COMING} order by upper(during) limit ${TRIPS_A_PAGE}))
+     order by d.start_at`,
+    [boatId, after],
   );
 
-export const listTripsAfter = tripsOfBoat('>=', 'asc');
-export const listTripsBefore = tripsOfBoat('<', 'desc');
+export const countComingTrips = ({ db, company, now }, boatId) =>
+  db.row(`select count(*) as coming_count ${COMING} and company_id = $1`, [
+    company.id,
+    boatId,
+    now,
+  ]);
+
+/** A trip that the boat sailed is there even if it was since moved, cancelled or reseated. */
+export const listLoggedTrips = (ctx, boatId, before = 'infinity') =>
+  selectDepartures(
+    ctx,
+    `d.id = any(array(select id from (
+       select sailed.id, sailed.end_at from sailings g join departures sailed on sailed.id = g.departure_id
+       where g.boat_id = $2 and sailed.end_at < $3
+       union
+       (select departure_id, upper(during) from departure_boats
+        where boat_id = $2 and upper(during) < least($3, now())
+        order by upper(during) desc limit ${TRIPS_A_PAGE})
+       order by end_at desc fetch first ${TRIPS_A_PAGE} rows with ties) page))
+     order by d.end_at desc, d.id`,
+    [boatId, before],
+  );
 
 export const dailyUse = ({ db, company }, boatId, { from, to }) =>
   db.rows(

@@ -1,51 +1,80 @@
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
-import { boatChanges, logbookPage, newBoat } from '#domain/fleet/schemas.js';
+import { z } from 'zod';
+import { boatChanges, comingPage, logbookPage, newBoat } from '#domain/fleet/schemas.js';
 import { addDays, datesBetween } from '#domain/time.js';
-import { firstFew, tripName } from '#domain/words.js';
-import { deleteRecord, getRecord, insertRecord, updateRecord } from '#server/db/records.js';
-import { today } from '#server/departures/view.js';
-import { listHeadCounts } from '#server/boarding/head-counts/queries.js';
-import { conflict } from '#server/http/refusals.js';
+import { tripName } from '#domain/words.js';
 import { requirePlan } from '#server/accounts/plan/allowance.js';
+import { listLogbook } from '#server/boarding/sailings/queries.js';
+import { deleteRecord, getRecord, insertRecord, updateRecord } from '#server/db/records.js';
+import { departures } from '#server/departures/replies.js';
+import { announceDepartures, today } from '#server/departures/view.js';
+import { conflict } from '#server/http/refusals.js';
+import * as replies from '../replies.js';
 import * as queries from './queries.js';
 
 /** Ended trips keep the capacity that they ran with. */
 async function resizeComingTrips(ctx, boat) {
   const trips = await queries.lockComingTrips(ctx, boat.id);
-  const stranded = trips.filter((trip) => trip.seatsBooked > boat.seats);
+  const stranded = trips.filter((trip) => trip.seatsBooked + trip.seatsHeld > boat.seats);
   if (stranded.length) {
-    const names = firstFew(
-      stranded.map((trip) => `${tripName(trip)} (${trip.seatsBooked} booked)`),
-    );
+    const where =
+      stranded.length === 1 ? tripName(stranded[0], ctx.company) : `${stranded.length} trips`;
     throw conflict(
       'has_bookings',
-      `Guests would lose their seats on ${names.join('; ')}. Move them first.`,
-      { departures: stranded },
+      `Seats that are taken would be lost on ${where}. Move or release them first.`,
+      {
+        departures: stranded,
+      },
     );
   }
-  await queries.setTripCapacity(
+  const ids = trips.map(({ id }) => id);
+  await queries.setTripCapacity(ctx, boat, ids);
+  announceDepartures(ctx, ids);
+}
+
+async function readLogbook(ctx, boatId) {
+  const trips = await queries.listLoggedTrips(ctx, boatId, ctx.query.before);
+  const log = await listLogbook(
     ctx,
-    boat,
+    boatId,
     trips.map(({ id }) => id),
   );
-  for (const { id } of trips) ctx.announce('departure', { id });
+  const [headCounts, sailings] = [log.headCounts, log.sailings].map((list) =>
+    groupBy(list, 'departureId'),
+  );
+  return trips.map((trip) => ({
+    ...trip,
+    headCounts: headCounts[trip.id] ?? [],
+    sailings: sailings[trip.id] ?? [],
+  }));
 }
 
 const boatInPath = (ctx) => getRecord(ctx, 'boats', ctx.params.id);
 
 export const routes = [
-  { call: 'GET /boats', summary: 'List boats', access: 'member', handle: queries.listBoats },
+  {
+    call: 'GET /boats',
+    operation: 'listBoats',
+    summary: 'List boats',
+    access: 'member',
+    reply: z.array(replies.boat),
+    handle: queries.listBoats,
+  },
   {
     call: 'GET /boats/:id',
+    operation: 'getBoat',
     summary: 'A boat with its coming trips and its use on each of the last 30 days',
     access: 'member',
+    reply: replies.boatWithUse,
     async handle(ctx) {
       const boat = await boatInPath(ctx);
       const range = { from: addDays(today(ctx), -29), to: today(ctx) };
       const used = keyBy(await queries.dailyUse(ctx, boat.id, range), 'date');
       return {
         ...boat,
-        comingTrips: await queries.listTripsAfter(ctx, boat.id, ctx.now),
+        comingTrips: await queries.listComingTrips(ctx, boat.id, ctx.now),
+        ...(await queries.countComingTrips(ctx, boat.id)),
         days: datesBetween(range.from, range.to).map(
           (date) => used[date] ?? { date, trips: 0, guests: 0, seats: 0 },
         ),
@@ -53,29 +82,33 @@ export const routes = [
     },
   },
   {
+    call: 'GET /boats/:id/coming-trips',
+    operation: 'listComingTrips',
+    summary: 'Twenty coming trips; for more, give the last endAt as `after`',
+    access: 'member',
+    query: comingPage,
+    reply: departures,
+    handle: async (ctx) =>
+      queries.listComingTrips(ctx, (await boatInPath(ctx)).id, ctx.query.after ?? ctx.now),
+  },
+  {
     call: 'GET /boats/:id/logbook',
-    summary: 'Twenty past trips with their head counts; for more, give the last endAt as `before`',
+    operation: 'getLogbook',
+    summary: 'Twenty past trips with their sailings; for more, give the last endAt as `before`',
     access: 'member',
     query: logbookPage,
-    async handle(ctx) {
-      const { id } = await boatInPath(ctx);
-      const trips = await queries.listTripsBefore(ctx, id, ctx.query.before ?? ctx.now);
-      const counts = await listHeadCounts(
-        ctx,
-        trips.map((trip) => trip.id),
-      );
-      return trips.map((trip) => ({
-        ...trip,
-        headCounts: counts.filter(({ departureId }) => departureId === trip.id),
-      }));
-    },
+    snapshot: true,
+    reply: replies.logbook,
+    handle: async (ctx) => readLogbook(ctx, (await boatInPath(ctx)).id),
   },
   {
     call: 'POST /boats',
+    operation: 'createBoat',
     summary: 'Add a boat',
     access: 'owner',
     body: newBoat,
     status: 201,
+    reply: replies.boat,
     async handle(ctx) {
       const boat = await insertRecord(ctx, 'boats', ctx.body);
       await requirePlan(ctx, 'boats');
@@ -85,9 +118,11 @@ export const routes = [
   },
   {
     call: 'PATCH /boats/:id',
+    operation: 'editBoat',
     summary: 'Edit a boat. Its seats change on every trip that has not ended',
     access: 'owner',
     body: boatChanges,
+    reply: replies.boat,
     async handle(ctx) {
       const before = await boatInPath(ctx);
       const boat = await updateRecord(ctx, 'boats', before.id, ctx.body);
@@ -99,8 +134,10 @@ export const routes = [
   },
   {
     call: 'DELETE /boats/:id',
+    operation: 'deleteBoat',
     summary: 'Delete a boat that has no history',
     access: 'owner',
+    reply: z.object({}),
     async handle(ctx) {
       const { id, name } = await boatInPath(ctx);
       if (await queries.findHistory(ctx, id)) {

@@ -1,9 +1,13 @@
-import { newDowntime } from '#domain/fleet/schemas.js';
+import { z } from 'zod';
+import { isOver } from '#domain/fleet/obstacles.js';
+import { newDowntime, strandedFilter } from '#domain/fleet/schemas.js';
 import { toInstant } from '#domain/time.js';
 import { deleteRecord, getRecord, insertRecord, updateRecord } from '#server/db/records.js';
+import { departures } from '#server/departures/replies.js';
 import { skippedTime } from '#server/departures/scheduling.js';
-import { getDepartures } from '#server/departures/view.js';
-import { listDowntimes, listStrandedTrips, lockOverlappedTrips } from './queries.js';
+import { announceDepartures, getDepartures } from '#server/departures/view.js';
+import * as replies from '../replies.js';
+import * as queries from './queries.js';
 
 function instantOf({ body, company }, field) {
   const local = body[field];
@@ -13,8 +17,8 @@ function instantOf({ body, company }, field) {
 }
 
 async function announceTrips(ctx, downtime) {
-  const ids = (await lockOverlappedTrips(ctx, downtime)).map(({ id }) => id);
-  for (const id of ids) ctx.announce('departure', { id });
+  const ids = (await queries.lockOverlappedTrips(ctx, downtime)).map(({ id }) => id);
+  announceDepartures(ctx, ids);
   ctx.announce('boat', { id: downtime.boatId });
   return ids;
 }
@@ -22,41 +26,61 @@ async function announceTrips(ctx, downtime) {
 export const routes = [
   {
     call: 'GET /downtimes',
+    operation: 'listDowntimes',
     summary: 'Coming and recent times out of service',
     access: 'member',
-    handle: listDowntimes,
+    reply: z.array(replies.downtime),
+    handle: queries.listDowntimes,
   },
   {
     call: 'GET /stranded-trips',
-    summary: 'The next 100 departures with a boat out of service',
+    operation: 'listStrandedTrips',
+    summary: 'The coming departures with a boat, or the given one, out of service',
     access: 'member',
-    handle: listStrandedTrips,
+    query: strandedFilter,
+    reply: departures,
+    async handle(ctx) {
+      const boat = ctx.query.boatId && (await getRecord(ctx, 'boats', ctx.query.boatId));
+      return getDepartures(ctx, await queries.listStrandedIds(ctx, boat?.id));
+    },
+  },
+  {
+    call: 'GET /stranded-boats',
+    operation: 'listStrandedBoats',
+    summary: 'For each boat out of service, how many coming trips and guests that affects',
+    access: 'member',
+    reply: replies.strandedBoats,
+    handle: queries.listStrandedBoats,
   },
   {
     call: 'POST /downtimes',
+    operation: 'createDowntime',
     summary: 'Take a boat out of service, whatever is booked on it',
     access: 'owner',
     body: newDowntime,
     status: 201,
+    reply: replies.newDowntime,
     async handle(ctx) {
       const { boatId, reason } = ctx.body;
       const span = { startAt: instantOf(ctx, 'from') ?? ctx.now, endAt: instantOf(ctx, 'until') };
-      const downtime = await insertRecord(ctx, 'downtimes', { boatId, reason, ...span });
+      const wanted = { boatId, reason, ...span };
+      const downtime =
+        (await queries.findRepeat(ctx, wanted)) ?? (await insertRecord(ctx, 'downtimes', wanted));
       return { ...downtime, departureIds: await announceTrips(ctx, downtime) };
     },
   },
   {
     call: 'POST /downtimes/:id/end',
+    operation: 'endDowntime',
     summary: 'Put a boat back in service now, or call off downtime that has not begun',
     access: 'owner',
+    reply: z.object({}),
     async handle(ctx) {
       const downtime = await getRecord(ctx, 'downtimes', ctx.params.id);
-      if (downtime.endAt && downtime.endAt <= ctx.now) return;
-      const trips = await getDepartures(ctx, await announceTrips(ctx, downtime));
-      // A boat mended ten minutes after its trip was due can still sail that trip.
-      const due = trips.find((trip) => trip.startAt < ctx.now && ctx.now < trip.endAt);
-      const endAt = due?.startAt ?? ctx.now;
-      if (endAt > downtime.startAt) await updateRecord(ctx, 'downtimes', downtime.id, { endAt });
+      if (isOver(downtime, ctx.now)) return;
+      await announceTrips(ctx, downtime);
+      const begun = downtime.startAt < ctx.now;
+      if (begun) await updateRecord(ctx, 'downtimes', downtime.id, { endAt: ctx.now });
       else await deleteRecord(ctx, 'downtimes', downtime.id);
     },
   },

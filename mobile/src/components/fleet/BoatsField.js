@@ -1,24 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor.js';
-import { whyNotFree } from '#domain/fleet/boats.js';
+import { boatObstacles } from '#domain/fleet/obstacles.js';
 import { count } from '#domain/words.js';
 import { Button, Field, Option } from '@/components';
-import { useSession } from '@/hooks/device';
-import { useBoats, useFleet } from '@/hooks/fleet';
+import { ask } from '@/hooks/feedback';
+import { useBoats, useFleetFor } from '@/hooks/fleet';
 
-/** An Option's words for a boat: its seats and, given a trip and the fleet, whether it is free. */
-export function describeBoat(boat, trip, fleet) {
-  const seats = count(boat.capacity, 'seat');
-  if (!trip || !fleet) return { label: boat.name, detail: seats };
-  const why = whyNotFree(boat, trip, fleet);
-  return { label: boat.name, detail: `${seats} · ${why ?? 'Free'}`, tone: why ? 'amber' : 'green' };
+function describe(boat, obstacles, fleet) {
+  if (obstacles.length > 0) {
+    const text = obstacles.map(({ message }) => message).join('\n');
+    return { text, tone: obstacles[0].blocks ? 'red' : 'amber' };
+  }
+  const out = fleet.atSea.some(({ boatId }) => boatId === boat.id);
+  return { text: out ? 'At sea now, due back in time' : 'Free', tone: 'green' };
+}
+
+/** A boat to choose for a trip, with what speaks against it. One with a warning asks first. */
+export function BoatOption({ boat, trip, fleet, chosen, onPress, ...option }) {
+  const judged = trip && fleet;
+  const obstacles = judged ? boatObstacles(boat.id, trip, fleet) : [];
+  const { text, tone } = judged ? describe(boat, obstacles, fleet) : {};
+
+  async function press() {
+    const warned = !chosen && obstacles.some(({ blocks }) => !blocks);
+    const question = { title: `Use ${boat.name}?`, body: text, yes: 'Use it anyway', danger: true };
+    if (!warned || (await ask(question))) onPress();
+  }
+
+  return (
+    <Option
+      label={boat.name}
+      detail={[count(boat.capacity, 'seat'), text].filter(Boolean).join(' · ')}
+      {...{ tone, chosen, ...option }}
+      onPress={press}
+    />
+  );
 }
 
 export function BoatsField({ trip, ...field }) {
   const navigation = useNavigation();
-  const { today } = useSession();
   const boats = useBoats().data ?? [];
-  const fleet = useFleet({ from: trip?.date ?? today, to: trip?.endDate ?? today }).data;
+  const fleet = useFleetFor(trip).data;
   return (
     <Field {...field}>
       {({ value, onChange }) => (
@@ -26,10 +48,10 @@ export function BoatsField({ trip, ...field }) {
           {boats
             .filter((boat) => boat.active || value.includes(boat.id))
             .map((boat) => (
-              <Option
+              <BoatOption
                 key={boat.id}
                 several
-                {...describeBoat(boat, trip, fleet)}
+                {...{ boat, trip, fleet }}
                 chosen={value.includes(boat.id)}
                 onPress={() => onChange(xor(value, [boat.id]))}
               />

@@ -1,7 +1,24 @@
 import { useState } from 'react';
 import { textMatcher } from '#domain/bookings/search.js';
-import { Awaiting, ExpandableList, Field, Option, SearchBox, Text, TextField } from '@/components';
+import { weekdaysOf } from '#domain/time.js';
+import {
+  Awaiting,
+  ChipsField,
+  ExpandableList,
+  Field,
+  Option,
+  SearchBox,
+  Text,
+  TextField,
+} from '@/components';
 import { useTimeZones } from '@/hooks/account';
+
+const CLOCKS = [
+  { value: 24, label: '24-hour (17:30)' },
+  { value: 12, label: '12-hour (5:30 pm)' },
+];
+
+const WEEKDAYS = weekdaysOf({ weekStartsOn: 1 });
 
 const readable = (zone) => zone.replace(/_/g, ' ');
 
@@ -55,6 +72,13 @@ export const CompanyFields = ({ form, prefix = '' }) => (
       label="Reply-to email"
       kind="email"
       hint="Where guests’ replies go"
+    />
+    <ChipsField form={form} name={`${prefix}clockHours`} label="Clock" options={CLOCKS} />
+    <ChipsField
+      form={form}
+      name={`${prefix}weekStartsOn`}
+      label="Weeks start on"
+      options={WEEKDAYS}
     />
   </>
 );

@@ -8,7 +8,7 @@ import { CompanyFields } from './CompanyFields';
 
 const ZONE_CHANGE = {
   title: 'Change the time zone?',
-  body: 'Coming trips keep their dates and clock times: a 09:00 trip leaves at 09:00 in the new zone. Tickets stay right, so no guest is emailed. Completed trips do not change.',
+  body: 'Coming trips, holds and downtime keep their dates and clock times: a 09:00 trip leaves at 09:00 in the new zone. Tickets stay right, so no guest is emailed. Completed trips do not change.',
   yes: 'Change it',
 };
 

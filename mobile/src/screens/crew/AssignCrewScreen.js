@@ -4,12 +4,14 @@ import { boatCrew } from '#domain/crew/schemas.js';
 import { tripName } from '#domain/words.js';
 import { Fact, FormPage, LoadedPage } from '@/components';
 import { setCrew, useRotaFor } from '@/hooks/crew';
+import { useSession } from '@/hooks/device';
 import { ask } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
 import { tripBoatScreen } from '@/components/departures/with-manifest';
 import { CrewPicker } from './CrewPicker';
 
 function Assigning({ departure: trip, boat, roster, params, navigation }) {
+  const { company } = useSession();
   const stillCrew = (id) => roster.get(id)?.active;
   const form = useSchemaForm({
     schema: boatCrew,
@@ -21,7 +23,7 @@ function Assigning({ departure: trip, boat, roster, params, navigation }) {
       try {
         await setCrew(params, crew);
       } catch (error) {
-        if (error.code !== 'crew_conflict') throw error;
+        if (!error.warnings?.length) throw error;
         const body = error.warnings.map(({ message }) => `${message}.`).join('\n');
         if (!(await ask({ title: 'Crew warning', body, yes: 'Assign anyway' }))) return;
         await setCrew(params, { ...crew, confirm: true });
@@ -30,12 +32,12 @@ function Assigning({ departure: trip, boat, roster, params, navigation }) {
     },
   });
   return (
-    <FormPage form={form} title={`Crew for ${boat.name}`} subtitle={tripName(trip)}>
+    <FormPage form={form} title={`Crew for ${boat.name}`} subtitle={tripName(trip, company)}>
       <Fact icon="people-outline">{`Needs at least ${boat.minCrew}, the captain included.`}</Fact>
       <CrewPicker
         form={form}
         people={activePeople(roster)}
-        warningsFor={(person, post) => personWarnings(person, { trip, boat, post })}
+        warningsFor={(person, post) => personWarnings(person, { trip, boat, post }, company)}
       />
     </FormPage>
   );

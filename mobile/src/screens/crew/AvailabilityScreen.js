@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { absentDuring } from '#domain/crew/warnings.js';
 import { absencesOn } from '#domain/crew/roster.js';
 import { newDaysOff } from '#domain/crew/schemas.js';
-import { datesBetween, monthOf, runsOn, weekdayOf, WEEKDAYS } from '#domain/time.js';
-import { count, firstFew, tripName } from '#domain/words.js';
+import { datesBetween, monthOf, runsOn, weekdayOf, weekdaysOf } from '#domain/time.js';
+import { count, tripName } from '#domain/words.js';
 import {
   Button,
   Chips,
@@ -43,7 +43,7 @@ function afterTap(dates, date, asRange) {
 }
 
 function Availability({ person, daysOff, trips }) {
-  const { today, owner } = useSession();
+  const { today, owner, company } = useSession();
   const [month, setMonth] = useState(today);
   const [asRange, setAsRange] = useState(false);
   const memberId = person.id;
@@ -51,7 +51,7 @@ function Availability({ person, daysOff, trips }) {
   function agreesToClashes(absences) {
     const clashes = trips.filter((trip) => absences.some((absence) => absentDuring(trip, absence)));
     const outcome = owner ? 'The trips will show a crew warning.' : 'The Owner will be told.';
-    const body = [...firstFew(clashes.map(tripName)), '', outcome].join('\n');
+    const body = [outcome, '', ...clashes.map((trip) => tripName(trip, company))].join('\n');
     return (
       clashes.length === 0 ||
       ask({ title: `Rostered on ${count(clashes.length, 'trip')} then`, body, yes: 'Mark anyway' })
@@ -136,7 +136,7 @@ function Availability({ person, daysOff, trips }) {
       <Section title="Regular days off">
         <Chips
           label="Regular days off"
-          options={WEEKDAYS}
+          options={weekdaysOf(company)}
           value={person.weeklyDaysOff}
           onChange={changeWeekly}
         />

@@ -23,7 +23,7 @@ import { MemberHeadline } from './MemberHeadline';
 import { comingDuties } from '@/components/crew/MyTrips';
 
 function MemberCard({ person, onPress }) {
-  const { today } = useSession();
+  const { today, company } = useSession();
   const [next] = comingDuties(person, useNow());
   const warnings = person.certificates.map((item) => dueWarning(item, today)).filter(Boolean);
   return (
@@ -34,7 +34,7 @@ function MemberCard({ person, onPress }) {
       <Row>
         <Stack grow gap="hair">
           <Fact icon="time-outline">
-            {next ? `Next: ${tripName(next.trip)}` : 'No trips in the week ahead'}
+            {next ? `Next: ${tripName(next.trip, company)}` : 'No trips in the week ahead'}
           </Fact>
           {warnings.map(({ tone, text }, index) => (
             <Fact key={index} tone={tone}>

@@ -3,7 +3,7 @@ import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { canSkipper, crewOf } from '#domain/crew/roster.js';
-import { ExpandableList, Fact, Option, Section } from '@/components';
+import { ExpandableList, Option, Section } from '@/components';
 
 /** Sets a form's captainId and deckhandIds. With `warningsFor(person, post)`, free people come first. */
 export function CrewPicker({ form, people, warningsFor }) {
@@ -49,10 +49,12 @@ export function CrewPicker({ form, people, warningsFor }) {
   return (
     <>
       <Section title="Captain" testID="captains">
-        {options('captain', people.filter(canSkipper))}
+        {options(
+          'captain',
+          people.filter((person) => canSkipper(person) || person.id === captainId),
+        )}
       </Section>
       <Section title="Deckhands" testID="deckhands">
-        <Fact tone="red">{form.formState.errors.deckhandIds?.message}</Fact>
         {options('deckhand', people)}
       </Section>
     </>

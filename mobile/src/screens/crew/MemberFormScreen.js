@@ -3,9 +3,16 @@ import { memberChanges, newMember } from '#domain/crew/schemas.js';
 import { ChipsField, FormPage, Text, TextField } from '@/components';
 import { saveMember, saveOwnDetails, useMember } from '@/hooks/crew';
 import { useSession } from '@/hooks/device';
+import { ask } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
 import { recordForm } from '@/components/record-form';
 import { roleOptions } from './MemberHeadline';
+
+const demotion = ({ name }) => ({
+  title: `Make ${name} a deckhand?`,
+  body: 'A deckhand cannot skipper, so any trip that they were to captain will need a new one.',
+  yes: 'Change the role',
+});
 
 function MemberForm({ record: person, navigation }) {
   const { owner } = useSession();
@@ -13,6 +20,7 @@ function MemberForm({ record: person, navigation }) {
     schema: person ? memberChanges : newMember,
     values: person ?? { name: '', phone: '', role: 'deckhand' },
     async save(values, changed) {
+      if (person && changed.role === 'deckhand' && !(await ask(demotion(person)))) return;
       await (owner ? saveMember(person?.id, person ? changed : values) : saveOwnDetails(changed));
       navigation.goBack();
     },

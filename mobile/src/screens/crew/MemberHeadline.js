@@ -1,6 +1,5 @@
 import capitalize from 'lodash/capitalize.js';
-import { absenceHours, absencesOn } from '#domain/crew/roster.js';
-import { runsOn } from '#domain/time.js';
+import { absenceHours, absencesOn, dutiesOn } from '#domain/crew/roster.js';
 import { count } from '#domain/words.js';
 import { Badge, Headline } from '@/components';
 import { useNow, useSession } from '@/hooks/device';
@@ -9,20 +8,22 @@ export const roleOptions = (roles) => roles.map((value) => ({ value, label: capi
 
 export const asHours = (minutes) => Number((minutes / 60).toFixed(1));
 
-function stateToday(person, today, now) {
+function stateToday(person, { today, company }, now) {
   if (!person.active) return { label: 'Removed' };
-  const trips = person.duties.map(({ trip }) => trip).filter((trip) => runsOn(trip, today));
+  const duties = dutiesOn(person, today);
+  if (person.duties.some(({ boat }) => boat.lastLeg === 'out'))
+    return { tone: 'blue', label: 'At sea' };
   const [absence] = absencesOn(person, today);
-  if (absence) return { tone: 'amber', label: `Off ${absenceHours(absence)}` };
-  if (trips.some((trip) => trip.startAt <= now && now < trip.endAt))
+  if (absence) return { tone: 'amber', label: `Off ${absenceHours(absence, company)}` };
+  if (duties.some(({ trip, boat }) => !boat.lastLeg && trip.startAt <= now && now < trip.endAt))
     return { tone: 'blue', label: 'On a trip' };
-  return trips.length
-    ? { tone: 'blue', label: `${count(trips.length, 'trip')} today` }
+  return duties.length
+    ? { tone: 'blue', label: `${count(duties.length, 'trip')} today` }
     : { tone: 'green', label: 'Free today' };
 }
 
 export const MemberHeadline = ({ person }) => (
   <Headline over={capitalize(person.role) + (person.email ? '' : ' · no login')} name={person.name}>
-    <Badge {...stateToday(person, useSession().today, useNow())} />
+    <Badge {...stateToday(person, useSession(), useNow())} />
   </Headline>
 );

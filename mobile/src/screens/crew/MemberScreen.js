@@ -1,5 +1,5 @@
 import { absenceHours, minutesWorked } from '#domain/crew/roster.js';
-import { formatDay, WEEKDAYS, weekOf } from '#domain/time.js';
+import { formatDay, weekdaysOf, weekOf } from '#domain/time.js';
 import {
   Age,
   Button,
@@ -16,18 +16,21 @@ import {
 } from '@/components';
 import { derived, recordIn } from '@/hooks/behaviours';
 import { addInvite, removeMember, useDaysOff, useRota } from '@/hooks/crew';
-import { useNow, useSession } from '@/hooks/device';
+import { useSession } from '@/hooks/device';
+import { Duties, useDuties } from '@/components/crew/MyTrips';
 import { DatedItems } from '@/components/fleet/DatedItems';
 import { asHours, MemberHeadline } from './MemberHeadline';
-import { comingDuties, Duties } from '@/components/crew/MyTrips';
 
 function DaysOff({ person, daysOff }) {
-  const weekly = WEEKDAYS.filter(({ value }) => person.weeklyDaysOff.includes(value)).map(
-    ({ label }) => label,
-  );
+  const { company } = useSession();
+  const weekly = weekdaysOf(company)
+    .filter(({ value }) => person.weeklyDaysOff.includes(value))
+    .map(({ label }) => label);
   const line = (absence, index) => (
     <Fact key={index} icon="calendar-outline">
-      {[formatDay(absence.date), absenceHours(absence), absence.note].filter(Boolean).join(' · ')}
+      {[formatDay(absence.date), absenceHours(absence, company), absence.note]
+        .filter(Boolean)
+        .join(' · ')}
     </Fact>
   );
   return (
@@ -41,15 +44,15 @@ function DaysOff({ person, daysOff }) {
 
 function Member({ person, loaded, navigation }) {
   const { id, name } = person;
-  const { member, owner, today } = useSession();
-  const week = weekOf(today);
+  const { member, owner, today, company } = useSession();
+  const week = weekOf(today, company);
   const thisWeek = useRota(week).data?.roster.get(id);
   const daysOff = useDaysOff(id).data;
-  const duties = comingDuties(person, useNow());
+  const duties = useDuties(id);
   const editable = person.active && (owner || id === member.id);
   const removal = {
     title: `Remove ${name}?`,
-    body: 'Their login is deleted and they are taken off coming trips. Past trips keep their name.',
+    body: 'Their login is deleted and they are taken off every trip that has not cast off. The others keep their name.',
   };
 
   return (

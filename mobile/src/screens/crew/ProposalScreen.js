@@ -11,7 +11,6 @@ import {
   Empty,
   Fact,
   Figures,
-  Headline,
   Option,
   Page,
   Rows,
@@ -20,23 +19,23 @@ import {
 import { together } from '@/hooks/behaviours';
 import { applyProposal, useNames, useProposal, useRota } from '@/hooks/crew';
 import { toast } from '@/hooks/feedback';
-import { tripHours } from '@/components/departures/TripCard';
+import { DutyHeadline } from './PersonWeek';
 
-const sailingKey = ({ departureId, boatId }) => departureId + boatId;
-const placeKey = (assignment) => sailingKey(assignment) + assignment.memberId;
+const dutyKey = ({ departureId, boatId }) => departureId + boatId;
+const placeKey = (assignment) => dutyKey(assignment) + assignment.memberId;
 
-function sailingsOf({ proposal, rota }) {
+function dutiesOf({ proposal, rota }) {
   const [proposed, empty] = [
-    groupBy(proposal.assignments, sailingKey),
-    groupBy(proposal.gaps, sailingKey),
+    groupBy(proposal.assignments, dutyKey),
+    groupBy(proposal.gaps, dutyKey),
   ];
   return rota.departures
     .flatMap((trip) => trip.boats.map((boat) => ({ id: trip.id + boat.boatId, trip, boat })))
     .filter(({ id }) => proposed[id] || empty[id])
-    .map((sailing) => ({
-      ...sailing,
-      assignments: proposed[sailing.id] ?? [],
-      gaps: empty[sailing.id] ?? [],
+    .map((duty) => ({
+      ...duty,
+      assignments: proposed[duty.id] ?? [],
+      gaps: empty[duty.id] ?? [],
     }));
 }
 
@@ -56,13 +55,10 @@ export function ProposalScreen({ route: { params: range }, navigation }) {
     navigation.goBack();
   }
 
-  const render = (sailing) => (
+  const render = (duty) => (
     <Card>
-      <Headline
-        over={tripHours(sailing.trip, true)}
-        name={`${sailing.trip.activityName} · ${sailing.boat.name}`}
-      />
-      {sailing.assignments.map((each) => (
+      <DutyHeadline {...duty} />
+      {duty.assignments.map((each) => (
         <Option
           key={each.memberId}
           several
@@ -71,7 +67,7 @@ export function ProposalScreen({ route: { params: range }, navigation }) {
           onPress={() => setDeclined(xor(declined, [placeKey(each)]))}
         />
       ))}
-      {sailing.gaps.map(({ post, places, reason }) => (
+      {duty.gaps.map(({ post, places, reason }) => (
         <Fact key={post} tone="amber">{`Still needs ${count(places, post)}. ${reason}.`}</Fact>
       ))}
     </Card>
@@ -97,7 +93,7 @@ export function ProposalScreen({ route: { params: range }, navigation }) {
       }
     >
       <Rows
-        items={loaded.data && sailingsOf(loaded.data)}
+        items={loaded.data && dutiesOf(loaded.data)}
         {...{ header, render }}
         empty={
           loaded.data ? (

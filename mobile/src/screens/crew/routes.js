@@ -7,11 +7,15 @@ import { ProposalScreen } from './ProposalScreen';
 import { UsualCrewScreen } from './UsualCrewScreen';
 
 export const routes = {
-  AssignCrew: { load: () => AssignCrewScreen, path: 'departures/:departureId/boats/:boatId/crew' },
-  UsualCrew: { load: () => UsualCrewScreen, path: 'boats/:id/usual-crew' },
+  AssignCrew: {
+    load: () => AssignCrewScreen,
+    path: 'departures/:departureId/boats/:boatId/crew',
+    owner: true,
+  },
+  UsualCrew: { load: () => UsualCrewScreen, path: 'boats/:id/usual-crew', owner: true },
   Member: { load: () => MemberScreen, path: 'crew/:id' },
   MemberForm: { load: () => MemberFormScreen, path: 'member-form' },
   Availability: { load: () => AvailabilityScreen, path: 'crew/:id/availability' },
-  Invites: { load: () => InvitesScreen, path: 'invites' },
-  Proposal: { load: () => ProposalScreen, path: 'proposal' },
+  Invites: { load: () => InvitesScreen, path: 'invites', owner: true },
+  Proposal: { load: () => ProposalScreen, path: 'proposal', owner: true },
 };

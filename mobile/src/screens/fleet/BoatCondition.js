@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy.js';
 import { boatOn } from '#domain/bookings/seats.js';
-import { formatInstant } from '#domain/time.js';
+import { isOver } from '#domain/fleet/obstacles.js';
+import { formatInstant, overlaps } from '#domain/time.js';
 import { count, tripName } from '#domain/words.js';
 import {
   Badge,
@@ -15,7 +16,7 @@ import {
   Text,
 } from '@/components';
 import { useNow, useSession } from '@/hooks/device';
-import { endDowntime, resolveFault, useStrandedTrips } from '@/hooks/fleet';
+import { endDowntime, resolveFault, useHasOtherBoats, useStrandedTrips } from '@/hooks/fleet';
 
 function Downtime({ downtime: { id, reason, startAt, endAt } }) {
   const { owner, company } = useSession();
@@ -56,15 +57,67 @@ function Fault({ fault, takeOut }) {
       {owner && !fault.resolvedAt && !fault.pending && (
         <Row wrap>
           <Button grow label="Resolve" onPress={() => resolveFault(fault.id)} />
-          <Button
-            grow
-            kind="danger"
-            label="Stop the boat for this"
-            onPress={() => takeOut(fault.description)}
-          />
+          {takeOut && (
+            <Button
+              grow
+              kind="danger"
+              label="Stop the boat for this"
+              onPress={() => takeOut(fault.description)}
+            />
+          )}
         </Row>
       )}
     </Card>
+  );
+}
+
+function TripsAffected({ boatId, downtimes }) {
+  const { navigate } = useNavigation();
+  const { owner, company } = useSession();
+  const hasOtherBoats = useHasOtherBoats(boatId);
+  const trips = useStrandedTrips(boatId).data ?? [];
+  const cause = downtimes.find((downtime) => trips.some((trip) => overlaps(downtime, trip)));
+  if (!cause) return null;
+
+  const guestsOn = (trip) => boatOn(trip, boatId).seatsBooked;
+  const line = (trip) => (
+    <Callout
+      key={trip.id}
+      tone={guestsOn(trip) ? 'red' : 'amber'}
+      title={tripName(trip, company)}
+      detail={guestsOn(trip) ? `${count(guestsOn(trip), 'guest')} to move` : 'Nobody is booked'}
+      onPress={() =>
+        owner && hasOtherBoats
+          ? navigate('Reseat', { departureId: trip.id, boatId })
+          : navigate('Departure', { id: trip.id })
+      }
+    />
+  );
+  return (
+    <Section title={`${count(trips.length, 'trip')} affected`} testID="trips-affected">
+      {owner && (
+        <Row wrap>
+          {hasOtherBoats && (
+            <Button
+              grow
+              kind="main"
+              label="Move to other boats"
+              onPress={() => navigate('ReseatTrips', { boatId })}
+            />
+          )}
+          <Button
+            grow
+            label="Rebook or cancel"
+            onPress={() => navigate('ChangeTrips', { downtimeId: cause.id })}
+          />
+        </Row>
+      )}
+      <ExpandableList
+        items={sortBy(trips, (trip) => guestsOn(trip) === 0)}
+        most={3}
+        render={line}
+      />
+    </Section>
   );
 }
 
@@ -72,48 +125,34 @@ function Fault({ fault, takeOut }) {
 export function BoatCondition({ boat: { id: boatId }, fleet }) {
   const { navigate } = useNavigation();
   const { owner } = useSession();
-  const now = useNow();
   const own = (list) => list.filter((item) => item.boatId === boatId);
-  const downtimes = own(fleet.downtimes).filter(({ endAt }) => !endAt || endAt > now);
-  const stopped = downtimes.some(({ startAt, endAt }) => startAt <= now && !endAt);
+  const downtimes = own(fleet.downtimes).filter((downtime) => !isOver(downtime, fleet.now));
+  const begun = downtimes.filter(({ startAt }) => startAt <= fleet.now);
+  const stopped = begun.length > 0;
+  const stoppedForGood = begun.some(({ endAt }) => !endAt);
   const faults = sortBy(own(fleet.faults), (fault) => Boolean(fault.resolvedAt));
-  const stranded = (useStrandedTrips().data ?? []).filter(
-    (trip) => boatOn(trip, boatId)?.outOfService,
-  );
   const takeOut = (reason) => navigate('Downtime', { boatId, reason });
-
-  const strandedTrip = (trip) => (
-    <Callout
-      key={trip.id}
-      tone="red"
-      title={tripName(trip)}
-      detail={`${count(boatOn(trip, boatId).seatsBooked, 'guest')} to reseat`}
-      onPress={owner ? () => navigate('Reseat', { departureId: trip.id, boatId }) : undefined}
-    />
-  );
 
   return (
     <>
       {downtimes.map((downtime) => (
         <Downtime key={downtime.id} downtime={downtime} />
       ))}
+      {downtimes.length > 0 && <TripsAffected boatId={boatId} downtimes={downtimes} />}
       <Row wrap>
         <Button grow label="Report a fault" onPress={() => navigate('Fault', { boatId })} />
-        {owner && !stopped && (
+        {owner && !stoppedForGood && (
           <Button grow kind="danger" label="Take out of service" onPress={() => takeOut()} />
         )}
       </Row>
-      {stranded.length > 0 && (
-        <Section title="Trips affected">
-          <ExpandableList items={stranded} render={strandedTrip} />
-        </Section>
-      )}
       {faults.length > 0 && (
         <Section title="Faults">
           <ExpandableList
             items={faults}
             most={3}
-            render={(fault) => <Fault key={fault.id} fault={fault} takeOut={takeOut} />}
+            render={(fault) => (
+              <Fault key={fault.id} fault={fault} takeOut={stopped ? undefined : takeOut} />
+            )}
           />
         </Section>
       )}

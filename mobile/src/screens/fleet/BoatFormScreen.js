@@ -1,7 +1,23 @@
+import { useState } from 'react';
+import { fold } from '#domain/bookings/search.js';
 import { LIMITS } from '#domain/fields.js';
 import { newBoat } from '#domain/fleet/schemas.js';
-import { Button, CheckField, ChipsField, FormPage, StepperField, TextField } from '@/components';
-import { deleteBoat, saveBoat, useBoat } from '@/hooks/fleet';
+import { count, tripName } from '#domain/words.js';
+import {
+  Button,
+  Callout,
+  CheckField,
+  ChipsField,
+  ExpandableList,
+  FormPage,
+  Sheet,
+  StepperField,
+  Text,
+  TextField,
+} from '@/components';
+import { useSession } from '@/hooks/device';
+import { ask } from '@/hooks/feedback';
+import { countComingTrips, deleteBoat, saveBoat, useBoat, useBoats } from '@/hooks/fleet';
 import { useSchemaForm } from '@/hooks/form';
 import { recordForm } from '@/components/record-form';
 import { TYPE_OPTIONS } from './BoatHeadline';
@@ -16,11 +32,66 @@ const BLANK = {
   notes: '',
 };
 
+/** Every trip that keeps a boat from losing seats. */
+function OverfullTrips({ trips, navigation, onClose }) {
+  const { company } = useSession();
+  const line = (trip) => (
+    <Callout
+      key={trip.id}
+      title={tripName(trip, company)}
+      detail={`${trip.seatsBooked} booked${trip.seatsHeld ? `, ${trip.seatsHeld} held` : ''}`}
+      onPress={() => {
+        onClose();
+        navigation.navigate('Departure', { id: trip.id });
+      }}
+    />
+  );
+  return (
+    <Sheet title={`Seats are taken on ${count(trips.length, 'trip')}`} onClose={onClose}>
+      <Text kind="aside">Nothing was saved. Move their guests or release their holds first.</Text>
+      <ExpandableList items={trips} render={line} />
+    </Sheet>
+  );
+}
+
 function BoatForm({ record: boat, navigation }) {
+  const others = useBoats().data?.filter(({ id }) => id !== boat?.id) ?? [];
+  const [overfull, setOverfull] = useState();
+
+  async function agrees({ name, active }) {
+    const twin = name && others.find((other) => fold(other.name) === fold(name));
+    const sameName = {
+      title: `There is already a boat called ${twin?.name}`,
+      body: 'Crew and guests will not be able to tell the two apart.',
+      yes: 'Use the name anyway',
+    };
+    if (twin && !(await ask(sameName))) return false;
+    const coming = boat && active === false ? await countComingTrips(boat.id) : 0;
+    return (
+      coming === 0 ||
+      ask({
+        title: `${boat.name} has ${count(coming, 'coming trip')}`,
+        body: 'They stay on the calendar, with no seats on this boat.',
+        yes: 'Make it inactive',
+        danger: true,
+      })
+    );
+  }
+
   const form = useSchemaForm({
     schema: newBoat,
     values: boat ?? BLANK,
-    save: (values, changed) => saveBoat(boat?.id, boat ? changed : values).then(navigation.goBack),
+    async save(values, changed) {
+      const wanted = boat ? changed : values;
+      if (!(await agrees(wanted))) return;
+      try {
+        await saveBoat(boat?.id, wanted);
+        navigation.goBack();
+      } catch (error) {
+        if (error.code !== 'has_bookings') throw error;
+        setOverfull(error.departures);
+      }
+    },
   });
   return (
     <FormPage form={form} title={boat ? 'Edit boat' : 'New boat'}>
@@ -57,6 +128,13 @@ function BoatForm({ record: boat, navigation }) {
             body: 'Only a boat with no history can be deleted.',
           }}
           onPress={() => deleteBoat(boat.id).then(() => navigation.popToTop())}
+        />
+      )}
+      {overfull && (
+        <OverfullTrips
+          trips={overfull}
+          navigation={navigation}
+          onClose={() => setOverfull(undefined)}
         />
       )}
     </FormPage>

@@ -22,8 +22,11 @@ import { useFleet } from '@/hooks/fleet';
 import { usePlan } from '@/hooks/plan';
 import { BoatHeadline, TYPE_OPTIONS } from './BoatHeadline';
 
+// Up to this many, a filter would take more room than it saves.
+const FEW_BOATS = 8;
+
 function BoatCard({ boat, fleet, weekAhead, onPress }) {
-  const { today } = useSession();
+  const { today, company } = useSession();
   const now = useNow();
   const next = weekAhead && tripsOf(boat.id, weekAhead).find((trip) => trip.startAt > now);
   const seats = tripsOf(boat.id, fleet.departures).map((trip) => boatOn(trip, boat.id));
@@ -32,7 +35,7 @@ function BoatCard({ boat, fleet, weekAhead, onPress }) {
       <BoatHeadline boat={boat} fleet={fleet} />
       {weekAhead && (
         <Fact icon="time-outline">
-          {next ? `Next: ${tripName(next)}` : 'No trips in the week ahead'}
+          {next ? `Next: ${tripName(next, company)}` : 'No trips in the week ahead'}
         </Fact>
       )}
       {boatConcerns(boat.id, fleet, today).map(({ id, tone, text }) => (
@@ -70,7 +73,7 @@ export function BoatList({ frame, navigation: { navigate } }) {
   );
   const header = (
     <>
-      {(types.length > 1 || type) && (
+      {((types.length > 1 && boats.length > FEW_BOATS) || type) && (
         <Chips
           scroll
           label="Type"

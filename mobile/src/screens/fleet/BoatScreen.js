@@ -1,10 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
 import { tripsOf } from '#domain/fleet/boats.js';
-import { boatOn } from '#domain/bookings/seats.js';
 import {
   Age,
   Button,
-  ExpandableList,
   Card,
   FactRow,
   Figures,
@@ -15,16 +13,17 @@ import {
   Section,
   Text,
 } from '@/components';
-import { SeatChart } from '@/components/SeatChart';
 import { together } from '@/hooks/behaviours';
-import { useNames, useRota } from '@/hooks/crew';
+import { useNames, useRota, useWorksAlone } from '@/hooks/crew';
 import { useNow, useSession } from '@/hooks/device';
 import { useBoat, useBoatUse, useFleet } from '@/hooks/fleet';
-import { CrewFacts } from '@/components/crew/CrewFacts';
-import { TripCard } from '@/components/departures/TripCard';
+import { DatedItems } from '@/components/fleet/DatedItems';
 import { BoatCondition } from './BoatCondition';
 import { BoatHeadline } from './BoatHeadline';
-import { DatedItems } from '@/components/fleet/DatedItems';
+import { BoatTrip } from './BoatTrips';
+import { SeatChart } from './SeatChart';
+
+const NEXT_TRIPS = 3;
 
 function Use({ days }) {
   const [trips, guests, seats] = ['trips', 'guests', 'seats'].map((figure) => sumBy(days, figure));
@@ -48,6 +47,7 @@ function Boat({ boat, fleet, loaded, navigate }) {
   const { owner, today } = useSession();
   const now = useNow();
   const nameOf = useNames();
+  const alone = useWorksAlone();
   const usage = useBoatUse(id);
   const weekAhead = useRota({ from: today, to: today }).data?.departures ?? [];
   const coming =
@@ -56,12 +56,6 @@ function Boat({ boat, fleet, loaded, navigate }) {
     .filter(Boolean)
     .map(nameOf)
     .join(', ');
-
-  const tripCard = (trip) => (
-    <TripCard key={trip.id} trip={trip} boat={boatOn(trip, id)} dated>
-      <CrewFacts trip={trip} boat={boatOn(trip, id)} />
-    </TripCard>
-  );
 
   return (
     <Page
@@ -87,7 +81,20 @@ function Boat({ boat, fleet, loaded, navigate }) {
       </Card>
       <BoatCondition boat={boat} fleet={fleet} />
       <Section title="Coming trips">
-        <ExpandableList items={coming} most={3} render={tripCard} />
+        {coming.slice(0, NEXT_TRIPS).map((trip) => (
+          <BoatTrip key={trip.id} trip={trip} boatId={id} />
+        ))}
+        {coming.length > NEXT_TRIPS && (
+          <Button
+            kind="bare"
+            label={
+              usage.data?.comingCount
+                ? `All ${usage.data.comingCount} coming trips`
+                : 'All coming trips'
+            }
+            onPress={() => navigate('ComingTrips', { id })}
+          />
+        )}
         {coming.length === 0 && <Text kind="aside">None are scheduled.</Text>}
       </Section>
       <Section title="Last 30 days">
@@ -101,10 +108,10 @@ function Boat({ boat, fleet, loaded, navigate }) {
       <LinkRow
         icon="book-outline"
         label="Logbook"
-        detail="Past trips, crew and head counts"
+        detail="Past sailings, with their counts and corrections"
         onPress={() => navigate('Logbook', { id })}
       />
-      {owner && (
+      {owner && !alone && (
         <LinkRow
           icon="people-outline"
           label="Set the usual crew"

@@ -1,85 +1,87 @@
 import { useState } from 'react';
-import { gapsBetween, tripsOf } from '#domain/fleet/boats.js';
-import { boatOn } from '#domain/bookings/seats.js';
-import { addDays, HOUR, minutesOf, overlaps, startOfDay, toIso, wallClock } from '#domain/time.js';
-import { Loaded, Page, Pager, Text } from '@/components';
-import { Timeline } from '@/components/Timeline';
-import { useNow, useSession } from '@/hooks/device';
+import {
+  addDays,
+  addMinutes,
+  formatTime,
+  minutesOf,
+  overlaps,
+  startOfDay,
+  wallClock,
+} from '#domain/time.js';
+import { Empty, Loaded, Page, Pager, Row, Text, useWide } from '@/components';
+import { space } from '@/components/theme';
+import { useSession } from '@/hooks/device';
 import { useFleet } from '@/hooks/fleet';
+import { BoatDay, NAME_WIDTH } from './BoatDay';
+import { Ruler } from './Timeline';
 
-function hoursOf(day, timeZone) {
-  const after = (hours) => toIso(Date.parse(day.startAt) + hours * HOUR);
-  return Array.from({ length: Math.ceil(minutesOf(day) / 60) }, (_, hour) => ({
-    startAt: after(hour),
-    endAt: after(hour + 1),
-    label: wallClock(after(hour), timeZone).time,
-  }));
+const DAYTIME = { from: '08:00', to: '18:00' };
+// Up to this many boats, a phone has room to show each one's list at once.
+const FEW_BOATS = 2;
+
+/** The daytime, widened to every hour in which a trip runs. */
+function workingHours(day, departures, company) {
+  const all = Array.from({ length: Math.ceil(minutesOf(day) / 60) }, (_, index) => {
+    const startAt = addMinutes(day.startAt, 60 * index);
+    const { time } = wallClock(startAt, company.timeZone);
+    const label = formatTime(time, company).replace(':00 ', ' ');
+    return { startAt, endAt: addMinutes(startAt, 60), time, label };
+  });
+  const worked = all.map(
+    (hour) =>
+      (hour.time >= DAYTIME.from && hour.time < DAYTIME.to) ||
+      departures.some((trip) => trip.status !== 'cancelled' && overlaps(trip, hour)),
+  );
+  const hours = all.slice(worked.indexOf(true), worked.lastIndexOf(true) + 1);
+  return { startAt: hours[0].startAt, endAt: hours.at(-1).endAt, hours };
 }
 
-export function DayBoardScreen({ navigation: { navigate } }) {
-  const { today, timeZone, owner } = useSession();
+export function DayBoardScreen() {
+  const { today, timeZone, company, owner } = useSession();
+  const wide = useWide();
   const [date, setDate] = useState(today);
+  const loaded = useFleet({ from: date, to: date });
   const day = {
     startAt: startOfDay(date, timeZone),
     endAt: startOfDay(addDays(date, 1), timeZone),
   };
-  const hours = hoursOf(day, timeZone);
-  const now = useNow();
-  const present = hours.find(({ startAt, endAt }) => startAt <= now && now < endAt);
+  const span = workingHours(day, loaded.data?.departures ?? [], company);
+  const boats = loaded.data?.boats.filter(({ active }) => active);
 
-  function laneOf({ id, name }, { departures, downtimes }) {
-    const stops = downtimes
-      .filter((down) => down.boatId === id && overlaps(down, day))
-      .map((down) => ({
-        ...down,
-        tone: 'grey',
-        label: down.reason,
-        detail: 'Out of service',
-        spoken: name,
-        onPress: () => navigate('Boat', { id }),
-      }));
-    const trips = tripsOf(id, departures).map((trip) => {
-      const { seatsBooked, capacity, outOfService } = boatOn(trip, id);
-      return {
-        ...trip,
-        tone: outOfService ? 'red' : 'blue',
-        label: trip.activityName,
-        detail: `${seatsBooked}/${capacity}${outOfService ? ' !' : ''}`,
-        spoken: `${name}, ${trip.time}`,
-        onPress: () => navigate('Departure', { id: trip.id }),
-      };
-    });
-    const busy = [...stops, ...trips];
-    const gaps = (owner ? hours : []).flatMap((hour) =>
-      gapsBetween(busy, hour).map((gap) => {
-        const time =
-          gap.startAt === hour.startAt ? hour.label : wallClock(gap.startAt, timeZone).time;
-        return {
-          ...gap,
-          spoken: `Add a departure on ${name} at ${time}`,
-          onPress: () => navigate('DepartureForm', { date, time, boatId: id }),
-        };
-      }),
-    );
-    return { id, name, bars: [...gaps, ...busy] };
-  }
+  const pinned = (
+    <>
+      <Pager period="day" date={date} onChange={setDate} />
+      <Row style={{ marginLeft: wide ? NAME_WIDTH : 0, paddingHorizontal: space.gap + 1 }}>
+        <Ruler span={span} />
+      </Row>
+    </>
+  );
+  const board = (fleet) => (
+    <>
+      {boats.map((boat) => (
+        <BoatDay
+          key={boat.id}
+          {...{ boat, fleet, date, day, span }}
+          startsOpen={!wide && boats.length <= FEW_BOATS}
+        />
+      ))}
+      <Text kind="aside">
+        Choose a boat to list its day.{owner && ' Choose a gap to start a departure there.'}
+      </Text>
+    </>
+  );
 
   return (
-    <Page title="Day board" pinned={<Pager period="day" date={date} onChange={setDate} />}>
-      <Loaded of={useFleet({ from: date, to: date })}>
-        {(fleet) => (
-          <Timeline
-            span={day}
-            hours={hours}
-            now={present && now}
-            openAt={(present ?? hours[7]).startAt}
-            lanes={fleet.boats.filter(({ active }) => active).map((boat) => laneOf(boat, fleet))}
-          />
-        )}
+    <Page wide title="Day board" pinned={pinned}>
+      <Loaded of={loaded}>
+        {(fleet) =>
+          boats.length ? (
+            board(fleet)
+          ) : (
+            <Empty icon="boat-outline" title="No active boats" detail="Add one under Fleet." />
+          )
+        }
       </Loaded>
-      <Text kind="aside">
-        Swipe sideways for other hours.{owner && ' Tap a gap to start a departure there.'}
-      </Text>
     </Page>
   );
 }

@@ -1,14 +1,14 @@
 import { useController } from 'react-hook-form';
 import { newDowntime } from '#domain/fleet/schemas.js';
-import { Chips, ClockField, Fact, FormPage, Section, Text, TextField } from '@/components';
+import { Chips, ClockField, FormPage, Section, Text, TextField } from '@/components';
 import { useSession } from '@/hooks/device';
-import { addDowntime, useBoat } from '@/hooks/fleet';
+import { addDowntime, useBoat, useHasOtherBoats } from '@/hooks/fleet';
 import { useSchemaForm } from '@/hooks/form';
 
 /** A local date and time, or null for what `unset` says. */
 function Moment({ form, name, label, unset, time }) {
   const { today } = useSession();
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field } = useController({ control: form.control, name });
   const options = [
     { value: false, label: unset },
     { value: true, label: 'A set time' },
@@ -27,17 +27,21 @@ function Moment({ form, name, label, unset, time }) {
           <ClockField form={form} name={`${name}.time`} label={`${label} time`} mode="time" />
         </>
       )}
-      <Fact tone="red">{fieldState.error?.message}</Fact>
     </Section>
   );
 }
 
 export function DowntimeScreen({ route, navigation }) {
   const { boatId, reason = '' } = route.params;
+  const hasOtherBoats = useHasOtherBoats(boatId);
   const form = useSchemaForm({
     schema: newDowntime,
     values: { boatId, reason, from: null, until: null },
-    save: (values) => addDowntime(values).then(navigation.goBack),
+    async save(values) {
+      const { departureIds } = await addDowntime(values);
+      if (hasOtherBoats && departureIds.length > 0) navigation.replace('ReseatTrips', { boatId });
+      else navigation.goBack();
+    },
   });
   return (
     <FormPage form={form} title="Take out of service" subtitle={useBoat(boatId).data?.name}>
@@ -46,7 +50,7 @@ export function DowntimeScreen({ route, navigation }) {
       <Moment form={form} name="until" label="Until" unset="Further notice" time="18:00" />
       <Text kind="aside">
         Trips in this time take no new bookings on this boat. Their guests keep their bookings until
-        you reseat them.
+        you move them.
       </Text>
     </FormPage>
   );

@@ -1,4 +1,5 @@
 import { Chips, optionsFrom } from '@/components';
+import { useWorksAlone } from '@/hooks/crew';
 import { Activities } from '@/screens/departures/Activities';
 import { CrewList } from '../crew/CrewList';
 import { Rota } from '../crew/Rota';
@@ -10,11 +11,13 @@ const TITLES = { boats: 'Boats', crew: 'Crew', rota: 'Rota', activities: 'Activi
 export function FleetScreen({ route, navigation }) {
   const section = route.params?.section in SECTIONS ? route.params.section : 'boats';
   const Shown = SECTIONS[section];
+  const alone = useWorksAlone();
+  const offered = ({ value }) => value !== 'rota' || !alone || section === 'rota';
   const chips = (
     <Chips
       scroll
       label="Fleet"
-      options={optionsFrom(TITLES)}
+      options={optionsFrom(TITLES).filter(offered)}
       value={section}
       onChange={(next) => navigation.setParams({ section: next })}
     />

@@ -1,65 +1,97 @@
-import { useState } from 'react';
-import { latestCount } from '#domain/boarding/aboard.js';
-import { LOGBOOK_PAGE } from '#domain/fleet/boats.js';
-import { headCountText } from '#domain/boarding/manifest-text.js';
+import { useNavigation } from '@react-navigation/native';
+import { LEG_NAMES } from '#domain/boarding/sailings.js';
 import { boatOn } from '#domain/bookings/seats.js';
-import { Age, Awaiting, Button, Empty, Fact, Page, Rows } from '@/components';
-import { useSession } from '@/hooks/device';
-import { useBoat, useLogbook } from '@/hooks/fleet';
+import { formatInstant, formatTimeOf } from '#domain/time.js';
+import { count } from '#domain/words.js';
+import { Button, Card, Fact, Stack, Text, Touch } from '@/components';
 import { CrewFacts } from '@/components/crew/CrewFacts';
-import { TripCard } from '@/components/departures/TripCard';
+import { TripHeadline } from '@/components/departures/TripCard';
+import { useSession } from '@/hooks/device';
+import { useLogbook } from '@/hooks/fleet';
+import { PagedTrips } from './BoatTrips';
 
-function Entry({ trip, boat }) {
-  const { timeZone } = useSession();
-  const counts = ['out', 'back']
-    .map((leg) => latestCount(trip.headCounts, boat.boatId, leg))
-    .filter(Boolean);
+const heads = ({ guests, crew }) => `${count(guests, 'guest')} and ${crew} crew`;
+
+/** A figure that no longer stands. */
+function Correction({ entry }) {
+  const { company } = useSession();
+  const fate = entry.takenBackAt ? `taken back by ${entry.takenBackBy}` : 'recounted since';
+  const logged = `${entry.memberName} at ${formatTimeOf(entry.countedAt, company)}`;
   return (
-    <TripCard trip={trip} boat={boat} dated>
-      <CrewFacts trip={trip} boat={boat} />
-      <Fact icon="clipboard-outline">
-        {counts.map((each) => headCountText(each, boat, timeZone)).join('\n') ||
-          'No head count was logged'}
-      </Fact>
-    </TripCard>
+    <Fact icon="create-outline">{`${LEG_NAMES[entry.leg]} with ${heads(entry)} (${logged}), ${fate}`}</Fact>
   );
 }
 
-export function LogbookScreen({ route }) {
-  const { id } = route.params;
-  const [turned, setTurned] = useState([]);
-  const [before] = turned;
-  const page = useLogbook(id, before);
-  const trips = page.data;
-  const header = (
+function Leg({ sailing, leg, at }) {
+  const { company } = useSession();
+  const figure = sailing[leg];
+  if (!figure) return null;
+  const earlier = sailing.counts.filter(
+    (each) => each.leg === leg && each.superseded && !each.takenBackAt,
+  );
+  return (
+    <Stack gap="hair">
+      <Text kind="label">{`${LEG_NAMES[leg]} ${formatInstant(at, company)}`}</Text>
+      {figure.guests !== null && <Text>{`${heads(figure)}, counted by ${figure.memberName}`}</Text>}
+      {earlier.map((entry) => (
+        <Correction key={entry.id} entry={entry} />
+      ))}
+    </Stack>
+  );
+}
+
+function Sailing({ sailing }) {
+  const { navigate } = useNavigation();
+  const { id: sailingId, departureId, boatId, back } = sailing;
+  return (
     <>
-      <Age of={page} />
-      {before && <Button label="Later trips" onPress={() => setTurned(turned.slice(1))} />}
+      <Leg sailing={sailing} leg="out" at={sailing.castOffAt} />
+      {back?.guests !== null && <Leg sailing={sailing} leg="back" at={sailing.backAt} />}
+      {sailing.open && <Fact tone="blue">Still at sea</Fact>}
+      {sailing.problems.map(({ kind, tone, detail }) => (
+        <Fact key={kind} tone={tone}>
+          {detail}
+        </Fact>
+      ))}
+      <Button
+        icon="list-outline"
+        label="Who sailed"
+        onPress={() => navigate('PassengerList', { departureId, boatId, sailingId })}
+      />
     </>
   );
+}
+
+/** The boat may since have been taken off the trip, and the trip moved or cancelled. */
+function Entry({ trip, boat }) {
+  const { navigate } = useNavigation();
   return (
-    <Page list title="Logbook" subtitle={useBoat(id).data?.name}>
-      <Rows
-        key={before}
-        items={trips}
-        header={header}
-        render={(trip) => <Entry trip={trip} boat={boatOn(trip, id)} />}
-        empty={
-          trips ? (
-            <Empty icon="book-outline" title={before ? 'No earlier trips' : 'No past trips yet'} />
-          ) : (
-            <Awaiting of={page} />
-          )
-        }
-        footer={
-          trips?.length === LOGBOOK_PAGE && (
-            <Button
-              label="Earlier trips"
-              onPress={() => setTurned([trips.at(-1).endAt, ...turned])}
-            />
-          )
-        }
-      />
-    </Page>
+    <Card testID="logbook-entry">
+      <Touch onPress={() => navigate('Departure', { id: trip.id })}>
+        <TripHeadline trip={trip} dated />
+      </Touch>
+      {boat && <CrewFacts trip={trip} boat={boat} />}
+      {trip.sailings.length === 0 && (
+        <Fact icon="clipboard-outline">{`${count(boat.seatsBooked, 'guest')} booked. No sailing was logged`}</Fact>
+      )}
+      {trip.headCounts
+        .filter(({ takenBackAt }) => takenBackAt)
+        .map((entry) => (
+          <Correction key={entry.id} entry={entry} />
+        ))}
+      {trip.sailings.map((sailing) => (
+        <Sailing key={sailing.id} sailing={sailing} />
+      ))}
+    </Card>
   );
 }
+
+export const LogbookScreen = ({ route: { params } }) => (
+  <PagedTrips
+    boatId={params.id}
+    title="Logbook"
+    usePage={useLogbook}
+    words={{ on: 'Earlier trips', back: 'Later trips', none: 'No past trips yet' }}
+    render={(trip) => <Entry trip={trip} boat={boatOn(trip, params.id)} />}
+  />
+);

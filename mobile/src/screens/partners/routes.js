@@ -1,5 +1,5 @@
 import { PublicLinkScreen } from './PublicLinkScreen';
 
 export const routes = {
-  PublicLink: { load: () => PublicLinkScreen, path: 'public-link' },
+  PublicLink: { load: () => PublicLinkScreen, path: 'public-link', owner: true },
 };

@@ -1,11 +1,14 @@
 // People plan by the clock, and tickets show it. So in a new zone, or under newer rules for the
 // same one, plans keep their local times and their instants move. What was logged stays as it is.
+import isEqual from 'lodash/isEqual.js';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import { addDays, addMinutes, firstInstantFrom, minutesOf, startOfDay } from '#domain/time.js';
 import { offsetByRules, offsetByRuntime } from '#domain/zones.js';
 import { getStoredZone, setZone } from '../queries.js';
 import { listInstants, listTripsFrom, setInstants, setTripInstants } from './queries.js';
 
-/** Plans that are stored only as instants. */
+/** Plans that are stored only as instants. A hold's release time follows its trip by itself. */
 const PLANNED = [
   { table: 'departures', columns: ['postponed_from'] },
   { table: 'downtimes', columns: ['start_at', 'end_at'] },
@@ -22,7 +25,9 @@ function retimed(trip, timeZone, now) {
     trip.endTime === '24:00' ? dayEnd : firstInstantFrom(trip.endDate, trip.endTime, timeZone);
   // The change neither completes a trip nor reopens one.
   const closesAt = trip.closesAt > now && dayEnd > now ? dayEnd : trip.closesAt;
-  return { ...trip, startAt, endAt: endAfter(startAt, endAt, trip), closesAt };
+  // A postponed trip boards from the start of its day, which may now come sooner.
+  const boardingFrom = min([trip.boardingFrom, max([now, startOfDay(trip.date, timeZone)])]);
+  return { ...trip, startAt, endAt: endAfter(startAt, endAt, trip), closesAt, boardingFrom };
 }
 
 /** Gives the trips whose instants moved. With no `newZone`, only the rules are new. */
@@ -57,9 +62,7 @@ export async function keepLocalTimes(ctx, newZone) {
   const trips = await listTripsFrom(ctx, oldClock(ctx.now).slice(0, 10));
   const moved = trips
     .map((trip) => retimed(trip, timeZone, ctx.now))
-    .filter((trip, at) =>
-      ['startAt', 'endAt', 'closesAt'].some((key) => trip[key] !== trips[at][key]),
-    );
+    .filter((trip, at) => !isEqual(trip, trips[at]));
   await setTripInstants(ctx, moved);
   await setZone(ctx, timeZone);
   for (const topic of ['company', 'boat', 'departure']) ctx.announce(topic);

@@ -1,6 +1,6 @@
 export const listTripsFrom = ({ db, company }, date) =>
   db.rows(
-    `select id, date, time, end_date, end_time, start_at, end_at, closes_at, cancelled
+    `select id, date, time, end_date, end_time, start_at, end_at, closes_at, boarding_from, cancelled
      from departures
      where company_id = $1 and date >= $2::date - 3 and (end_date >= $2 or closes_at > now())`,
     [company.id, date],
@@ -15,9 +15,10 @@ export async function setTripInstants({ db, company }, trips) {
     values,
   );
   await db.rows(
-    `update departures d set start_at = "startAt", end_at = "endAt", closes_at = "closesAt"
-     from json_to_recordset($2)
-       as t(id uuid, "startAt" timestamptz, "endAt" timestamptz, "closesAt" timestamptz)
+    `update departures d set start_at = "startAt", end_at = "endAt", closes_at = "closesAt",
+       boarding_from = "boardingFrom"
+     from json_to_recordset($2) as t(id uuid, "startAt" timestamptz, "endAt" timestamptz,
+       "closesAt" timestamptz, "boardingFrom" timestamptz)
      where d.company_id = $1 and d.id = t.id`,
     [company.id, JSON.stringify(trips)],
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '#domain/time.js';
-import { Row, Stack, Text } from './basics';
-import { palette } from './theme';
+import { Row, Stack, Text } from '@/components';
+import { palette } from '@/components/theme';
 
 const HEIGHT = 64;
 
