@@ -2,13 +2,24 @@ import { use, useEffect, useRef, useState } from 'react';
 import { createStore } from 'zustand';
 import { signalVerdict, standByForScans } from '@/platform/scan-signals';
 import { InView } from './behaviours';
-import { admit, scan } from './boarding';
+import { admit, linkVoucher, scan } from './boarding';
+import { device } from './device';
+
+/**
+ * @typedef {object} Scan
+ * @property {number} number In order of showing.
+ * @property {'green'|'amber'|'red'} [result] Missing while the server is being asked.
+ * @property {string} [reason]
+ * @property {object} [booking] As it was before the scan.
+ * @property {object} [departure]
+ * @property {boolean} [settled] Any check-in that it made is in the queue.
+ */
 
 // A code that the camera has not seen for this long was taken away, not just blurred by a wave.
 const OUT_OF_SIGHT_MS = 2000;
 const SCANS_KEPT = 6;
 
-/** Three ways to scan, and the latest scans, newest first, in a store so that only they redraw. */
+/** The ways to board a party, and the latest scans, newest first, in a store so that only they redraw. */
 export function useScanner(target) {
   const [scans] = useState(() => createStore(() => []));
   const setScans = (change) => scans.setState(change, true);
@@ -35,24 +46,41 @@ export function useScanner(target) {
     const outcome = { ...(await judging), number };
     clearTimeout(waiting);
     show(outcome);
-    outcome.stored.then(
-      () =>
-        setScans((shown) =>
-          shown.map((each) => (each === outcome ? { ...each, settled: true } : each)),
-        ),
-      () => show({ ...outcome, result: 'red', reason: 'not_stored' }),
-    );
+    try {
+      await outcome.stored;
+      setScans((shown) =>
+        shown.map((each) => (each === outcome ? { ...each, settled: true } : each)),
+      );
+    } catch {
+      show({ ...outcome, result: 'red', reason: 'not_stored' });
+    }
+  }
+
+  /** Takes the place of an earlier scan that could not tell whose ticket it was. */
+  function resolve(earlier, ticket) {
+    setScans((shown) => shown.filter(({ number }) => number !== earlier.number));
+    present(admit(ticket, target));
   }
 
   return {
     scans,
-    type: (text) => present(scan(text, target)),
-    choose: (ticket, at = target) => present(admit(ticket, at)),
+    resolve,
+    type: (text) => void present(scan(text, target)),
+    choose: (ticket) => void present(admit(ticket, target)),
+    clear: () => setScans(() => []),
+
+    async link(unknown, ticket) {
+      await linkVoucher(ticket.booking, unknown.code);
+      resolve(unknown, ticket);
+    },
+
+    showWalkUp: (ticket) =>
+      void present({ ...ticket, result: 'green', reason: 'valid', at: device.now() }),
+
     /** For the camera, which reports a code again and again while it is in view. True if it is new. */
-    see(text) {
+    isNew(text) {
       const held = Date.now() - lastSeen.current.get(text) < OUT_OF_SIGHT_MS;
       lastSeen.current.set(text, Date.now());
-      if (!held) present(scan(text, target));
       return !held;
     },
   };

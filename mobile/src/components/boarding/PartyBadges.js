@@ -1,26 +1,23 @@
-import { isNoShow } from '#domain/boarding/aboard.js';
-import { boardingStatus } from '#domain/boarding/manifest-text.js';
+import { partyStatus } from '#domain/boarding/aboard.js';
 import { Badge } from '@/components';
 import { notSaved } from '@/hooks/sync';
 
-function toneOf(party) {
-  if (party.guestsAboard >= party.partySize) return 'green';
-  if (party.guestsAboard > 0) return 'amber';
-  if (party.status === 'cancelled') return 'red';
-  return isNoShow(party) ? 'amber' : 'grey';
+/** What there is to say about a party's booking, beside whether the party has boarded. */
+export function bookingMark({ refusal, pending, promised, status, guestsAboard }) {
+  if (refusal) return { tone: 'red', label: notSaved(refusal) };
+  if (guestsAboard > 0 && status !== 'confirmed')
+    return { tone: 'red', label: status ? 'Cancelled' : 'No booking' };
+  if (promised) return { tone: 'green', label: 'Confirmed' };
+  return pending ? { tone: 'blue', label: 'Pending' } : null;
 }
 
-export function PartyBadges({ party }) {
-  const { refusal, pending, status } = party;
-  const aboard = party.guestsAboard > 0;
+export function PartyBadges({ party, departure }) {
+  const mark = bookingMark(party);
+  const { key, tone, label } = partyStatus(party, departure);
   return (
     <>
-      {pending && <Badge tone="blue" label="Pending" />}
-      {refusal && <Badge tone="red" label={notSaved(refusal)} />}
-      {aboard && status !== 'confirmed' && (
-        <Badge tone="red" label={status ? 'Cancelled' : 'No booking'} />
-      )}
-      {(aboard || !refusal) && <Badge tone={toneOf(party)} label={boardingStatus(party)} />}
+      {mark && <Badge {...mark} />}
+      {key !== 'not_saved' && <Badge tone={tone} label={label} />}
     </>
   );
 }

@@ -1,71 +1,137 @@
+import range from 'lodash/range.js';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { countProblem, latestCount, tally } from '#domain/boarding/aboard.js';
-import { LEG_NAMES } from '#domain/boarding/manifest-text.js';
-import { crewOf } from '#domain/crew/roster.js';
+import { tally } from '#domain/boarding/aboard.js';
+import { peopleCounted } from '#domain/boarding/lists/passengers.js';
+import { countProblems } from '#domain/boarding/problems.js';
+import { LEG_NAMES, sailingOf } from '#domain/boarding/sailings.js';
 import { headCount } from '#domain/boarding/schemas.js';
-import { count } from '#domain/words.js';
-import { Callout, Figures, FormPage, StepperField } from '@/components';
-import { countHeads } from '@/hooks/boarding';
+import { crewOf } from '#domain/crew/roster.js';
+import { formatTime, formatTimeOf } from '#domain/time.js';
+import {
+  Callout,
+  Chips,
+  Empty,
+  Fact,
+  Field,
+  Figures,
+  FormPage,
+  Page,
+  StepperField,
+} from '@/components';
+import { NumberKeys } from '@/components/boarding/NumberKeys';
+import { departureScreen } from '@/components/departures/with-manifest';
+import { countHeads, recount } from '@/hooks/boarding';
 import { useSession } from '@/hooks/device';
 import { ask } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
-import { tripBoatScreen } from '@/components/departures/with-manifest';
+import { boatsOf } from './manifest-rows';
 
-const PROBLEMS = { over_capacity: 'Above capacity', count_differs: 'The counts differ' };
+const PROBLEM_TITLES = {
+  over_capacity: 'Above capacity',
+  count_differs: 'The counts differ',
+  checkins_differ: 'Not the number checked in',
+};
+const KEYS = [...range(1, 10), 'Clear', 0];
+const CREW = [...range(1, 21), 0].map((value) => ({ value, label: String(value) }));
 
-const recordsAnyway = ({ kind, detail }) =>
+const confirmProblems = (problems) =>
+  problems.length === 0 ||
   ask({
-    title: PROBLEMS[kind],
-    body: `${detail}. The Owner will be told.`,
+    title: PROBLEM_TITLES[problems[0].kind],
+    body: `${problems.map(({ detail }) => detail).join('. ')}. The Owner will be told.`,
     yes: 'Record it',
     no: 'Count again',
     danger: true,
   });
 
-function HeadCount({ manifest, departure, boat, params: { leg }, navigation }) {
-  const { member } = useSession();
-  const { aboard, toCome } = tally(manifest, boat.boatId);
-  const castOff = latestCount(manifest.headCounts, boat.boatId, 'out');
-  const returning = leg === 'back' && castOff;
-  const problemWith = (values) => countProblem({ ...values, leg }, boat, castOff);
+/** Spares wet hands the phone's own keyboard. A number that was not keyed here is typed over. */
+function Keypad({ form }) {
+  const keyed = useRef();
+  function press(key) {
+    const digits = form.getValues('guests') === keyed.current ? keyed.current : '';
+    keyed.current = key === 'Clear' ? '' : Number(`${digits}${key}`.slice(0, 3));
+    form.setValue('guests', keyed.current, { shouldDirty: true });
+    form.clearErrors('guests');
+  }
+  const spoken = (key) => (key === 'Clear' ? key : `Key ${key}`);
+  return <NumberKeys repeatable keys={KEYS} columns={3} spoken={spoken} onPress={press} />;
+}
+
+/** With an `earlier` figure it is a recount. */
+function CountForm({ manifest, departure, boat, sailing, leg, earlier, navigation }) {
+  const { company } = useSession();
+  const { boatId } = boat;
+  const { aboard, toCome } = tally(manifest, boatId);
+  const problemsWith = (values) => countProblems(manifest, boatId, { ...values, leg }, sailing);
 
   const form = useSchemaForm({
     schema: headCount,
-    values: returning
-      ? { guests: castOff.guests, crew: castOff.crew }
-      : { guests: aboard, crew: crewOf(boat).length || boat.minCrew },
+    guarded: false,
+    // A figure that is offered gets accepted unseen, so only a first cast-off has one.
+    values: sailing
+      ? { guests: '', crew: '' }
+      : { guests: aboard || '', crew: crewOf(boat).length || boat.minCrew },
     async save(values) {
-      const doubt = problemWith(values);
-      if (doubt && !(await recordsAnyway(doubt))) return;
-      await countHeads({ departure, boat, member }, { ...values, leg });
+      if (!(await confirmProblems(problemsWith(values)))) return;
+      if (earlier) await recount(sailing, { ...values, leg });
+      else await countHeads({ departure, boatId }, { ...values, leg });
       navigation.goBack();
     },
   });
-  const counted = useWatch({ control: form.control });
-  const problem = problemWith(counted);
+  const counted = headCount.safeParse(useWatch({ control: form.control })).data;
+
+  let figures = { 'Checked in': aboard, 'To come': toCome, Seats: boat.capacity };
+  if (earlier) figures = { 'Checked in': sailing.checkedIn };
+  if (leg === 'back' && sailing.out)
+    figures = { 'Guests out': sailing.out.guests, 'Crew out': sailing.out.crew };
 
   return (
     <FormPage
       form={form}
-      title={LEG_NAMES[leg]}
-      subtitle={`${boat.name}, ${departure.time}`}
+      title={earlier ? `Recount ${leg}` : LEG_NAMES[leg]}
+      subtitle={`${boat.name}, ${formatTime(departure.time, company)}`}
       saveLabel="Record the count"
     >
-      <Figures
-        figures={
-          returning
-            ? { 'Guests out': castOff.guests, 'Crew out': castOff.crew }
-            : { 'Checked in': aboard, 'To come': toCome, Seats: boat.capacity }
-        }
-      />
-      <StepperField form={form} name="guests" label="Guests counted" least={0} most={999} />
-      <StepperField form={form} name="crew" label="Crew counted" least={0} most={99} />
-      {problem && <Callout tone="red" title={PROBLEMS[problem.kind]} detail={problem.detail} />}
-      {!returning && counted.guests !== aboard && (
-        <Callout detail={`The manifest has ${count(aboard, 'guest')} checked in.`} />
+      <Figures figures={figures} />
+      {earlier && (
+        <Fact icon="time-outline">
+          {`Earlier: ${peopleCounted(earlier)} (${earlier.memberName}, ${formatTimeOf(earlier.countedAt, company)}). It stays in the log.`}
+        </Fact>
       )}
+      <StepperField form={form} name="guests" label="Guests counted" least={0} most={999} />
+      <Keypad form={form} />
+      <Field form={form} name="crew" label="Crew counted">
+        {({ value, onChange }) => (
+          <Chips scroll label="Crew counted" options={CREW} {...{ value, onChange }} />
+        )}
+      </Field>
+      {counted &&
+        problemsWith(counted).map(({ kind, tone, detail }) => (
+          <Callout key={kind} tone={tone} title={PROBLEM_TITLES[kind]} detail={detail} />
+        ))}
     </FormPage>
   );
 }
 
-export const HeadCountScreen = tripBoatScreen('Head count', HeadCount);
+function HeadCount({ params: { boatId, leg, sailingId }, ...props }) {
+  const { manifest } = props;
+  const boat = boatsOf(manifest).find((each) => each.boatId === boatId);
+  const recounted = manifest.sailings.find(({ id }) => id === sailingId);
+  const sailing = recounted ?? sailingOf(manifest, boatId);
+  if (sailing || (leg === 'out' && boat && !boat.takenOff))
+    return <CountForm {...props} {...{ boat, sailing, leg }} earlier={recounted?.[leg]} />;
+  return (
+    <Page title="Head count">
+      <Empty
+        icon="boat-outline"
+        title={
+          leg === 'out' ? 'That boat is no longer on this departure' : 'That boat has not cast off'
+        }
+        detail="Go back to see the departure as it is now."
+      />
+    </Page>
+  );
+}
+
+export const HeadCountScreen = departureScreen('Head count', HeadCount);

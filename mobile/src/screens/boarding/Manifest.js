@@ -1,109 +1,133 @@
-import groupBy from 'lodash/groupBy.js';
-import { memo, useCallback, useState } from 'react';
-import { isNoShow, partiesOf, stillToCome } from '#domain/boarding/aboard.js';
-import { manifestText } from '#domain/boarding/manifest-text.js';
+import { useNavigation } from '@react-navigation/native';
+import range from 'lodash/range.js';
+import { useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { partiesOf } from '#domain/boarding/aboard.js';
 import { bookingMatcher } from '#domain/bookings/search.js';
-import { boatOn } from '#domain/bookings/seats.js';
-import { Age, Button, ExpandableList, Chips, Empty, Row, Rows, Text } from '@/components';
-import { Searchable } from '@/components/Searchable';
-import { exportManifest } from '@/hooks/departures';
-import { share } from '@/hooks/sharing';
-import { BoatTally } from './BoatTally';
+import { Button, Empty, ExpandableList, Row, Rows, Stack, useWide } from '@/components';
+import { space } from '@/components/theme';
+import { BoatHeading } from './BoatHeading';
+import { BoatTallies } from './BoatTally';
+import { boatsOf, FILTERS, manifestRows } from './manifest-rows';
+import { ManifestBar } from './ManifestBar';
+import { ManifestFilter } from './ManifestFilter';
 import { PartyRow } from './PartyRow';
+import { SailingLines } from './SailingLines';
+import { Searchable } from './Searchable';
 
-const FILTERS = [
-  { label: 'All', keeps: (party) => party.status !== 'cancelled' || party.guestsAboard > 0 },
-  { label: 'To come', keeps: stillToCome },
-  { label: 'Aboard', keeps: (party) => party.guestsAboard > 0 },
-  { label: 'No-show', keeps: isNoShow },
-  { label: 'Cancelled', keeps: (party) => party.status === 'cancelled' },
-].map((filter, value) => ({ ...filter, value }));
+const PARTY_WIDTH = 420;
+// On a shorter screen the tallies scroll with the list, or they would leave it no room.
+const PINNED_FROM_HEIGHT = 700;
 
-/** Each boat's heading followed by its parties. */
-function rowsOf({ departure }, parties) {
-  const byBoat = groupBy(parties, ({ boatId }) => (boatOn(departure, boatId) ? boatId : 'removed'));
-  return [
-    ...departure.boats.flatMap((boat) => [
-      { id: boat.boatId, boat },
-      ...(byBoat[boat.boatId] ?? []),
-    ]),
-    ...(byBoat.removed ? [{ id: 'removed' }, ...byBoat.removed] : []),
-  ];
-}
+function TripManifest({ of }) {
+  const manifest = of.data;
+  const { departure } = manifest;
+  const { navigate } = useNavigation();
+  const { width, height } = useWindowDimensions();
+  const columns = useWide() ? Math.floor(width / PARTY_WIDTH) : 1;
+  const pinned = height >= PINNED_FROM_HEIGHT;
 
-const Nobody = memo(function Nobody({ manifest }) {
-  return (
+  // A party that was tapped stays in view, or the next one's button would slide under the thumb.
+  const [view, setView] = useState({ filter: 'All', tapped: [] });
+  const show = (choice) => setView({ ...view, ...choice, tapped: [] });
+  const onTap = useCallback(
+    (id) =>
+      setView((last) => (last.filter === 'All' ? last : { ...last, tapped: [...last.tapped, id] })),
+    [],
+  );
+
+  const boats = boatsOf(manifest);
+  const boatId = boats.find((boat) => boat.boatId === view.boatId)?.boatId;
+  const keeps = (party) => FILTERS[view.filter](party) || view.tapped.includes(party.id);
+  const rows = manifestRows(manifest, { boatId, keeps, columns });
+
+  // A guest at the boat must be found whichever filter was left on.
+  function resultsFor(typed) {
+    const matches = partiesOf(manifest).filter(bookingMatcher(typed));
+    if (matches.length === 0) return <Empty icon="people-outline" title="No guest matches" />;
+    // Keyed by place, because changing a row's words is quicker than making a new row.
+    const row = (party, place) => <PartyRow key={place} {...{ party, departure }} />;
+    return <ExpandableList items={matches} most={3} render={row} />;
+  }
+
+  function render({ parties, ...row }) {
+    if (!parties) return <BoatHeading manifest={manifest} boat={row.boat} />;
+    const cell = (party) =>
+      party && <PartyRow {...{ party, departure, onTap }} under={row.boatId} />;
+    if (columns === 1) return cell(parties[0]);
+    return (
+      <Row top>
+        {range(columns).map((column) => (
+          <Stack grow key={parties[column]?.id ?? column}>
+            {cell(parties[column])}
+          </Stack>
+        ))}
+      </Row>
+    );
+  }
+
+  const tallies = (
+    <BoatTallies
+      {...{ manifest, boats }}
+      chosenId={boatId}
+      onChoose={(id) => show({ boatId: id })}
+    />
+  );
+  const header = (!pinned || manifest.sailings.length > 0) && (
+    <Stack gap="tight">
+      {!pinned && tallies}
+      <SailingLines manifest={manifest} boatId={boatId} />
+    </Stack>
+  );
+  const nobody = !rows.some((row) => row.parties) && (
     <Empty
       icon="people-outline"
       title={manifest.bookings.length ? 'No guest matches' : 'No bookings yet'}
-    />
+    >
+      {(boatId || view.filter !== 'All') && (
+        <Button label="Show everyone" onPress={() => show({ filter: 'All', boatId: undefined })} />
+      )}
+    </Empty>
   );
-});
-
-export function Manifest({ of }) {
-  const manifest = of.data;
-  const { departure } = manifest;
-  const [filter, setFilter] = useState(0);
-  // These stay in view, or the next guest's button would slide under a thumb that taps twice.
-  const [tapped, setTapped] = useState([]);
-  const onCheckIn = useCallback(({ id }) => setTapped((ids) => [...ids, id]), []);
-  const parties = partiesOf(manifest).filter(
-    (party) => FILTERS[filter].keeps(party) || tapped.includes(party.id),
-  );
-
-  function show(chosen) {
-    setFilter(chosen);
-    setTapped([]);
-  }
-
-  // A guest at the gangway must be found whichever filter was left on.
-  function resultsFor(typed) {
-    const matches = partiesOf(manifest).filter(bookingMatcher(typed));
-    // Keyed by place, because changing a row's words is quicker than making a new row.
-    const row = (party, place) => (
-      <PartyRow key={place} namesBoat={departure.boats.length > 1} {...{ party, departure }} />
-    );
-    return matches.length ? (
-      <ExpandableList items={matches} most={3} render={row} />
-    ) : (
-      <Nobody manifest={manifest} />
-    );
-  }
-
-  function render(row) {
-    if (row.id === 'removed') return <Text kind="caption">Boat taken off this trip</Text>;
-    if (row.boat) return <BoatTally manifest={manifest} boat={row.boat} />;
-    return <PartyRow party={row} {...{ departure, onCheckIn }} />;
-  }
-
-  const header = (
+  const tools = (
     <>
-      <Chips scroll label="Show" options={FILTERS} value={filter} onChange={show} />
-      <Age of={of} />
+      <ManifestFilter
+        {...{ manifest, boatId }}
+        value={view.filter}
+        onChange={(filter) => show({ filter })}
+      />
+      <Button
+        iconOnly
+        icon="print-outline"
+        label="Passenger list"
+        onPress={() => navigate('PassengerList', { departureId: departure.id, boatId })}
+      />
     </>
   );
-  const footer = (
-    <>
-      {parties.length === 0 && <Nobody manifest={manifest} />}
-      <Row wrap>
-        <Button
-          grow
-          icon="share-outline"
-          label="Share as text"
-          onPress={() => share(manifestText(manifest))}
-        />
-        <Button
-          grow
-          icon="download-outline"
-          label="Export CSV"
-          onPress={() => exportManifest(departure)}
-        />
-      </Row>
-    </>
-  );
+
   return (
-    <Searchable label="Search by name" resultsFor={resultsFor}>
-      <Rows items={rowsOf(manifest, parties)} {...{ render, header, footer }} />
-    </Searchable>
+    <>
+      {pinned && <Stack style={styles.pinned}>{tallies}</Stack>}
+      <Searchable label="Search by name" beside={tools} resultsFor={resultsFor}>
+        <Rows
+          key={view.filter + boatId}
+          items={boats.length > 1 ? rows : rows.slice(1)}
+          render={render}
+          header={header}
+          footer={nobody}
+          initialNumToRender={7}
+          contentContainerStyle={styles.list}
+        />
+      </Searchable>
+      <ManifestBar of={of} boatId={boatId} />
+    </>
   );
 }
+
+/** A trip's parties by boat, with each boat's tally above them and the ways to add more below. */
+export const Manifest = ({ of }) => <TripManifest key={of.data.departure.id} of={of} />;
+
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
+  list: { padding: space.gutter, paddingTop: space.hair, gap: 6 },
+});

@@ -1,79 +1,151 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { isNoShow } from '#domain/boarding/aboard.js';
+import { StyleSheet, View } from 'react-native';
+import { canBoard, partyStatus } from '#domain/boarding/aboard.js';
+import { youngGuests } from '#domain/boarding/lists/passengers.js';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
-import { Button, CallButton, Card, Fact, NameLine, Row } from '@/components';
-import { setAboard } from '@/hooks/boarding';
+import { Badge, Button, CallButton, Fact, Row, Sheet, Stack, Text, Touch } from '@/components';
+import { BoardingControls } from '@/components/boarding/BoardingControls';
+import { bookingMark } from '@/components/boarding/PartyBadges';
+import { RebookButton } from '@/components/boarding/RebookButton';
+import { useBoarding } from '@/components/boarding/use-boarding';
+import { corner, outline, palette, space, TARGET, tones } from '@/components/theme';
 import { useSession } from '@/hooks/device';
-import { PartyBadges } from '@/components/boarding/PartyBadges';
-import { BoardRestButton, firstCheckin } from '@/components/boarding/AboardControls';
-import {
-  CheckInButton,
-  NoShowButtons,
-  RebookButton,
-  useAwaited,
-} from '@/components/boarding/PartyActions';
 
-export const PartyRow = memo(function PartyRow({ party, departure, namesBoat, onCheckIn }) {
-  const { id, guestName, guestsAboard } = party;
-  const { navigate } = useNavigation();
-  const { timeZone } = useSession();
-  const awaited = useAwaited(party, departure);
-  // An id, because a row of search results is given one party after another.
-  const [openedId, setOpenedId] = useState(isNoShow(party) ? id : undefined);
-  const opened = awaited && openedId === id;
-  const boat = namesBoat && boatOn(departure, party.boatId);
-  const call = <CallButton name={guestName} phone={party.guestPhone} />;
+function PartySheet({ party, departure, onAction, onClose }) {
+  return (
+    <Sheet title={party.guestName} onClose={onClose}>
+      <Row>
+        <Stack grow gap="hair">
+          <Fact icon="people-outline">
+            {[count(party.partySize, 'guest'), ...youngGuests(party)].join(' · ')}
+          </Fact>
+          <Fact icon="document-text-outline">{party.notes}</Fact>
+        </Stack>
+        <CallButton name={party.guestName} phone={party.guestPhone} />
+      </Row>
+      <BoardingControls {...{ party, departure, onAction }} />
+    </Sheet>
+  );
+}
 
-  let actions = call;
-  if (awaited) {
-    actions = (
-      <>
-        <CheckInButton party={party} onCheckIn={onCheckIn} />
-        <Button
-          iconOnly
-          icon={opened ? 'chevron-up' : 'ellipsis-horizontal'}
-          label={`More for ${guestName}`}
-          aria-expanded={opened}
-          onPress={() => setOpenedId(opened ? undefined : id)}
-        />
-      </>
-    );
-  }
-  // Undo is not where Check in was, so that a wet thumb's double tap does not take it back.
-  if (guestsAboard > 0) {
-    actions = (
+/** The one thing most likely to be done with a party: board it, board the rest, or undo. */
+function NextStep({ party, departure, onTap }) {
+  const { id, guestName, guestsAboard, partySize } = party;
+  const { today } = useSession();
+  const { board, undo } = useBoarding(party, departure);
+  const missing = partySize - guestsAboard;
+  const tapping = (action) => () => {
+    onTap?.(id);
+    return action(partySize);
+  };
+
+  if (missing > 0 && canBoard(party, departure, today)) {
+    const boat = boatOn(departure, party.boatId);
+    return (
       <Button
-        iconOnly
-        icon="arrow-undo-outline"
-        label={`Undo check-in of ${guestName}`}
-        onPress={() => setAboard(party, 0)}
+        kind={party.noShow || (boat && hasLeft(boat)) ? 'plain' : 'main'}
+        label={guestsAboard ? `Board ${missing}` : 'Check in'}
+        spoken={guestsAboard ? `Board ${missing} more of ${guestName}` : `Check in ${guestName}`}
+        onPress={tapping(board)}
       />
     );
   }
+  return (
+    guestsAboard > 0 && (
+      <Button label="Undo" spoken={`Undo check-in of ${guestName}`} onPress={tapping(undo)} />
+    )
+  );
+}
+
+/** The boats that a party is on or booked on, unless that is just the one it is listed `under`. */
+function boatNames({ aboard, boatId }, departure, under) {
+  const ids = aboard.length ? aboard.map((place) => place.boatId) : [boatId];
+  if (departure.boats.length === 1 || ids.every((id) => id === under)) return null;
+  return ids.map((id) => boatOn(departure, id)?.name ?? 'Another boat').join(' and ');
+}
+
+/** Boarding changes a row's words and colour, and never its height or the place of its buttons. */
+export const PartyRow = memo(function PartyRow({ party, departure, under, onTap }) {
+  const { id, guestName, guestsAboard, partySize, refusal } = party;
+  const { navigate } = useNavigation();
+  const [open, setOpen] = useState(false);
+  const status = partyStatus(party, departure);
+  const mark = bookingMark(party);
+  const state = [
+    status.key !== 'partly_aboard' && count(partySize, 'guest'),
+    status.key !== 'not_saved' && status.label,
+  ];
+  const details = [boatNames(party, departure, under), ...youngGuests(party), party.notes].filter(
+    Boolean,
+  );
+  // Someone aboard with no booking has no page to open.
+  const Summary = party.status ? Touch : View;
+
+  function act() {
+    onTap?.(id);
+    setOpen(false);
+  }
 
   return (
-    <Card testID="party">
-      <NameLine
-        name={guestName}
-        under={count(party.partySize, 'guest') + (boat ? ` · ${boat.name}` : '')}
-        badges={<PartyBadges party={party} />}
-        // Someone aboard with no booking has no page to open.
-        onPress={party.status && (() => navigate('Booking', { id, departureId: departure.id }))}
-      >
-        {actions}
-      </NameLine>
-      <Fact icon="document-text-outline">{party.notes}</Fact>
-      {guestsAboard > 0 && <Fact icon="time-outline">{firstCheckin(party, timeZone)}</Fact>}
-      {guestsAboard > 0 && <BoardRestButton party={party} />}
-      {party.refusal && <RebookButton party={party} />}
-      {opened && (
-        <Row wrap>
-          <NoShowButtons party={party} />
-          {call}
+    <View testID="party" style={[styles.card, guestsAboard > 0 && styles[status.tone]]}>
+      <View style={styles.line}>
+        <Summary
+          style={styles.summary}
+          onPress={party.status && (() => navigate('Booking', { id, departureId: departure.id }))}
+        >
+          <Text kind="strong" numberOfLines={2}>
+            {guestName}
+          </Text>
+          <Text kind="aside" tone={status.tone} numberOfLines={1}>
+            {mark && !refusal && <Text kind="aside" tone={mark.tone}>{`${mark.label} · `}</Text>}
+            {state.filter(Boolean).join(' · ')}
+          </Text>
+        </Summary>
+        <View style={styles.step}>
+          <NextStep {...{ party, departure, onTap }} />
+        </View>
+        <Button
+          kind="bare"
+          iconOnly
+          icon="ellipsis-vertical"
+          label={`More for ${guestName}`}
+          onPress={() => setOpen(true)}
+        />
+      </View>
+      {details.length > 0 && (
+        <Text kind="aside" numberOfLines={2} style={styles.below}>
+          {details.join(' · ')}
+        </Text>
+      )}
+      {refusal && (
+        <Row wrap spread style={styles.below}>
+          <Badge {...mark} />
+          <RebookButton party={party} />
         </Row>
       )}
-    </Card>
+      {open && (
+        <PartySheet {...{ party, departure }} onAction={act} onClose={() => setOpen(false)} />
+      )}
+    </View>
   );
+});
+
+const tinted = (tone) => ({ borderColor: tones[tone].ink, backgroundColor: tones[tone].fill });
+
+const styles = StyleSheet.create({
+  card: {
+    ...outline(palette.line, corner.card),
+    backgroundColor: palette.card,
+    paddingVertical: 6,
+    paddingLeft: space.gap,
+  },
+  green: tinted('green'),
+  amber: tinted('amber'),
+  line: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingRight: space.hair },
+  step: { minWidth: 92 },
+  below: { marginRight: space.gap },
 });

@@ -1,28 +1,101 @@
-import { memo, useEffect, useState } from 'react';
-import { Chips } from '@/components';
-import { useScanTargets } from '@/hooks/boarding';
+import truncate from 'lodash/truncate.js';
+import { useEffect, useState } from 'react';
+import { byBoardingTime, ridesOf } from '#domain/boarding/lists/rides.js';
+import { formatTime } from '#domain/time.js';
+import { Button, ExpandableList, Option, Section, Sheet } from '@/components';
+import { useDeparturesOn } from '@/hooks/departures';
+import { useNow, useSession } from '@/hooks/device';
 import { ScanDesk } from './ScanDesk';
 
-const ANY = { value: 'any', label: 'Any trip today', target: {} };
+const ANY_TRIP = {};
 
-const Chooser = memo(function Chooser({ value, onChange }) {
-  const options = [ANY, ...useScanTargets()];
-  const gone = !options.some((option) => option.value === value);
+const useRides = () => ridesOf(useDeparturesOn(useSession().today).data ?? []);
+const rideName = ({ departure, boat }, company) =>
+  `${formatTime(departure.time, company)} ${boat.name}`;
+const isTarget =
+  (target) =>
+  ({ departure, boat }) =>
+    departure.id === target.departureId && boat.boatId === target.boatId;
+
+function RideOptions({ title, rides, most, target, onChoose }) {
+  const { company } = useSession();
+  const option = (ride) => (
+    <Option
+      key={ride.departure.id + ride.boat.boatId}
+      testID="ride"
+      label={rideName(ride, company)}
+      detail={`${ride.departure.activityName} · ${ride.boat.seatsBooked} booked`}
+      chosen={isTarget(target)(ride)}
+      onPress={() => onChoose({ departureId: ride.departure.id, boatId: ride.boat.boatId })}
+    />
+  );
+  return (
+    rides.length > 0 && (
+      <Section title={title} role="radiogroup" aria-label={title}>
+        <ExpandableList items={rides} most={most} render={option} />
+      </Section>
+    )
+  );
+}
+
+function Rides({ all, ...choice }) {
+  const { near, others, gone } = byBoardingTime(useRides(), useNow());
+  return (
+    <>
+      <RideOptions title="Boarding now and next" rides={near} {...choice} />
+      {all && <RideOptions title="Also today" rides={others} most={2} {...choice} />}
+      {all && <RideOptions title="Gone" rides={gone} most={1} {...choice} />}
+    </>
+  );
+}
+
+function RidePicker({ target, onChoose }) {
+  const { company } = useSession();
+  const [open, setOpen] = useState(false);
+  const ride = useRides().find(isTarget(target));
+
+  // The chosen trip was cancelled or moved, or a new day has begun.
+  const gone = target !== ANY_TRIP && !ride;
   useEffect(() => {
-    if (gone) onChange(ANY);
-  }, [gone, onChange]);
-  const choose = (next) => onChange(options.find((option) => option.value === next));
-  return <Chips scroll label="Boarding" options={options} value={value} onChange={choose} />;
-});
+    if (gone) onChoose(ANY_TRIP);
+  }, [gone, onChoose]);
+
+  function choose(next) {
+    setOpen(false);
+    onChoose(next);
+  }
+
+  const name = ride ? rideName(ride, company) : 'Any trip today';
+  return (
+    <>
+      <Button
+        kind={ride ? 'main' : 'plain'}
+        icon="chevron-down"
+        label={truncate(name, { length: 19, omission: '…' })}
+        spoken={`Boarding: ${name}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title="Which boat are you boarding?" onClose={() => setOpen(false)}>
+          <Option label="Any trip today" chosen={!ride} onPress={() => choose(ANY_TRIP)} />
+          <Rides all target={target} onChoose={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}
 
 export function ScanScreen() {
-  const [{ value, target }, setChoice] = useState(ANY);
+  const [target, setTarget] = useState(ANY_TRIP);
   return (
     <ScanDesk
       caption="Check-in"
       title="Scan"
       target={target}
-      chooser={<Chooser value={value} onChange={setChoice} />}
-    />
+      actions={<RidePicker target={target} onChoose={setTarget} />}
+      onNextRide={({ id }) => setTarget({ ...target, departureId: id })}
+    >
+      {target === ANY_TRIP && <Rides target={target} onChoose={setTarget} />}
+    </ScanDesk>
   );
 }

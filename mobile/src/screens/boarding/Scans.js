@@ -1,120 +1,153 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
-import { boatOn } from '#domain/bookings/seats.js';
-import { wallClock } from '#domain/time.js';
+import { boatIdOf, partiesOf } from '#domain/boarding/aboard.js';
+import { youngGuests } from '#domain/boarding/lists/passengers.js';
+import { boatOn, holdsSeats } from '#domain/bookings/seats.js';
+import { formatTime, formatTimeOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Button, Callout, Empty, Fact, Section, Stack, Text } from '@/components';
-import { VerdictCard } from '@/components/VerdictCard';
+import { Button, Callout, Section, Text, Touch } from '@/components';
+import { GuestHit } from '@/components/bookings/GuestHit';
+import { setAboard } from '@/hooks/boarding';
 import { useCachedManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
-import { AboardControls } from '@/components/boarding/AboardControls';
-import { adviceFor, VERDICT_WORDS } from './verdict-words';
+import { AboardControls } from './AboardControls';
+import { VerdictCard } from './VerdictCard';
+import { adviceFor, BOARDED, scanNow, VERDICT_WORDS } from './verdict-words';
 
-const BOARDED = ['valid', 'already_aboard', 'partly_aboard'];
-
-const reasonOf = (scan) => (scan.unanswered ? 'not_listed' : scan.reason);
-
-function useOpenBooking(booking) {
+/** A scan that follows the manifest, with its `party` and a way to open the booking. */
+function useScan(scan) {
+  const { booking, departure } = scan;
   const { navigate } = useNavigation();
-  return (
-    booking && (() => navigate('Booking', { id: booking.id, departureId: booking.departureId }))
-  );
+  const manifest = useCachedManifest(departure?.id);
+  const party = manifest && (partiesOf(manifest).find(({ id }) => id === booking?.id) ?? null);
+  return {
+    ...scanNow(scan, party),
+    party: party ?? booking,
+    open:
+      booking && (() => navigate('Booking', { id: booking.id, departureId: booking.departureId })),
+  };
 }
 
-const Ticket = memo(function Ticket({ booking, departure }) {
+const Ticket = memo(function Ticket({ name, place, size, details, notes }) {
   return (
-    <Stack gap="hair">
-      <Text kind="title" numberOfLines={2}>
-        {booking.guestName}
+    <>
+      <Text kind="title" numberOfLines={1}>
+        {name}
       </Text>
-      <Text
-        kind="figure"
-        numberOfLines={2}
-      >{`${departure.time} ${boatOn(departure, booking.boatId)?.name ?? ''}`}</Text>
-      <Text
-        kind="heading"
-        numberOfLines={2}
-      >{`${count(booking.partySize, 'guest')} · ${departure.activityName}`}</Text>
-      <Fact icon="document-text-outline">{booking.notes}</Fact>
-    </Stack>
+      <Text kind="figure" numberOfLines={1}>
+        {place}
+      </Text>
+      <Text numberOfLines={2}>
+        <Text kind="heading" testID="aboard-count">
+          {size}
+        </Text>
+        {` · ${details}`}
+      </Text>
+      {notes ? (
+        <Text kind="strong" numberOfLines={1}>
+          {notes}
+        </Text>
+      ) : null}
+    </>
   );
 });
 
-/** The verdict stays as it was given, while the count on it follows the manifest. */
-function ScanResult({ scan, onAdmit }) {
-  const { booking, departure } = scan;
-  const { timeZone } = useSession();
-  const openBooking = useOpenBooking(booking);
-  const party = useCachedManifest(departure?.id)?.bookings.find(({ id }) => id === booking?.id);
-
-  const boarded = BOARDED.includes(scan.reason);
-  const undone = boarded && scan.settled && party?.guestsAboard === 0;
-  const reason = undone ? 'undone' : reasonOf(scan);
-  const advice = adviceFor({ ...scan, reason, timeZone });
-
-  return (
-    <VerdictCard result={undone ? 'amber' : scan.result} word={VERDICT_WORDS[reason]}>
-      {booking && <Ticket booking={booking} departure={departure} />}
-      {advice && <Text>{advice}</Text>}
-      {boarded && party?.guestsAboard > 0 && <AboardControls party={party} />}
-      {undone && (
+function Actions({ scan, scanner, onLink }) {
+  const { reason, party, departure } = scan;
+  if (reason === 'several_matches')
+    return scan.matches.map((ticket) => (
+      <GuestHit key={ticket.booking.id} {...ticket} onPress={() => scanner.resolve(scan, ticket)} />
+    ));
+  if (!party)
+    return Boolean(scan.code) && <Button label="Link to a booking" onPress={() => onLink(scan)} />;
+  if (BOARDED.includes(reason))
+    return party.guestsAboard > 0 && <AboardControls party={party} departure={departure} />;
+  if (scan.leftAt)
+    return <Button label="They are aboard" onPress={() => setAboard(party, party.partySize)} />;
+  if (reason === 'undone')
+    return (
+      holdsSeats(party) &&
+      party !== scan.booking && (
         <Button
           kind="main"
           label="Check in again"
-          onPress={() => onAdmit({ booking: party, departure })}
+          onPress={() => scanner.resolve(scan, { booking: party, departure })}
         />
+      )
+    );
+  return <Button label="Open the booking" onPress={scan.open} />;
+}
+
+function Verdict({ given, ...actions }) {
+  const scan = useScan(given);
+  const { result, reason, party, departure } = scan;
+  const { company } = useSession();
+  const advice = adviceFor(scan, company);
+  const partly = party?.guestsAboard > 0 && party.guestsAboard < party.partySize;
+  return (
+    <VerdictCard result={result} word={VERDICT_WORDS[reason]}>
+      {party && (
+        <Touch onPress={scan.open}>
+          <Ticket
+            name={party.guestName}
+            place={`${formatTime(departure.time, company)} ${boatOn(departure, boatIdOf(party))?.name ?? ''}`}
+            size={
+              partly
+                ? `${party.guestsAboard} of ${party.partySize} aboard`
+                : count(party.partySize, 'guest')
+            }
+            details={youngGuests(party).join(' · ') || departure.activityName}
+            notes={party.notes}
+          />
+        </Touch>
       )}
-      {booking && !boarded && <Button label="Open the booking" onPress={openBooking} />}
+      {advice && !party && <Text>{advice}</Text>}
+      <Actions scan={scan} {...actions} />
+      {/* Under the buttons, so that they stay put as it comes and goes. */}
+      {advice && party && <Text kind="aside">{advice}</Text>}
     </VerdictCard>
   );
 }
 
-const EarlierScan = memo(function EarlierScan({ scan }) {
-  const { time } = wallClock(scan.at, useSession().timeZone);
+/** The card of the latest scan, or `children` before the first. */
+export function LatestScan({ children, ...actions }) {
+  const latest = useStore(actions.scanner.scans, ([first]) => first);
+  if (latest?.result) return <Verdict given={latest} {...actions} />;
+  if (latest) return <Callout tone="grey" icon="hourglass-outline" title="Asking the server…" />;
+  return children;
+}
+
+const ScanLine = memo(
+  Callout,
+  (last, next) => last.detail === next.detail && last.title === next.title,
+);
+
+const EarlierScan = memo(function EarlierScan({ given }) {
+  const { at, result, reason, party, open } = useScan(given);
   return (
-    <Callout
-      tone={scan.result}
-      title={scan.booking?.guestName ?? 'Unknown code'}
-      detail={`${time} · ${VERDICT_WORDS[reasonOf(scan)]}`}
-      onPress={useOpenBooking(scan.booking)}
+    <ScanLine
+      tone={result}
+      title={party?.guestName ?? 'Unknown code'}
+      detail={`${formatTimeOf(at, useSession().company)} · ${VERDICT_WORDS[reason]}`}
+      onPress={open}
     />
   );
 });
 
-const EarlierScans = memo(function EarlierScans({ scans }) {
+const ScanList = memo(function ScanList({ scans }) {
   const judged = scans.slice(1).filter(({ result }) => result);
   if (judged.length === 0) return null;
   return (
     <Section title="Last scans" testID="last-scans">
       {judged.map((scan) => (
-        <EarlierScan key={scan.number} scan={scan} />
+        <EarlierScan key={scan.number} given={scan} />
       ))}
     </Section>
   );
 });
 
-export function Scans({ scanner }) {
-  const scans = useStore(scanner.scans);
-  // The verdict is drawn first.
-  const listed = useDeferredValue(scans);
-  const [latest] = scans;
-  if (!latest)
-    return (
-      <Empty
-        icon="qr-code-outline"
-        title="Ready for the first ticket"
-        detail="Hold each ticket in front of the camera. There is nothing to tap."
-      />
-    );
-  return (
-    <>
-      {latest.result ? (
-        <ScanResult scan={latest} onAdmit={(ticket) => scanner.choose(ticket, {})} />
-      ) : (
-        <Callout tone="grey" icon="hourglass-outline" title="Asking the server…" />
-      )}
-      <EarlierScans scans={listed} />
-    </>
-  );
-}
+// Deferred, so that the verdict is drawn first.
+export const EarlierScans = ({ scanner }) => (
+  <ScanList scans={useDeferredValue(useStore(scanner.scans))} />
+);

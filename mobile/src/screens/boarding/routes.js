@@ -1,4 +1,7 @@
+import { BoatLogScreen } from './BoatLogScreen';
 import { HeadCountScreen } from './HeadCountScreen';
+import { PassengerListScreen } from './PassengerListScreen';
+import { PickupsScreen } from './PickupsScreen';
 import { ScannerScreen } from './ScannerScreen';
 
 export const routes = {
@@ -7,4 +10,7 @@ export const routes = {
     load: () => HeadCountScreen,
     path: 'departures/:departureId/boats/:boatId/count/:leg',
   },
+  BoatLog: { load: () => BoatLogScreen, path: 'departures/:departureId/boats/:boatId/counts' },
+  PassengerList: { load: () => PassengerListScreen, path: 'departures/:departureId/passengers' },
+  Pickups: { load: () => PickupsScreen, path: 'pickups' },
 };

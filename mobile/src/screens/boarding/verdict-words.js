@@ -1,6 +1,7 @@
-import { formatDay } from '#domain/time.js';
+import { lastCheckin } from '#domain/boarding/aboard.js';
+import { formatDay, formatTimeOf } from '#domain/time.js';
 import { age } from '#domain/words.js';
-import { firstCheckin } from '@/components/boarding/AboardControls';
+import { checkinText } from '@/components/boarding/use-boarding';
 
 export const VERDICT_WORDS = {
   valid: 'Checked in',
@@ -9,7 +10,9 @@ export const VERDICT_WORDS = {
   other_date: 'Wrong day',
   other_departure: 'Other trip',
   other_boat: 'Other boat',
+  boat_left: 'Boat has left',
   trip_over: 'Trip is over',
+  several_matches: 'Which booking?',
   unknown: 'Not a ticket',
   not_listed: 'Not on the list',
   booking_cancelled: 'Cancelled',
@@ -19,28 +22,50 @@ export const VERDICT_WORDS = {
   undone: 'Not aboard',
 };
 
+/** The verdicts that say how many of a party are aboard, which can change while they are shown. */
+export const BOARDED = ['valid', 'already_aboard', 'partly_aboard'];
+
+/** A scan as it stands now, given its party as the manifest has it (null if it no longer does). */
+export function scanNow(scan, party) {
+  if (scan.unanswered) return { ...scan, reason: 'not_listed' };
+  const follows = scan.settled && (scan.leftAt || BOARDED.includes(scan.reason));
+  if (!follows || party === undefined) return scan;
+
+  const untouched =
+    party && scan.reason !== 'valid' && lastCheckin(party)?.id === lastCheckin(scan.booking)?.id;
+  if (untouched) return scan;
+  if (!party?.guestsAboard) return { ...scan, result: 'amber', reason: 'undone' };
+  return party.guestsAboard < party.partySize
+    ? { ...scan, result: 'amber', reason: 'partly_aboard' }
+    : { ...scan, result: 'green', reason: 'valid' };
+}
+
+const leftAdvice = ({ leftAt }, company) =>
+  `It left at ${formatTimeOf(leftAt, company)}. Nothing was recorded.`;
+
 const ADVICE = {
-  already_aboard: ({ booking, timeZone }) =>
-    `${firstCheckin(booking, timeZone)}. Make sure that this is the same party.`,
-  partly_aboard: ({ booking, timeZone }) => `${firstCheckin(booking, timeZone)}.`,
+  already_aboard: ({ booking }, company) => `${checkinText(booking.checkins[0], company)}.`,
+  partly_aboard: ({ party }, company) => `${checkinText(party.checkins[0], company)}.`,
   other_date: ({ departure }) =>
     `This ticket is for ${formatDay(departure.date)}. An Owner can move the booking.`,
   other_departure: () => 'This party belongs on the trip above. Nothing was recorded.',
   other_boat: () => 'Send this party to the boat above. Nothing was recorded.',
-  trip_over: () => 'That trip has come back. An Owner can move the booking.',
-  unknown: () => 'This code is not one of your tickets. Search for the guest by name below.',
+  boat_left: leftAdvice,
+  trip_over: (scan, company) =>
+    scan.leftAt ? leftAdvice(scan, company) : 'An Owner can move the booking.',
+  unknown: () =>
+    'This code is not one of your tickets. If it is a seller’s voucher, link it to the guest.',
   not_listed: ({ at, listedAt }) =>
     'This code is not on this phone’s list, and the server does not answer. ' +
     (listedAt
-      ? `The list was updated ${age(Date.parse(at) - Date.parse(listedAt))}. `
-      : 'The list has never loaded. ') +
-    'Search by name below, or add a booking.',
+      ? `The list was updated ${age(Date.parse(at) - Date.parse(listedAt))}.`
+      : 'The list has never loaded.'),
   booking_cancelled: () => 'This booking was cancelled. Add a new one if there are seats.',
   departure_cancelled: () => 'This trip will not sail. An Owner can move the booking.',
   not_saved: () => 'The server refused this booking. Open it to choose another boat or trip.',
   not_stored: () => 'This device could not store the check-in. Free some space and scan again.',
-  undone: () => 'The check-in was undone.',
+  undone: () => 'The check-in was taken back.',
 };
 
 /** Why a scan is amber or red, and what to do next. */
-export const adviceFor = (scan) => ADVICE[scan.reason]?.(scan);
+export const adviceFor = (scan, company) => ADVICE[scan.reason]?.(scan, company);

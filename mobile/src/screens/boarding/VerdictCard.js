@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Stack, Text } from './basics';
-import { corner, signals, space, tones } from './theme';
+import { Icon, Row, Stack, Text } from '@/components';
+import { corner, signals, space, tones } from '@/components/theme';
 
 /** A scan's result, told by colour, icon and word at once. */
 export function VerdictCard({ result, word, children }) {
@@ -11,12 +11,12 @@ export function VerdictCard({ result, word, children }) {
       style={[styles.card, { borderColor: fill, backgroundColor: tones[result].fill }]}
     >
       <Row role="alert" aria-live="assertive" style={[styles.band, { backgroundColor: fill }]}>
-        <Icon name={tones[result].icon} size={36} color={ink} />
+        <Icon name={tones[result].icon} size={30} color={ink} />
         <Text kind="title" style={{ color: ink }}>
           {word}
         </Text>
       </Row>
-      <Stack gap="tight" style={styles.body}>
+      <Stack gap="hair" style={styles.body}>
         {children}
       </Stack>
     </View>
@@ -25,6 +25,6 @@ export function VerdictCard({ result, word, children }) {
 
 const styles = StyleSheet.create({
   card: { borderWidth: 2, borderRadius: corner.card, overflow: 'hidden' },
-  band: { paddingHorizontal: space.gap, paddingVertical: space.tight },
-  body: { padding: space.gap },
+  band: { paddingHorizontal: space.tight, paddingVertical: space.hair },
+  body: { padding: space.tight, paddingTop: space.hair },
 });

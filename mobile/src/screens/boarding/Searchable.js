@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Row, scrolling, SearchBox, Stack } from '@/components';
+import { palette, space } from '@/components/theme';
+
+/**
+ * A search box over a long list, with buttons `beside` it while it is empty. Results cover the list,
+ * which keeps its place and is not redrawn.
+ */
+export function Searchable({ label, beside, resultsFor, children }) {
+  const [typed, setTyped] = useState('');
+  const searching = typed.trim() !== '';
+  return (
+    <Stack grow gap="hair">
+      <Row style={styles.box}>
+        <Stack grow>
+          <SearchBox label={label} value={typed} onChange={setTyped} />
+        </Stack>
+        <Row style={typed ? styles.hidden : null}>{beside}</Row>
+      </Row>
+      <Stack grow>
+        {searching && (
+          <ScrollView style={[StyleSheet.absoluteFill, styles.results]} {...scrolling()}>
+            {resultsFor(typed)}
+          </ScrollView>
+        )}
+        <Stack grow aria-hidden={searching}>
+          {children}
+        </Stack>
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: space.gutter },
+  hidden: { display: 'none' },
+  results: { zIndex: 1, backgroundColor: palette.page },
+});
