@@ -3,7 +3,7 @@ import { issueResetCode } from '#server/accounts/passwords/queries.js';
 import { createDemoCompany } from '../demo/company.js';
 import { zoneWhereItIs } from './company.js';
 
-const SHARED_TABLES = ['migrations', 'guesses', 'socket_io_attachments'];
+const SHARED_TABLES = ['migrations', 'guesses', 'socket_io_attachments', 'deleted_companies'];
 
 /** Every row of a company, by table. The catalogue is walked, so new tables join by themselves. */
 export async function rowsOf(db, companyId) {
