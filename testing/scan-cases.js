@@ -5,8 +5,8 @@ import { signUp } from './company.js';
 export async function scanCases(owner) {
   const trip = await owner.addTrip({ boats: [60, 10] });
   const [later, tomorrow, calledOff] = [
-    await owner.addTrip({ time: '14:00' }),
-    await owner.addTrip({ date: owner.day(1) }),
+    await owner.addTrip({ time: '14:00', boats: [20] }),
+    await owner.addTrip({ date: owner.day(1), boats: [20] }),
     await owner.addTrip(),
   ];
   const overnight = await owner.addTrip({ date: owner.day(-1), time: '23:00' });
@@ -17,6 +17,13 @@ export async function scanCases(owner) {
     if (then) await owner.call(...then(booking.id));
     return booking.ticketCode;
   }
+  async function reference(code, ...places) {
+    for (const [on, boat] of places) await owner.book(on, 1, { reference: code, boat });
+    return code;
+  }
+  const link = (id) => [`POST /bookings/${id}/link-voucher`, { code: '{"order":7731}' }];
+  await ticket(trip, link);
+  await reference('ＧＹＧ-４８２１３', [trip]);
   const atTrip = { departureId: trip.id };
   const rows = [
     ['valid', 'green', await ticket(trip)],
@@ -32,6 +39,16 @@ export async function scanCases(owner) {
       'partly_aboard',
       'amber',
       await ticket(trip, (bookingId) => ['POST /checkins', { bookingId, guests: 3 }]),
+    ],
+    ['valid', 'green', 'gyg 48213'],
+    ['valid', 'green', '{"order": 7731}'],
+    ['valid', 'green', await reference('TWO-DAYS', [tomorrow], [trip])],
+    ['several_matches', 'amber', await reference('SHARED', [trip], [later])],
+    [
+      'valid',
+      'green',
+      await reference('SPLIT', [trip, 0], [trip, 1]),
+      { ...atTrip, boatId: trip.boats[1].boatId },
     ],
     ['other_date', 'amber', await ticket(tomorrow)],
     ['other_departure', 'amber', await ticket(later), atTrip],
