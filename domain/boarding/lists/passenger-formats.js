@@ -1,6 +1,6 @@
 // A passenger list as a message, a spreadsheet and a page to print.
 import escape from 'lodash/escape.js';
-import Papa from 'papaparse';
+import { writeCsv } from '../../csv.js';
 import { youngGuests } from './passengers.js';
 
 /** A party's other names and its young guests, in a few words. */
@@ -53,8 +53,7 @@ export function passengerCsv(lists) {
     ]),
     [],
   ]);
-  // Excel takes a file for UTF-8 only if it starts with a byte order mark.
-  return Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/ });
+  return writeCsv(rows);
 }
 
 const cells = (tag, values) =>

@@ -50,7 +50,7 @@ export function useBoarding(party, departure) {
       if (!(await confirmCorrection(`Undo the check-in of ${party.guestName}?`, 'Undo it'))) return;
       await undoCheckin(party, last);
       // One tap booked and boarded a walk-up, so one Undo frees its seats too.
-      if (isWalkUp(party) && party.checkins.length === 1 && last.guests === party.partySize)
+      if (isWalkUp(party) && party.checkins.length === 1 && last.memberId === member.id)
         await undoWalkUp(party);
     },
   };
