@@ -1,47 +1,76 @@
-import { RUNS_IN_RANGE } from './view.js';
+import { crewOf } from '#domain/crew/roster.js';
+import { RUNS_IN_RANGE, selectDepartures } from './view.js';
 
 const SPAN_COLUMNS = 'start_at, end_at, date, time, end_date, end_time, closes_at';
+const SPAN_VALUES =
+  'n."startAt", n."endAt", n.date, n.time, n."endDate", n."endTime", n."closesAt"';
 const SPAN_FIELDS = `"startAt" timestamptz, "endAt" timestamptz, date date, time text,
   "endDate" date, "endTime" text, "closesAt" timestamptz`;
 
-export const insertDepartures = ({ db, company }, activity, spans) =>
+const withoutBoats = (trips) => JSON.stringify(trips.map(({ boats: _, ...trip }) => trip));
+const idsOf = (trips) => trips.map(({ id }) => id);
+
+/** A place is one boat on one trip: `{ departureId, boatId }`. */
+const placeColumns = (places) => [
+  places.map(({ departureId }) => departureId),
+  places.map(({ boatId }) => boatId),
+];
+
+export const insertDepartures = ({ db, company }, trips) =>
   db.rows(
-    `insert into departures (company_id, activity_id, activity_name, meeting_point,
-       ${SPAN_COLUMNS}, weather_flag)
-     select $1, $2, $3, $4, * from json_to_recordset($5) as span(${SPAN_FIELDS}, "weatherFlag" boolean)
-     returning id`,
-    [company.id, activity.id, activity.name, activity.meetingPoint, JSON.stringify(spans)],
+    `insert into departures (company_id, id, activity_id, activity_name, meeting_point, private,
+       series_id, weather_flag, ${SPAN_COLUMNS})
+     select $1, * from json_to_recordset($2) as n(id uuid, "activityId" uuid, "activityName" text,
+       "meetingPoint" text, private boolean, "seriesId" uuid, "looksRough" boolean, ${SPAN_FIELDS})`,
+    [company.id, withoutBoats(trips)],
+  );
+
+/** All but their times and boats. A weather flag that a trip does not give stays as it is. */
+export const updateDepartures = ({ db }, trips) =>
+  db.rows(
+    `update departures d set meeting_point = n."meetingPoint", private = n.private,
+       cancelled = n.status = 'cancelled', cancel_reason = n."cancelReason",
+       postponed_from = n."postponedFrom", postpone_reason = n."postponeReason",
+       weather_flag = coalesce(n."looksRough", weather_flag),
+       weather_by_hand = coalesce(n."weatherByHand", weather_by_hand)
+     from json_to_recordset($1) as n(id uuid, "meetingPoint" text, private boolean, status text,
+       "cancelReason" text, "postponedFrom" timestamptz, "postponeReason" text,
+       "looksRough" boolean, "weatherByHand" boolean)
+     where d.id = n.id`,
+    [withoutBoats(trips)],
   );
 
 /** Each span has its departure's `id`. */
 export const setSpans = ({ db }, spans) =>
   db.rows(
-    `update departures set (${SPAN_COLUMNS}) = (select * from json_to_record(span) as t(${SPAN_FIELDS}))
-     from json_array_elements($1) span where id = (span ->> 'id')::uuid`,
-    [JSON.stringify(spans)],
+    `update departures d set (${SPAN_COLUMNS}) = (${SPAN_VALUES})
+     from json_to_recordset($1) as n(id uuid, ${SPAN_FIELDS}) where d.id = n.id`,
+    [withoutBoats(spans)],
   );
 
-export const insertTripBoats = ({ db, company }, departureIds, boatIds) =>
+export const insertTripBoats = ({ db, company }, places) =>
   db.rows(
     `insert into departure_boats (company_id, departure_id, boat_id, during, capacity)
-     select d.company_id, d.id, b.id, tstzrange(d.start_at, d.end_at), b.seats
-     from departures d join boats b using (company_id)
-     where d.company_id = $1 and d.id = any($2) and b.id = any($3)`,
-    [company.id, departureIds, boatIds],
+     select $1, departure_id, boat_id,
+       (select tstzrange(start_at, end_at) from departures where id = departure_id),
+       (select seats from boats where id = boat_id)
+     from unnest($2::uuid[], $3::uuid[]) place(departure_id, boat_id)`,
+    [company.id, ...placeColumns(places)],
   );
 
-export const deleteTripBoats = ({ db }, departureId, boatIds) =>
-  db.rows('delete from departure_boats where departure_id = $1 and boat_id = any($2)', [
-    departureId,
-    boatIds,
-  ]);
-
-/** Keeps new bookings off the departure until this transaction ends. */
-export const lockSeats = ({ db, company }, departureId) =>
+export const deleteTripBoats = ({ db }, places) =>
   db.rows(
-    `select from departure_boats where company_id = $1 and departure_id = $2
-     order by boat_id for no key update`,
-    [company.id, departureId],
+    `delete from departure_boats
+     where (departure_id, boat_id) in (select * from unnest($1::uuid[], $2::uuid[]))`,
+    placeColumns(places),
+  );
+
+/** Keeps new bookings off the departures until this transaction ends. */
+export const lockSeats = ({ db, company }, departureIds) =>
+  db.rows(
+    `select from departure_boats where company_id = $1 and departure_id = any($2)
+     order by departure_id, boat_id for no key update`,
+    [company.id, departureIds],
   );
 
 export const freeBoats = ({ db }, departureIds) =>
@@ -52,22 +81,40 @@ export const freeBoats = ({ db }, departureIds) =>
 /** Holds the departures' boats for their present times, with the seats that those boats have now. */
 export const holdBoats = ({ db }, departureIds) =>
   db.rows(
-    `update departure_boats s set during = tstzrange(d.start_at, d.end_at), capacity = b.seats
-     from departures d, boats b
-     where s.departure_id = any($1) and d.id = s.departure_id and b.id = s.boat_id`,
+    `update departure_boats
+     set during = (select tstzrange(start_at, end_at) from departures where id = departure_id),
+       capacity = (select seats from boats where id = boat_id)
+     where departure_id = any($1)`,
     [departureIds],
   );
 
-export const findClash = ({ db }, departureIds, boatIds) =>
-  db.row(
-    `select b.name as boat_name, other.id, other.activity_name, other.date, other.time, other.end_time
-     from departures d
-     join departure_boats s on s.boat_id = any($2) and s.departure_id <> d.id
-       and s.during && tstzrange(d.start_at, d.end_at)
-     join departures other on other.id = s.departure_id
-     join boats b on b.id = s.boat_id
-     where d.id = any($1) order by d.start_at limit 1`,
-    [departureIds, boatIds],
+/** The other departures that need a boat or a person while one of these trips does. */
+export const listOverlapping = (ctx, trips) =>
+  selectDepartures(
+    ctx,
+    `d.id = any(array(
+       select near.id
+       from json_to_recordset($2) as own(date date, "endDate" date, "startAt" timestamptz,
+         "endAt" timestamptz, boats uuid[], crew uuid[])
+       cross join lateral (
+         select id from departures near
+         where company_id = $1 and date between own.date - 2 and own."endDate" and not cancelled
+           and start_at < own."endAt" and own."startAt" < end_at
+           and (own.boats && array(select boat_id from departure_boats where departure_id = near.id)
+             or own.crew && array(select member_id from crew_places where departure_id = near.id))
+         offset 0) near
+       except select unnest($3::uuid[])))
+     order by d.start_at, d.id`,
+    [
+      JSON.stringify(
+        trips.map(({ date, endDate, startAt, endAt, boats }) => ({
+          ...{ date, endDate, startAt, endAt },
+          boats: boats.map(({ boatId }) => boatId),
+          crew: boats.flatMap(crewOf),
+        })),
+      ),
+      idsOf(trips),
+    ],
   );
 
 export const summariseDays = ({ db, company }, { from, to }) =>

@@ -53,6 +53,12 @@ export const departure = z
 
 export const departures = z.array(departure);
 
+export const changedDeparture = departure.extend({
+  changeId: id
+    .nullable()
+    .meta({ description: 'Names the list of guests to tell, if there are any' }),
+});
+
 export const calendar = z.array(
   z.object({ date, trips: z.int(), seatsBooked: z.int(), capacity: z.int() }),
 );

@@ -1,87 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import omit from 'lodash/omit.js';
 import * as schemas from '#domain/departures/schemas.js';
+import { minutesApart, seriesStarts } from '#domain/departures/timetable.js';
 import { dateRange, LIMITS, optionalRange } from '#domain/fields.js';
-import { KEPT_DAYS, repeatDates } from '#domain/time.js';
-import { beginMove, cancelDeparture, finishMove } from './postponing.js';
+import { KEPT_DAYS } from '#domain/time.js';
+import { invalid } from '#server/http/refusals.js';
+import { refusalFor } from './boat-checks.js';
+import { applyPlan } from './changes/applying.js';
+import { planChange } from './changes/planning.js';
 import { summariseDays } from './queries.js';
-import { changeBoats, createDepartures, lockDeparture, requireOpen } from './scheduling.js';
+import * as replies from './replies.js';
+import { createDepartures, lockDeparture } from './scheduling.js';
 import { comingDays, getDeparture, listDepartures } from './view.js';
 
-const editHandler = (change) => async (ctx) => {
-  const { id } = ctx.params;
-  await change(ctx, await lockDeparture(ctx, id));
-  ctx.announce('departure', { id });
-  return getDeparture(ctx, id);
-};
+/** A change to one departure needs no preview: its first problem is the answer. */
+async function changeOne(ctx, change) {
+  const plan = await planChange(ctx, [await lockDeparture(ctx, ctx.params.id)], change);
+  if (plan.problems.length) throw refusalFor(plan.problems[0]);
+  const changeId = await applyPlan(ctx, plan);
+  return { ...(await getDeparture(ctx, ctx.params.id)), changeId };
+}
 
-// Boats change between the two halves of a move, so that only the final boats must be free at the
-// final time. A repeated request finds nothing to move, and so tells nobody twice.
-const editDeparture = editHandler(async (ctx, departure) => {
-  // Guests hold tickets for the old time, so moving their trip is always a postponement.
-  const implied = departure.seatsBooked > 0 ? 'other' : undefined;
-  const { date = departure.date, time = departure.time, reason = implied, boatIds } = ctx.body;
-  const moves = date !== departure.date || time !== departure.time;
-  requireOpen(departure);
-  if (moves) await beginMove(ctx, departure, { date, time, reason });
-  if (boatIds) await changeBoats(ctx, departure, boatIds);
-  if (moves) await finishMove(ctx, departure);
-});
+async function postpone(ctx) {
+  const departure = await getDeparture(ctx, ctx.params.id);
+  // A trip that was already postponed to this time is getting the same request again.
+  if (!minutesApart(departure, ctx.body) && !departure.postponedFrom)
+    throw invalid({ time: schemas.SAME_TIME });
+  return changeOne(ctx, ctx.body);
+}
+
+function createSeries(ctx) {
+  const shared = { ...omit(ctx.body, 'times', 'weekdays', 'until'), seriesId: randomUUID() };
+  return createDepartures(
+    ctx,
+    seriesStarts(ctx.body).map((start) => ({ ...shared, ...start })),
+  );
+}
 
 export const routes = [
   {
     call: 'GET /departures',
+    operation: 'listDepartures',
     summary: 'List the departures that run on a range of dates; by default today and tomorrow',
     access: 'member',
     query: optionalRange(LIMITS.rangeDays),
+    reply: replies.departures,
     handle: (ctx) =>
       listDepartures(ctx, ctx.query.from ? ctx.query : comingDays(ctx, KEPT_DAYS.manifests)),
   },
   {
     call: 'GET /departures/:id',
+    operation: 'getDeparture',
     summary: 'Read a departure',
     access: 'member',
+    reply: replies.departure,
     handle: (ctx) => getDeparture(ctx, ctx.params.id),
   },
   {
     call: 'GET /calendar',
+    operation: 'getCalendar',
     summary: 'Count the trips and seats of each day',
     access: 'member',
     query: dateRange(LIMITS.rangeDays),
+    reply: replies.calendar,
     handle: (ctx) => summariseDays(ctx, ctx.query),
   },
   {
     call: 'POST /departures',
+    operation: 'createDeparture',
     summary: 'Add a departure on one or several boats',
     access: 'owner',
     body: schemas.newDeparture,
     status: 201,
-    handle: async (ctx) => (await createDepartures(ctx, ctx.body, [ctx.body.date]))[0],
+    reply: replies.departure,
+    handle: async (ctx) => (await createDepartures(ctx, [ctx.body]))[0],
   },
   {
     call: 'POST /departure-series',
-    summary: 'Add a departure and its repeats, all or none',
+    operation: 'createDepartureSeries',
+    summary: 'Add departures at one or several times on chosen weekdays, all or none',
     access: 'owner',
     body: schemas.newSeries,
     status: 201,
-    handle: (ctx) => createDepartures(ctx, ctx.body, repeatDates(ctx.body)),
+    reply: replies.departures,
+    handle: createSeries,
   },
   {
     call: 'PATCH /departures/:id',
-    summary: 'Change a departure’s time or boats',
+    operation: 'editDeparture',
+    summary: 'Change a departure’s time, boats, meeting point, privacy or weather flag',
     access: 'owner',
     body: schemas.departureChanges,
-    handle: editDeparture,
+    reply: replies.changedDeparture,
+    handle: (ctx) => changeOne(ctx, ctx.body),
   },
   {
     call: 'POST /departures/:id/postpone',
+    operation: 'postponeDeparture',
     summary: 'Postpone a departure and tell its guests and crew',
     access: 'owner',
     body: schemas.postponement,
-    handle: editDeparture,
+    reply: replies.changedDeparture,
+    handle: postpone,
   },
   {
     call: 'POST /departures/:id/cancel',
+    operation: 'cancelDeparture',
     summary: 'Cancel a departure and tell its guests and crew',
     access: 'owner',
-    handle: editHandler(cancelDeparture),
+    reply: replies.changedDeparture,
+    handle: (ctx) => changeOne(ctx, { action: 'cancel' }),
   },
 ];

@@ -1,24 +1,20 @@
-// Making departures and giving them boats.
-import difference from 'lodash/difference.js';
-import { crewOf } from '#domain/crew/roster.js';
+// Making departures, and holding them still while they change.
+import { randomUUID } from 'node:crypto';
+import keyBy from 'lodash/keyBy.js';
+import uniq from 'lodash/uniq.js';
 import { isOpen } from '#domain/bookings/seats.js';
-import { formatDate, tripSpan } from '#domain/time.js';
-import { tripName } from '#domain/words.js';
-import { addUsualCrew, tellTakenOff } from '#server/crew/assigning.js';
-import { getRecord, getRecords } from '#server/db/records.js';
-import { conflict, departureClosed, invalid } from '#server/http/refusals.js';
-import { looksRough } from './weather/flag.js';
-import {
-  deleteTripBoats,
-  findClash,
-  insertDepartures,
-  insertTripBoats,
-  lockSeats,
-} from './queries.js';
-import { getDeparture, getDepartures } from './view.js';
+import { emptyPlace, skippedTimeMessage } from '#domain/departures/changes.js';
+import { tripSpan } from '#domain/time.js';
+import { addUsualCrew } from '#server/crew/assigning.js';
+import { getRecords } from '#server/db/records.js';
+import { departureClosed, found, invalid } from '#server/http/refusals.js';
+import { checkBoats, refusalFor } from './boat-checks.js';
+import { insertDepartures, insertTripBoats, lockSeats } from './queries.js';
+import { announceDepartures, getDepartures } from './view.js';
+import { withForecast } from './weather/flag.js';
 
-export const skippedTime = ({ date, time }, field = 'time') =>
-  invalid({ [field]: `The clocks skip ${time} on ${formatDate(date)}. Choose another time` });
+export const skippedTime = (start, field = 'time', company = {}) =>
+  invalid({ [field]: skippedTimeMessage(start, company) });
 
 export function requireSpan(start, timeZone) {
   const span = tripSpan(start, timeZone);
@@ -26,75 +22,91 @@ export function requireSpan(start, timeZone) {
   return span;
 }
 
-/** The departure, which takes no more bookings until this transaction ends. */
-export async function lockDeparture(ctx, id) {
-  await lockSeats(ctx, id);
-  return getDeparture(ctx, id);
+/** The departures in time order. Refuses unless each is the company's own. */
+export async function requireDepartures(ctx, ids) {
+  const departures = await getDepartures(ctx, ids);
+  return found(departures.length === new Set(ids).size && departures);
 }
+
+/** The departures, which take no more bookings until this transaction ends. */
+export async function lockDepartures(ctx, ids) {
+  await lockSeats(ctx, ids);
+  return requireDepartures(ctx, ids);
+}
+
+export const lockDeparture = async (ctx, id) => (await lockDepartures(ctx, [id]))[0];
 
 export function requireOpen(departure) {
   if (!isOpen(departure)) throw departureClosed();
   return departure;
 }
 
-/** The database refuses an overlap. This finds the other trip, so that the refusal can name it. */
-export async function namingClashes(ctx, departureIds, boatIds, write) {
-  await ctx.db.run('savepoint before_boats');
-  try {
-    await write();
-  } catch (error) {
-    if (error.constraint !== 'one_trip_at_a_time') throw error;
-    await ctx.db.run('rollback to before_boats');
-    const other = await findClash(ctx, departureIds, boatIds);
-    if (!other) throw error;
-    const message = `${other.boatName} is already on ${tripName(other)}–${other.endTime}.`;
-    throw conflict('boat_busy', message, { departureId: other.id });
-  }
-}
-
-export async function addBoats(ctx, departureIds, boatIds) {
-  const idle = (await getRecords(ctx, 'boats', boatIds)).find((boat) => !boat.active);
-  if (idle) throw conflict('boat_inactive', `${idle.name} is inactive. Make it active first.`);
-  await namingClashes(ctx, departureIds, boatIds, () =>
-    insertTripBoats(ctx, departureIds, boatIds),
+/** Gives `{ trip, problem }` for each wanted departure. */
+async function draftDepartures(ctx, wanted) {
+  const byId = async (table, ids) => keyBy(await getRecords(ctx, table, uniq(ids)), 'id');
+  const activities = await byId(
+    'activities',
+    wanted.map(({ activityId }) => activityId),
   );
-}
+  const boats = await byId(
+    'boats',
+    wanted.flatMap(({ boatIds }) => boatIds),
+  );
 
-export async function createDepartures(ctx, { activityId, time, boatIds }, dates) {
-  const activity = await getRecord(ctx, 'activities', activityId);
-  if (activity.retired) throw conflict('activity_retired', `${activity.name} is retired.`);
-
-  const spans = await Promise.all(
-    dates.map(async (date) => {
-      const span = requireSpan(
-        { date, time, durationMin: activity.durationMin },
-        ctx.company.timeZone,
-      );
+  const drafts = wanted.map(({ boatIds, ...fields }) => {
+    const { name, retired, durationMin, meetingPoint } = activities[fields.activityId];
+    if (retired) return { problem: { code: 'activity_retired', message: `${name} is retired.` } };
+    const span = tripSpan({ ...fields, durationMin }, ctx.company.timeZone);
+    if (!span)
       return {
-        ...span,
-        weatherFlag: await looksRough(ctx.deps, { ...span, companyId: ctx.company.id }),
+        problem: {
+          code: 'invalid',
+          field: 'time',
+          message: skippedTimeMessage(fields, ctx.company),
+        },
       };
-    }),
+    const trip = {
+      ...fields,
+      ...span,
+      id: randomUUID(),
+      activityName: name,
+      meetingPoint: fields.meetingPoint ?? meetingPoint,
+      private: fields.private ?? false,
+      boats: boatIds.map((id) => emptyPlace(boats[id])),
+    };
+    return { trip };
+  });
+
+  const { problems } = await checkBoats(
+    ctx,
+    drafts.flatMap(({ trip }) => trip?.boats.map((boat) => ({ trip, boat, joining: true })) ?? []),
   );
-  const ids = (await insertDepartures(ctx, activity, spans)).map(({ id }) => id);
-  await addBoats(ctx, ids, boatIds);
-  await addUsualCrew(ctx, ids, boatIds);
-  for (const id of ids) ctx.announce('departure', { id });
-  return getDepartures(ctx, ids);
+  const firstProblems = keyBy(problems.reverse(), 'departureId');
+  return drafts.map(({ trip, problem = firstProblems[trip.id] }) => ({ trip, problem }));
 }
 
-export async function changeBoats(ctx, departure, boatIds) {
-  const leaving = departure.boats.filter(({ boatId }) => !boatIds.includes(boatId));
-  const joining = difference(
-    boatIds,
-    departure.boats.map(({ boatId }) => boatId),
+/** For each wanted departure, what would refuse it or null. */
+export const checkNewDepartures = async (ctx, wanted) =>
+  (await draftDepartures(ctx, wanted)).map(({ problem = null }) => problem);
+
+/**
+ * Makes all or none of `wanted`, each `{ activityId, date, time, boatIds }` and perhaps `private`,
+ * `meetingPoint` or `seriesId`. Gives them in the same order.
+ */
+export async function createDepartures(ctx, wanted) {
+  const drafts = await draftDepartures(ctx, wanted);
+  const refused = drafts.find(({ problem }) => problem);
+  if (refused) throw refusalFor(refused.problem);
+
+  const trips = await Promise.all(drafts.map(({ trip }) => withForecast(ctx, trip)));
+  const ids = trips.map(({ id }) => id);
+  const places = trips.flatMap(({ id, boats }) =>
+    boats.map(({ boatId }) => ({ departureId: id, boatId })),
   );
-  await addBoats(ctx, [departure.id], joining);
-  await deleteTripBoats(
-    ctx,
-    departure.id,
-    leaving.map(({ boatId }) => boatId),
-  );
-  for (const boat of leaving) await tellTakenOff(ctx, crewOf(boat), departure, boat);
-  await addUsualCrew(ctx, [departure.id], joining);
+  await insertDepartures(ctx, trips);
+  await insertTripBoats(ctx, places);
+  await addUsualCrew(ctx, places);
+  announceDepartures(ctx, ids);
+  const saved = keyBy(await getDepartures(ctx, ids), 'id');
+  return ids.map((id) => saved[id]);
 }

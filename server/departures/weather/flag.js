@@ -6,3 +6,13 @@ export const looksRough = ({ weather, log }, { companyId, startAt, endAt, weathe
     log.warn({ err }, 'The weather source did not answer');
     return weatherFlag;
   });
+
+/** A trip that is about to be saved at these times, with what the source says of them. */
+export const withForecast = async ({ deps, company }, trip) => ({
+  ...trip,
+  looksRough: await looksRough(deps, {
+    companyId: company.id,
+    startAt: trip.startAt,
+    endAt: trip.endAt,
+  }),
+});

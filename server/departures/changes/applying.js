@@ -1,0 +1,110 @@
+// Carries out a Plan, in a number of statements that does not grow with it.
+import {
+  boatsJoining,
+  boatsLeaving,
+  concernsGuests,
+  isCancelled,
+  isRetimed,
+} from '#domain/departures/changes.js';
+import {
+  logBoatsEmptied,
+  logTripsCancelled,
+  logTripsMoved,
+  settleTrips,
+} from '#server/boarding/guards.js';
+import { changeBookings } from '#server/bookings/editing.js';
+import { clearNoShows } from '#server/bookings/queries.js';
+import { addUsualCrew } from '#server/crew/assigning.js';
+import { notifyEach } from '#server/messages/notices/queries.js';
+import { tellGuests } from '#server/messages/telling.js';
+import {
+  deleteTripBoats,
+  freeBoats,
+  holdBoats,
+  insertTripBoats,
+  setSpans,
+  updateDepartures,
+} from '../queries.js';
+import { announceDepartures } from '../view.js';
+import { withForecast } from '../weather/flag.js';
+import { crewNotices } from './crew-notices.js';
+import { replaceUnseated } from './queries.js';
+
+const idsOf = (edits) => edits.map(({ after }) => after.id);
+
+const placesIn = (edits, boatsOf) =>
+  edits.flatMap((edit) =>
+    boatsOf(edit).map(({ boatId }) => ({ departureId: edit.after.id, boatId })),
+  );
+
+/** A trip that moves loses the weather flag of its old time. */
+const rowFor = (ctx, edit, { weatherFlag }) =>
+  isRetimed(edit)
+    ? withForecast(ctx, { ...edit.after, weatherByHand: weatherFlag ?? false })
+    : { ...edit.after, weatherByHand: weatherFlag };
+
+/** Gives the crew places that were filled on boats that joined. */
+async function editTrips(ctx, { edits, change }) {
+  const [retimed, cancelled] = [edits.filter(isRetimed), edits.filter(isCancelled)];
+  const [leaving, joining] = [placesIn(edits, boatsLeaving), placesIn(edits, boatsJoining)];
+  const ifAny = async (write, items, options) => (items.length ? write(ctx, items, options) : []);
+
+  await ifAny(
+    logTripsCancelled,
+    cancelled.map(({ before }) => before),
+  );
+  await ifAny(
+    logTripsMoved,
+    retimed.map(({ before, after }) => ({ departure: before, date: after.date })),
+  );
+  await ifAny(logBoatsEmptied, leaving);
+
+  // Every boat is let go before any is held again, so that trips can move into each other's times.
+  await ifAny(freeBoats, idsOf([...retimed, ...cancelled]));
+  await ifAny(deleteTripBoats, leaving);
+  await ifAny(updateDepartures, await Promise.all(edits.map((edit) => rowFor(ctx, edit, change))));
+  await ifAny(
+    setSpans,
+    retimed.map(({ after }) => after),
+  );
+  await ifAny(holdBoats, idsOf(retimed));
+  await ifAny(insertTripBoats, joining);
+
+  await ifAny(clearNoShows, idsOf(retimed));
+  await ifAny(settleTrips, [
+    ...new Set([...leaving, ...joining].map(({ departureId }) => departureId)),
+  ]);
+  return ifAny(addUsualCrew, joining, { tell: false });
+}
+
+async function moveParties(ctx, { parties, moves, unseated }) {
+  if (parties.length === 0) return;
+  await changeBookings(
+    ctx,
+    moves.map(({ id, departureId, boatId }) => ({ id, departureId, boatId })),
+    { ashore: true, mail: false, announce: false },
+  );
+  await replaceUnseated(
+    ctx,
+    parties,
+    unseated.filter(({ dropped }) => !dropped),
+  );
+}
+
+/** Gives the id under which the guests to tell are listed, or null if guests notice nothing. */
+export async function applyPlan(ctx, plan) {
+  const { change, edits, moves } = plan;
+  const newPlaces = await editTrips(ctx, plan);
+  await moveParties(ctx, plan);
+  await notifyEach(ctx, crewNotices(edits, newPlaces, ctx.company));
+
+  const rebooked = [
+    ...plan.parties.map((party) => party.fromDepartureId),
+    ...moves.map((move) => move.departureId),
+  ];
+  announceDepartures(ctx, [...new Set([...idsOf(edits), ...rebooked])]);
+
+  const trips = edits.filter((edit) => concernsGuests(edit) && edit.before.seatsBooked > 0);
+  if (trips.length + moves.length === 0) return null;
+  return tellGuests(ctx, { reason: change.reason, trips, moves });
+}

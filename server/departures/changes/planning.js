@@ -1,0 +1,107 @@
+// Works out all that a change would do to some departures, and writes nothing.
+import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import { buildRoster, crewOf } from '#domain/crew/roster.js';
+import { crewWarnings } from '#domain/crew/warnings.js';
+import {
+  boatsJoining,
+  changesAnything,
+  changeTrip,
+  isRetimed,
+} from '#domain/departures/changes.js';
+import { pushedAlong } from '#domain/departures/clashes.js';
+import { withPeople } from '#server/crew/rota.js';
+import { listBoats } from '#server/fleet/boats/queries.js';
+import { wallClock } from '#domain/time.js';
+import { listOpenSailings } from '#server/boarding/guards.js';
+import groupBy from 'lodash/groupBy.js';
+import { found } from '#server/http/refusals.js';
+import { checkBoats } from '../boat-checks.js';
+import { listTripsOn } from './queries.js';
+import { planMoves } from './rebooking.js';
+
+/**
+ * @typedef {object} Plan
+ * @property {object} change What was asked for.
+ * @property {Departure[]} trips Those that were chosen, as they are.
+ * @property {Edit[]} edits Those that would change.
+ * @property {Problem[]} problems Each refuses the whole change.
+ * @property {Problem[]} warnings
+ * @property {string[]} following Other trips that would make room by shifting too.
+ * @property {object[]} moves Rebooking's, as are `unseated` and `targets`.
+ */
+
+/** A boat is checked afresh if it joins a trip, or its trip moves. */
+const placesToCheck = (edit) =>
+  edit.after.boats
+    .map((boat) => ({ trip: edit.after, boat, joining: boatsJoining(edit).includes(boat) }))
+    .filter(({ joining }) => joining || isRetimed(edit));
+
+async function checkCrew(ctx, moved, nearby) {
+  const crewed = moved.filter((trip) => trip.boats.some((boat) => crewOf(boat).length));
+  if (crewed.length === 0) return [];
+  const dates = crewed.flatMap(({ date, endDate }) => [date, endDate]).sort();
+  const range = { from: dates[0], to: dates.at(-1) };
+  const roster = buildRoster(await withPeople(ctx, [...crewed, ...nearby], range));
+  return crewed.flatMap((trip) =>
+    trip.boats
+      .flatMap((boat) => crewWarnings(roster, trip, { ...boat, outOfService: null }))
+      .filter(({ memberId }) => memberId)
+      .map(({ message }) => ({ departureId: trip.id, code: 'crew_conflict', message })),
+  );
+}
+
+async function listFollowing(ctx, { trips, moved, problems }, minutes) {
+  const clashing = new Set(problems.map(({ departureId }) => departureId));
+  const pushing = moved.filter(({ id }) => clashing.has(id));
+  if (!minutes || pushing.length === 0) return [];
+  const chosen = new Set(trips.map(({ id }) => id));
+  const sameDays = await listTripsOn(
+    ctx,
+    uniq(pushing.flatMap(({ date, endDate }) => [date, endDate])),
+  );
+  return pushedAlong(
+    pushing,
+    sameDays.filter(({ id }) => !chosen.has(id)),
+    minutes,
+  );
+}
+
+/** @returns {Promise<Plan>} */
+export async function planChange(ctx, trips, change) {
+  const facts = {
+    company: ctx.company,
+    clock: wallClock(ctx.now, ctx.company.timeZone),
+    boats: keyBy(await listBoats(ctx), 'id'),
+    sailings: groupBy(await listOpenSailings(ctx), 'departureId'),
+  };
+  change.boatIds?.forEach((id) => found(facts.boats[id]));
+
+  const outcomes = trips.map((before) => ({ before, ...changeTrip(before, change, facts) }));
+  const allowed = outcomes.filter(({ after }) => after);
+  const edits = allowed.filter(changesAnything);
+  const moved = edits.filter(isRetimed).map(({ after }) => after);
+  const boats = await checkBoats(ctx, edits.flatMap(placesToCheck));
+  const rebooking = await planMoves(
+    ctx,
+    allowed.map(({ before }) => before),
+    change,
+  );
+
+  const tripsById = keyBy(trips, 'id');
+  const inTimeOrder = (...lists) =>
+    sortBy(lists.flat(), ({ departureId }) => tripsById[departureId].startAt);
+  const refusals = outcomes
+    .filter(({ problem }) => problem)
+    .map(({ before, problem }) => ({ departureId: before.id, ...problem }));
+  return {
+    ...rebooking,
+    change,
+    trips,
+    edits,
+    problems: inTimeOrder(refusals, boats.problems, rebooking.problems),
+    warnings: inTimeOrder(boats.warnings, await checkCrew(ctx, moved, boats.nearby)),
+    following: await listFollowing(ctx, { trips, moved, ...boats }, change.byMinutes),
+  };
+}
