@@ -73,9 +73,7 @@ export const newSeries = withinDays(
   .superRefine(checkSeries)
   .meta({ needs: ['time'] });
 
-const edits = details.extend({ weatherFlag: z.boolean() }).partial();
-
-export const departureChanges = edits.extend({ date, time }).partial();
+export const departureChanges = details.extend({ date, time, weatherFlag: z.boolean() }).partial();
 export const postponement = z.object({ date, time, reason });
 export const SAME_TIME = 'That is when it leaves now. Choose another time';
 
@@ -93,7 +91,6 @@ function changeWith(more) {
       ...more,
     });
   const retime = action('retime', {
-    date: date.optional(),
     time: time.optional(),
     byMinutes: whole(-1440, 1440).refine(Boolean, 'Must not be 0').optional(),
     reason: reason.optional(),
@@ -117,8 +114,9 @@ function changeWith(more) {
         path: ['time'],
         error: 'Give either time or byMinutes',
       }),
-      action('edit', edits.shape).refine(
-        (change) => Object.keys(edits.shape).some((field) => change[field] !== undefined),
+      action('edit', departureChanges.shape).refine(
+        (change) =>
+          Object.keys(departureChanges.shape).some((field) => change[field] !== undefined),
         { path: ['action'], error: 'Give boatIds, meetingPoint, private or weatherFlag' },
       ),
       withinDays(rebook, MOST_REBOOKED.days),

@@ -55,6 +55,7 @@ export function useAboard(trips) {
 }
 
 export const addDeparture = online(departures.add);
+export const addSeries = online(departures.addSeries);
 export const editDeparture = online(departures.edit);
 export const postponeDeparture = online(departures.postpone);
 export const cancelDeparture = online(departures.cancel);

@@ -1,4 +1,5 @@
 import { overlayManifest } from './manifest-overlay';
+import { MANY_TRIPS_TIMEOUT } from './departure-changes';
 import { invalidating, read, within } from './requests';
 
 export const SEAT_TOPICS = ['departure', 'booking', 'boat'];
@@ -17,8 +18,11 @@ export const manifest = (departureId) =>
 export const manifestCsv = (id) => ({ call: `GET /departures/${id}/manifest.csv`, bytes: true });
 
 // No cached manifest belongs to a new departure, so none is refetched.
-export const add = (body) =>
-  change(body.until ? 'POST /departure-series' : 'POST /departures', body, 'new');
+export const add = (body) => change('POST /departures', body, 'new');
+export const addSeries = (body) => ({
+  ...change('POST /departure-series', body, 'new'),
+  timeout: MANY_TRIPS_TIMEOUT,
+});
 export const edit = (id, body) => change(`PATCH /departures/${id}`, body, id);
 export const postpone = (id, body) => change(`POST /departures/${id}/postpone`, body, id);
 export const cancel = (id) => change(`POST /departures/${id}/cancel`, undefined, id);

@@ -1,4 +1,5 @@
 // Works out all that a change would do to some departures, and writes nothing.
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
@@ -11,11 +12,11 @@ import {
   isRetimed,
 } from '#domain/departures/changes.js';
 import { pushedAlong } from '#domain/departures/clashes.js';
-import { withPeople } from '#server/crew/rota.js';
-import { listBoats } from '#server/fleet/boats/queries.js';
+import { minutesApart } from '#domain/departures/timetable.js';
 import { wallClock } from '#domain/time.js';
 import { listOpenSailings } from '#server/boarding/guards.js';
-import groupBy from 'lodash/groupBy.js';
+import { withPeople } from '#server/crew/rota.js';
+import { listBoats } from '#server/fleet/boats/queries.js';
 import { found } from '#server/http/refusals.js';
 import { checkBoats } from '../boat-checks.js';
 import { listTripsOn } from './queries.js';
@@ -52,7 +53,16 @@ async function checkCrew(ctx, moved, nearby) {
   );
 }
 
-async function listFollowing(ctx, { trips, moved, problems }, minutes) {
+/** By how many minutes the trips shift, if they all shift alike within their days. */
+function shiftOf({ byMinutes }, trips, [moved]) {
+  return (
+    byMinutes ??
+    (trips.length === 1 && moved?.date === trips[0].date && minutesApart(trips[0], moved))
+  );
+}
+
+async function listFollowing(ctx, { change, trips, moved, problems }) {
+  const minutes = shiftOf(change, trips, moved);
   const clashing = new Set(problems.map(({ departureId }) => departureId));
   const pushing = moved.filter(({ id }) => clashing.has(id));
   if (!minutes || pushing.length === 0) return [];
@@ -102,6 +112,6 @@ export async function planChange(ctx, trips, change) {
     edits,
     problems: inTimeOrder(refusals, boats.problems, rebooking.problems),
     warnings: inTimeOrder(boats.warnings, await checkCrew(ctx, moved, boats.nearby)),
-    following: await listFollowing(ctx, { trips, moved, ...boats }, change.byMinutes),
+    following: await listFollowing(ctx, { change, trips, moved, ...boats }),
   };
 }

@@ -31,7 +31,7 @@ export const listParties = ({ db }, departureIds, most) =>
   db.rows(
     `select id as booking_id, departure_id as from_departure_id, party_id, guest_name, party_size
      from bookings where departure_id = any($1) and status = 'confirmed'
-     order by created_at, id limit $2`,
+     order by search_text, id limit $2`,
     [departureIds, most],
   );
 

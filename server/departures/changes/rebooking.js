@@ -30,8 +30,8 @@ async function partiesOf(ctx, trips) {
   if (parties.length > MOST_REBOOKED.parties)
     throw invalid({ departureIds: `Rebook at most ${MOST_REBOOKED.parties} parties at a time` });
   return parties.map((party) => {
-    const { activityId, startAt } = tripsById[party.fromDepartureId];
-    return { ...party, id: party.bookingId, activityId, startAt };
+    const { activityId, startAt, date, time } = tripsById[party.fromDepartureId];
+    return { ...party, id: party.bookingId, activityId, startAt, was: { date, time } };
   });
 }
 

@@ -19,7 +19,9 @@ const party = z.object({
   partyId: id.nullable(),
   guestName: z.string(),
   partySize: z.int(),
+  activityId: id,
   fromDepartureId: id,
+  was: departure.pick({ date: true, time: true }),
 });
 
 export const move = party.extend({ departureId: id, boatId: id });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { formatDay, monthOf, weekOf } from '#domain/time.js';
+import { StyleSheet } from 'react-native';
+import { datesBetween, formatDay, monthOf, runsOn, weekOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import {
   AddButton,
@@ -14,76 +15,114 @@ import {
   Page,
   Pager,
   Row,
-  Rows,
+  Stack,
+  useWide,
 } from '@/components';
 import { useRota } from '@/hooks/crew';
 import { useCalendar, useDepartures } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
-import { TripCard } from '@/components/departures/TripCard';
+import { ChangeDayButton, TripList } from './TripList';
+import { WeekColumns } from './WeekColumns';
 
 const PERIODS = optionsFrom({ month: 'Month', week: 'Week' });
 
+function BusyDays({ range, chosen, onPress }) {
+  const { today } = useSession();
+  const wide = useWide();
+  const days = useCalendar(range);
+
+  function describe(date) {
+    const day = days.data?.find((each) => each.date === date);
+    if (!day) return { chosen: date === chosen };
+    const { trips, seatsBooked, capacity } = day;
+    const marks = trips > 3 ? `${trips}×` : '•'.repeat(trips);
+    return {
+      chosen: date === chosen,
+      tone: 'blue',
+      note: wide ? `${count(trips, 'trip')} ${seatsBooked}/${capacity}` : marks,
+      spoken: `${count(trips, 'trip')}, ${seatsBooked} of ${capacity} seats booked`,
+    };
+  }
+
+  return (
+    <>
+      <DayGrid {...{ range, today, describe, onPress }} />
+      {days.error && !days.data && (
+        <Fact tone="amber">Days with trips cannot be marked until the server answers.</Fact>
+      )}
+    </>
+  );
+}
+
 export function CalendarScreen({ navigation }) {
   const { today, owner, company } = useSession();
-  const [period, setPeriod] = useState('month');
+  const wide = useWide();
+  const [period, setPeriod] = useState(wide ? 'week' : 'month');
   const [chosen, setChosen] = useState();
   const date = chosen ?? today;
   const weekly = period === 'week';
-  const range = weekly ? weekOf(date) : monthOf(date);
+  const range = weekly ? weekOf(date, company) : monthOf(date);
   const listed = weekly ? range : { from: date, to: date };
 
-  const days = useCalendar(range);
-  const trips = useDepartures(listed);
+  const departures = useDepartures(listed);
   const roster = useRota(listed).data?.roster;
-
-  function describe(day) {
-    const {
-      trips: total,
-      seatsBooked,
-      capacity,
-    } = days.data?.find((each) => each.date === day) ?? {};
-    const busy = total && {
-      tone: 'blue',
-      note: total > 3 ? `${total}×` : '•'.repeat(total),
-      spoken: `${count(total, 'trip')}, ${seatsBooked} of ${capacity} seats booked`,
+  const groups = datesBetween(listed.from, listed.to).map((day) => {
+    const trips = departures.data?.filter((trip) => runsOn(trip, day)) ?? [];
+    const title = formatDay(day);
+    return {
+      title,
+      date: day,
+      trips,
+      action: (
+        <ChangeDayButton
+          date={day}
+          trips={trips}
+          spoken={`Change trips on ${title}`}
+          iconOnly={wide && weekly}
+        />
+      ),
     };
-    return { chosen: !weekly && day === date, ...busy };
-  }
+  });
 
   function openDay(day) {
     setChosen(day);
     setPeriod('month');
   }
 
+  const pager = <Pager period={period} date={date} onChange={setChosen} />;
+  const controls = (
+    <Row spread={!wide} gap="wide">
+      <Chips label="View" options={PERIODS} value={period} onChange={setPeriod} />
+      {wide && <Stack style={styles.pager}>{pager}</Stack>}
+      {date !== today && <Button kind="bare" label="Go to today" onPress={() => setChosen()} />}
+      {wide && <Age of={departures} />}
+    </Row>
+  );
   const header = (
     <>
-      <Row spread>
-        <Chips label="View" options={PERIODS} value={period} onChange={setPeriod} />
-        {date !== today && <Button kind="bare" label="Go to today" onPress={() => setChosen()} />}
-      </Row>
-      <Pager period={period} date={date} onChange={setChosen} />
-      <DayGrid range={range} today={today} describe={describe} onPress={openDay} />
-      {days.error && !days.data && (
-        <Fact tone="amber">Days with trips cannot be marked until the server answers.</Fact>
-      )}
-      <Age of={trips} />
+      {!wide && controls}
+      {!wide && pager}
+      <BusyDays range={range} chosen={!weekly && date} onPress={openDay} />
+      {!wide && <Age of={departures} />}
     </>
   );
-  const empty = trips.data ? (
+  const empty = departures.data ? (
     <Empty
       icon="calendar-outline"
       title={`No departures ${weekly ? 'this week' : `on ${formatDay(date)}`}`}
       detail={owner && 'Add one with the + above.'}
     />
   ) : (
-    <Awaiting of={trips} />
+    <Awaiting of={departures} />
   );
 
   return (
     <Page
       list
+      wide
       caption={company.name}
       title="Calendar"
+      pinned={wide && controls}
       actions={
         owner && (
           <AddButton
@@ -93,14 +132,13 @@ export function CalendarScreen({ navigation }) {
         )
       }
     >
-      <Rows
-        items={trips.data}
-        header={header}
-        empty={empty}
-        render={(trip) => (
-          <TripCard trip={trip} roster={roster} dated={weekly || trip.date !== date} />
-        )}
-      />
+      {wide && weekly && departures.data ? (
+        <WeekColumns {...{ groups, roster }} />
+      ) : (
+        <TripList {...{ groups, roster, header, empty }} />
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ pager: { width: 320 } });

@@ -1,151 +1,158 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { newDeparture, newSeries } from '#domain/departures/schemas.js';
-import { addDays, minutesOf, repeatDates, tripSpan, weekdayOf, WEEKDAYS } from '#domain/time.js';
+import { minutesApart, seriesStarts } from '#domain/departures/timetable.js';
+import { addDays, formatWhen, wallClock, weekdayOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import {
-  Button,
-  Callout,
-  ChipsField,
-  ClockField,
-  Field,
-  FormPage,
-  Option,
-  LoadedPage,
-} from '@/components';
+import { Button, Field, FormPage, LoadedPage, Option } from '@/components';
+import { BoatsField } from '@/components/fleet/BoatsField';
 import { useActivities } from '@/hooks/activities';
 import { together } from '@/hooks/behaviours';
-import { addDeparture, editDeparture, useManifest } from '@/hooks/departures';
-import { useSession } from '@/hooks/device';
-import { toast } from '@/hooks/feedback';
-import { useBoats } from '@/hooks/fleet';
+import { addDeparture, addSeries } from '@/hooks/departures';
+import { useNow, useSession } from '@/hooks/device';
+import { ask, toast } from '@/hooks/feedback';
+import { useBoatObstacles, useBoats } from '@/hooks/fleet';
 import { useSchemaForm } from '@/hooks/form';
-import { BoatsField } from '@/components/fleet/BoatsField';
-import { whoIsTold } from './TripActions';
+import { PrivateField, StartFields, useTypedSpan } from './form-parts';
+import { SeriesFields, severalTimesADay } from './SeriesFields';
 
-const start = newDeparture.pick({ date: true, time: true });
+const SCHEMAS = { once: newDeparture, daily: newSeries, severalTimes: severalTimesADay };
 
-function DepartureForm({ departure, activities, boats, preset, navigation }) {
-  const { today, timeZone, server } = useSession();
-  const [repeats, setRepeats] = useState(false);
-  const boatsFor = (activity) =>
-    preset.boatId
-      ? [preset.boatId]
-      : boats
-          .filter(({ id, active }) => active && activity?.defaultBoatIds.includes(id))
-          .map(({ id }) => id);
+/** An activity's default boats, or the only boat that there is. */
+function usualBoatIds(activity, boats) {
+  const ids = boats.filter(({ active }) => active).map(({ id }) => id);
+  return ids.length === 1 ? ids : ids.filter((id) => activity?.defaultBoatIds.includes(id));
+}
 
-  const {
-    activityId = activities[0]?.id ?? '',
-    date = today,
-    time = '09:00',
-  } = departure ?? preset;
-  const boatIds = departure?.boats.map(({ boatId }) => boatId) ?? boatsFor(activities[0]);
+/** Keeps those of the boats ticked that are fit to sail, until the person ticks or saves. */
+function useSuggestedBoats(form, boatIds, span) {
+  const obstacleOf = useBoatObstacles(span);
+  // A boat that is only busy stays ticked, since the time is the likelier thing to be wrong.
+  const fit = boatIds
+    .filter((id) => [undefined, 'boat_busy'].includes(obstacleOf(id)?.code))
+    .join();
+  const suggested = useRef(boatIds.join());
+  const { getValues, resetField } = form;
+  const tried = form.formState.isSubmitting || form.formState.isSubmitted;
+  useEffect(() => {
+    if (tried || getValues('boatIds').join() !== suggested.current) return;
+    suggested.current = fit;
+    resetField('boatIds', { defaultValue: fit.split(',').filter(Boolean) });
+  }, [fit, tried, getValues, resetField]);
+}
+
+function agreeToPast(starts, clock, company) {
+  const past = starts.filter((start) => minutesApart(clock, start) < 0);
+  return (
+    past.length === 0 ||
+    ask({
+      title: `Add ${count(past.length, 'departure')} in the past?`,
+      body: `${formatWhen(past.at(-1), company)} has already gone by.`,
+      yes: 'Add anyway',
+    })
+  );
+}
+
+function DepartureForm({ activities, boats, preset, navigation }) {
+  const { today, company, timeZone } = useSession();
+  const clock = wallClock(useNow(), timeZone);
+  const [pattern, setPattern] = useState('once');
+  const repeats = pattern !== 'once';
+  const boatsFor = (activity) => (preset.boatId ? [preset.boatId] : usualBoatIds(activity, boats));
+
+  const { date = today, time = '09:00' } = preset;
   const form = useSchemaForm({
-    schema: repeats ? newSeries : newDeparture,
-    values: { activityId, date, time, boatIds, weekdays: [], until: date },
-    async save(values, changed) {
-      const saved = await (departure ? editDeparture(departure.id, changed) : addDeparture(values));
-      toast(`${count([saved].flat().length, 'departure')} saved`);
+    schema: SCHEMAS[pattern],
+    values: {
+      ...{
+        activityId: activities[0]?.id ?? '',
+        date,
+        time,
+        boatIds: boatsFor(activities[0]),
+        private: false,
+      },
+      ...{ weekdays: [], until: date, everyMinutes: 60, lastTime: '17:00' },
+    },
+    async save(values) {
+      const starts = repeats ? seriesStarts(values) : [values];
+      if (!(await agreeToPast(starts, clock, company))) return;
+      await (repeats ? addSeries : addDeparture)(values);
+      toast(`${count(starts.length, 'departure')} saved`);
       navigation.goBack();
     },
+    dependsOn: pattern,
   });
 
   const draft = useWatch({ control: form.control });
-  const durationMin = departure
-    ? minutesOf(departure)
-    : activities.find(({ id }) => id === draft.activityId)?.durationMin;
-  const timed = start.safeParse(draft).success;
-  const span = timed && durationMin && tripSpan({ ...draft, durationMin }, timeZone);
-  const series = repeats && newSeries.safeParse(draft).success && repeatDates(draft);
-  const postpones = departure?.seatsBooked > 0 && (draft.date !== date || draft.time !== time);
-
-  function chooseActivity(activity) {
-    form.setValue('activityId', activity.id, { shouldDirty: true, shouldValidate: true });
-    if (boatsFor(activity).length) form.setValue('boatIds', boatsFor(activity));
-  }
+  const activity = activities.find(({ id }) => id === draft.activityId);
+  const span = useTypedSpan(draft, activity?.durationMin);
+  const series = repeats && SCHEMAS[pattern].safeParse(draft).data;
+  useSuggestedBoats(form, boatsFor(activity), span);
 
   function toggleRepeats() {
-    const first = timed ? draft.date : today;
+    const first = span?.date ?? today;
     form.setValue('weekdays', [weekdayOf(first)]);
     form.setValue('until', addDays(first, 28));
-    setRepeats(!repeats);
+    setPattern(repeats ? 'once' : 'daily');
+  }
+
+  function toggleTimes() {
+    if (activity) form.setValue('everyMinutes', activity.durationMin);
+    setPattern(pattern === 'daily' ? 'severalTimes' : 'daily');
   }
 
   return (
     <FormPage
       form={form}
-      title={departure ? 'Edit departure' : 'New departure'}
-      subtitle={departure?.activityName}
-      saveLabel={series ? `Save ${count(series.length, 'departure')}` : 'Save'}
+      title="New departure"
+      saveLabel={series ? `Save ${count(seriesStarts(series).length, 'departure')}` : 'Save'}
     >
-      {!departure && (
-        <Field form={form} name="activityId" label="Activity">
-          {({ value }) =>
-            activities.map((activity) => (
-              <Option
-                key={activity.id}
-                label={activity.name}
-                detail={`${activity.durationMin} min`}
-                chosen={activity.id === value}
-                onPress={() => chooseActivity(activity)}
-              />
-            ))
-          }
-        </Field>
-      )}
-      {!departure && activities.length === 0 && (
+      <Field form={form} name="activityId" label="Activity">
+        {({ value, onChange }) =>
+          activities.map(({ id, name, durationMin }) => (
+            <Option
+              key={id}
+              label={name}
+              detail={`${durationMin} min`}
+              chosen={id === value}
+              onPress={() => onChange(id)}
+            />
+          ))
+        }
+      </Field>
+      {activities.length === 0 && (
         <Button label="Add an activity first" onPress={() => navigation.navigate('ActivityForm')} />
       )}
-      <ClockField form={form} name="date" label="Date" mode="date" />
-      <ClockField
-        form={form}
-        name="time"
-        label="Time"
-        mode="time"
-        hint={span && `Back at ${span.endTime}`}
+      <StartFields form={form} span={span} />
+      <BoatsField form={form} name="boatIds" label="Boats" trip={span} />
+      <PrivateField form={form} />
+      <Option
+        several
+        label="Repeat"
+        detail="On chosen weekdays, once or several times a day"
+        chosen={repeats}
+        onPress={toggleRepeats}
       />
-      {postpones && <Callout title="This postpones the trip" detail={whoIsTold(server)} />}
-      <BoatsField
-        form={form}
-        name="boatIds"
-        label="Boats"
-        trip={span ? { ...span, id: departure?.id } : undefined}
-      />
-      {!departure && (
-        <Option
-          several
-          label="Repeat"
-          detail="On chosen weekdays, until a date"
-          chosen={repeats}
-          onPress={toggleRepeats}
-        />
-      )}
       {repeats && (
-        <>
-          <ChipsField form={form} name="weekdays" label="On these weekdays" options={WEEKDAYS} />
-          <ClockField form={form} name="until" label="Until" mode="date" />
-        </>
+        <SeriesFields
+          form={form}
+          severalTimes={pattern === 'severalTimes'}
+          onToggleTimes={toggleTimes}
+        />
       )}
     </FormPage>
   );
 }
 
 export function DepartureFormScreen({ route, navigation }) {
-  const { id, ...preset } = route.params ?? {};
-  const manifest = useManifest(id);
-  const loaded = together({
-    activities: useActivities(),
-    boats: useBoats(),
-    ...(id && { manifest }),
-  });
+  const loaded = together({ activities: useActivities(), boats: useBoats() });
   return (
-    <LoadedPage loaded={loaded} title="Departure">
+    <LoadedPage loaded={loaded} title="New departure">
       {({ activities, boats }) => (
         <DepartureForm
-          departure={manifest.data?.departure}
           activities={activities.filter(({ retired }) => !retired)}
-          {...{ boats, preset, navigation }}
+          preset={route.params ?? {}}
+          {...{ boats, navigation }}
         />
       )}
     </LoadedPage>

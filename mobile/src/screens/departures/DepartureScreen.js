@@ -1,79 +1,54 @@
-import { isOpen, seatsLeft } from '#domain/bookings/seats.js';
-import { formatInstant, formatWhen } from '#domain/time.js';
-import { ROUGH } from '#domain/departures/weather.js';
-import {
-  Age,
-  Button,
-  Card,
-  Chips,
-  Fact,
-  Figures,
-  optionsFrom,
-  Page,
-  LoadedPage,
-  Row,
-  Section,
-} from '@/components';
-import { useRotaFor } from '@/hooks/crew';
+import { useState } from 'react';
+import { isOpen } from '#domain/bookings/seats.js';
+import { movedLabel } from '#domain/departures/moved.js';
+import { formatWhen } from '#domain/time.js';
+import { Age, Button, Chips, LoadedPage, optionsFrom, Page, Row } from '@/components';
 import { useManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { Manifest } from '@/screens/boarding/Manifest';
-import { TripActions } from './TripActions';
-import { TripBoat } from './TripBoat';
-import { TripHeadline } from '@/components/departures/TripCard';
+import { TripOverview } from './TripOverview';
 
-const TABS = optionsFrom({ trip: 'Boats and crew', manifest: 'Manifest' });
+const TABS = optionsFrom({ trip: 'Trip', manifest: 'Manifest' });
 
-function Overview({ departure }) {
-  const { company, server } = useSession();
-  const roster = useRotaFor(departure).data?.roster;
-  const { postponedFrom, postponeReason, weatherFlag } = departure;
-  return (
-    <>
-      <Card>
-        <TripHeadline trip={departure} roster={roster} dated />
-        <Fact icon="location-outline">{departure.meetingPoint}</Fact>
-        {postponedFrom && (
-          <Fact tone="blue">{`Postponed from ${formatInstant(postponedFrom, company)} (${postponeReason})`}</Fact>
-        )}
-        {weatherFlag && (
-          <Fact tone="amber">{`Gusts over ${ROUGH.gustKmh} km/h or waves over ${ROUGH.waveM} m. This is advice only.`}</Fact>
-        )}
-        {isOpen(departure) && !server.liveForecast && (
-          <Fact icon="cloud-outline">No live forecast. Check the weather yourself.</Fact>
-        )}
-      </Card>
-      <Figures
-        figures={{
-          Capacity: departure.capacity,
-          Booked: departure.seatsBooked,
-          Free: seatsLeft(departure),
-        }}
+function Departure({ manifest, route, navigation }) {
+  const { departure } = manifest.data;
+  const { id } = departure;
+  const { owner, today, company } = useSession();
+  // Before its day a trip is a plan. From then on, what matters is its guests.
+  const [firstTab] = useState(departure.date > today ? 'trip' : 'manifest');
+  const { tab = firstTab } = route.params;
+  const state = departure.status === 'cancelled' ? 'Cancelled' : movedLabel(departure);
+
+  const frame = {
+    title: departure.activityName,
+    subtitle: [formatWhen(departure, company), state].filter(Boolean).join(' · '),
+    actions: owner && isOpen(departure) && (
+      <Button
+        iconOnly
+        icon="create-outline"
+        label="Edit departure"
+        onPress={() => navigation.navigate('EditDeparture', { id })}
       />
-      <Section title="Boats">
-        {departure.boats.map((boat) => (
-          <TripBoat key={boat.boatId} {...{ departure, boat, roster }} />
-        ))}
-      </Section>
-      <TripActions departure={departure} />
-    </>
-  );
-}
+    ),
+    pinned: (
+      <Chips
+        fill
+        label="View"
+        options={TABS}
+        value={tab}
+        onChange={(next) => navigation.setParams({ tab: next })}
+      />
+    ),
+  };
+  if (tab === 'manifest') {
+    return (
+      <Page list wide {...frame}>
+        <Manifest of={manifest} />
+      </Page>
+    );
+  }
 
-export function DepartureScreen({ route, navigation }) {
-  const { id, tab = 'trip' } = route.params;
-  const { owner } = useSession();
-  const manifest = useManifest(id);
-
-  const edit = owner && (
-    <Button
-      iconOnly
-      icon="create-outline"
-      label="Edit departure"
-      onPress={() => navigation.navigate('DepartureForm', { id })}
-    />
-  );
-  const footer = (
+  const footer = isOpen(departure) && (
     <Row>
       <Button
         grow
@@ -90,36 +65,19 @@ export function DepartureScreen({ route, navigation }) {
       />
     </Row>
   );
+  return (
+    <Page footer={footer} {...frame}>
+      <Age of={manifest} />
+      <TripOverview departure={departure} />
+    </Page>
+  );
+}
 
+export function DepartureScreen({ route, navigation }) {
+  const manifest = useManifest(route.params.id);
   return (
     <LoadedPage loaded={manifest} title="Departure">
-      {({ departure }) => (
-        <Page
-          title={departure.activityName}
-          subtitle={formatWhen(departure)}
-          actions={isOpen(departure) && edit}
-          footer={isOpen(departure) && footer}
-          pinned={
-            <Chips
-              fill
-              label="View"
-              options={TABS}
-              value={tab}
-              onChange={(next) => navigation.setParams({ tab: next })}
-            />
-          }
-          list={tab === 'manifest'}
-        >
-          {tab === 'manifest' ? (
-            <Manifest of={manifest} />
-          ) : (
-            <>
-              <Age of={manifest} />
-              <Overview departure={departure} />
-            </>
-          )}
-        </Page>
-      )}
+      {() => <Departure key={route.params.id} {...{ manifest, route, navigation }} />}
     </LoadedPage>
   );
 }

@@ -1,70 +1,67 @@
-import clamp from 'lodash/clamp.js';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
+import { hasLeft } from '#domain/boarding/sailings.js';
+import { isOpen } from '#domain/bookings/seats.js';
 import { formatDay } from '#domain/time.js';
-import {
-  AddButton,
-  Age,
-  Awaiting,
-  Button,
-  Callout,
-  ExpandableList,
-  Empty,
-  Figures,
-  Page,
-  Rows,
-  Section,
-  Text,
-} from '@/components';
+import { AddButton, Age, Awaiting, Button, Empty, Figures, Page } from '@/components';
+import { AtSeaNow } from '@/components/boarding/AtSeaNow';
+import { PickupsLink } from '@/components/boarding/PickupsLink';
+import { MyTrips } from '@/components/crew/MyTrips';
+import { InboxButton } from '@/components/messages/InboxButton';
 import { useActivities } from '@/hooks/activities';
 import { useRota } from '@/hooks/crew';
 import { useAboard, useDeparturesOn } from '@/hooks/departures';
-import { useSession } from '@/hooks/device';
+import { useNow, useSession } from '@/hooks/device';
 import { useBoats } from '@/hooks/fleet';
-import { MyTrips } from '@/components/crew/MyTrips';
-import { TripCard } from '@/components/departures/TripCard';
-import { InboxButton } from '@/components/messages/InboxButton';
+import { NeedsAttention } from './NeedsAttention';
+import { ChangeDayButton, TripList } from './TripList';
 import { useAlerts } from './use-alerts';
 
 /** Leads a new Owner through a boat, an activity and a departure. */
 function NextStep({ navigation }) {
   const boats = useBoats().data;
   const activities = useActivities().data;
-  let [label, screen] = ['Add a departure', 'DepartureForm'];
-  if (activities?.length === 0) [label, screen] = ['Add an activity', 'ActivityForm'];
-  if (boats?.length === 0) [label, screen] = ['Start with a boat', 'BoatForm'];
-  return <Button kind="main" label={label} onPress={() => navigation.navigate(screen)} />;
+  const step = (label, screen, kind = 'main') => (
+    <Button kind={kind} label={label} onPress={() => navigation.navigate(screen)} />
+  );
+  if (boats?.length === 0) return step('Start with a boat', 'BoatForm');
+  if (activities?.length === 0) return step('Add an activity', 'ActivityForm');
+  return (
+    <>
+      {step('Add a departure', 'DepartureForm')}
+      {step('Import bookings', 'ImportBookings', 'plain')}
+    </>
+  );
 }
 
-const renderAlert = ({ id, onClear, ...alert }) => (
-  <Callout
-    key={id}
-    {...alert}
-    aside={
-      onClear && (
-        <Button
-          kind="bare"
-          iconOnly
-          icon="checkmark"
-          label={`Clear: ${alert.title}`}
-          onPress={onClear}
-        />
-      )
-    }
-  />
-);
+/** What is boarding now and next comes first. What has gone follows, the latest first. */
+function groupsOf(trips, date, now) {
+  const [cancelled, running] = partition(trips, ({ status }) => status === 'cancelled');
+  const [ahead, gone] = partition(
+    running,
+    (trip) => isOpen(trip) && trip.endAt > now && !trip.boats.every(hasLeft),
+  );
+  const [first, ...others] = [
+    { title: 'Now and next', date, trips: ahead },
+    { title: 'Earlier today', date, trips: gone.reverse() },
+    { title: 'Called off', date, trips: cancelled },
+  ].filter((group) => group.trips.length);
+  return first
+    ? [{ ...first, action: <ChangeDayButton date={date} trips={trips} /> }, ...others]
+    : [];
+}
 
 export function TodayScreen({ navigation }) {
   const { today, owner } = useSession();
+  const now = useNow();
   const trips = useDeparturesOn(today);
   const rota = useRota({ from: today, to: today }).data;
   const alerts = useAlerts(rota);
-  // Only what is urgent may push the day's trips down.
-  const alertsShown = clamp(alerts.filter(({ tone }) => tone === 'red').length, 1, 3);
-  const sailing = (trips.data ?? []).filter(({ status }) => status !== 'cancelled');
+  const running = (trips.data ?? []).filter(({ status }) => status !== 'cancelled');
   const figures = {
-    Trips: sailing.length,
-    Guests: sumBy(sailing, 'seatsBooked'),
-    Aboard: useAboard(sailing),
+    Trips: running.length,
+    Guests: sumBy(running, 'seatsBooked'),
+    Aboard: useAboard(running),
     Attention: alerts.length,
   };
 
@@ -82,17 +79,17 @@ export function TodayScreen({ navigation }) {
       )}
     </>
   );
-  const header = trips.data && (
+  const header = (
     <>
-      <Age of={trips} />
-      {rota && <MyTrips roster={rota.roster} />}
-      <Figures figures={figures} toneOf={alerts.length ? { Attention: 'red' } : {}} />
-      {alerts.length > 0 && (
-        <Section title="Needs attention" testID="needs-attention">
-          <ExpandableList items={alerts} most={alertsShown} render={renderAlert} />
-        </Section>
+      <AtSeaNow />
+      {trips.data && (
+        <>
+          <Age of={trips} />
+          <MyTrips />
+          <Figures figures={figures} toneOf={alerts.length ? { Attention: 'red' } : {}} />
+          <NeedsAttention alerts={alerts} />
+        </>
       )}
-      {trips.data.length > 0 && <Text kind="caption">Departures</Text>}
     </>
   );
   const empty = trips.data ? (
@@ -104,14 +101,12 @@ export function TodayScreen({ navigation }) {
   );
 
   return (
-    <Page list caption={formatDay(today)} title="Today" actions={actions}>
-      <Rows
-        items={trips.data}
-        header={header}
-        empty={empty}
-        render={(trip) => (
-          <TripCard trip={trip} roster={rota?.roster} dated={trip.date !== today} />
-        )}
+    <Page list wide caption={formatDay(today)} title="Today" actions={actions}>
+      <TripList
+        groups={groupsOf(trips.data ?? [], today, now)}
+        roster={rota?.roster}
+        footer={<PickupsLink date={today} />}
+        {...{ header, empty }}
       />
     </Page>
   );

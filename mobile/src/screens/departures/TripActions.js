@@ -1,74 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOpen } from '#domain/bookings/seats.js';
-import { count } from '#domain/words.js';
-import { Button, Section } from '@/components';
+import { guestsAtJetty } from '#domain/boarding/aboard.js';
+import { whyNotChangeable } from '#domain/boarding/sailings.js';
+import { Button, Fact, Section } from '@/components';
+import { HoldSeatsButton } from '@/components/bookings/TripHolds';
+import { TripMessageActions } from '@/components/messages/TripMessageActions';
+import { chooseTrips } from '@/hooks/departure-changes';
 import { cancelDeparture } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
-import { ask, toast } from '@/hooks/feedback';
-import { previewReminders, sendReminders } from '@/hooks/messages';
-import { usePlan } from '@/hooks/plan';
+import { ask } from '@/hooks/feedback';
+import { finishChange, paragraphs, steppingOff, whoIsTold } from './changes/outcome';
 
-export const whoIsTold = ({ mailReady }) =>
-  mailReady
-    ? 'Guests with an email and the crew are told. You get a list of the others to call.'
-    : 'The crew are told. Email is not set up, so you get a list of the guests to call.';
+function Changes({ departure }) {
+  const { id, status, seatsBooked } = departure;
+  const navigation = useNavigation();
+  const { today, server } = useSession();
+  const obstacle = whyNotChangeable(departure, today);
 
-export function TripActions({ departure }) {
-  const { id } = departure;
-  const { navigate } = useNavigation();
-  const { owner, server } = useSession();
-  const plan = usePlan();
-  const open = isOpen(departure);
-  const showMessages = () => navigate('Messages', { id });
-
-  async function remind() {
-    const { recipients, skipped, toCall } = await previewReminders(id);
-    const notes = [
-      skipped > 0 && `${skipped} skipped: reminded in the last 12 hours.`,
-      toCall.length > 0 && `${toCall.length} to call: email does not reach them.`,
-    ].filter(Boolean);
-
-    if (recipients === 0) toast(['Nobody to email.', ...notes].join('\n'));
-    else {
-      const agreed = await ask({
-        title: `Send ${count(recipients, 'reminder')}?`,
-        body: notes.join('\n'),
-        yes: 'Send',
-      });
-      if (!agreed) return;
-      toast(`Sending ${count((await sendReminders(id)).recipients, 'reminder')}`);
-    }
-    if (toCall.length) showMessages();
+  function rebook() {
+    chooseTrips([id]);
+    navigation.navigate('ChangePreview', {
+      kind: 'rebook',
+      date: departure.date > today ? departure.date : today,
+    });
   }
 
+  async function cancel() {
+    const answer = await ask({
+      title: 'Cancel this departure?',
+      body: paragraphs(
+        steppingOff(guestsAtJetty(departure)),
+        seatsBooked > 0 && whoIsTold(server),
+        'This cannot be undone.',
+      ),
+      yes: 'Cancel departure',
+      or: seatsBooked > 0 ? 'Rebook its guests' : undefined,
+      danger: true,
+    });
+    if (answer === 'or') rebook();
+    else if (answer) finishChange(navigation, await cancelDeparture(id), 'Departure cancelled');
+  }
+
+  if (obstacle === 'at_sea')
+    return <Fact tone="blue">A trip cannot be postponed or cancelled while a boat is at sea.</Fact>;
+  if (status === 'cancelled')
+    return (
+      seatsBooked > 0 && (
+        <Button icon="arrow-redo-outline" label="Rebook its guests" onPress={rebook} />
+      )
+    );
+  if (obstacle) return null;
   return (
-    <Section title="Guests and changes">
-      {open && (
-        <Button
-          icon="notifications-outline"
-          label="Send reminders"
-          onPress={() => plan.within('reminders', 1, remind)}
-        />
-      )}
-      <Button icon="mail-outline" label="Messages and calls" onPress={showMessages} />
-      {open && owner && (
-        <>
-          <Button
-            icon="time-outline"
-            label="Postpone"
-            onPress={() => navigate('Postpone', { id })}
-          />
-          <Button
-            kind="danger"
-            label="Cancel departure"
-            confirm={{
-              title: 'Cancel this departure?',
-              body: `${whoIsTold(server)} This cannot be undone.`,
-            }}
-            onPress={() => cancelDeparture(id).then(showMessages)}
-          />
-        </>
-      )}
-    </Section>
+    <>
+      <Button
+        icon="time-outline"
+        label="Postpone"
+        onPress={() => navigation.navigate('Postpone', { id })}
+      />
+      <Button
+        icon="albums-outline"
+        label="Change this and later trips"
+        onPress={() => navigation.navigate('ChangeTrips', { departureId: id })}
+      />
+      <Button kind="danger" label="Cancel departure" onPress={cancel} />
+    </>
   );
 }
+
+export const TripActions = ({ departure }) => (
+  <Section title="Guests and changes">
+    <TripMessageActions departure={departure} />
+    <HoldSeatsButton departure={departure} />
+    {useSession().owner && <Changes departure={departure} />}
+  </Section>
+);
