@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { timesEvery } from '#domain/departures/timetable.js';
 import { boatPath, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 
@@ -61,6 +62,21 @@ test('repeats keep their local time over a clock change, and are saved all or no
   expect(await lisbon.call('GET /departures?from=2040-03-12&to=2040-03-18')).toEqual([]);
 });
 
+test('a series falls only on its weekdays, at each of its times', async () => {
+  const monday = await lisbon.tripRequest({ date: '2041-03-04', until: '2041-03-10', weekdays: [6, 0] });
+  const add = (fields) => lisbon.request('POST /departure-series', { ...monday, time: undefined, ...fields });
+
+  expect(await add({ times: ['09:00', '10:00'] })).toMatchObject(refused(409, 'boat_busy'));
+  expect((await add({})).body.fields).toHaveProperty('time');
+  expect((await add({ time: '09:00', until: '2041-03-08' })).body.fields).toHaveProperty('weekdays');
+  const tooMany = { times: timesEvery(15, '00:00', '23:45'), until: '2042-03-04' };
+  expect((await add({ ...tooMany, weekdays: [0, 1, 2] })).body.fields.until).toMatch(/over 10000/);
+
+  const { body: series } = await add({ times: ['14:00', '09:00'], private: true });
+  expect(series.map(({ date, time }) => `${date.slice(8)} ${time}`)).toEqual(['09 09:00', '09 14:00', '10 09:00', '10 14:00']);
+  expect(series).toMatchObject(Array(4).fill({ private: true, seriesId: series[0].seriesId }));
+});
+
 test('a boat leaves a departure only once it holds no bookings', async () => {
   const trip = await owner.addTrip({ boats: [12, 8] });
   expect(trip.capacity).toBe(20);
@@ -98,6 +114,8 @@ test('postponing carries bookings over, rechecks the boats and tells the crew on
 
   expect(await postpone('10:00')).toMatchObject(refused(409, 'boat_busy'));
   expect(await postpone('10:00', owner.day(-1))).toMatchObject(refused(400, 'invalid'));
+  expect((await postpone('05:00', owner.today)).body.fields.time).toMatch(/has passed/);
+  expect((await postpone('09:00', owner.today)).body.fields.time).toMatch(/leaves now/);
   expect((await owner.reload(trip)).startAt).toBe(trip.startAt);
   await postpone('14:00');
   expect((await postpone('14:00')).body).toMatchObject({
