@@ -57,10 +57,7 @@ export const emptyPlace = ({ id, name, seats, minCrew }) => ({
   deckhandIds: [],
 });
 
-const atSea = ({ boatName }) => ({
-  code: 'at_sea',
-  message: `${boatName} is at sea. Log its return first.`,
-});
+const atSea = ({ message }) => ({ code: 'at_sea', message });
 
 const CLOSED = { code: 'departure_closed', message: 'This departure is cancelled or completed.' };
 
@@ -109,7 +106,7 @@ function boatProblem(edit, { boats, sailings }) {
 /**
  * Gives `{ after }`, the trip as the change leaves it, or `{ problem }`. Other trips are not looked
  * at. `facts` has the `company`, its local date and time as `clock`, its `boats` by id and
- * its open `sailings` by departure.
+ * its open `sailings` by departure, each with the `message` that says so.
  */
 export function changeTrip(before, change, facts) {
   if (cancels(change)) return cancelled(before, change, facts);

@@ -108,7 +108,10 @@ export const listOverlapping = (ctx, trips) =>
     [
       JSON.stringify(
         trips.map(({ date, endDate, startAt, endAt, boats }) => ({
-          ...{ date, endDate, startAt, endAt },
+          date,
+          endDate,
+          startAt,
+          endAt,
           boats: boats.map(({ boatId }) => boatId),
           crew: boats.flatMap(crewOf),
         })),

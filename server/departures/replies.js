@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boatLog } from '#server/boarding/shapes.js';
 import { boatSeats } from '#server/bookings/holds/replies.js';
 
 const id = z.guid();
@@ -19,7 +20,7 @@ export const departureBoat = z
     deckhandIds: z.array(id),
     outOfService: z.string().nullable(),
     ...boatSeats,
-    lastLeg: z.enum(['out', 'back']).nullable(),
+    ...boatLog,
   })
   .meta({ id: 'DepartureBoat' });
 

@@ -14,7 +14,7 @@ import {
 import { pushedAlong } from '#domain/departures/clashes.js';
 import { minutesApart } from '#domain/departures/timetable.js';
 import { wallClock } from '#domain/time.js';
-import { listOpenSailings } from '#server/boarding/guards.js';
+import { atSeaMessage, listOpenSailings } from '#server/boarding/guards.js';
 import { withPeople } from '#server/crew/rota.js';
 import { listBoats } from '#server/fleet/boats/queries.js';
 import { found } from '#server/http/refusals.js';
@@ -80,11 +80,15 @@ async function listFollowing(ctx, { change, trips, moved, problems }) {
 
 /** @returns {Promise<Plan>} */
 export async function planChange(ctx, trips, change) {
+  const sailings = await listOpenSailings(ctx);
   const facts = {
     company: ctx.company,
     clock: wallClock(ctx.now, ctx.company.timeZone),
     boats: keyBy(await listBoats(ctx), 'id'),
-    sailings: groupBy(await listOpenSailings(ctx), 'departureId'),
+    sailings: groupBy(
+      sailings.map((sailing) => ({ ...sailing, message: atSeaMessage(sailing) })),
+      'departureId',
+    ),
   };
   change.boatIds?.forEach((id) => found(facts.boats[id]));
 
