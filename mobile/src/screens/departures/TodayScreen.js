@@ -56,7 +56,7 @@ export function TodayScreen({ navigation }) {
   const now = useNow();
   const trips = useDeparturesOn(today);
   const rota = useRota({ from: today, to: today }).data;
-  const alerts = useAlerts(rota);
+  const alerts = useAlerts();
   const running = (trips.data ?? []).filter(({ status }) => status !== 'cancelled');
   const figures = {
     Trips: running.length,
