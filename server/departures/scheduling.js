@@ -9,7 +9,7 @@ import { addUsualCrew } from '#server/crew/assigning.js';
 import { getRecords } from '#server/db/records.js';
 import { departureClosed, found, invalid } from '#server/http/refusals.js';
 import { checkBoats, refusalFor } from './boat-checks.js';
-import { insertDepartures, insertTripBoats, lockSeats } from './queries.js';
+import { deleteTripBoats, insertDepartures, insertTripBoats, lockSeats } from './queries.js';
 import { announceDepartures, getDepartures } from './view.js';
 import { withForecast } from './weather/flag.js';
 
@@ -35,6 +35,20 @@ export async function lockDepartures(ctx, ids) {
 }
 
 export const lockDeparture = async (ctx, id) => (await lockDepartures(ctx, [id]))[0];
+
+export const addBoats = (ctx, [departureId], boatIds) =>
+  insertTripBoats(
+    ctx,
+    boatIds.map((boatId) => ({ departureId, boatId })),
+  );
+
+export const changeBoats = (ctx, { id, boats }, boatIds) =>
+  deleteTripBoats(
+    ctx,
+    boats
+      .filter(({ boatId }) => !boatIds.includes(boatId))
+      .map(({ boatId }) => ({ departureId: id, boatId })),
+  );
 
 export function requireOpen(departure) {
   if (!isOpen(departure)) throw departureClosed();
