@@ -8,6 +8,9 @@ const { url } = await testServer();
 const owner = await signUp(url);
 const assign = (trip, captainId, { boat, ...rest } = {}) =>
   owner.request(`PUT ${boatPath(trip, boat)}/crew`, { captainId, deckhandIds: [], ...rest });
+const captainOf = async (trip) => (await owner.reload(trip)).boats[0].captainId;
+const logLeg = (trip, leg) =>
+  owner.call(`POST ${boatPath(trip)}/head-counts`, { leg, guests: 0, crew: 1 });
 const warned = (kind) => refused(409, 'crew_conflict', { warnings: [{ kind }] });
 
 test('an unavailable person is a warning that can be confirmed', async () => {
@@ -57,26 +60,54 @@ test('another company’s boat is not found, whatever else is wrong with its cre
     expect(await owner.request(...request)).toMatchObject(refused(404, 'not_found'));
 });
 
-test('removal ends sign-ins and sockets, clears coming trips and keeps the name on past ones', async () => {
+test('removal ends sign-ins and sockets, clears unsailed trips and keeps the name on the others', async () => {
   const captain = await owner.addStaff('captain', 'Leaving Lee');
   const { id, email } = captain.member;
-  const [past, coming] = [await owner.addTrip({ time: '01:00' }), await owner.addTrip()];
-  for (const trip of [past, coming]) await assign(trip, id);
+  const trips = [];
+  for (const when of [{ time: '03:00' }, { time: '05:55' }, {}]) {
+    trips.push(await owner.addTrip(when));
+    await assign(trips.at(-1), id);
+  }
+  await logLeg(trips[0], 'out');
   const socket = await listen(captain);
 
   await owner.call(`DELETE /members/${id}`);
   expect((await captain.request('GET /boats')).status).toBe(401);
   await expect.poll(() => socket.connected).toBe(false);
   expect((await owner.request('POST /auth/login', { email, password: PASSWORD })).status).toBe(401);
-  expect([
-    (await owner.reload(past)).boats[0].captainId,
-    (await owner.reload(coming)).boats[0].captainId,
-  ]).toEqual([id, null]);
+  expect(await Promise.all(trips.map(captainOf))).toEqual([id, null, null]);
   expect((await owner.call('GET /members')).map((member) => member.id)).not.toContain(id);
   expect(await owner.call('GET /members?include=removed')).toContainEqual(
     expect.objectContaining({ name: 'Leaving Lee', email: null }),
   );
-  expect((await assign(coming, id)).status).toBe(404);
+  expect((await assign(trips[2], id)).status).toBe(404);
+
+  await logLeg(trips[0], 'back');
+  await owner.call(`POST /departures/${trips[0].id}/postpone`, {
+    date: owner.day(1),
+    time: '09:00',
+    reason: 'weather',
+  });
+  expect(await captainOf(trips[0]), 'a trip that turned back is unsailed again').toBeNull();
+});
+
+test('a captain made deckhand leaves the helm, keeps their other places, and is told', async () => {
+  const person = await owner.addStaff('captain');
+  const { id } = person.member;
+  const [helm, deck] = [await owner.addTrip(), await owner.addTrip({ time: '14:00' })];
+  const { boatId } = helm.boats[0];
+  await assign(helm, id);
+  await assign(deck, null, { deckhandIds: [id] });
+  await owner.call(`PUT /boats/${boatId}/usual-crew`, { captainId: id, deckhandIds: [] });
+
+  await owner.call(`PATCH /members/${id}`, { role: 'deckhand' });
+  expect(await captainOf(helm)).toBeNull();
+  expect((await owner.reload(deck)).boats[0].deckhandIds).toEqual([id]);
+  expect((await owner.call(`GET /boats/${boatId}`)).usualCaptainId).toBeNull();
+  expect((await person.call('GET /notices'))[0]).toMatchObject({
+    title: 'You are off a trip',
+    departureId: helm.id,
+  });
 });
 
 test('a role holds from the next request, and there is always an Owner who can sign in', async () => {

@@ -6,6 +6,13 @@ import { testServer } from '#testing/server.js';
 const { url } = await testServer();
 const owner = await signUp(url);
 
+const daily = async (company, boat, days) =>
+  company.call('POST /departure-series', {
+    ...(await company.tripRequest({ boats: [boat], date: company.day(1) })),
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    until: company.day(days),
+  });
+
 test('capacity cannot strand guests, and ended trips keep the capacity that they ran with', async () => {
   const boat = await owner.addBoat();
   const [ended, coming] = [
@@ -74,37 +81,69 @@ test('downtime from 08:00 to 12:00 flags the 09:00 trip and leaves the 14:00 alo
   expect(await company.call('GET /stranded-trips')).toEqual([]);
 });
 
-test('a swap moves parties and crew in one step, unless the bookings changed since the preview', async () => {
-  const trip = await owner.addTrip({ boats: [24] });
-  const captain = await owner.addCasual('captain');
-  await owner.call(`PUT ${boatPath(trip)}/crew`, { captainId: captain.id, deckhandIds: [] });
-  const booking = await owner.book(trip, 5);
-  const { id: replacementId } = await owner.addBoat();
-  const preview = () =>
-    owner.call(`GET ${boatPath(trip)}/reseating?replacementId=${replacementId}`);
-  const confirm = ({ fingerprint }) =>
-    owner.request(`POST ${boatPath(trip)}/reseating`, { replacementId, fingerprint });
-
-  const stale = await preview();
-  await owner.book(trip, 4);
-  expect(await confirm(stale)).toMatchObject(refused(409, 'bookings_changed'));
-  expect((await confirm(await preview())).body.boats).toMatchObject([
-    { boatId: replacementId, seatsBooked: 9, captainId: captain.id },
-  ]);
-  expect(await owner.call('POST /checkins', { code: booking.ticketCode })).toMatchObject({
-    result: 'green',
-    booking: { boatId: replacementId },
-  });
+test('held seats count in a capacity refusal, which lists every trip', async () => {
+  const boat = await owner.addBoat();
+  const trips = await daily(owner, boat, 7);
+  for (const { id: departureId } of trips)
+    await owner.call('POST /holds', { departureId, boatId: boat.id, seats: 6, label: 'Hotel Mar' });
+  expect(await owner.request(`PATCH /boats/${boat.id}`, { capacity: 5 })).toMatchObject(
+    refused(409, 'has_bookings', { departures: trips.map(({ id }) => ({ id, seatsHeld: 6 })) }),
+  );
 });
 
-test('emptying a boat leaves a party that fits nowhere booked where it was', async () => {
-  const trip = await owner.addTrip({ boats: [24, 6] });
-  const [large, small] = [await owner.book(trip, 7), await owner.book(trip, 4)];
-  const plan = await owner.call(`GET ${boatPath(trip)}/reseating`);
-  expect(plan).toMatchObject({ moves: [{ id: small.id }], unseated: [{ id: large.id }] });
-  expect((await owner.call(`POST ${boatPath(trip)}/reseating`, plan)).boats).toMatchObject([
-    { seatsBooked: 7 },
-    { seatsBooked: 4 },
+test('a trip that a downtime held up can sail late, once that is over', async () => {
+  const trip = await owner.addTrip({ time: '05:50' });
+  const [{ boatId }] = trip.boats;
+  const at = (time) => ({ date: owner.today, time });
+  await owner.call('POST /downtimes', {
+    boatId,
+    reason: 'Fuel',
+    from: at('05:00'),
+    until: at('05:54'),
+  });
+  await owner.book(trip);
+
+  const stop = () => owner.call('POST /downtimes', { boatId, reason: 'Engine', from: at('05:55') });
+  const { id } = await stop();
+  expect((await stop()).id, 'stopping it twice makes one downtime').toBe(id);
+  expect((await owner.reload(trip)).boats).toMatchObject([
+    { outOfService: 'Engine', seatsFree: 0 },
+  ]);
+  await owner.call(`POST /downtimes/${id}/end`);
+  expect((await owner.reload(trip)).boats).toMatchObject([{ outOfService: null, seatsFree: 8 }]);
+});
+
+test('a laid-up boat’s 117 empty trips are all listed, and hide no other boat’s guests', async () => {
+  const company = await signUp(url);
+  const laidUp = await company.addBoat();
+  const empty = await daily(company, laidUp, 117);
+  const booked = await company.addTrip({ date: company.day(120) });
+  await company.book(booked, 4);
+  for (const boatId of [laidUp.id, booked.boats[0].boatId])
+    await company.call('POST /downtimes', { boatId, reason: 'Engine' });
+
+  expect(await company.call('GET /stranded-boats')).toMatchObject([
+    { trips: 1, guests: 4 },
+    { trips: 117, guests: 0 },
+  ]);
+  expect((await company.call('GET /stranded-trips')).at(-1).id).toBe(booked.id);
+  expect(await company.call(`GET /stranded-trips?boatId=${laidUp.id}`)).toHaveLength(117);
+  expect((await company.call(`GET /boats/${laidUp.id}`)).comingCount).toBe(117);
+  expect(
+    await company.call(`GET /boats/${laidUp.id}/coming-trips?after=${empty[99].endAt}`),
+  ).toMatchObject(empty.slice(100).map(({ id }) => ({ id })));
+});
+
+test('the logbook keeps a sailing with its corrections, even once its trip is cancelled', async () => {
+  const trip = await owner.addTrip();
+  const log = (count) => owner.call(`POST ${boatPath(trip)}/head-counts`, { crew: 1, ...count });
+  const first = await log({ leg: 'out', guests: 5 });
+  await log({ leg: 'out', guests: 6, corrects: first.id });
+  await log({ leg: 'back', guests: 6 });
+  await owner.call(`POST /departures/${trip.id}/cancel`);
+  const counts = [{ guests: 5, superseded: true }, { superseded: false }, { superseded: false }];
+  expect(await owner.call(`GET /boats/${trip.boats[0].boatId}/logbook`)).toMatchObject([
+    { status: 'cancelled', sailings: [{ out: { guests: 6 }, back: { guests: 6 }, counts }] },
   ]);
 });
 

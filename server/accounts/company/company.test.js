@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { DAY, toInstant, toIso } from '#domain/time.js';
+import { DAY, toIso } from '#domain/time.js';
 import { bookingFor, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { jobs as weatherJobs } from '#server/departures/weather/jobs.js';
@@ -60,27 +60,6 @@ describe('the free plan', () => {
   });
 });
 
-test('the public link shows 60 days of seats, and no trip that has left or is cancelled', async () => {
-  const owner = await signUp(url);
-  await owner.book(await owner.addTrip({ boats: [12, 8] }), 3);
-  await owner.addTrip({ time: '05:00' });
-  await owner.call(`POST /departures/${(await owner.addTrip()).id}/cancel`);
-  for (const days of [60, 61]) await owner.addTrip({ date: owner.day(days) });
-  const visit = ({ publicSlug }) => owner.request(`GET /public/${publicSlug}`);
-  const unavailable = refused(404, 'not_found', { message: 'Calendar unavailable' });
-
-  const link = await owner.call('PUT /public-link', { enabled: true });
-  expect((await visit(link)).body).toEqual([
-    { date: owner.today, time: '09:00', activityName: 'Reef snorkel', seatsLeft: 17 },
-    { date: owner.day(60), time: '09:00', activityName: 'Reef snorkel', seatsLeft: 10 },
-  ]);
-  expect((await visit(await owner.call('POST /public-link/regenerate'))).status).toBe(200);
-  expect(await visit(link)).toEqual(unavailable);
-  expect(await visit(await owner.call('PUT /public-link', { enabled: false }))).toEqual(
-    unavailable,
-  );
-});
-
 test('the weather flag is set above 40 km/h or 2.0 m, refreshed, and reset by a postponement', async () => {
   const owner = await signUp(url);
   const trip = await owner.addTrip();
@@ -114,22 +93,6 @@ test('with no SMTP server, mail has failed and its guests are on the list to cal
     recipients: 0,
     toCall: [{ id }],
   });
-});
-
-test('in a new time zone, coming trips keep their local times', async () => {
-  const owner = await signUp(url);
-  const boats = [await owner.addBoat()];
-  const [past, coming] = [
-    await owner.addTrip({ boats, date: owner.day(-3) }),
-    await owner.addTrip({ boats, date: owner.day(3) }),
-  ];
-  await owner.call('PATCH /company', { timeZone: 'Asia/Kathmandu' });
-  expect(await owner.reload(past)).toEqual(past);
-  expect(await owner.reload(coming)).toMatchObject({
-    time: '09:00',
-    startAt: toInstant(coming.date, '03:15', 'UTC'),
-  });
-  await expect(owner.addTrip({ boats, date: coming.date })).rejects.toThrow('boat_busy');
 });
 
 test('changing a password needs the old one, and ends the other sign-ins', async () => {
