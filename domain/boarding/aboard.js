@@ -1,6 +1,5 @@
 // What a manifest's parties come to: their status, their boats, and each boat's tally.
-import maxBy from 'lodash/maxBy.js';
-import sortBy from 'lodash/sortBy.js';
+import max from 'lodash/max.js';
 import sumBy from 'lodash/sumBy.js';
 import { holdsSeats } from '../bookings/seats.js';
 import { runsOn } from '../time.js';
@@ -128,43 +127,6 @@ export const stepsAshoreFor = (booking, changed, at) =>
     bookingId: booking.id,
     stillAboard: seats,
     // Two clocks never quite agree, and the step must come after the check-ins that it ends.
-    steppedAt: [at, lastCheckin(booking).checkedInAt].sort()[1],
+    steppedAt: max([at, lastCheckin(booking).checkedInAt]),
     boardingFrom: null,
   }));
-
-/**
- * A party with what follows from its active check-ins. Each check-in says how many of the party
- * are aboard in all, so the result is the same in any order and a ticket admitted twice counts once.
- */
-export function withCheckins(party, active) {
-  const checkins = sortBy(active, 'checkedInAt', 'id');
-  return {
-    ...party,
-    checkins,
-    checkedInAt: checkins[0]?.checkedInAt ?? null,
-    checkedInBy: checkins[0]?.memberId ?? null,
-    guestsAboard: maxBy(checkins, 'guests')?.guests ?? 0,
-  };
-}
-
-/** A recount replaces the count before it. `leg` is "out" or "back". */
-export const latestCount = (headCounts, boatId, leg) =>
-  maxBy(
-    headCounts.filter((headCount) => headCount.boatId === boatId && headCount.leg === leg),
-    'countedAt',
-  );
-
-/** What is wrong with a head count, given its boat and the count at cast-off, or null. */
-export function countProblem({ leg, guests, crew }, boat, castOff) {
-  if (leg === 'out' && guests > boat.capacity) {
-    const detail = `${guests} guests on ${boat.name}, which has ${boat.capacity} seats`;
-    return { kind: 'over_capacity', detail };
-  }
-  if (leg === 'back' && castOff && (guests !== castOff.guests || crew !== castOff.crew)) {
-    const detail =
-      `${boat.name} left with ${castOff.guests} guests and ${castOff.crew} crew, ` +
-      `and came back with ${guests} and ${crew}`;
-    return { kind: 'count_differs', detail };
-  }
-  return null;
-}

@@ -128,7 +128,7 @@ function guestsWhoSailed(checkins, { boatId, round }, trip) {
 }
 
 /** @returns {Manifest} */
-export function manifestFrom({ departure, bookings, checkins, stepsAshore, headCounts, ...rest }) {
+export function manifestFrom({ departure, bookings, checkins, stepsAshore, headCounts }) {
   const trip = readTrip({ departure, stepsAshore, headCounts });
   const byParty = groupBy(checkins, 'bookingId');
   const booked = new Set(bookings.map(({ id }) => id));
@@ -156,7 +156,6 @@ export function manifestFrom({ departure, bookings, checkins, stepsAshore, headC
   });
   const past = checkins.filter(({ id }) => !standing.has(id));
   return {
-    ...rest,
     departure: { ...departure, boats },
     ...lists,
     pastCheckins: sortBy(past, 'checkedInAt', 'id').map(({ stillAboard: _, ...each }) => each),
@@ -170,9 +169,6 @@ export const checkinsOf = (manifest) => [
   ...partiesOf(manifest).flatMap((party) => party.checkins),
   ...manifest.pastCheckins,
 ];
-
-/** A manifest worked out afresh, after its bookings, steps ashore or head counts have changed. */
-export const withLog = (manifest) => manifestFrom({ ...manifest, checkins: checkinsOf(manifest) });
 
 /** The parties that went on a sailing, each with as many `guestsAboard` as did. */
 export function sailingList(manifest, sailing) {

@@ -1,4 +1,5 @@
 // What a change of plan must ask of the boat's log, and tell it, before that change is written.
+import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import { stepsAshoreFor, whyNotChange } from '#domain/boarding/aboard.js';
 import { turnedBack } from '#domain/boarding/sailings.js';
@@ -99,7 +100,7 @@ export async function logTripsMoved(ctx, moves) {
     .filter(({ departure, date }) => date !== departure.date || hasTurnedBack(ctx, departure))
     .map(({ departure, date }) => ({
       departureId: departure.id,
-      boardingFrom: [now(), startOfDay(date, ctx.company.timeZone)].sort()[1],
+      boardingFrom: max([now(), startOfDay(date, ctx.company.timeZone)]),
     }));
   await logEveryoneOff(ctx, places);
 }

@@ -7,10 +7,11 @@ import { settleTrips } from './guards.js';
 import { getManifests } from './manifests/queries.js';
 import { tellOfOverdueBoats } from './sailings/jobs.js';
 
-// Each trip lasts an hour, cast off on time with 3 checked in, and has a boat named after its letter.
+// Each trip lasts an hour, and cast off on time with 3 checked in.
 const LOG_OF_0_1_0 = `
+  set time zone 'UTC';
   create temporary table trips as
-  select gen_random_uuid() as id, name, boat, now() - make_interval(mins => ago) as start_at, back
+  select gen_random_uuid() as id, name, boat, date_trunc('min', now()) - make_interval(mins => ago) as start_at, back
   from (values ('forgotten', 'A', 3000, false), ('counted', 'B', 2000, true),
     ('sailed again', 'C', 200, false), ('still out', 'C', 20, false)) t(name, boat, ago, back);
 
@@ -21,8 +22,9 @@ const LOG_OF_0_1_0 = `
     select distinct c.id, boat, 'other', 10, 1 from companies c, trips;
   insert into departures (id, company_id, activity_id, activity_name, meeting_point, start_at, end_at,
       date, time, end_date, end_time, closes_at)
-    select t.id, company_id, a.id, t.name, '', start_at, start_at + '1 hour', start_at, '09:00',
-      start_at, '10:00', start_at + '12 hours' from trips t, activities a;
+    select t.id, company_id, a.id, t.name, '', start_at, start_at + '1 hour',
+      start_at, to_char(start_at, 'HH24:MI'), start_at + '59 min', to_char(start_at + '1 hour', 'HH24:MI'),
+      date_trunc('day', start_at + '1 day 59 min') from trips t, activities a;
   create temporary table places as select b.company_id, t.id as departure_id, b.id as boat_id,
     start_at, back, m.id as member_id from trips t join boats b on b.name = t.boat, members m;
   insert into departure_boats (company_id, departure_id, boat_id, during, capacity)

@@ -1,9 +1,3 @@
-export const undoCheckinsOf = ({ db }, booking) =>
-  db.rows('update checkins set undone = true where departure_id = $1 and booking_id = $2', [
-    booking.departureId,
-    booking.id,
-  ]);
-
 export const insertCheckin = ({ db, company }, checkin, { result, reason }) =>
   db.rows(
     `insert into checkins (company_id, result, reason, id, departure_id, boat_id, booking_id,

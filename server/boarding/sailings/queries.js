@@ -1,4 +1,3 @@
-import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 import { manifestFrom } from '#domain/boarding/manifest.js';
@@ -40,17 +39,6 @@ export async function listLogbook(ctx, boatId, departureIds) {
       })),
     ),
   };
-}
-
-/** The latest that cast off `before` an instant, newest first, whatever became of their trips. */
-export async function listSailingsOfBoat(ctx, boatId, { before, limit }) {
-  const page = await ctx.db.rows(
-    `select id, departure_id from sailings where company_id = $1 and boat_id = $2 and cast_off_at < $3
-     order by cast_off_at desc limit $4`,
-    [ctx.company.id, boatId, before, limit],
-  );
-  const byId = keyBy((await listLogbook(ctx, boatId, tripIdsOf(page))).sailings, 'id');
-  return page.flatMap(({ id }) => byId[id] ?? []);
 }
 
 /** A boat's open sailings after which it has cast off again, each with that `next` cast-off. */
