@@ -3,10 +3,9 @@ import sumBy from 'lodash/sumBy.js';
 import { use } from 'react';
 import { tally } from '#domain/boarding/aboard.js';
 import { addDays, KEPT_DAYS, runsBetween, wallClock } from '#domain/time.js';
-import { shareCsv } from '@/platform/share';
 import * as departures from '@/services/departures';
 import { derived, InView, online, useRead, useWrites } from './behaviours';
-import { device, useSession, useWorkspace } from './device';
+import { useSession, useWorkspace } from './device';
 
 /** Reads the days that the device keeps anyway if they cover the range, or else `ranged`. */
 export function useKeptDays({ kept, days, ranged }, { from, to }) {
@@ -59,10 +58,3 @@ export const addSeries = online(departures.addSeries);
 export const editDeparture = online(departures.edit);
 export const postponeDeparture = online(departures.postpone);
 export const cancelDeparture = online(departures.cancel);
-
-export async function exportManifest({ id, date, time }) {
-  await shareCsv(
-    `manifest-${date}-${time.replace(':', '')}.csv`,
-    await device.send(departures.manifestCsv(id)),
-  );
-}

@@ -15,8 +15,6 @@ export const manifest = (departureId) =>
     overlay: overlayManifest,
   });
 
-export const manifestCsv = (id) => ({ call: `GET /departures/${id}/manifest.csv`, bytes: true });
-
 // No cached manifest belongs to a new departure, so none is refetched.
 export const add = (body) => change('POST /departures', body, 'new');
 export const addSeries = (body) => ({

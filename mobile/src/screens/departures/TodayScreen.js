@@ -4,6 +4,8 @@ import { hasLeft } from '#domain/boarding/sailings.js';
 import { isOpen } from '#domain/bookings/seats.js';
 import { formatDay } from '#domain/time.js';
 import { AddButton, Age, Awaiting, Button, Empty, Figures, Page } from '@/components';
+import { AtSeaNow } from '@/components/boarding/AtSeaNow';
+import { PickupsLink } from '@/components/boarding/PickupsLink';
 import { MyTrips } from '@/components/crew/MyTrips';
 import { InboxButton } from '@/components/messages/InboxButton';
 import { useActivities } from '@/hooks/activities';
@@ -79,6 +81,7 @@ export function TodayScreen({ navigation }) {
   );
   const header = (
     <>
+      <AtSeaNow />
       {trips.data && (
         <>
           <Age of={trips} />
@@ -102,6 +105,7 @@ export function TodayScreen({ navigation }) {
       <TripList
         groups={groupsOf(trips.data ?? [], today, now)}
         roster={rota?.roster}
+        footer={<PickupsLink date={today} />}
         {...{ header, empty }}
       />
     </Page>
