@@ -36,7 +36,7 @@ test('two offline devices book the last seats, and the loser is moved without re
 
   await second.tap('Choose another boat or trip');
   await second.tap('Save');
-  await expect(second.id('sync-banner')).toBeHidden();
+  await expect(second.id('connection-notice')).toBeHidden();
   await expect(first.id('party', 'Late Comer')).not.toContainText('No booking');
   expect((await owner.manifest(trip)).bookings).toMatchObject([
     { guestName: 'Early Bird', boatId: trip.boats[0].boatId },
@@ -82,7 +82,7 @@ test('two tabs share one queue', async ({ open, owner }) => {
   await two.page.goto(owner.url);
   await two.id('trip-card').click();
   await bookOffline(two, trip, 'Second Tab', 2);
-  await expect(one.id('sync-banner')).toContainText('2 changes waiting');
+  await expect(one.id('connection-notice')).toContainText('2 changes waiting');
 
   await one.context.setOffline(false);
   for (const tab of [one, two]) await expect(tab.id('party', 'Pending')).toHaveCount(0);

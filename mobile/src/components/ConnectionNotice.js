@@ -1,41 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { count } from '#domain/words.js';
-import { useSlowWrites, notSaved, useSync } from '@/hooks/sync';
-import { Callout } from './cards';
+import { notSaved, useSlowWrites, useSync } from '@/hooks/sync';
+import { Icon, Row, Text, Touch } from './basics';
+import { corner, outline, space, TARGET, tones } from './theme';
 
-function describe({ reachable, storageFailed, waiting, refused }, slow) {
+const HEIGHT = 28;
+
+function describe({ reachable, storageFailed, waiting, refused, failing, unreadable }, slow) {
   const queued = `${count(waiting.length, 'change')} waiting`;
-  if (storageFailed)
-    return {
-      tone: 'red',
-      title: 'This device cannot store its work',
-      detail: 'Free some space before you lose signal.',
-    };
-  if (refused.length) {
-    const title =
-      refused.length === 1 ? notSaved(refused[0].refusal) : `${refused.length} changes not saved`;
-    return { tone: 'red', title, detail: !reachable && `Offline · ${queued}` };
+  const stuck = refused.length + failing.length + unreadable.length;
+  if (storageFailed) return { tone: 'red', words: 'Storage is full. Free some space' };
+  if (stuck) {
+    const one = stuck === 1 && refused[0];
+    const words = one ? notSaved(one.refusal) : `${count(stuck, 'change')} not saved`;
+    return { tone: 'red', words: reachable ? words : `${words} · Offline` };
   }
-  if (!reachable)
-    return {
-      icon: 'cloud-offline',
-      title: waiting.length ? `Offline · ${queued}` : 'Offline · boarding still works',
-    };
-  return slow ? { tone: 'blue', icon: 'cloud-upload', title: `Sending · ${queued}` } : null;
+  if (!reachable) {
+    const words = `Offline · ${waiting.length ? queued : 'boarding still works'}`;
+    return { tone: 'amber', icon: 'cloud-offline', words };
+  }
+  return slow && { tone: 'blue', icon: 'cloud-upload', words: `Sending · ${queued}` };
 }
 
+/** One line, hidden when all is well, that leads to the waiting changes. */
 export function ConnectionNotice() {
   const navigation = useNavigation();
   const sync = useSync();
-  const banner = describe(sync, useSlowWrites(sync.waiting));
+  const notice = describe(sync, useSlowWrites(sync.waiting));
+  if (!notice) return null;
+
+  const { tone, icon = tones[tone].icon, words } = notice;
+  const colours = {
+    ...outline(tones[tone].ink, corner.control),
+    backgroundColor: tones[tone].fill,
+  };
   return (
-    banner && (
-      <Callout
-        {...banner}
-        testID="sync-banner"
-        role="status"
-        onPress={() => navigation.navigate('WaitingWrites')}
-      />
-    )
+    <Touch
+      testID="connection-notice"
+      aria-live="polite"
+      style={styles.target}
+      onPress={() => navigation.navigate('WaitingWrites')}
+    >
+      <Row style={[styles.line, colours]}>
+        <Icon name={icon} size={16} tone={tone} />
+        <Text kind="aside" tone={tone} style={styles.words}>
+          {words}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone={tone} />
+      </Row>
+    </Touch>
   );
 }
+
+const styles = StyleSheet.create({
+  // A thumb's worth of target reaches into the gaps above and below, and takes no room there.
+  target: { paddingVertical: (TARGET - HEIGHT) / 2, marginVertical: (HEIGHT - TARGET) / 2 },
+  line: { minHeight: HEIGHT, paddingHorizontal: space.tight },
+  words: { flex: 1 },
+});

@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
+import throttle from 'lodash/throttle.js';
 import { createContext, use, useEffect } from 'react';
 import { v4 as uuid } from 'uuid';
 import { create, useStore } from 'zustand';
 import { isOwner } from '#domain/crew/roster.js';
-import { toIso, wallClock } from '#domain/time.js';
+import { MINUTE, toIso, wallClock } from '#domain/time.js';
 import { createDevice } from '@/offline/device';
 import { placeFor } from '@/offline/server-places';
-import { keepAppOffline, onOtherTabWrite } from '@/platform/browser-shell';
+import { keepAppOffline, onNewRelease, onOtherTabWrite } from '@/platform/browser-shell';
 import { builtInServer } from '@/platform/server-address';
 import { tokenStore } from '@/platform/token-store';
 import { onWakeUp } from '@/platform/wake-ups';
@@ -26,6 +27,11 @@ export const startAt = async (address) =>
 const useClock = create(() => ({ now: device.now() }));
 const tick = () => useClock.setState({ now: device.now() });
 
+export const useRelease = create(() => ({ isNewStored: false }));
+
+// An upgrade shows as a server that answers again, but so does every gap in a weak signal.
+const lookForRelease = throttle(keepAppOffline, MINUTE);
+
 /** Starts the device, for the root of the app. Gives `{ started, identity, workspace }`. */
 export function useDevice() {
   useEffect(() => {
@@ -34,9 +40,15 @@ export function useDevice() {
     const endings = [
       () => clearInterval(ticking),
       onOtherTabWrite(device.noticeOtherTab),
+      onNewRelease(() => useRelease.setState({ isNewStored: true })),
+      device.connection.state.subscribe(
+        (now, before) => now.reachable && !before.reachable && lookForRelease(),
+      ),
+      lookForRelease.cancel,
       onWakeUp(() => {
         tick();
-        device.state.getState().workspace?.catchUp();
+        lookForRelease();
+        device.wakeUp();
       }),
       device.close,
     ];

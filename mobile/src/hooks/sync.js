@@ -8,15 +8,17 @@ export const useReachable = () => useStore(device.connection.state, (state) => s
 
 /** The one state behind the connection notice and the screen of waiting changes. */
 export function useSync() {
-  const { queue, cache, catchUp } = useWorkspace();
+  const { queue, catchUp } = useWorkspace();
   const { company } = useSession();
   const writes = useWrites();
-  const queueFailed = useStore(queue.state, (state) => state.storageFailed);
-  const cacheFailed = useStore(cache.state, (state) => state.unstored.length > 0);
+  const failingIds = useStore(queue.state, (state) => state.failing);
+  const waiting = writes.filter((write) => write.state === 'waiting');
   return {
     reachable: useReachable(),
-    storageFailed: queueFailed || cacheFailed,
-    waiting: writes.filter((write) => write.state === 'waiting'),
+    storageFailed: useStore(queue.state, (state) => state.storageFailed),
+    unreadable: useStore(queue.state, (state) => state.unreadable),
+    waiting,
+    failing: waiting.filter(({ id }) => failingIds.includes(id)),
     refused: writes.filter((write) => write.state === 'refused'),
     describe: (write) => writeKinds.described(write, company),
     syncNow: catchUp,
@@ -25,11 +27,24 @@ export function useSync() {
   };
 }
 
+/** Why the queue's last try failed. */
+export const useQueueDelay = () => useStore(useWorkspace().queue.state, (state) => state.delay);
+
+/** What became of the work of sign-ins that have ended on this device. */
+export function useEndedSessions() {
+  const { endedSessions, expired } = useStore(device.state);
+  const { sessions } = useStore(endedSessions.state);
+  return { sessions, expired, dismiss: endedSessions.dismiss };
+}
+
 const CAUSES = {
+  at_sea: 'boat at sea',
   boat_full: 'boat full',
   boat_out_of_service: 'boat out of service',
   departure_closed: 'trip closed',
+  guests_aboard: 'guests aboard',
   plan_limit: 'plan limit',
+  server_restored: 'server restored',
 };
 
 export const notSaved = ({ code }) => (CAUSES[code] ? `Not saved — ${CAUSES[code]}` : 'Not saved');

@@ -36,6 +36,7 @@ export function createDevice(dependencies) {
   }));
   const ended = () => state.getState().endedSessions;
   let token = null;
+  let keychainFailed = false;
 
   // What is stored this way can be learnt again, so a failure to read or store it stops nothing.
   const recall = (key) => setup.storage.getItem(key).then(JSON.parse).catch(reportError);
@@ -72,18 +73,22 @@ export function createDevice(dependencies) {
       member: identity.member,
       onAnswer: learnIdentity,
     });
+    state.getState().workspace?.close();
     token = newToken;
     state.setState({ identity, workspace, expired: false });
   }
 
-  function closeWorkspace(more) {
+  function closeWorkspace() {
     token = null;
     state.getState().workspace?.close();
-    state.setState({ identity: null, workspace: null, ...more });
+    state.setState({ identity: null, workspace: null, expired: false });
   }
 
   const forgetSignIn = ({ storage, tokenStore } = setup) =>
-    Promise.all([tokenStore.removeItem('token').catch(reportError), storage.removeItem('identity')]);
+    Promise.all([
+      tokenStore.removeItem('token').catch(reportError),
+      storage.removeItem('identity'),
+    ]);
 
   const wipeCache = ({ storage } = setup) =>
     Promise.all([cacheStorage(storage).clear(), storage.removeItem('cacheKeptFor')]);
@@ -100,14 +105,16 @@ export function createDevice(dependencies) {
   async function turnedAway(place = setup) {
     const { identity } = state.getState();
     const signIn = [identity, token];
-    closeWorkspace({ expired: true });
+    closeWorkspace();
     const session = await ended().add(...signIn);
     await forgetSignIn();
     const { outcome, restoredAt } = (await ended().tryToFinish(session)) ?? {};
+    if (token) return;
+    state.setState({ expired: !outcome || outcome === 'signed_out' });
     // If a restore ended the sign-in, this cache may hold the only copy of the bookings that it lost.
     if (outcome === 'signed_out' && restoredAt > (identity.server?.restoredAt ?? ''))
       await note('cacheKeptFor', identity.member.id);
-    else if (!token) await wipeCache(place);
+    else await wipeCache(place);
   }
 
   function close() {
@@ -126,12 +133,13 @@ export function createDevice(dependencies) {
       sendAs: senderTo(setup),
       isSignedIn: ({ id }) => state.getState().identity?.member.id === id,
     });
-    state.setState({ serverUrl: setup.serverUrl, endedSessions, expired: false });
+    state.setState({ serverUrl: setup.serverUrl, endedSessions });
 
     const [stored, identity, offset, readAt, cacheKeptFor] = await Promise.all([
       setup.tokenStore.getItem('token').catch(reportError),
       ...['identity', 'clockOffset', 'clockReadAt', 'cacheKeptFor'].map(recall),
     ]);
+    keychainFailed = stored === undefined;
     serverClock.state.setState({ offset: Number(offset) || 0, readAt: readAt ?? 0 });
     if (stored && identity) await open(identity, stored).catch(reportError);
     else if (!identity && !cacheKeptFor) await wipeCache().catch(reportError);
@@ -163,10 +171,13 @@ export function createDevice(dependencies) {
 
     /** For an account that is deleted, whose unsent work can never go out. */
     async erase(identity) {
-      closeWorkspace({ expired: false });
+      closeWorkspace();
       await Promise.all([forgetSignIn(), wipeCache()]);
       await ended().dismiss(identity);
     },
+
+    /** A keychain that was locked at the start may be open by now. */
+    wakeUp: () => (keychainFailed && !token ? start() : state.getState().workspace?.catchUp()),
 
     noticeOtherTab: (key) =>
       key === 'token' ? start() : state.getState().workspace?.noticeOtherTab(key),

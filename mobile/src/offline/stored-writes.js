@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import sortBy from 'lodash/sortBy.js';
 import { createStore } from 'zustand/vanilla';
 import { reportError } from '@/platform/report-error';
@@ -87,7 +88,8 @@ export function createStoredWrites({ storage, makeRoom, sequence, writeKinds }) 
         }
         await Promise.all(remove.map(storage.remove));
         for (const id of remove) inOrder.delete(id);
-        show({ unreadable: state.getState().unreadable.filter((id) => !remove.includes(id)) });
+        const { unreadable } = state.getState();
+        show(unreadable.length > 0 && { unreadable: difference(unreadable, remove) });
       }),
   };
 }

@@ -2,7 +2,7 @@
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
 import { MOST_BOOKINGS_CHECKED } from '#domain/sync/limits.js';
-import * as book from '@/writes/book';
+import { bookAgain } from '@/writes/book';
 import { upgradeManifest } from '@/writes/manifest-upgrade';
 import { alwaysCached } from './always-cached';
 import * as departures from './departures';
@@ -24,7 +24,7 @@ async function findLost(answers, send) {
   return lost
     .map((id) => listed.get(id))
     .filter(([booking]) => booking.status === 'confirmed')
-    .map(([booking, departure]) => ({ id: booking.id, ...book.bookAgain(booking, departure) }));
+    .map(([booking, departure]) => ({ id: booking.id, ...bookAgain(booking, departure) }));
 }
 
 export const cachePolicy = {

@@ -1,0 +1,2 @@
+// A web app's server is the one that it came from.
+export const withServerChoice = (routes) => routes;
