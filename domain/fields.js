@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cleanCode, withoutInvisibles } from './codes.js';
-import { daysBetween, isTimeZone, toIso } from './time.js';
+import { daysBetween, toIso } from './time.js';
 
 export const LIMITS = {
   name: 120,
@@ -65,10 +65,6 @@ export const newPassword = z
   .max(200, 'Use at most 200 characters');
 
 export const code = requiredText('Enter the code', 64).overwrite(cleanCode);
-
-export const timeZone = requiredText('Choose a time zone', 64)
-  .refine(isTimeZone, 'Choose a time zone from the list')
-  .meta({ example: 'Europe/Lisbon' });
 
 export const date = z.iso
   .date('Enter a date as YYYY-MM-DD')

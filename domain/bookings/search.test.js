@@ -11,6 +11,20 @@ test.each([
   ['ΝΙΚΟΣ', { guestName: 'Νίκος' }],
   ['李', { guestName: '李明' }],
   ['07700 900123', { guestName: 'A', guestPhone: '+44 7700-900123' }],
+  ['+44 7700 900456', { guestName: 'A', guestPhone: '07700 900456' }],
+  ['447700900456', { guestName: 'A', guestPhone: '07700 900456' }],
+  ['0044 (0)7700 900456', { guestName: 'A', guestPhone: '7700900456' }],
+  ['+447700', { guestName: 'A', guestPhone: '+44 (0)7700 900456' }],
+  ['+960 777 1234', { guestName: 'A', guestPhone: '777-1234' }],
+  ['+1 (202) 555-0100', { guestName: 'A', guestPhone: '202.555.0100' }],
+  ['0501234567', { guestName: 'A', guestPhone: '+٩٧١ ٥٠ ١٢٣ ٤٥٦٧' }],
+  ['۰۵۰۱۲۳', { guestName: 'A', guestPhone: '050 123 4567' }],
+  ['09012345678', { guestName: 'A', guestPhone: '０９０－１２３４－５６７８' }],
+  ['98765', { guestName: 'A', guestPhone: '९८७६५ ४३२१०' }],
+  ['محمد', { guestName: 'مُحَمَّد' }],
+  ['احمد', { guestName: 'أَحْمَد' }],
+  ['שרה', { guestName: 'שָׂרָה' }],
+  ['gyg7kx', { guestName: 'A', reference: 'GYG-7KX' }],
   ['ANA@example', { guestName: 'B', guestEmail: 'ana@example.com' }],
   ['@hotel-azul', { guestName: 'B', guestEmail: 'desk@hotel-azul.example' }],
   ['\u202a+44 7700 900123\u202c', { guestName: 'A', guestPhone: '+447700900123' }],
@@ -24,6 +38,7 @@ test.each([
 test.each([
   ['mai', { guestName: 'Bo Lind', guestEmail: 'bo@gmail.com' }],
   ['bo@example.com', { guestName: 'Bo Lind', guestEmail: 'bo@example.org' }],
+  ['+44 7700 900456', { guestName: 'A', guestPhone: '01700 900456' }],
   ['li', { guestName: 'Olivia Williams' }],
 ])('%s does not find %j', (typed, booking) => {
   expect(bookingMatcher(typed)(booking)).toBe(false);

@@ -26,6 +26,11 @@ const PATHS = {
     'POST /split-bookings',
     { ...bookingFor(trip), parts: trip.boats.map(({ boatId }) => ({ boatId, partySize: 6 })) },
   ],
+  hold: (_owner, trip) => ['POST /holds', { ...bookingFor(trip), seats: 6, label: 'Hotel' }],
+  async draw(owner, trip) {
+    const { id } = await owner.call('POST /holds', { ...bookingFor(trip), seats: 3, label: 'Inn' });
+    return ['POST /bookings', bookingFor(trip, 6, { holdId: id })];
+  },
   enlarge: async (owner, trip) => [
     `PATCH /bookings/${(await owner.book(trip, 1)).id}`,
     { partySize: 7 },
@@ -74,6 +79,23 @@ async function race({ owner, other }, path) {
   return { trip, outcome, replies };
 }
 
+/** Eight holds and eight bookings of a seat each. Either kind alone would fit the boat of ten. */
+async function holdsAgainstBookings({ owner, other }) {
+  const trip = await owner.addTrip();
+  const one = bookingFor(trip, 1, { seats: 1, label: 'Phone', forDevice: true });
+  const replies = await Promise.all(
+    times(16, (n) =>
+      n % 2 ? other.request('POST /bookings', one) : owner.request('POST /holds', one),
+    ),
+  );
+  return { trip, holds: replies.map(({ body }) => body).filter((body) => body.seatsLeft) };
+}
+
+async function seatsTaken(owner, trip) {
+  const { seatsBooked, seatsHeld } = await owner.reload(trip);
+  return seatsBooked + seatsHeld;
+}
+
 describe('with the guard', async () => {
   const servers = await twoServers();
   const { owner, other, sql } = servers;
@@ -99,6 +121,18 @@ describe('with the guard', async () => {
       times(8, (n) => [owner, other][n % 2].request('POST /bookings', booking)),
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([...Array(7).fill(200), 201]);
+  });
+
+  test('holds and bookings that race fill a boat exactly, and each hold is then good', async () => {
+    const { trip, holds } = await holdsAgainstBookings(servers);
+    expect(await seatsTaken(owner, trip)).toBe(10);
+    await Promise.all(
+      holds.flatMap(({ id }) => [
+        owner.book(trip, 1, { holdId: id }),
+        other.request('POST /bookings', bookingFor(trip, 1)),
+      ]),
+    );
+    expect(await owner.reload(trip)).toMatchObject({ seatsBooked: 10, seatsHeld: 0 });
   });
 
   test('opposite moves do not deadlock', async () => {
@@ -136,9 +170,12 @@ describe('with the guard', async () => {
 test('control: without the guard, the same races oversell', async () => {
   const servers = await twoServers();
   await servers.sql('alter table departure_boats drop constraint seats_within_capacity');
+  expect(await seatsTaken(servers.owner, (await holdsAgainstBookings(servers)).trip)).toBe(16);
   for (const path of [
     'book',
     'split',
+    'hold',
+    'draw',
     'enlarge',
     'move',
     'restore',
@@ -147,6 +184,6 @@ test('control: without the guard, the same races oversell', async () => {
   ]) {
     const { trip } = await race(servers, path);
     const [boat] = (await servers.owner.reload(trip)).boats;
-    expect(boat.seatsBooked, path).toBeGreaterThan(boat.capacity);
+    expect(boat.seatsBooked + boat.seatsHeld, path).toBeGreaterThan(boat.capacity);
   }
 });

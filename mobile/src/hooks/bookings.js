@@ -133,6 +133,9 @@ export const viewBooking = (departureId, id) =>
     .view(departures.manifest(departureId))
     ?.bookings.find((booking) => booking.id === id);
 
+// What each walk-up took from this device's holds, so that Undo can show those seats again at once.
+const drawnByWalkUp = new Map();
+
 /**
  * Books an unnamed party without waiting for the server. Gives it as the manifest shows it, or null
  * if the person thought better of adding it to a private trip.
@@ -148,14 +151,18 @@ export async function bookWalkUp(departure, boatId, partySize) {
 
   const own = ownHolds(boatOn(departure, boatId), thisDevice().deviceId);
   const draws = own.length ? drawOnHolds(own, own[0], partySize) : [];
-  return {
-    ...viewBooking(departure.id, draft.args.parts[0].id),
-    drawn: draws.map((draw, index) => ({ hold: own[index], seats: draw.seats })),
-  };
+  const [{ id }] = draft.args.parts;
+  drawnByWalkUp.set(
+    id,
+    draws.map((draw, index) => ({ hold: own[index], seats: draw.seats })),
+  );
+  return viewBooking(departure.id, id);
 }
 
 export function undoWalkUp(party) {
   const { queue } = workspace();
   const refused = refusedWriteOf(queue.state.getState().writes, party.id);
-  return refused ? queue.remove(refused.id) : queue.add(bookings.withdraw(party));
+  return refused
+    ? queue.remove(refused.id)
+    : queue.add(bookings.withdraw(party, drawnByWalkUp.get(party.id)));
 }

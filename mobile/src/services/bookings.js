@@ -47,7 +47,7 @@ export const setNoShow = (booking, noShow) => ({ kind: 'noShow', args: { booking
 
 export const releaseSeats = (booking) => ({ kind: 'releaseSeats', args: { booking } });
 
-export const withdraw = ({ drawn = [], ...booking }) => ({
+export const withdraw = (booking, drawn = []) => ({
   kind: 'withdrawBooking',
   args: { booking: pick(booking, 'id', 'departureId', 'partySize'), drawn },
 });

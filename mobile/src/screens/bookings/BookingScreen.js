@@ -1,9 +1,12 @@
+import sumBy from 'lodash/sumBy.js';
+import { filledDetails } from '#domain/bookings/details.js';
 import { boatOn, holdsSeats } from '#domain/bookings/seats.js';
 import { count, tripName } from '#domain/words.js';
 import {
   Age,
   Button,
   CallButton,
+  Callout,
   Card,
   FactRow,
   Headline,
@@ -12,81 +15,102 @@ import {
   Row,
   Section,
 } from '@/components';
-import { editBooking } from '@/hooks/bookings';
-import { useSession } from '@/hooks/device';
-import { bookingScreen } from '@/components/departures/with-manifest';
-import { AboardControls } from '@/components/boarding/AboardControls';
-import {
-  CheckInButton,
-  NoShowButtons,
-  RebookButton,
-  useAwaited,
-} from '@/components/boarding/PartyActions';
-import { History } from './History';
+import { BoardingControls } from '@/components/boarding/BoardingControls';
 import { PartyBadges } from '@/components/boarding/PartyBadges';
+import { whoIsAboard } from '@/hooks/booking-checks';
+import { editBookings, isOnServer, useOtherParts } from '@/hooks/bookings';
+import { useSession } from '@/hooks/device';
+import { ask } from '@/hooks/feedback';
+import { bookingScreen } from './booking-screen';
+import { History } from './History';
 import { TicketCard } from './TicketCard';
 
-function OwnerActions({ booking, open }) {
+const cancelling = (parts) => parts.map((booking) => ({ booking, edits: { status: 'cancelled' } }));
+
+function CancelButton({ booking, otherParts }) {
   const { mailReady } = useSession().server;
+  const party = [booking, ...otherParts.filter(holdsSeats)];
   const told =
     booking.guestEmail && mailReady
       ? 'The guest gets an email.'
       : 'No email is sent, so tell the guest yourself.';
-  return (
-    <Row wrap>
-      <Button grow label="Edit" onPress={() => open('EditBooking')} />
-      <Button
-        grow
-        label={holdsSeats(booking) ? 'Move' : 'Restore'}
-        onPress={() => open('MoveBooking')}
-      />
-      {holdsSeats(booking) && (
-        <Button
-          grow
-          kind="danger"
-          label="Cancel booking"
-          confirm={{
-            title: `Cancel ${booking.guestName}’s booking?`,
-            body: `This frees ${count(booking.partySize, 'seat')}. ${told}`,
-          }}
-          onPress={() => editBooking(booking, { status: 'cancelled' })}
-        />
-      )}
-    </Row>
-  );
+  const question =
+    party.length === 1
+      ? { body: `This frees ${count(booking.partySize, 'seat')}. ${told}`, yes: 'Cancel booking' }
+      : {
+          body: `This part is ${booking.partySize} of a party of ${sumBy(party, 'partySize')}. ${told}`,
+          yes: 'Cancel the whole party',
+          or: 'Cancel only this part',
+        };
+
+  async function cancel() {
+    const aboard = whoIsAboard(cancelling([booking]));
+    if (aboard?.code === 'at_sea') throw new Error(aboard.message);
+    const title = `Cancel ${booking.guestName}’s booking?`;
+    const answer = await ask({ title, danger: true, ...question });
+    if (answer) await editBookings(cancelling(answer === 'or' ? [booking] : party));
+  }
+  return <Button grow kind="danger" label="Cancel booking" onPress={cancel} />;
 }
 
-function Booking({ booking, departure, loaded, params, navigation }) {
-  const { owner } = useSession();
-  const awaited = useAwaited(booking, departure);
+function Booking({ booking, departure, manifest, loaded, navigation }) {
+  const { owner, company } = useSession();
+  const otherParts = useOtherParts(booking, manifest);
+  const open = (screen, { id, departureId } = booking) =>
+    navigation.navigate(screen, { id, departureId });
+  const calledOff = holdsSeats(booking) && departure.status === 'cancelled';
   return (
     <Page
       title="Booking"
-      subtitle={tripName(departure)}
+      subtitle={tripName(departure, company)}
       actions={<CallButton name={booking.guestName} phone={booking.guestPhone} />}
     >
       <Age of={loaded} />
       <Card>
         <Headline over={count(booking.partySize, 'guest')} name={booking.guestName}>
-          <PartyBadges party={booking} />
+          <PartyBadges party={booking} departure={departure} />
         </Headline>
         <FactRow label="Boat">{boatOn(departure, booking.boatId)?.name}</FactRow>
-        <FactRow label="Phone">{booking.guestPhone}</FactRow>
-        <FactRow label="Email">{booking.guestEmail}</FactRow>
-        <FactRow label="Notes">{booking.notes}</FactRow>
-        {booking.guestsAboard > 0 && <AboardControls party={booking} />}
-        {booking.refusal && <RebookButton party={booking} />}
-        {awaited && (
-          <Row wrap>
-            <CheckInButton party={booking} />
-            <NoShowButtons party={booking} />
-          </Row>
-        )}
+        {filledDetails(booking).map(([label, text]) => (
+          <FactRow key={label} label={label}>
+            {text}
+          </FactRow>
+        ))}
+        <BoardingControls party={booking} departure={departure} />
       </Card>
-      {owner && !booking.refusal && (
-        <OwnerActions booking={booking} open={(screen) => navigation.navigate(screen, params)} />
+      {calledOff && (
+        <Callout
+          tone="red"
+          title="This trip is cancelled"
+          detail="The ticket works again once the party is moved to another trip."
+        />
       )}
-      {booking.ticketCode && holdsSeats(booking) && (
+      {owner && !booking.refusal && (
+        <Row wrap>
+          <Button grow label="Edit" onPress={() => open('EditBooking')} />
+          <Button
+            grow
+            label={holdsSeats(booking) ? 'Move' : 'Restore'}
+            onPress={() => open('MoveBooking')}
+          />
+          {holdsSeats(booking) && <CancelButton booking={booking} otherParts={otherParts} />}
+        </Row>
+      )}
+      {otherParts.length > 0 && (
+        <Section title="The rest of the party">
+          {otherParts.map((part) => (
+            <LinkRow
+              key={part.id}
+              testID="other-part"
+              icon="people-outline"
+              label={`${count(part.partySize, 'guest')} on ${part.boatName ?? 'another boat'}`}
+              detail={part.status === 'cancelled' ? 'Cancelled' : tripName(part.departure, company)}
+              onPress={() => open('Booking', part)}
+            />
+          ))}
+        </Section>
+      )}
+      {booking.ticketCode && holdsSeats(booking) && !calledOff && (
         <Section title="Ticket">
           <TicketCard booking={booking} departure={departure} />
         </Section>
@@ -94,10 +118,10 @@ function Booking({ booking, departure, loaded, params, navigation }) {
       <LinkRow
         icon="boat-outline"
         label="Open the manifest"
-        detail={tripName(departure)}
+        detail={tripName(departure, company)}
         onPress={() => navigation.popTo('Departure', { id: departure.id, tab: 'manifest' })}
       />
-      {booking.ticketCode && (
+      {isOnServer(booking) && (
         <Section title="History">
           <History booking={booking} />
         </Section>

@@ -1,30 +1,66 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { party } from '#domain/bookings/schemas.js';
-import { holdsSeats } from '#domain/bookings/seats.js';
+import { boatOn, holdsSeats, seatsLeft } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { FormPage } from '@/components';
-import { requireSeats, useBookingWrite } from '@/hooks/bookings';
+import { requireSeats, seatsWanted } from '@/hooks/booking-checks';
+import { editBookings } from '@/hooks/bookings';
+import { useSession } from '@/hooks/device';
 import { useSchemaForm } from '@/hooks/form';
-import { bookingScreen } from '@/components/departures/with-manifest';
+import { bookingScreen } from './booking-screen';
 import { PartyFields, partyValues, toastSaveState } from './party-fields';
+import { HeldSeatsNotice, SeatPicker } from './SeatPicker';
+
+const ONLY_BOAT_FULL = 'Boat full — move the party to another trip first';
 
 function EditBooking({ booking, departure, navigation }) {
-  const write = useBookingWrite();
+  const { company } = useSession();
+  const [chosenBoatId, setBoatId] = useState();
+  const boat = boatOn(departure, chosenBoatId) ?? boatOn(departure, booking.boatId);
+  const seated = holdsSeats(booking);
+  const hasChoice = seated && departure.boats.length > 1;
+
   const form = useSchemaForm({
     schema: party,
     values: partyValues(booking),
-    onDiscard: write.discard,
+    dependsOn: `${chosenBoatId} ${seatsLeft(departure)}`,
     async save(_values, changed) {
-      if (changed.partySize && holdsSeats(booking))
-        requireSeats(departure, booking.boatId, changed.partySize - booking.partySize);
-      if (Object.keys(changed).length) toastSaveState(await write.edit(booking, changed));
+      const moves = seated && boat.boatId !== booking.boatId;
+      const edits = { ...changed, ...(moves && { boatId: boat.boatId }) };
+      const wanted = seatsWanted(booking, edits);
+      if (wanted.partySize > 0)
+        requireSeats(departure, wanted, hasChoice ? undefined : ONLY_BOAT_FULL);
+      if (Object.keys(edits).length) {
+        const state = await editBookings([{ booking, edits }]);
+        if (!state) return;
+        toastSaveState(state);
+      }
       navigation.goBack();
     },
   });
+  const partySize = Number(useWatch({ control: form.control, name: 'partySize' })) || 1;
+
   return (
-    <FormPage form={form} title="Edit booking" subtitle={tripName(departure)}>
-      <PartyFields form={form} />
+    <FormPage form={form} title="Edit booking" subtitle={tripName(departure, company)}>
+      <PartyFields form={form}>
+        {hasChoice && (
+          <SeatPicker
+            {...{ departure, partySize }}
+            ownBoatId={booking.boatId}
+            value={boat.boatId}
+            onChange={({ boatId }) => setBoatId(boatId)}
+          />
+        )}
+        {seated && (
+          <HeldSeatsNotice
+            boats={[boat]}
+            wanted={seatsWanted(booking, { partySize, boatId: boat.boatId })}
+          />
+        )}
+      </PartyFields>
     </FormPage>
   );
 }
 
-export const EditBookingScreen = bookingScreen('Edit booking', EditBooking);
+export const EditBookingScreen = bookingScreen('Edit booking', EditBooking, { keepsTyping: true });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { MOST_FOUND } from '#domain/bookings/search.js';
 import { Awaiting, Empty, Fact, Page, Rows, SearchBox } from '@/components';
 import { useCachedGuests } from '@/hooks/boarding';
 import { useGuestSearch } from '@/hooks/bookings';
@@ -19,7 +20,7 @@ export function GuestSearchScreen({ navigation }) {
     <Empty
       icon="search"
       title={typed.trim() ? 'No guest matches' : 'Find a booking'}
-      detail="Type part of a name, phone or email, or a ticket code."
+      detail="Type part of a name, phone, email, reference, source, pickup or note, or a ticket code."
     />
   );
   if (asking && !search.data) empty = <Awaiting of={search} />;
@@ -37,8 +38,14 @@ export function GuestSearchScreen({ navigation }) {
         header={
           !reachable && (
             <Fact tone="amber">
-              With no signal, only today’s and tomorrow’s trips are searched.
+              With no signal, only the trips saved on this device are searched.
             </Fact>
+          )
+        }
+        footer={
+          asking &&
+          search.data?.length === MOST_FOUND && (
+            <Fact>{`These are the latest ${MOST_FOUND} that match. Type more to find older ones.`}</Fact>
           )
         }
         empty={empty}

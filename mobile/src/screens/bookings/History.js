@@ -1,22 +1,16 @@
+import { DETAILS, detailText } from '#domain/bookings/details.js';
 import { formatInstant } from '#domain/time.js';
 import { Card, Loaded, Stack, Text } from '@/components';
 import { useHistory } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
 
-const FIELDS = {
-  guestName: 'Name',
-  guestEmail: 'Email',
-  guestPhone: 'Phone',
-  partySize: 'Party size',
-  notes: 'Notes',
-  boatId: 'Boat',
-  departureId: 'Departure',
-};
+const LABELS = { partySize: 'Party size', boatId: 'Boat', departureId: 'Departure' };
 
 function describe([field, { from, to }]) {
   if (field === 'status') return to === 'cancelled' ? 'Cancelled' : 'Restored';
   if (field === 'noShow') return to ? 'Marked as a no-show' : 'Expected again';
-  return `${FIELDS[field]}: ${from || 'none'} → ${to || 'none'}`;
+  const label = LABELS[field] ?? DETAILS[field].label;
+  return `${label}: ${detailText(from) || 'none'} → ${detailText(to) || 'none'}`;
 }
 
 export function History({ booking }) {

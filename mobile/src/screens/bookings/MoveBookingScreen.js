@@ -1,71 +1,115 @@
+import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
-import { boatOn, holdsSeats, suggestBoat } from '#domain/bookings/seats.js';
+import { boatOn, freeSeats, holdsSeats, suggestBoat } from '#domain/bookings/seats.js';
+import { pack } from '#domain/fleet/packing/pack.js';
 import { count } from '#domain/words.js';
-import { Button, Empty, Loaded, Page } from '@/components';
-import { requireSeats, useBookingWrite } from '@/hooks/bookings';
+import { Awaiting, Button, Fact, Option, Page } from '@/components';
+import { askIfPrivate, requireSeats, seatsWanted } from '@/hooks/booking-checks';
+import { editBookings, useOtherParts } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
-import { departureScreen } from '@/components/departures/with-manifest';
+import { bookingScreen } from './booking-screen';
 import { toastSaveState } from './party-fields';
-import { SeatPicker, TripPicker } from './seat-pickers';
+import { HeldSeatsNotice, SeatPicker } from './SeatPicker';
+import { TripPicker, useTripChoice } from './TripPicker';
+
+/** Gives each part of a party as `{ booking, boat }`, with no boat for one that does not fit. */
+function placeParts(parts, departure) {
+  const parties = parts.map((booking) => ({ booking, size: booking.partySize, at: 0 }));
+  const seating = pack(
+    parties,
+    departure.boats.map((boat) => ({ boat, free: freeSeats(boat), at: 0 })),
+  );
+  return parties.map((party) => ({ booking: party.booking, boat: seating.get(party)?.boat }));
+}
+
+const Placement = ({ places }) =>
+  places.every(({ boat }) => boat) ? (
+    <Fact icon="boat-outline">
+      {places.map(({ booking, boat }) => `${booking.partySize} on ${boat.name}`).join(', ')}
+    </Fact>
+  ) : (
+    <Fact tone="red">This trip’s boats have no room for every part. Choose another trip.</Fact>
+  );
 
 /** Also restores a cancelled booking, since its old seats may have gone. */
-function Move({ booking, from, navigation }) {
+function MoveBooking({ booking: latest, departure: from, manifest, navigation }) {
+  // As they were on opening, because a queued change shows in them before the server has answered.
+  const [booking] = useState(latest);
   const { id, partySize } = booking;
-  const [departureId, setDepartureId] = useState(from.id);
-  const [chosenBoatId, setBoatId] = useState();
-  const target = useManifest(departureId);
-  const write = useBookingWrite();
+  const seated = holdsSeats(booking);
+  const verb = seated ? 'Move' : 'Restore';
 
-  const verb = holdsSeats(booking) ? 'Move' : 'Restore';
+  const trip = useTripChoice(from);
+  const { departureId } = trip;
+  const target = useManifest(departureId);
   const departure = target.data?.departure;
-  const ownBoatId = holdsSeats(booking) && departureId === from.id ? booking.boatId : undefined;
+
+  const [together, setTogether] = useState(true);
+  const companions = useOtherParts(booking, manifest).filter(
+    (part) => part.status === booking.status && !(seated && part.departureId === departureId),
+  );
+  const staysOnTrip = seated && departureId === booking.departureId;
+  const party = staysOnTrip ? [booking] : [booking, ...companions];
+  const wholeParty = together && party.length > 1;
+
+  const [chosen, setChosen] = useState();
+  const ownBoatId = staysOnTrip ? booking.boatId : undefined;
   const others = departure?.boats.filter(({ boatId }) => boatId !== ownBoatId) ?? [];
-  const boatId = ((departure && boatOn(departure, chosenBoatId)) ?? suggestBoat(others, partySize))
-    ?.boatId;
+  const boat =
+    departure && chosen?.departureId === departureId
+      ? boatOn(departure, chosen.boatId)
+      : suggestBoat(others, partySize);
+  const places = departure && wholeParty ? placeParts(party, departure) : [{ booking, boat }];
 
   async function save() {
-    requireSeats(departure, boatId, partySize);
-    const edits = { departureId, boatId, ...(!holdsSeats(booking) && { status: 'confirmed' }) };
-    toastSaveState(await write.edit(booking, edits));
+    const changes = places.map((place) => ({
+      booking: place.booking.id === id ? latest : place.booking,
+      edits: { departureId, boatId: place.boat.boatId, ...(!seated && { status: 'confirmed' }) },
+      to: departure,
+    }));
+    for (const change of changes)
+      requireSeats(departure, seatsWanted(change.booking, change.edits));
+    if (!staysOnTrip && !(await askIfPrivate(departure))) return;
+    const state = await editBookings(changes);
+    if (!state) return;
+    toastSaveState(state);
     navigation.popTo('Booking', { id, departureId });
   }
 
+  const isReady = places.every((place) => place.boat && place.boat.boatId !== ownBoatId);
   return (
     <Page
       title={`${verb} booking`}
       subtitle={`${booking.guestName}, ${count(partySize, 'guest')}`}
-      footer={
-        <Button
-          kind="main"
-          label={`${verb} here`}
-          disabled={!boatId || boatId === ownBoatId}
-          onPress={save}
-        />
-      }
+      footer={<Button kind="main" label={`${verb} here`} disabled={!isReady} onPress={save} />}
     >
-      <TripPicker from={from} partySize={partySize} value={departureId} onChange={setDepartureId} />
-      <Loaded of={target}>
-        {() => (
+      <TripPicker choice={trip} partySize={partySize} />
+      {party.length > 1 && (
+        <Option
+          several
+          label={`${verb} the whole party`}
+          detail={`${sumBy(party, 'partySize')} guests, in ${party.length} parts`}
+          chosen={together}
+          onPress={() => setTogether(!together)}
+        />
+      )}
+      {!departure && departureId && <Awaiting of={target} />}
+      {departure && wholeParty && <Placement places={places} />}
+      {departure && !wholeParty && (
+        <>
           <SeatPicker
             {...{ departure, partySize, ownBoatId }}
-            value={boatId}
-            onChange={setBoatId}
+            value={boat?.boatId}
+            onChange={({ boatId }) => setChosen({ departureId, boatId })}
           />
-        )}
-      </Loaded>
+          <HeldSeatsNotice
+            boats={others.filter((other) => !boat || other === boat)}
+            wanted={{ partySize }}
+          />
+        </>
+      )}
     </Page>
   );
 }
 
-function MoveBooking({ manifest, params, navigation }) {
-  // Held, because a queued move takes the booking off this manifest before the server has answered.
-  const [booking] = useState(manifest.bookings.find(({ id }) => id === params.id));
-  if (booking) return <Move booking={booking} from={manifest.departure} navigation={navigation} />;
-  return (
-    <Page title="Move booking">
-      <Empty icon="swap-horizontal" title="That booking has moved already" />
-    </Page>
-  );
-}
-
-export const MoveBookingScreen = departureScreen('Move booking', MoveBooking);
+export const MoveBookingScreen = bookingScreen('Move booking', MoveBooking, { keepsTyping: true });
