@@ -26,7 +26,6 @@ export const weekdaysOf = (company) =>
     label: WEEKDAY_NAMES[value],
     value,
   }));
-export const WEEKDAYS = weekdaysOf();
 
 function wallMillis(instant, timeZone) {
   const millis = new Date(instant).getTime();

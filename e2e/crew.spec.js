@@ -1,5 +1,6 @@
 import { addDays, weekOf } from '#domain/time.js';
 import { boatPath, newEmail, PASSWORD } from '#testing/company.js';
+import { readQrCode } from '#testing/qr-codes.js';
 import { expect, loseSignal, test } from './support/fixtures.js';
 
 async function tapDay(phone, date) {
@@ -13,7 +14,7 @@ test('nine crew fill 42 departures, and a sick captain is replaced', async ({ op
   for (const name of ['Bea', 'Cal', 'Dov']) await owner.addCasual('captain', name);
   for (const name of ['Eli', 'Fay', 'Gus', 'Hal', 'Ida']) await owner.addCasual('deckhand', name);
   const { id: activityId } = await owner.addActivity();
-  const { from, to } = weekOf(owner.day(7));
+  const { from, to } = weekOf(owner.day(14), owner.company);
   for (const name of ['Albatross', 'Bonito', 'Cormorant']) {
     const { id } = await owner.addBoat({ name, minCrew: 2 });
     for (const time of ['09:00', '14:00']) {
@@ -31,7 +32,8 @@ test('nine crew fill 42 departures, and a sick captain is replaced', async ({ op
 
   const office = await open(owner, 'fleet?section=rota');
   await office.tap('Next week');
-  await expect(office.id('rota-summary')).toContainText('42 sailings with a gap');
+  await office.tap('Next week');
+  await expect(office.id('rota-summary')).toContainText('42 crews with a gap');
   await office.tap('Fill the gaps this week');
   await office.tap('Apply 84 assignments');
   await expect(office.id('rota-summary')).toHaveText('No gaps or conflicts this week.');
@@ -40,6 +42,8 @@ test('nine crew fill 42 departures, and a sick captain is replaced', async ({ op
   const deck = await open(captain);
   await expect(deck.id('toast')).toHaveText([/^You have \d+ new trips/]);
   await expect(deck.id('my-trips')).toContainText(/Abe Captain \(captain\), \w+.*Main jetty/);
+  const { length } = await captain.call(`GET /members/${captain.member.id}/trips`);
+  await expect(deck.id('my-trips')).toContainText(`${length - 2} more`);
   await deck.page.reload();
   await deck.tap('Inbox, 1 unread');
   await deck.tap('Mark all as read');
@@ -57,11 +61,11 @@ test('nine crew fill 42 departures, and a sick captain is replaced', async ({ op
   await expect(office.id('toast', 'Abe Captain is unavailable but rostered')).toBeVisible();
   await office.tap(/2 boats to crew/);
   for (const left of [1, 0]) {
-    await office.id('sailing', '(Flu)').first().click();
+    await office.id('duty', '(Flu)').first().click();
     await office.choose(/Free · captain/, office.id('captains'));
     await office.tap('Save');
     await expect(office.id('to-crew')).toBeVisible();
-    await expect(office.id('sailing')).toHaveCount(left);
+    await expect(office.id('duty')).toHaveCount(left);
   }
   await expect(deck.id('toast', 'You are off a trip').first()).toBeVisible();
 });
@@ -115,7 +119,11 @@ test('casual crew become the usual crew, claim their record, and are removed', a
   await office.tap('Invite them to claim this record');
   await office.tap('Share');
   await expect(office.id('toast', 'Copied')).toBeVisible();
-  const [, invitation] = /\/app\/(\S+)/.exec(await office.clipboard());
+  const link = await readQrCode(
+    await office.page.getByRole('img', { name: /QR code/ }).screenshot(),
+  );
+  expect(await office.clipboard()).toContain(link);
+  const invitation = link.replace(`${server.url}/app/`, '');
 
   await office.go(`boats/${boat.id}`);
   await office.tap(/Set the usual crew/);

@@ -1,45 +1,64 @@
 import { addMonths, formatDate } from '#domain/time.js';
-import { boatPath } from '#testing/company.js';
+import { addDaily } from '#testing/trip-changes.js';
 import { expect, loseSignal, test } from './support/fixtures.js';
 
-test('the 24-seater loses an engine, and three trips are reseated', async ({ open, owner }) => {
+test('a boat is out for a week: one preview and one confirmation', async ({ open, owner }) => {
   const big = await owner.addBoat({ name: 'Sea Breeze', capacity: 24 });
   await owner.addBoat({ name: 'Pelican', capacity: 20 });
   const captain = await owner.addStaff('captain');
-  const tickets = [];
-  for (const time of ['09:00', '12:00', '15:00']) {
-    const trip = await owner.addTrip({ boats: [big], time });
-    await owner.call(`PUT ${boatPath(trip)}/crew`, {
-      captainId: captain.member.id,
-      deckhandIds: [],
-    });
-    for (const size of [8, 6, 5]) tickets.push((await owner.book(trip, size)).ticketCode);
-  }
-  const [office, deck] = [await open(owner, 'fleet'), await open(captain)];
-  const watched = deck.id('trip-card', /19\/2\d/);
+  await owner.call(`PUT /boats/${big.id}/usual-crew`, {
+    captainId: captain.member.id,
+    deckhandIds: [],
+  });
+  const trips = await addDaily(owner, 0, 7, { boats: [big], times: ['09:00', '15:00'] });
+  const bookings = await Promise.all(trips.map((trip) => owner.book(trip, 19)));
+  const [office, deck] = [await open(owner), await open(captain)];
 
+  await office.tab('Fleet');
   await office.id('boat-card', 'Sea Breeze').click();
   await office.tap('Take out of service');
-  await office.fill({ Reason: 'Port engine' });
+  await office.choose('A set time', office.page.getByRole('radiogroup', { name: 'Until' }));
+  await office.fill({ Reason: 'Port engine', 'Until date': owner.day(6) });
   await office.tap('Save');
-  await expect(office.text('Trips affected')).toBeVisible();
-  await expect(watched).toContainText(Array(3).fill('Out of service'));
-  await office.tap('Back');
-  await office.tab('Today');
+  await expect(office.id('trip-plan').first()).toContainText('Pelican steps in: 19 guests, Sam');
+  await office.tap('Reseat 14 trips');
+  await expect(office.id('toast', '266 guests reseated')).toBeVisible();
+  expect(await office.taps()).toBe(6);
 
-  for (const time of ['09:00', '12:00', '15:00']) {
-    // Two taps from the alert to the reseated manifest.
-    await office.tap(new RegExp(`Sea Breeze is out of service.*${time} · 19 guests`));
-    await office.tap('Confirm reseating');
-    await expect(office.id('boat-tally')).toHaveText([/^19\/20 seatsPelican/]);
-    await expect(watched.filter({ hasText: `${time}–` })).toContainText('Pelican19/20');
-    await office.tap('Back');
-  }
-  await expect(office.id('needs-attention')).toBeHidden();
+  const after = await owner.call(`GET /departures?from=${owner.today}&to=${owner.day(7)}`);
+  expect(after.map(({ boats }) => boats.map(({ name }) => name).join())).toEqual([
+    ...Array(14).fill('Pelican'),
+    'Sea Breeze',
+    'Sea Breeze',
+  ]);
+  await expect(office.id('trips-affected')).toBeHidden();
   await expect(deck.id('my-trips')).toContainText(/Pelican.*Sam captain/);
   await deck.tab('Scan');
-  await deck.showCode(tickets[0]);
-  await expect(deck.id('verdict-green')).toContainText('09:00 Pelican');
+  await deck.showCode(bookings[0].ticketCode);
+  await expect(deck.id('verdict-green')).toContainText(/09:00.*Pelican/);
+});
+
+test('a boat’s form asks about a twin name and coming trips, and lists all that block it', async ({
+  open,
+  owner,
+}) => {
+  const boat = await owner.addBoat();
+  await owner.addBoat({ name: 'Dart' });
+  for (let day = 1; day <= 8; day++)
+    await owner.book(await owner.addTrip({ boats: [boat], date: owner.day(day) }), 9);
+  const phone = await open(owner, `boats/${boat.id}`, { viewport: { width: 320, height: 568 } });
+  await expect(phone.button('All 8 coming trips')).toBeVisible();
+  await phone.tap('Edit boat');
+  await phone.fill({ Name: 'dart' });
+  await phone.choose(/^Active/);
+  await phone.tap('Save');
+  await phone.agree('Use the name anyway');
+  await expect(phone.dialog).toContainText('Sea Breeze has 8 coming trips');
+  await phone.agree('Make it inactive');
+  await phone.agree('3 more');
+  await expect(phone.button(/9 booked/, phone.dialog)).toHaveCount(8);
+  await phone.agree('Close');
+  await expect(phone.field('Name')).toHaveValue('dart');
 });
 
 test('a party that does not fit the replacement is listed and moved', async ({ open, owner }) => {
@@ -50,7 +69,7 @@ test('a party that does not fit the replacement is listed and moved', async ({ o
   });
   await owner.book(trip, 7);
   await owner.book(trip, 4, { guestName: 'Bo Lind' });
-  const phone = await open(owner, `departures/${trip.id}`);
+  const phone = await open(owner, `departures/${trip.id}?tab=boats`);
   await phone.tap('Swap or empty');
   await expect(phone.text('No seats for 4 guests')).toBeVisible();
   await phone.tap('Move', phone.id('unseated', 'Bo Lind'));
@@ -80,29 +99,76 @@ test('a fault reported offline stops the boat for the morning only', async ({ op
   await deck.context.setOffline(false);
 
   await office.tap(/Cannot sail: Steering is stiff/);
+  await expect(office.id('boat-state')).toContainText('Cannot sail');
   await office.tap('Stop the boat for this');
   for (const [name, time] of [
-    ['From', '08:00'],
+    ['From', '05:00'],
     ['Until', '12:00'],
   ]) {
     await office.choose('A set time', office.page.getByRole('radiogroup', { name }));
     await office.fill({ [`${name} time`]: time });
   }
   await office.tap('Save');
+  await expect(office.id('trips-affected')).toContainText('1 trip affected');
+  await expect(office.button('Stop the boat for this')).toBeHidden();
   await office.tap('Resolve');
   await expect(deck.id('fault')).toContainText('Resolved');
   await office.tap('Back');
   await expect(office.id('trip-card', 'Out of service')).toHaveText([/^09:00/]);
 });
 
-test('a gap on the day board starts a departure there', async ({ open, owner }) => {
-  await owner.addTrip();
-  const phone = await open(owner, 'fleet');
-  await phone.tap('Day board');
-  await expect(phone.button('Add a departure on Boat A at 10:00')).toBeHidden();
-  await phone.tap('Add a departure on Boat A at 11:00');
+test('the day board shows the whole day, names short trips and old downtime, and fills a gap', async ({
+  open,
+  owner,
+}) => {
+  const { id: activityId } = await owner.addActivity({ name: 'Harbour ride', durationMin: 30 });
+  const boats = [await owner.addBoat({ name: 'Dart' })];
+  for (const time of ['08:00', '20:00']) await owner.addTrip({ boats, activityId, time });
+  const from = { date: owner.day(-1), time: '09:00' };
+  await owner.call('POST /downtimes', {
+    boatId: (await owner.addBoat()).id,
+    reason: 'Gearbox',
+    from,
+  });
+  await owner.call('POST /faults', {
+    boatId: boats[0].id,
+    description: 'No radio',
+    canSail: false,
+  });
+
+  const phone = await open(owner, 'day-board');
+  await expect(phone.id('ruler').getByText('18:00')).toBeInViewport();
+  await expect(phone.id('boat-day', 'Dart')).toContainText('20:00–20:30Harbour ride');
+  await expect(phone.id('boat-day', 'Sea Breeze')).toContainText('All dayGearbox');
+  await phone.tap(/^08:30–20:00 Add a departure/);
+  await phone.choose(/^Dart.*Cannot sail: No radio/);
+  await phone.agree('Use it anyway');
   await phone.tap('Save');
-  await expect(phone.button('Reef snorkel 0/10: Boat A, 11:00')).toBeVisible();
+
+  await phone.resize(1280, 800);
+  for (const time of ['08:00', '08:30', '20:00'])
+    await expect(phone.button(new RegExp(`: Dart, ${time}`))).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the phone’s habits are offered at sign-up, and screens follow the company’s', async ({
+  open,
+  owner,
+  server,
+}) => {
+  const newcomer = await open(server, 'sign-up', { locale: 'en-US' });
+  for (const name of [/^12-hour/, 'Sun'])
+    await expect(newcomer.page.getByRole('radio', { name })).toBeChecked();
+
+  await owner.addTrip({ time: '17:30' });
+  const phone = await open(owner, 'settings');
+  await phone.tap(/^Company details/);
+  await phone.choose(/^12-hour/);
+  await phone.choose('Sun');
+  await phone.tap('Save');
+  await phone.tab('Today');
+  await expect(phone.id('trip-card')).toContainText('5:30 pm–7:30 pm');
+  await phone.visit('fleet?section=rota');
+  await expect(phone.id('person-week')).toContainText(/Sun.Mon.Tue/);
 });
 
 test('a paper warns ahead and on later trips, and recurs when done', async ({ open, owner }) => {
@@ -114,7 +180,7 @@ test('a paper warns ahead and on later trips, and recurs when done', async ({ op
   await phone.tap('Save');
   await expect(phone.id('dated-item')).toContainText('Insurance is due in 10 days');
   await phone.id('trip-card').click();
-  await expect(phone.id('trip-boat')).toContainText('Insurance is due before this trip');
+  await expect(phone.id('trip-boat')).toContainText('Insurance is out of date after');
   await phone.tap('Back');
   await phone.tap('Mark done');
   await phone.agree('Mark done');

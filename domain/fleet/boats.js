@@ -8,8 +8,6 @@ export const BOAT_TYPES = ['catamaran', 'fishing', 'speedboat', 'other'];
 
 export const TRIPS_A_PAGE = 20;
 
-export const groundsBoat = (fault) => !fault.canSail && !fault.resolvedAt;
-
 export const tripsOf = (boatId, departures) =>
   departures.filter((trip) => trip.status !== 'cancelled' && boatOn(trip, boatId));
 

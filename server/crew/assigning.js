@@ -50,19 +50,8 @@ export const tellPlacesLost = (ctx, places) =>
     line: ({ boat }) => `you are no longer on ${boat.name}.`,
   });
 
-export const tellTakenOff = (ctx, memberIds, trip, boat) =>
-  tellPlacesLost(
-    ctx,
-    memberIds.map((memberId) => ({ memberId, trip, boat })),
-  );
-
 /** Puts their usual crew, where free, on `[{ departureId, boatId }]`. Gives the Places made. */
-export async function addUsualCrew(ctx, tripBoats, options = {}) {
-  if (Array.isArray(options))
-    tripBoats = tripBoats.flatMap((departureId) =>
-      options.map((boatId) => ({ departureId, boatId })),
-    );
-  const { tell = true } = options;
+export async function addUsualCrew(ctx, tripBoats, { tell = true } = {}) {
   const fleet = await getRecords(ctx, 'boats', uniq(tripBoats.map(({ boatId }) => boatId)));
   const crewed = fleet.filter((boat) => boat.usualCaptainId || boat.usualDeckhandIds.length);
   const wanted = tripBoats.filter(({ boatId }) => crewed.some(({ id }) => id === boatId));

@@ -2,16 +2,10 @@ import { expect, test } from 'vitest';
 import { addMonths } from '#domain/time.js';
 import { boatPath, bookingFor, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
+import { addDaily } from '#testing/trip-changes.js';
 
 const { url } = await testServer();
 const owner = await signUp(url);
-
-const daily = async (company, boat, days) =>
-  company.call('POST /departure-series', {
-    ...(await company.tripRequest({ boats: [boat], date: company.day(1) })),
-    weekdays: [0, 1, 2, 3, 4, 5, 6],
-    until: company.day(days),
-  });
 
 test('capacity cannot strand guests, and ended trips keep the capacity that they ran with', async () => {
   const boat = await owner.addBoat();
@@ -83,7 +77,7 @@ test('downtime from 08:00 to 12:00 flags the 09:00 trip and leaves the 14:00 alo
 
 test('held seats count in a capacity refusal, which lists every trip', async () => {
   const boat = await owner.addBoat();
-  const trips = await daily(owner, boat, 7);
+  const trips = await addDaily(owner, 1, 7, { boats: [boat] });
   for (const { id: departureId } of trips)
     await owner.call('POST /holds', { departureId, boatId: boat.id, seats: 6, label: 'Hotel Mar' });
   expect(await owner.request(`PATCH /boats/${boat.id}`, { capacity: 5 })).toMatchObject(
@@ -116,7 +110,7 @@ test('a trip that a downtime held up can sail late, once that is over', async ()
 test('a laid-up boat’s 117 empty trips are all listed, and hide no other boat’s guests', async () => {
   const company = await signUp(url);
   const laidUp = await company.addBoat();
-  const empty = await daily(company, laidUp, 117);
+  const empty = await addDaily(company, 1, 117, { boats: [laidUp] });
   const booked = await company.addTrip({ date: company.day(120) });
   await company.book(booked, 4);
   for (const boatId of [laidUp.id, booked.boats[0].boatId])

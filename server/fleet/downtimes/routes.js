@@ -1,18 +1,19 @@
 import { z } from 'zod';
+import { skippedTimeMessage } from '#domain/departures/changes.js';
 import { isOver } from '#domain/fleet/obstacles.js';
 import { newDowntime, strandedFilter } from '#domain/fleet/schemas.js';
 import { toInstant } from '#domain/time.js';
 import { deleteRecord, getRecord, insertRecord, updateRecord } from '#server/db/records.js';
 import { departures } from '#server/departures/replies.js';
-import { skippedTime } from '#server/departures/scheduling.js';
 import { announceDepartures, getDepartures } from '#server/departures/view.js';
+import { invalid } from '#server/http/refusals.js';
 import * as replies from '../replies.js';
 import * as queries from './queries.js';
 
 function instantOf({ body, company }, field) {
   const local = body[field];
   const instant = local && toInstant(local.date, local.time, company.timeZone);
-  if (local && !instant) throw skippedTime(local, field);
+  if (local && !instant) throw invalid({ [field]: skippedTimeMessage(local, company) });
   return instant;
 }
 

@@ -4,9 +4,10 @@ import { changeBookings } from '#server/bookings/editing.js';
 import { moveHolds } from '#server/bookings/holds/queries.js';
 import { addUsualCrew, tellOfPlaces } from '#server/crew/assigning.js';
 import { deletePlaces, insertPlaces } from '#server/crew/queries.js';
-import { addBoats, changeBoats, lockDeparture } from '#server/departures/scheduling.js';
+import { deleteTripBoats, insertTripBoats } from '#server/departures/queries.js';
+import { lockDepartures } from '#server/departures/scheduling.js';
 import { announceDepartures } from '#server/departures/view.js';
-import { conflict, found } from '#server/http/refusals.js';
+import { conflict } from '#server/http/refusals.js';
 import { planTrips } from './planning.js';
 
 /** What `part(plan)` lists for each plan, as one list whose entries name their departure. */
@@ -48,9 +49,7 @@ async function moveCrew(ctx, old, plans) {
 /** Carries out previews, given as `[{ departureId, fingerprint }]`, if they all still hold. */
 export async function reseatTrips(ctx, boatId, previews, choice) {
   const agreed = new Map(previews.map((each) => [each.departureId, each.fingerprint]));
-  const trips = [];
-  for (const id of agreed.keys()) trips.push(await lockDeparture(ctx, id));
-  found(trips.length === agreed.size);
+  const trips = await lockDepartures(ctx, [...agreed.keys()]);
   const all = await planTrips(ctx, boatId, trips, choice);
   if (all.some(({ departureId, fingerprint }) => fingerprint !== agreed.get(departureId))) {
     throw conflict(
@@ -65,8 +64,7 @@ export async function reseatTrips(ctx, boatId, previews, choice) {
     ctx,
     gather(plans, () => [{ boatId }]),
   );
-  for (const spare of gather(plans, sparesOf))
-    await addBoats(ctx, [spare.departureId], [spare.boatId]);
+  await insertTripBoats(ctx, gather(plans, sparesOf));
   const moves = plans.flatMap((plan) => plan.moves.map(idAndBoat));
   await changeBookings(ctx, moves, { ashore: true, announce: false });
   await moveHolds(
@@ -74,14 +72,10 @@ export async function reseatTrips(ctx, boatId, previews, choice) {
     plans.flatMap((plan) => plan.holdMoves.map(idAndBoat)),
   );
   await moveCrew(ctx, boatOn(trips[0], boatId), plans);
-  for (const { departureId } of plans.filter((plan) => plan.boatLeaves)) {
-    const trip = await lockDeparture(ctx, departureId);
-    await changeBoats(
-      ctx,
-      trip,
-      trip.boats.map((boat) => boat.boatId).filter((id) => id !== boatId),
-    );
-  }
+  await deleteTripBoats(
+    ctx,
+    gather(plans, (plan) => (plan.boatLeaves ? [{ boatId }] : [])),
+  );
   await settleTrips(ctx, ids);
   announceDepartures(ctx, ids);
   return all;

@@ -108,7 +108,7 @@ function TripsAffected({ boatId, downtimes }) {
           <Button
             grow
             label="Rebook or cancel"
-            onPress={() => navigate('ChangeTrips', { downtimeId: cause.id })}
+            onPress={() => navigate('ChangeTrips', { downtimeId: cause.id, boatId })}
           />
         </Row>
       )}

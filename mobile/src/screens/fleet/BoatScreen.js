@@ -72,7 +72,7 @@ function Boat({ boat, fleet, loaded, navigate }) {
       }
     >
       <Age of={loaded} />
-      <Card>
+      <Card testID="boat-state">
         <BoatHeadline boat={boat} fleet={fleet} />
         <FactRow label="Crew">{`At least ${boat.minCrew}`}</FactRow>
         <FactRow label="Usual crew">{usualCrew}</FactRow>
