@@ -1,11 +1,36 @@
+import { youngGuests } from '#domain/boarding/lists/passengers.js';
 import { pickupsText } from '#domain/boarding/lists/pickups.js';
 import { formatTime } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Button, Card, Empty, Headline, Loaded, Page, Pager, Section } from '@/components';
-import { GuestLine } from '@/components/bookings/GuestLine';
+import {
+  Button,
+  CallButton,
+  Card,
+  Empty,
+  Headline,
+  Loaded,
+  Page,
+  Pager,
+  Row,
+  Section,
+  Stack,
+  Text,
+} from '@/components';
 import { useSession } from '@/hooks/device';
 import { usePickups } from '@/hooks/lists';
 import { share } from '@/hooks/sharing';
+
+const Party = ({ party }) => (
+  <Row>
+    <Stack grow gap="none">
+      <Text kind="strong">{party.guestName}</Text>
+      <Text kind="aside">
+        {[count(party.partySize, 'guest'), ...youngGuests(party)].join(' · ')}
+      </Text>
+    </Stack>
+    <CallButton name={party.guestName} phone={party.guestPhone} />
+  </Row>
+);
 
 function TripPickups({ departure, places }) {
   const { company } = useSession();
@@ -15,7 +40,7 @@ function TripPickups({ departure, places }) {
         <Card key={place} testID="pickup">
           <Headline over={count(guests, 'guest')} name={place} />
           {parties.map((party) => (
-            <GuestLine key={party.id} guest={party} />
+            <Party key={party.id} party={party} />
           ))}
         </Card>
       ))}
