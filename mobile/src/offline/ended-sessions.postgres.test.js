@@ -41,7 +41,7 @@ test('a sign-out with no signal sends the queue, frees held seats and ends the s
   const hold = { departureId: trip.id, boatId: trip.boats[0].boatId, seats: 10, label: 'Dee' };
   const { id: holdId } = await deckhand.call('POST /holds', { ...hold, forDevice: true });
   const [{ id, kind, args }] = phone.writes();
-  await phone.enqueue({ kind, args: { ...args, holdId } }, id);
+  await phone.enqueue({ kind, args: { ...args, parts: [{ ...args.parts[0], holdId }] } }, id);
 
   await phone.device.signOut();
   await phone.restart();
