@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createSessions } from './accounts/sessions.js';
 import { jobs, routes } from './areas.js';
 import { createBookingBatches } from './bookings/saving.js';
+import { offerTasks } from './commands/channel.js';
+import { createBackups } from './db/backups/backups.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { createExpressApp } from './http/express-app.js';
@@ -32,12 +34,14 @@ export async function startServer(
     mailer: createMailer(settings),
   };
   deps.bookingBatches = createBookingBatches(deps);
+  deps.backups = createBackups(deps);
   deps.limits = createLimits(deps);
   deps.live = createLive(deps);
 
   const server = createHttpServer(createExpressApp(routes, deps));
   deps.live.attach(server);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
+  const stopTasks = settings.DATABASE_URL ? undefined : await offerTasks(deps);
   const stopJobs = startJobs(jobs, deps);
 
   const { address, family, port } = server.address();
@@ -47,9 +51,9 @@ export async function startServer(
     /** Lets requests and mail that are under way finish. */
     async stop() {
       const impatience = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-      await Promise.all([deps.live.close(), stopJobs()]);
+      await Promise.all([deps.live.close(), stopJobs(), stopTasks?.()]);
       clearTimeout(impatience);
-      deps.mailer?.close?.();
+      deps.mailer?.close();
       await db.close();
     },
   };

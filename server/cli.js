@@ -1,63 +1,98 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { email as emailField } from '#domain/fields.js';
-import { startServer } from './app.js';
-import { readBackup } from './db/backups/read.js';
-import { writeBackup } from './db/backups/write.js';
-import { openDatabase } from './db/database.js';
-import { createLog } from './log.js';
-import { issueResetCode, RESET_MINUTES } from './accounts/passwords/queries.js';
+import { count } from '#domain/words.js';
+import { RESET_MINUTES } from './accounts/passwords/queries.js';
+import { restore } from './commands/restore.js';
+import { runTask } from './commands/run-task.js';
+import { confirm, say } from './commands/terminal.js';
+import { listAutomatic } from './db/backups/folder.js';
+import { saveWhole } from './db/backups/write.js';
+import { DamagedDatabase } from './db/embedded/folder.js';
 import { readSettings } from './settings.js';
+import { serviceEnvironment } from './setup/files.js';
+import { thisMachine } from './setup/machine.js';
+import { setUp } from './setup/set-up.js';
 
 const USAGE = `Usage: boat-tours COMMAND
 
-  serve                      Run the server and the web app
-  backup FILE                Write the whole database to a new file
-  restore FILE [--replace]   Load a backup; --replace deletes the data that is there
-  reset-password EMAIL       Print a code with which that person sets a new password
+  serve                       Run the server and the web app
+  setup DOMAIN [--yes]        On Debian or Ubuntu, run it as a service at https://DOMAIN
+  backup FILE                 Write the whole database to a new file
+  restore FILE [--replace]    Load a backup; --replace first saves the data that is there
+  reset-password EMAIL        Print a code with which that person sets a new password
+  companies                   List the companies on this server
+  remove-company ID [--yes]   Delete a company with all its data and logins
 
 Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL and others.`;
 
-async function withDatabase(settings, work) {
-  const db = await openDatabase(settings, createLog(settings));
-  return work(db).finally(db.close);
-}
+const describeCompany = ({ id, name, createdAt, bookings, owners }) =>
+  [id, name, `since ${createdAt.slice(0, 10)}`, count(bookings, 'booking'), ...owners].join('  ');
 
 const commands = {
-  async serve({ settings }) {
-    const server = await startServer(settings);
-    let stopping;
-    const stop = () => (stopping ??= server.stop().then(() => process.exit(0)));
-    process.on('SIGINT', stop).on('SIGTERM', stop);
-    console.log(`Boat Tours is running at ${server.url}`);
-  },
+  // Loaded only here, since the other commands start in half the time without the routes.
+  serve: async ({ settings }) => (await import('./commands/serve.js')).serve(settings),
+
+  setup: ({ agree }, domain) => setUp(domain, thisMachine(), { agree, print: console.log }),
+
   async backup({ settings }, file) {
-    const rows = await withDatabase(settings, (db) => writeBackup(db, file));
-    console.log(`Wrote ${rows} rows to ${file}`);
+    const rows = await saveWhole(file, (draft) => runTask(settings, 'backup', draft));
+    say(`Wrote ${rows} rows to ${file}`);
   },
-  async restore({ settings, replace }, file) {
-    const rows = await withDatabase(settings, (db) => readBackup(db, file, { replace }));
-    console.log(`Restored ${rows} rows from ${file}`);
+
+  restore: async ({ settings, replace }, file) =>
+    say(...(await restore(settings, file, { replace }))),
+
+  'reset-password': async ({ settings }, email) =>
+    say(
+      `Reset code: ${await runTask(settings, 'issueResetCode', email)}`,
+      `Enter it under "Forgot password" in the app within ${RESET_MINUTES} minutes.`,
+    ),
+
+  async companies({ settings }) {
+    const companies = await runTask(settings, 'listCompanies');
+    say(...companies.map(describeCompany), count(companies.length, 'company', 'companies'));
   },
-  async 'reset-password'({ settings }, email) {
-    const reset = await withDatabase(settings, (db) =>
-      issueResetCode(db, emailField.safeParse(email).data),
-    );
-    if (!reset) throw new Error(`Nobody signs in as ${email}.`);
-    console.log(`Reset code: ${reset.code}`);
-    console.log(`Enter it under "Forgot password" in the app within ${RESET_MINUTES} minutes.`);
+
+  async 'remove-company'({ settings, agree }, id) {
+    const company = (await runTask(settings, 'listCompanies')).find((each) => each.id === id);
+    if (!company) throw new Error(`No company has the id ${id}. See "boat-tours companies".`);
+    say(describeCompany(company));
+    await agree('Delete this company, with all its data and logins?');
+    await runTask(settings, 'removeCompany', id);
+    say(`Deleted ${company.name}`);
   },
 };
 
-try {
-  const options = { replace: { type: 'boolean' }, help: { type: 'boolean', short: 'h' } };
+function adviseRestore({ message }, { BACKUP_DIR }) {
+  const [newest] = listAutomatic(BACKUP_DIR);
+  const advice = newest
+    ? 'To set it aside and load the newest backup, run:'
+    : `There is no backup in ${BACKUP_DIR}. To set it aside and load one of your own, run:`;
+  return `${message} ${advice}\n\n  boat-tours restore --replace "${newest?.file ?? 'FILE'}"`;
+}
+
+const flag = { type: 'boolean' };
+const options = { replace: flag, yes: flag, help: { ...flag, short: 'h' } };
+
+async function main() {
   const { values, positionals } = parseArgs({ options, allowPositionals: true });
   const [name, ...args] = positionals;
-  if (values.help) console.log(USAGE);
-  else if (!Object.hasOwn(commands, name) || commands[name].length !== positionals.length)
+  if (values.help) return console.log(USAGE);
+  if (!Object.hasOwn(commands, name) || commands[name].length !== positionals.length)
     throw new Error(USAGE);
-  else await commands[name]({ settings: readSettings(process.env), ...values }, ...args);
-} catch (error) {
+
+  // Unless they are given another database, commands work on that of the service that `setup` made.
+  const { DATA_DIR, DATABASE_URL } = process.env;
+  const ownSettings = ['serve', 'setup'].includes(name) || DATA_DIR || DATABASE_URL;
+  const service = ownSettings ? {} : serviceEnvironment(thisMachine());
+  const settings = readSettings({ ...service, ...process.env });
+  const agree = (question) => values.yes || confirm(question);
+  await commands[name]({ settings, agree, ...values }, ...args).catch((error) => {
+    throw error instanceof DamagedDatabase ? new Error(adviseRestore(error, settings)) : error;
+  });
+}
+
+await main().catch((error) => {
   console.error(error.message || error.code);
   process.exit(1);
-}
+});

@@ -7,9 +7,10 @@ export function startJobs(jobs, deps) {
 
   async function repeat(job) {
     while (!signal.aborted) {
-      const more = await job
-        .run(deps)
-        .catch((err) => deps.log.error({ err, job: job.name }, 'A job failed'));
+      const more = await job.run(deps).catch((err) => {
+        // On a full disk every job fails, and their logs would only fill it further.
+        if (deps.db.hasRoom()) deps.log.error({ err, job: job.name }, 'A job failed');
+      });
       if (more !== true) await sleep(job.every, null, { signal }).catch(() => {});
     }
   }

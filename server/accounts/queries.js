@@ -22,3 +22,13 @@ export const claimMember = (db, memberId, { name, email, passwordHash }) =>
      returning id, company_id`,
     [memberId, name, email, passwordHash],
   );
+
+/** Every company of the server, oldest first, for whoever runs it. */
+export const listCompanies = (db) =>
+  db.rows(`
+    select id, name, created_at, coalesce(bookings, 0) as bookings,
+      array(select email from members
+        where company_id = c.id and role = 'owner' and active order by email) as owners
+    from companies c
+    left join (select company_id as id, count(*) as bookings from bookings group by 1) b using (id)
+    order by created_at, id`);

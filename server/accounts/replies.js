@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { member } from '#server/crew/members/replies.js';
+import { company } from './company/replies.js';
 
 export const session = z.object({
-  member: z.object({ id: z.uuid() }),
-  company: z.object({ id: z.uuid() }),
+  member,
+  company,
   deviceId: z.guid().meta({ description: 'Names this sign-in in the holds that it makes' }),
   server: z.object({
     mailReady: z.boolean(),
@@ -26,9 +28,6 @@ export const resetCode = z.object({
   expiresAt: z.iso.datetime(),
 });
 
-export const entitlement = z.object({
-  active: z.boolean(),
-  expiresAt: z.iso.datetime().nullable(),
-});
+export const { entitlement } = company.shape;
 
 export const usage = z.object({ boats: z.int(), activities: z.int(), bookings: z.int() });

@@ -115,7 +115,7 @@ export const routes = [
     reply: z.object({}),
     async handle(ctx) {
       await releaseDeviceHolds(ctx);
-      await endSession(ctx.db, (ctx.session ?? ctx.req.session).tokenHash);
+      await endSession(ctx.db, ctx.session.tokenHash);
       ctx.announce('access');
     },
   },
@@ -125,7 +125,7 @@ export const routes = [
     summary: 'The signed-in member and their company',
     access: 'member',
     reply: replies.session,
-    handle: (ctx) => describeSession(ctx, ctx.session ?? ctx.req.session),
+    handle: (ctx) => describeSession(ctx, ctx.session),
   },
   {
     call: 'GET /time-zones',

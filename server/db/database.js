@@ -19,7 +19,6 @@ const PLANNING = [
 ].flatMap((setting) => ['-c', setting]);
 
 const DISK_FULL = '53100';
-const READ_ONLY = '25006';
 
 const statementName = memoize(() => uniqueId('statement'));
 const fieldName = memoize(camelCase);
@@ -42,16 +41,17 @@ function toRecords({ fields, rows }) {
  * `rows` and `row` take a text and its values, or one `sql` template in place of both. Statements
  * are prepared once a connection; pass `{ prepare: false }` where the best plan depends on the values.
  */
-function queries(query) {
-  const select = async (text, values, { prepare = true } = {}) =>
-    toRecords(
-      await query({ name: prepare ? statementName(text) : '', text, values, rowMode: 'array' }),
-    );
+function queries(withClient) {
+  const run = (...args) => withClient((client) => client.query(...args));
+  const select = (text, values, { prepare = true } = {}) =>
+    withClient((client) =>
+      client.query({ name: prepare ? statementName(text) : '', text, values, rowMode: 'array' }),
+    ).then(toRecords);
   const rows = (statement, ...rest) =>
     typeof statement === 'string'
       ? select(statement, ...rest)
       : select(statement.text, statement.values, ...rest);
-  return { run: query, rows, row: async (...args) => (await rows(...args))[0] };
+  return { run, rows, row: async (...args) => (await rows(...args))[0] };
 }
 
 // Left to itself, pg takes these modes to mean verify-full, and refuses most providers' addresses.
@@ -64,6 +64,7 @@ const withStandardSslModes = (url) =>
  * @property {object} poolOptions
  * @property {() => boolean} hasRoom Whether its disk can take a write.
  * @property {(client: pg.Client) => Promise<void>} [beforeUse]
+ * @property {(error: Error) => Error} [explain] Gives a statement's error a plainer cause.
  * @property {() => Promise<void>} [close]
  */
 
@@ -80,11 +81,11 @@ const postgresAt = (url) => ({
 export async function openDatabase({ DATABASE_URL, DATA_DIR }, log) {
   if (DATABASE_URL) return connect(postgresAt(DATABASE_URL), log);
   const { openEmbedded } = await import('./embedded/engine.js');
-  return connect(await openEmbedded(DATA_DIR, PLANNING), log);
+  return connect(await openEmbedded(DATA_DIR, PLANNING, log), log);
 }
 
 /** @param {Engine} engine */
-function connect(engine, log) {
+export function connect(engine, log) {
   const pool = new pg.Pool(engine.poolOptions);
   // An error event with no listener would end the process whenever PostgreSQL restarts.
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -102,20 +103,17 @@ function connect(engine, log) {
         return work(client);
       });
     } catch (error) {
-      const full = error.code === DISK_FULL || (error.code === READ_ONLY && !engine.hasRoom());
-      throw full ? diskFull() : error;
+      throw error.code === DISK_FULL ? diskFull() : (engine.explain?.(error) ?? error);
     } finally {
       client.release();
     }
   }
 
-  const run = (...args) => withClient((client) => client.query(...args));
-
   const transaction = (work, mode = '') =>
     withClient(async (client) => {
       await client.query(`begin ${mode}`);
       try {
-        const result = await work(queries((...args) => client.query(...args)));
+        const result = await work(queries((use) => use(client)));
         await client.query('commit');
         return result;
       } catch (error) {
@@ -125,7 +123,7 @@ function connect(engine, log) {
     });
 
   return {
-    ...queries(run),
+    ...queries(withClient),
     pool,
     withClient,
     transaction,
@@ -133,7 +131,7 @@ function connect(engine, log) {
     hasRoom: engine.hasRoom,
     /** Refuses with the cause unless the database can take a write. */
     async checkHealth() {
-      await run('select 1').catch(() => {
+      await pool.query('select 1').catch(() => {
         throw new Refusal(503, 'unavailable', 'The database does not answer.');
       });
       if (!engine.hasRoom()) throw diskFull();

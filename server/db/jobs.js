@@ -1,15 +1,6 @@
-import { DAY, MINUTE } from '#domain/time.js';
+import { DAY } from '#domain/time.js';
 
 export const jobs = [
-  {
-    name: 'Tidy the embedded database, which has no autovacuum or checkpointer',
-    every: 10 * MINUTE,
-    when: (settings) => !settings.DATABASE_URL,
-    async run({ db }) {
-      await db.run('vacuum analyze');
-      await db.run('checkpoint');
-    },
-  },
   {
     name: 'Forget what has expired',
     every: DAY,

@@ -33,12 +33,7 @@ export const routes = [
         if (await passwordMatches(ctx.body.currentPassword, passwordHash)) return;
         throw invalid({ currentPassword: 'That is not your password' });
       });
-      await setPassword(
-        ctx.db,
-        id,
-        await hashPassword(ctx.body.password),
-        (ctx.session ?? ctx.req.session).tokenHash,
-      );
+      await setPassword(ctx.db, id, await hashPassword(ctx.body.password), ctx.session.tokenHash);
       ctx.announce('access');
     },
   },

@@ -14,3 +14,15 @@ for each row execute function stamp_access_change();
 
 create trigger stamp_access_change before update of role, email, password_hash, active on members
 for each row execute function stamp_access_change();
+
+-- Only the id is kept, so that a restore does not let a deleted company's people back in.
+create table deleted_companies (id uuid primary key);
+
+create or replace function note_deleted_company() returns trigger language plpgsql as $$
+begin
+  insert into deleted_companies values (old.id) on conflict do nothing;
+  return null;
+end $$;
+
+create trigger note_deleted_company after delete on companies
+for each row execute function note_deleted_company();

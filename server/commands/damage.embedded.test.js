@@ -1,0 +1,48 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { startServer } from '#server/app.js';
+import { readSettings } from '#server/settings.js';
+import { signUp } from '#testing/company.js';
+import { scratchFolder } from '#testing/scratch.js';
+import { runCli } from '#testing/server-process.js';
+import { emptyDatabase } from '#testing/server.js';
+import { runTask } from './run-task.js';
+
+const sound = await emptyDatabase();
+const server = await startServer(readSettings({ ...sound, PORT: 0 }));
+const { company } = await signUp(server.url);
+await server.deps.backups.saveAutomatic(Date.parse('2020-01-02T09:00Z'));
+const table = await server.deps.db.row(`select pg_relation_filepath('companies') as file`);
+await server.stop();
+
+const garble = (file) => fs.writeFileSync(file, Buffer.alloc(8192, 'garbage'));
+
+test.each([
+  ['its control file is garbled', 'serve', (folder) => garble(`${folder}/global/pg_control`)],
+  ['a table is garbled', 'companies', (folder) => garble(`${folder}/${table.file}`)],
+])('where %s, the message gives a command that mends it', async (_, command, damage) => {
+  const DATA_DIR = scratchFolder();
+  fs.cpSync(sound.DATA_DIR, DATA_DIR, { recursive: true });
+  fs.writeFileSync(path.join(DATA_DIR, 'backups/daily-2020-01-01.backup'), '');
+  damage(path.join(DATA_DIR, 'database'));
+
+  const { stderr } = await runCli({ DATA_DIR }, command).catch((error) => error);
+  expect(stderr).toMatch(/^The database in \S+ is damaged[^]*auto-2020-01-02T09Z.backup"\n$/);
+  const [, file] = /boat-tours restore --replace "(.+)"/.exec(stderr);
+  const { stdout } = await runCli({ DATA_DIR }, 'restore', '--replace', file);
+  expect(fs.readdirSync(/aside as (.+)/.exec(stdout)[1])).toContain('PG_VERSION');
+  expect(await runTask(readSettings({ DATA_DIR }), 'listCompanies')).toMatchObject([
+    { id: company.id },
+  ]);
+});
+
+test.each(['database', 'database/PG_VERSION', 'database/pg_wal'])(
+  'with %s gone, the server does not start empty',
+  async (name) => {
+    const DATA_DIR = scratchFolder();
+    fs.cpSync(sound.DATA_DIR, DATA_DIR, { recursive: true });
+    fs.rmSync(path.join(DATA_DIR, name), { recursive: true });
+    await expect(runCli({ DATA_DIR }, 'serve')).rejects.toThrow(/is damaged[^]*restore/);
+  },
+);
