@@ -109,7 +109,7 @@ test('6. Offline manifest', async ({ open, owner, smtp }) => {
 
   await loseSignal(deck, trip);
   await deck.page.reload();
-  await expect(deck.id('sync-banner')).toContainText('Offline');
+  await expect(deck.id('connection-notice')).toContainText('Offline');
   await deck.id('trip-card').click();
   await deck.choose('Manifest');
   await expect(deck.text('Saved copy, updated')).toBeVisible();
@@ -118,7 +118,7 @@ test('6. Offline manifest', async ({ open, owner, smtp }) => {
   await deck.holdUp(ticket.png);
   await expect(deck.id('verdict-green')).toContainText('Ana Díaz');
   await deck.holdUp();
-  await expect(deck.id('sync-banner')).toContainText('2 changes waiting');
+  await expect(deck.id('connection-notice')).toContainText('2 changes waiting');
   // Before the reload, during which a request can slip past the browser's offline mode.
   await expect(office.id('party', 'Checked in')).toHaveCount(0);
   await deck.page.reload();
@@ -126,7 +126,7 @@ test('6. Offline manifest', async ({ open, owner, smtp }) => {
 
   await deck.context.setOffline(false);
   await expect(office.id('party', 'Checked in')).toHaveCount(2);
-  await expect(deck.id('sync-banner')).toBeHidden();
+  await expect(deck.id('connection-notice')).toBeHidden();
 });
 
 test('7. Multi-boat departure', async ({ open, owner }) => {

@@ -8,8 +8,8 @@ export const LAUNCH_OPTIONS = {
   args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
 };
 
-function storedSession({ url, token, member, company, server }) {
-  const items = { token, identity: JSON.stringify({ member, company, server }) };
+function storedSession({ url, token, member, company, server, deviceId }) {
+  const items = { token, identity: JSON.stringify({ member, company, server, deviceId }) };
   const localStorage = Object.entries(items).map(([name, value]) => ({ name, value }));
   return { cookies: [], origins: [{ origin: url, localStorage }] };
 }

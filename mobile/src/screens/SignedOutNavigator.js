@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { withServerChoice } from './accounts/device/server-routes';
 import { JoinScreen } from './accounts/JoinScreen';
 import { ResetPasswordScreen } from './accounts/ResetPasswordScreen';
 import { SignInScreen } from './accounts/SignInScreen';
@@ -11,4 +13,7 @@ const routes = {
   ResetPassword: { load: () => ResetPasswordScreen, path: 'reset-password' },
 };
 
-export const SignedOutNavigator = (props) => <StackNavigator routes={routes} {...props} />;
+export function SignedOutNavigator(props) {
+  const [all] = useState(() => withServerChoice(routes));
+  return <StackNavigator routes={all} {...props} />;
+}
