@@ -4,6 +4,7 @@ import { FleetScreen } from './fleet/FleetScreen';
 import { ScanScreen } from './boarding/ScanScreen';
 import { SettingsScreen } from './accounts/SettingsScreen';
 import { TodayScreen } from './departures/TodayScreen';
+import { routes as device } from './accounts/device/routes';
 import { routes as accounts } from './accounts/routes';
 import { routes as boarding } from './boarding/routes';
 import { routes as bookings } from './bookings/routes';
@@ -27,6 +28,7 @@ export const INNER = {
   ...bookings,
   ...crew,
   ...departures,
+  ...device,
   ...fleet,
   ...messages,
   ...partners,
