@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 // number that starts with a zero or is long. An apostrophe in front keeps either as text.
 const NOT_KEPT_AS_TEXT = /^([=+\-@\t\r]|0\d+$|\d{12,}$)/;
 
+export const csvLines = (rows) => Papa.unparse(rows, { escapeFormulae: NOT_KEPT_AS_TEXT });
+
 /** Excel takes a file for UTF-8 only if it starts with a byte order mark. */
-export const writeCsv = (rows) =>
-  Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { escapeFormulae: NOT_KEPT_AS_TEXT });
+export const writeCsv = (rows) => Papa.BYTE_ORDER_MARK + csvLines(rows);

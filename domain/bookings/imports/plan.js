@@ -1,0 +1,140 @@
+// Decides what becomes of the entries that would add or change a booking.
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
+import remove from 'lodash/remove.js';
+import sortBy from 'lodash/sortBy.js';
+import { PLAN_MESSAGES } from '../../accounts/plan.js';
+import { DETAILS } from '../details.js';
+import { shareOut } from '../parties.js';
+import { TOO_MANY_CHILDREN } from '../schemas.js';
+import { settled } from './entries.js';
+import { createSeating } from './seating.js';
+
+const LABELS = { slot: 'Trip', boat: 'Boat', status: 'Status', partySize: 'Party size' };
+const SHARED_OUT = ['children', 'infants', 'guestNames'];
+
+const movesSeats = ({ changes }) => Object.keys(LABELS).some((field) => field in changes);
+const heldBy = ({ known }) => (known.status === 'confirmed' ? known.parts : []);
+const placeOf = (part) => pick(part, 'departureId', 'boatId', 'partySize');
+const freesSeats = ({ changes, known }) =>
+  changes.status === 'cancelled' || changes.partySize < known.party.partySize;
+
+function describe(changes) {
+  const labels = Object.keys(changes).map((field) => LABELS[field] ?? DETAILS[field].label);
+  return `Changes: ${labels.join(', ').toLowerCase()}.`;
+}
+
+/** Gives each of the seats to one of the party's bookings, so that its tickets stay good. */
+function withIds(seats, parts, newId) {
+  const spare = [...parts];
+  const staying = seats.map(({ boatId }) => {
+    const part = spare.find((each) => each.boatId === boatId);
+    return remove(spare, (each) => each === part)[0];
+  });
+  const taken = seats.map((seat, index) => ({ ...seat, id: (staying[index] ?? spare.shift())?.id ?? newId() }));
+  return { taken, spare };
+}
+
+function changed(entry, seats, newId) {
+  const { known, changes } = entry;
+  const details = pick(changes, Object.keys(DETAILS));
+  const { taken, spare } = withIds(seats, known.parts, newId);
+  const sharedAnew = movesSeats(entry) || SHARED_OUT.some((field) => field in changes);
+  const { partyId } = known.parts[0];
+  const bookings = shareOut({ ...known.party, ...details, status: 'confirmed' }, taken).map(
+    (booking) => ({ ...booking, partyId: partyId ?? booking.partyId }),
+  );
+  const [kept, added] = partition(bookings, ({ id }) => known.parts.some((part) => part.id === id));
+  const placing = ['departureId', 'boatId', 'partySize', 'partyId', 'status', ...SHARED_OUT];
+  const edits = [
+    ...kept.map((booking) => pick(booking, 'id', Object.keys(details), sharedAnew ? placing : [])),
+    ...spare.map(({ id }) => ({ id, status: 'cancelled' })),
+  ];
+  return { ...settled(entry, 'changed', describe(changes)), bookings, edits, added };
+}
+
+function whyNotChanged(entry) {
+  const { known, changes } = entry;
+  const { children, infants, partySize } = { ...known.party, ...changes };
+  if (children + infants > partySize) return `${TOO_MANY_CHILDREN}.`;
+  if (movesSeats(entry) && known.parts.some((part) => part.hasBoarded))
+    return 'The party has boarded, so change its booking by hand.';
+  return changes.slot && !entry.tripIds ? entry.noTrip : null;
+}
+
+/** With `together`, every party that changes first gives up its seats, so that two can swap. */
+function seatAll(entries, { departures, company, allowance, newId }, together) {
+  const seating = createSeating(departures, company);
+  let allowed = allowance;
+
+  function seat(entry, tripIds, wanted, settle) {
+    const { seats, problem } = seating.find(tripIds, wanted);
+    if (problem) return settled(entry, 'problem', problem);
+    const done = settle(seats);
+    if (done.added.length > allowed)
+      return { ...settled(entry, 'problem', PLAN_MESSAGES.bookings), isOverPlan: true };
+    allowed -= done.added.length;
+    seating.take(seats);
+    return done;
+  }
+
+  function add(entry) {
+    const { party, boat: boatName, tripIds } = entry;
+    if (!tripIds) return settled(entry, 'problem', entry.noTrip);
+    return seat(entry, tripIds, { partySize: party.partySize, boatName }, (seats) => {
+      const bookings = shareOut(party, withIds(seats, [], newId).taken);
+      return { ...settled(entry, 'new'), bookings, added: bookings };
+    });
+  }
+
+  function change(entry) {
+    const { known, changes } = entry;
+    const held = heldBy(entry);
+    if (!movesSeats(entry)) return changed(entry, held.map(placeOf), newId);
+    if (!together) seating.free(held);
+    if (changes.status === 'cancelled')
+      return { ...settled(entry, 'cancelled'), edits: held.map(({ id }) => ({ id, ...changes })) };
+
+    const tripIds = changes.slot ? entry.tripIds : known.parts.map((part) => part.departureId);
+    const boatName = changes.slot ? entry.boat : changes.boat;
+    const wanted = { partySize: changes.partySize ?? known.party.partySize, boatName, held };
+    const done = seat(entry, tripIds, wanted, (seats) => changed(entry, seats, newId));
+    if (done.outcome === 'problem') seating.take(held);
+    return done;
+  }
+
+  const [known, unknown] = partition(entries, 'known');
+  if (together) known.filter(movesSeats).map(heldBy).forEach(seating.free);
+  const changes = sortBy(known, (entry) => !freesSeats(entry)).map(change);
+  if (together && changes.some(({ outcome }) => outcome === 'problem')) return null;
+  return [...changes, ...unknown.map(add)];
+}
+
+/** New rows that share a party key are the parts of one split party. */
+function linkParts(entries) {
+  const keyed = entries.filter(({ outcome, partyKey }) => outcome === 'new' && partyKey);
+  for (const rows of Object.values(groupBy(keyed, 'partyKey'))) {
+    const parts = rows.flatMap(({ bookings }) => bookings);
+    if (parts.length > 1) for (const part of parts) part.partyId = parts[0].id;
+  }
+}
+
+/**
+ * Settles every entry that is still open. Those that go in have `added` bookings and `edits`.
+ * Parties that are booked already come first, and then the rows in their order.
+ *
+ * @param {object} facts
+ * @param {object[]} facts.departures Every trip that the entries leave or join.
+ * @param {number} facts.allowance How many more bookings the company's plan has room for.
+ */
+export function planEntries(entries, facts) {
+  const judged = entries.map((entry) => {
+    const problem = !entry.outcome && entry.known && whyNotChanged(entry);
+    return problem ? settled(entry, 'problem', problem) : entry;
+  });
+  const [done, open] = partition(judged, 'outcome');
+  const seated = seatAll(open, facts, true) ?? seatAll(open, facts, false);
+  linkParts(seated);
+  return sortBy([...done, ...seated], 'line');
+}
