@@ -24,11 +24,13 @@ export const hasLostDigits = (cell) => /^\d([.,]\d+)?E\+\d+$/i.test(cell);
 
 export function readCount(cell) {
   const text = withPlainDigits(cell.normalize('NFKC'));
-  const [, number] = /^x?(\d{1,4})(?:[.,]0{1,2})?\s*(?:x|p|pax|ppl|people|persons?|guests?)?$/i.exec(text) ?? [];
+  const [, number] =
+    /^x?(\d{1,4})(?:[.,]0{1,2})?\s*(?:x|p|pax|ppl|people|persons?|guests?)?$/i.exec(text) ?? [];
   return number ? Number(number) : null;
 }
 
-const GROUP = /(\d{1,4})\s*x?\s*(?:(adult|senior|youth|student)|(child(?:ren)?|kid)|(infant|baby|babie))s?/gi;
+const GROUP =
+  /(\d{1,4})\s*x?\s*(?:(adult|senior|youth|student)|(child(?:ren)?|kid)|(infant|baby|babie))s?/gi;
 
 /** A party in words, such as "2 adults, 1 child". */
 export function readGroups(cell) {

@@ -91,11 +91,14 @@ const TIME = new RegExp(String.raw`(?<![\d:+])${CLOCK}(?:\s*(?:-|to)\s*${CLOCK})
 const AFTERNOON = /午後|下午|오후/;
 
 const onDial = (hour, half) => (hour % 12) + (/p/i.test(half) ? 12 : 0);
-const isoTime = (hour, minute) => (hour < 24 && minute < 60 ? `${two(+hour)}:${two(minute)}` : null);
+const isoTime = (hour, minute) =>
+  hour < 24 && minute < 60 ? `${two(+hour)}:${two(minute)}` : null;
 
 /** The time of day in some text, such as "TG1~09:00" or "at 5:30 pm". */
 export function timeWithin(text) {
-  const match = TIME.exec(text.replace(/(?<![\d:.])(\d{1,2})(?=\s*(-|to)\s*[\d:.]+\s*[ap]\.?m)/i, '$1:00'));
+  const match = TIME.exec(
+    text.replace(/(?<![\d:.])(\d{1,2})(?=\s*(-|to)\s*[\d:.]+\s*[ap]\.?m)/i, '$1:00'),
+  );
   if (!match) return null;
   const [, hour, minute = 0, half = AFTERNOON.test(text) && 'p', endHour, , endHalf] = match;
   if (hour > 12 || !(half || endHalf)) return isoTime(hour, minute);

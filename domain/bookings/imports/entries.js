@@ -40,7 +40,9 @@ function rowOf(values, columnsOf, headers) {
       const index = columnsOf[field]?.[nth];
       const where = headers[index] ?? IMPORT_FIELDS[field].label;
       const what = at(index) ? `“${at(index).slice(0, 60)}”` : 'is empty';
-      throw new Unreadable(index === undefined ? `${where}: ${cause}.` : `${where} ${what}. ${cause}.`);
+      throw new Unreadable(
+        index === undefined ? `${where}: ${cause}.` : `${where} ${what}. ${cause}.`,
+      );
     },
   };
 }
@@ -68,7 +70,8 @@ function countsIn(row) {
   const total = sum([adults, children, infants]) ?? 0;
   if (size && total > size) row.fail('partySize', `The other columns count ${total} people`);
   const partySize = size || (adults === undefined ? 0 : total);
-  if (!partySize) row.fail(size === undefined ? 'adults' : 'partySize', 'Give the number of guests');
+  if (!partySize)
+    row.fail(size === undefined ? 'adults' : 'partySize', 'Give the number of guests');
   return { partySize, children, infants };
 }
 
@@ -87,7 +90,8 @@ function partyIn(row) {
     ...countsIn(row),
     ...Object.fromEntries(TEXTS.map((field) => [field, textIn(row, field)])),
     guestNames: names === undefined ? names : cells.readList(names),
-    notes: row.text('notes') === undefined ? undefined : row.all('notes').filter(Boolean).join('\n'),
+    notes:
+      row.text('notes') === undefined ? undefined : row.all('notes').filter(Boolean).join('\n'),
   };
   const { data, error } = partySchema.safeParse(omitBy(typed, (value) => value === undefined));
   return data ?? row.fail(error.issues[0].path[0], error.issues[0].message);
@@ -137,7 +141,10 @@ function whyNoBooking(row, values, { dateOf, dateHeaders }) {
     return values.filter(Boolean).length === 1 ? 'A heading.' : null;
   }
   if (date && dateHeaders.includes(fold(date))) return 'The headers again.';
-  if (values.some((cell) => TOTAL.test(cell)) && (!name || !date || TOTAL.test(name) || TOTAL.test(date)))
+  if (
+    values.some((cell) => TOTAL.test(cell)) &&
+    (!name || !date || TOTAL.test(name) || TOTAL.test(date))
+  )
     return 'A row of totals.';
   const isNote = values.filter(Boolean).length === 1 && Boolean(values[0]);
   return isNote || (!name && !date && !row.text('reference')) ? 'No date and no guest.' : null;
@@ -154,7 +161,11 @@ function readEntry({ line, cells: values }, reading) {
     entry.status = statusIn(row, reading);
     // A seller may blank the rest of a cancelled row.
     if (entry.status === 'cancelled')
-      entry.party = { guestName: guestNameIn(row), reference: textIn(row, 'reference'), source: textIn(row, 'source') };
+      entry.party = {
+        guestName: guestNameIn(row),
+        reference: textIn(row, 'reference'),
+        source: textIn(row, 'source'),
+      };
     if (row.text('date') || !entry.party?.reference) Object.assign(entry, tripIn(row, reading));
     entry.party ??= partyIn(row);
     return entry;

@@ -5,7 +5,8 @@ import { hasClearTime, readDate } from './dates.js';
 import { IMPORT_FIELDS } from './fields.js';
 
 const WHO = '((lead|main|primary) )?((guest|customer|client|travell?er|passenger|contact|pax)s? )?';
-const TRIP = '((trip|tour|travel|activity|departure|start|sailing|event|service|visit|cruise|excursion|session) )?';
+const TRIP =
+  '((trip|tour|travel|activity|departure|start|sailing|event|service|visit|cruise|excursion|session) )?';
 const ORDER = '(booking|order|reservation|confirmation|voucher|res|conf)';
 const NUMBER = '(number|num|no|nr|id|code)';
 const counted = (people) =>
@@ -19,7 +20,8 @@ const isDate = (cell) => Boolean(readDate(cell));
 const WORDS = {
   date: {
     sure: `${TRIP}date( (and )?time)?|datetime|date of (travel|trip|tour|departure|activity)|fecha|datum|data`,
-    maybe: 'day|when|departure|departs|start|starts( at)?|availability|booking date|(start|departure) time',
+    maybe:
+      'day|when|departure|departs|start|starts( at)?|availability|booking date|(start|departure) time',
     fit: isDate,
   },
   time: {
@@ -37,7 +39,8 @@ const WORDS = {
   },
   guestName: {
     sure: `${WHO}(full ?)?name|(lead|main) (guest|travell?er|passenger)|name of (guest|customer)|nombre|nom|nome`,
-    maybe: '(guest|customer|client|cliente|travell?er|passenger|contact|name)s?|lead|(party|booking|group) name|party|booker|gast|kunde',
+    maybe:
+      '(guest|customer|client|cliente|travell?er|passenger|contact|name)s?|lead|(party|booking|group) name|party|booker|gast|kunde',
     fit: hasLetters,
   },
   partySize: {
@@ -45,8 +48,12 @@ const WORDS = {
     maybe: 'party|size|qty|quantity|tickets|places|count',
     fit: isCount,
   },
-  adults: { sure: counted('(adult|senior|youth|student|teen|concession|adulto|adulte)s?|adulti|erwachsene') },
-  children: { sure: counted('child|children|kids?|juniors?|ninos|enfants|kinder|criancas|bambini') },
+  adults: {
+    sure: counted('(adult|senior|youth|student|teen|concession|adulto|adulte)s?|adulti|erwachsene'),
+  },
+  children: {
+    sure: counted('child|children|kids?|juniors?|ninos|enfants|kinder|criancas|bambini'),
+  },
   infants: { sure: counted('infants?|baby|babies|toddlers?|bebes') },
   guestEmail: {
     sure: `${WHO}(e ?)?mail( address)?|correo`,
@@ -94,8 +101,10 @@ const RULES = Object.entries(WORDS).map(([field, { sure, maybe, fit = hasLetters
   maybe: whole(maybe),
 }));
 
-const MONEY = /\b(prices?|rates?|fares?|costs?|amounts?|fees?|paid|net|gross|revenue|usd|eur|gbp)\b|\p{Sc}/iu;
-const OTHER_TIME = /\b(pick ?up|end|ends|return|back|arriv|finish|creat|book|purchas|updat|modif|duration|length|check|flight)/;
+const MONEY =
+  /\b(prices?|rates?|fares?|costs?|amounts?|fees?|paid|net|gross|revenue|usd|eur|gbp)\b|\p{Sc}/iu;
+const OTHER_TIME =
+  /\b(pick ?up|end|ends|return|back|arriv|finish|creat|book|purchas|updat|modif|duration|length|check|flight)/;
 
 const wordsOf = (text) =>
   fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
@@ -109,7 +118,9 @@ const readingsOf = (text) => [text, text.replace(/[([].*?[)\]]/g, '')].map(words
 /** How many different fields some cells would name, if they were headers. */
 export function countFieldsNamed(cells) {
   const names = cells.filter((cell) => cell.length < 100).flatMap(readingsOf);
-  const fields = names.map((name) => RULES.find(({ sure, maybe }) => sure.test(name) || maybe.test(name)));
+  const fields = names.map((name) =>
+    RULES.find(({ sure, maybe }) => sure.test(name) || maybe.test(name)),
+  );
   return new Set(fields.filter(Boolean)).size;
 }
 
@@ -129,7 +140,8 @@ function strength({ sure, maybe, fit }, { name, samples }) {
 }
 
 const holdsMoney = ({ titles, samples }) =>
-  MONEY.test(titles.join(' ')) && mostFit(samples, (cell) => /^\P{L}{1,7}$/u.test(cell) && !cell.includes(':'));
+  MONEY.test(titles.join(' ')) &&
+  mostFit(samples, (cell) => /^\P{L}{1,7}$/u.test(cell) && !cell.includes(':'));
 
 /**
  * @param {{ titles: string[], samples: string[] }[]} columns `titles` are the ways to read a header
@@ -137,13 +149,17 @@ const holdsMoney = ({ titles, samples }) =>
  * @returns {(string | null)[]} The field of each column.
  */
 export function matchColumns(columns) {
-  const named = columns.map((column) => ({ ...column, name: holdsMoney(column) ? '' : nameOf(column) }));
+  const named = columns.map((column) => ({
+    ...column,
+    name: holdsMoney(column) ? '' : nameOf(column),
+  }));
   const fields = columns.map(() => null);
   for (const rule of RULES) {
     const strengths = named.map((column, index) => (fields[index] ? 0 : strength(rule, column)));
     const best = strengths.indexOf(Math.max(...strengths));
     strengths.forEach((value, index) => {
-      if (value > 0 && (index === best || IMPORT_FIELDS[rule.field].adds)) fields[index] = rule.field;
+      if (value > 0 && (index === best || IMPORT_FIELDS[rule.field].adds))
+        fields[index] = rule.field;
     });
   }
 

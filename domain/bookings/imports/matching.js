@@ -17,7 +17,8 @@ const byReference = ({ reference }) => reference && `#${referenceKey(reference)}
 const byGuest = (trip, { guestName }) => trip && guestName && `${trip} ${nameKey(guestName)}`;
 
 /** What a row is known by from one import to the next, the surest first. */
-export const keysOf = ({ party, slot }) => [byReference(party), byGuest(slot, party)].filter(Boolean);
+export const keysOf = ({ party, slot }) =>
+  [byReference(party), byGuest(slot, party)].filter(Boolean);
 
 /** A row as it is remembered. A cancelled one says nothing else that counts. */
 export const rowFields = ({ status, slot, boat, party }) =>
@@ -35,7 +36,11 @@ function withoutRepeats(entries) {
     const first = firstLines.get(key);
     if (first === line) return entry;
     const same = reference ? `has the same reference, ${party.reference}` : 'is the same';
-    return settled(entry, 'problem', `Line ${first} ${same}. Make them one row, or tell them apart.`);
+    return settled(
+      entry,
+      'problem',
+      `Line ${first} ${same}. Make them one row, or tell them apart.`,
+    );
   });
 }
 
@@ -101,17 +106,21 @@ function pairUp(entries, parties) {
       return known.indexedIn.forEach((set) => set.delete(known));
     }
   }
-  const guestKeys = (entry) => [entry.slot, ...(entry.tripIds ?? [])].map((trip) => byGuest(trip, entry.party));
+  const guestKeys = (entry) =>
+    [entry.slot, ...(entry.tripIds ?? [])].map((trip) => byGuest(trip, entry.party));
   const ways = [
     [(entry) => [byReference(entry.party)], isSameBooking],
     [guestKeys, isSameGuest],
   ];
   const rounds = [isAlike, (entry) => entry.status === 'confirmed', () => true];
   for (const [keysFor, isSame] of parties.length > 0 ? ways : []) {
-    const unpaired = entries.filter((entry) => !pairs.has(entry)).map((entry) => [entry, keysFor(entry)]);
+    const unpaired = entries
+      .filter((entry) => !pairs.has(entry))
+      .map((entry) => [entry, keysFor(entry)]);
     for (const isDue of rounds)
       for (const [entry, keys] of unpaired)
-        for (const key of keys) claim(entry, key, (known) => isDue(entry, known) && isSame(entry, known));
+        for (const key of keys)
+          claim(entry, key, (known) => isDue(entry, known) && isSame(entry, known));
   }
   return pairs;
 }
@@ -129,16 +138,25 @@ function changesOf(entry, known) {
     boat: (name) => sameName(name, known.boatName),
     status: (status) => status === known.status,
   };
-  return omitBy(news, (value, field) => isSoAlready[field]?.(value) ?? isEqual(value, known.party[field]));
+  return omitBy(
+    news,
+    (value, field) => isSoAlready[field]?.(value) ?? isEqual(value, known.party[field]),
+  );
 }
 
 function judge(entry, known) {
   if (!known)
-    return entry.status === 'cancelled' ? settled(entry, 'skipped', 'Cancelled, and not booked here.') : entry;
+    return entry.status === 'cancelled'
+      ? settled(entry, 'skipped', 'Cancelled, and not booked here.')
+      : entry;
   const changes = changesOf(entry, known);
   const paired = { ...entry, known, changes };
   if (known.status === 'cancelled' && !changes.status)
-    return settled(paired, 'unchanged', entry.status === 'confirmed' ? 'It was cancelled here.' : null);
+    return settled(
+      paired,
+      'unchanged',
+      entry.status === 'confirmed' ? 'It was cancelled here.' : null,
+    );
   return Object.keys(changes).length > 0 ? paired : settled(paired, 'unchanged');
 }
 
@@ -146,7 +164,10 @@ function judge(entry, known) {
 export function matchEntries(entries, bookings) {
   const distinct = withoutRepeats(entries);
   const open = distinct.filter((entry) => !entry.outcome);
-  const parties = asParties(bookings, open.some((entry) => entry.partyKey));
+  const parties = asParties(
+    bookings,
+    open.some((entry) => entry.partyKey),
+  );
   const pairs = pairUp(open, parties);
   return distinct.map((entry) => (entry.outcome ? entry : judge(entry, pairs.get(entry))));
 }

@@ -32,7 +32,10 @@ function withIds(seats, parts, newId) {
     const part = spare.find((each) => each.boatId === boatId);
     return remove(spare, (each) => each === part)[0];
   });
-  const taken = seats.map((seat, index) => ({ ...seat, id: (staying[index] ?? spare.shift())?.id ?? newId() }));
+  const taken = seats.map((seat, index) => ({
+    ...seat,
+    id: (staying[index] ?? spare.shift())?.id ?? newId(),
+  }));
   return { taken, spare };
 }
 

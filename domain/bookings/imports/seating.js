@@ -30,7 +30,10 @@ function seatsOn(trip, { partySize, boatName, ownBoatId }, company) {
 
 export function createSeating(departures, company) {
   const trips = new Map(
-    departures.map((trip) => [trip.id, { ...trip, boats: trip.boats.map((boat) => ({ ...boat })) }]),
+    departures.map((trip) => [
+      trip.id,
+      { ...trip, boats: trip.boats.map((boat) => ({ ...boat })) },
+    ]),
   );
 
   const add = (sign) => (seats) => {

@@ -42,7 +42,8 @@ function headerRowsAt(rows, at) {
   const [above, main, below] = [rows[at - 1], rows[at], rows[at + 1]];
   if (!main) return [];
   const isHalf = (row) => row && Math.abs(row.line - main.line) === 1 && filled(row).length > 1;
-  const hasValues = (row) => hasDate(row) || filled(row).some((cell) => /^\d+([.,:]\d+)?$/.test(cell));
+  const hasValues = (row) =>
+    hasDate(row) || filled(row).some((cell) => /^\d+([.,:]\d+)?$/.test(cell));
   if (isHalf(below) && !hasValues(below)) return [main, below];
   return isHalf(above) && !hasValues(above) ? [above, main] : [main];
 }

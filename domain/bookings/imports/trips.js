@@ -32,7 +32,8 @@ function tripFinder(departures, { timeZone }) {
   const byDate = groupBy(sortBy(starts, 'rank'), 'date');
   return ({ activityId, date, time }) => {
     const fitting = (byDate[date] ?? []).filter(
-      (start) => (!time || start.time === time) && (!activityId || start.trip.activityId === activityId),
+      (start) =>
+        (!time || start.time === time) && (!activityId || start.trip.activityId === activityId),
     );
     return fitting.filter(({ rank }) => rank === fitting[0].rank).map(({ trip }) => trip);
   };
@@ -45,7 +46,9 @@ function locate(wanted, activity, findTrips, company) {
     return { tripIds: found.map(({ id }) => id), time: wanted.time ?? found[0].time };
   const day = formatDate(wanted.date);
   if (!wanted.time)
-    return { noTrip: `It has no time, and ${day} has ${found.length ? 'several trips' : 'no trip'}.` };
+    return {
+      noTrip: `It has no time, and ${day} has ${found.length ? 'several trips' : 'no trip'}.`,
+    };
   if (!activity) return { noTrip: 'It names no activity. Choose one for it.', needsActivity: true };
   const newTrip = { ...wanted, activityName: activity.name };
   return { newTrip, noTrip: `There is no ${tripName(newTrip, company)}.` };

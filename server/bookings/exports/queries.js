@@ -1,7 +1,9 @@
 import { BOOKING_COLUMNS } from '../view.js';
 
-const inRange = (text) => ({ db, company }, { from, to }) =>
-  db.rows(text, [company.id, from, to], { prepare: false });
+const inRange =
+  (text) =>
+  ({ db, company }, { from, to }) =>
+    db.rows(text, [company.id, from, to], { prepare: false });
 
 const TRIPS = 'd.company_id = $1 and d.date between $2 and $3';
 

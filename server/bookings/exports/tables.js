@@ -33,7 +33,9 @@ export async function bookingsCsv(ctx, { from, to }) {
     return BOOKING_FIELDS.map((field) => shown[field]);
   }
 
-  const parts = [writeCsv([BOOKING_FIELDS.map((field) => IMPORT_FIELDS[field]?.label ?? upperFirst(field))])];
+  const parts = [
+    writeCsv([BOOKING_FIELDS.map((field) => IMPORT_FIELDS[field]?.label ?? upperFirst(field))]),
+  ];
   for (const dates of chunk(datesBetween(from, to), 14)) {
     const bookings = await listBookingsIn(ctx, { from: dates[0], to: dates.at(-1) });
     if (bookings.length > 0) parts.push(csvLines(bookings.map(rowOf)));
@@ -44,15 +46,29 @@ export async function bookingsCsv(ctx, { from, to }) {
 export const sourcesCsv = async (ctx, range) =>
   writeCsv([
     ['Source', 'Parties', 'Guests', 'Children', 'Infants', 'Boarded'],
-    ...(await countBySource(ctx, range)).map(({ source, parties, guests, children, infants, boarded }) => [
-      source ?? 'No source', parties, guests, children, infants, boarded,
-    ]),
+    ...(await countBySource(ctx, range)).map(
+      ({ source, parties, guests, children, infants, boarded }) => [
+        source ?? 'No source',
+        parties,
+        guests,
+        children,
+        infants,
+        boarded,
+      ],
+    ),
   ]);
 
 export const crewCsv = async (ctx, range) =>
   writeCsv([
     ['Name', 'Role', 'Trips', 'As captain', 'Hours', 'Hours logged at sea'],
-    ...(await countCrewWork(ctx, range)).map(({ name, role, trips, skippered, hours, hoursLogged }) => [
-      name, upperFirst(role), trips, skippered, round(hours, 2), round(hoursLogged, 2),
-    ]),
+    ...(await countCrewWork(ctx, range)).map(
+      ({ name, role, trips, skippered, hours, hoursLogged }) => [
+        name,
+        upperFirst(role),
+        trips,
+        skippered,
+        round(hours, 2),
+        round(hoursLogged, 2),
+      ],
+    ),
   ]);

@@ -37,13 +37,20 @@ async function withBookings(ctx, entries) {
 
 /** The trips that are missing, each with the `problem` that keeps it from being added, or null. */
 async function checkMissingTrips(ctx, entries, catalogue) {
-  const trips = missingTrips(entries.filter((entry) => needsTrip(entry) && entry.newTrip), catalogue);
+  const trips = missingTrips(
+    entries.filter((entry) => needsTrip(entry) && entry.newTrip),
+    catalogue,
+  );
   const withBoats = trips.filter(({ boatIds }) => boatIds.length > 0);
   const refusals = withBoats.length > 0 ? await checkNewDepartures(ctx, withBoats) : [];
-  const problems = new Map(withBoats.map((trip, index) => [trip, refusals[index]?.message ?? null]));
+  const problems = new Map(
+    withBoats.map((trip, index) => [trip, refusals[index]?.message ?? null]),
+  );
   return trips.map((trip) => ({
     ...trip,
-    problem: problems.has(trip) ? problems.get(trip) : `Give ${trip.activityName} its default boats first.`,
+    problem: problems.has(trip)
+      ? problems.get(trip)
+      : `Give ${trip.activityName} its default boats first.`,
   }));
 }
 
@@ -73,15 +80,19 @@ export async function planImport(ctx, file, options) {
   await letOthersRun();
 
   const missing = await checkMissingTrips(ctx, matched, catalogue);
-  const tripIds = matched.filter(isOpen).flatMap(({ tripIds = [], known }) => [
-    ...tripIds,
-    ...(known?.parts ?? []).map((part) => part.departureId),
-  ]);
+  const tripIds = matched
+    .filter(isOpen)
+    .flatMap(({ tripIds = [], known }) => [
+      ...tripIds,
+      ...(known?.parts ?? []).map((part) => part.departureId),
+    ]);
   const departures = await (options.preview ? getDepartures : lockDepartures)(ctx, uniq(tripIds));
   const toAdd = options.createTrips ? missing : [];
   const entries = planEntries(matched.map(ontoMissingTrip(keyBy(toAdd, 'key'))), {
     departures: [...departures, ...toAdd.map(asDeparture(keyBy(catalogue.boats, 'id')))],
-    allowance: subscribed(ctx) ? Infinity : Math.max(0, FREE_PLAN.bookings - (await usage(ctx)).bookings),
+    allowance: subscribed(ctx)
+      ? Infinity
+      : Math.max(0, FREE_PLAN.bookings - (await usage(ctx)).bookings),
     company,
     newId: randomUUID,
   });

@@ -23,7 +23,9 @@ export const saveFormat = ({ db, company }, { headersDigest, choices }) =>
 
 /** What a file's names and dates are looked up in. */
 export const loadCatalogue = async ({ db, company }, dates) => ({
-  activities: await db.rows('select * from activities where company_id = $1 order by id', [company.id]),
+  activities: await db.rows('select * from activities where company_id = $1 order by id', [
+    company.id,
+  ]),
   boats: await db.rows('select * from boats where company_id = $1 order by name, id', [company.id]),
   departures: await db.rows(
     `select id, activity_id, date, time, cancelled, postponed_from from departures

@@ -19,7 +19,9 @@ function tableOf({ name, rows }, formats) {
 }
 
 const looksLikeBookings = ({ fields, rows }) =>
-  rows.length > 0 ? 100 - 25 * missingFields(fields).length + uniq(fields).length - 1 / rows.length : -1;
+  rows.length > 0
+    ? 100 - 25 * missingFields(fields).length + uniq(fields).length - 1 / rows.length
+    : -1;
 
 function requireDateOrder({ rows, fields }, asked, layout) {
   if (asked) return asked;
@@ -48,7 +50,9 @@ function requireDateOrder({ rows, fields }, asked, layout) {
  */
 export async function readFile(bytes, { choices: asked = {}, formats, dateOrder, preview }) {
   const tables = (await readSheets(bytes)).map((sheet) => tableOf(sheet, formats));
-  const found = asked.sheet ? tables.find(({ name }) => name === asked.sheet) : maxBy(tables, looksLikeBookings);
+  const found = asked.sheet
+    ? tables.find(({ name }) => name === asked.sheet)
+    : maxBy(tables, looksLikeBookings);
   if (!found) throw unreadable('The workbook has no such sheet.', 'choices');
   if (found.rows.length > IMPORT_LIMITS.rows)
     throw tooLarge(`This file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows.`);
@@ -68,7 +72,11 @@ export async function readFile(bytes, { choices: asked = {}, formats, dateOrder,
     columns: columns.map(({ header, samples }, index) => ({
       header,
       field: fields[index],
-      samples: preview ? uniq(samples).slice(0, 3).map((cell) => cell.slice(0, 60)) : [],
+      samples: preview
+        ? uniq(samples)
+            .slice(0, 3)
+            .map((cell) => cell.slice(0, 60))
+        : [],
     })),
   };
   if (columns.length === 0) throw unreadable('This file is empty.');
@@ -85,9 +93,15 @@ export async function readFile(bytes, { choices: asked = {}, formats, dateOrder,
     entries,
     layout,
     choices,
-    statuses: [...unknownStatuses].map(([key, name]) => ({ key, name, status: meanings.get(key) ?? null })),
+    statuses: [...unknownStatuses].map(([key, name]) => ({
+      key,
+      name,
+      status: meanings.get(key) ?? null,
+    })),
     headersDigest: table.headersDigest,
     headerRows: table.headerRows,
-    cells: table.rows.map(({ cells }) => fields.map((field, index) => (field && cells[index]) || '')),
+    cells: table.rows.map(({ cells }) =>
+      fields.map((field, index) => (field && cells[index]) || ''),
+    ),
   };
 }

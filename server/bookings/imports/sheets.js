@@ -56,7 +56,9 @@ function decode(bytes) {
 function csvSheet(bytes) {
   const text = decode(bytes);
   const separator = maxBy(SEPARATORS, (candidate) => {
-    const { fields, headerRows } = findTable(parseCsv(text.slice(0, 100_000), candidate, ROWS_SEARCHED).rows);
+    const { fields, headerRows } = findTable(
+      parseCsv(text.slice(0, 100_000), candidate, ROWS_SEARCHED).rows,
+    );
     return fields.filter(Boolean).length + (headerRows[0]?.length ?? fields.length / 2);
   });
   const { rows, brokenLine } = parseCsv(text, separator, MOST_READ);
@@ -65,7 +67,8 @@ function csvSheet(bytes) {
   return { name: null, rows };
 }
 
-const damaged = () => unreadable('This workbook cannot be read. Save it as “.xlsx” or “CSV UTF-8”.');
+const damaged = () =>
+  unreadable('This workbook cannot be read. Save it as “.xlsx” or “CSV UTF-8”.');
 
 /** The reader unpacks no more of a part than the archive says that it holds. */
 function unpackedSize(bytes) {
@@ -98,4 +101,5 @@ async function workbookSheets(bytes) {
 const isZip = (bytes) => String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
 
 /** @returns {Promise<{ name: string | null, rows: import('#domain/bookings/imports/table.js').Row[] }[]>} */
-export const readSheets = async (bytes) => (isZip(bytes) ? workbookSheets(bytes) : [csvSheet(bytes)]);
+export const readSheets = async (bytes) =>
+  isZip(bytes) ? workbookSheets(bytes) : [csvSheet(bytes)];

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { count } from '#domain/words.js';
+import { Button, Fact, Page, Row } from '@/components';
+import { saveImport, useImportPreview } from '@/hooks/imports';
+import { IMPORT_SHEETS } from './import-sheets';
+import { ImportQuestions, ImportRefusal } from './ImportQuestions';
+import { ImportCounts, ImportRows, SaveProblemsButton } from './ImportRows';
+
+function Corrections({ layout, report, openSheet }) {
+  const labels = {
+    Sheets: layout.sheets.length > 1 && `Sheet: ${layout.sheet}`,
+    Columns: 'Columns',
+    Activities: report?.activities.length > 0 && 'Activities',
+    Statuses: report?.statuses.length > 0 && 'Statuses',
+    More: report && 'Options',
+  };
+  const dropped = layout.columns.filter(({ field, samples }) => !field && samples.length > 0);
+  return (
+    <>
+      <Row wrap>
+        {Object.entries(labels).map(
+          ([name, label]) =>
+            label && <Button grow key={name} label={label} onPress={() => openSheet(name)} />,
+        )}
+      </Row>
+      {report && dropped.length > 0 && (
+        <Fact>{`Left out: ${dropped.map(({ header }) => header).join(', ')}`}</Fact>
+      )}
+    </>
+  );
+}
+
+function SaveButton({
+  preview: {
+    data: { counts },
+    busy,
+  },
+  email,
+  onPress,
+}) {
+  const rows = counts.new + counts.changed + counts.cancelled;
+  const ready =
+    rows > 0 ? `Import ${count(rows, 'row')}${email ? ' and email' : ''}` : 'Nothing to import';
+  return (
+    <Button
+      kind="main"
+      label={busy ? 'Checking…' : ready}
+      disabled={busy || rows === 0}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ImportPreview({ file, onSaved, onDrop }) {
+  const [options, setOptions] = useState({});
+  const [sheet, openSheet] = useState(null);
+  const preview = useImportPreview(file.bytes, options);
+  const report = preview.data;
+  const layout = report?.layout ?? preview.error?.layout;
+  const OpenSheet = IMPORT_SHEETS[sheet];
+
+  function change(changes) {
+    setOptions({ ...options, ...changes });
+    openSheet(null);
+  }
+
+  const header = (
+    <>
+      {report && <ImportCounts report={report} />}
+      {report ? (
+        <ImportQuestions {...{ report, options, change, openSheet }} />
+      ) : (
+        <ImportRefusal {...{ preview, change, openSheet }} />
+      )}
+      {layout && <Corrections {...{ layout, report, openSheet }} />}
+      {report && <SaveProblemsButton report={report} />}
+    </>
+  );
+  const save = () => saveImport(file.bytes, options).then(onSaved);
+
+  return (
+    <Page
+      list
+      title="Import preview"
+      subtitle={file.name}
+      actions={
+        <Button kind="bare" iconOnly icon="close" label="Choose another file" onPress={onDrop} />
+      }
+      footer={report && <SaveButton preview={preview} email={options.email} onPress={save} />}
+    >
+      <ImportRows {...{ report, header }} />
+      {OpenSheet && layout && (
+        <OpenSheet
+          {...{ layout, report, options }}
+          onDone={change}
+          onClose={() => openSheet(null)}
+        />
+      )}
+    </Page>
+  );
+}
