@@ -42,6 +42,7 @@ export async function startSmtp({ beforeAnswer = () => {}, ...options } = {}) {
     url: `smtp://127.0.0.1:${port}`,
     start,
     stop: () => new Promise((resolve) => server.close(resolve)),
+    taken: () => received.length,
     mailTo: (address) =>
       received.filter((mail) => mail.to.value.some((to) => to.address === address)),
   };

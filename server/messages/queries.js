@@ -85,22 +85,5 @@ export const resetReminders = ({ db }, departureIds) =>
   db.rows(
     `update bookings set last_reminder_at = null
      where departure_id = any($1) and last_reminder_at is not null`,
-    [[departureIds].flat()],
+    [departureIds],
   );
-
-export { mailBookings } from './telling.js';
-export async function mailDeparture(ctx, id, kind) {
-  const { tellGuests } = await import('./telling.js');
-  const { wallClock } = await import('#domain/time.js');
-  const trip = await ctx.db.row('select * from departures where id = $1', [id]);
-  const startAt = trip.postponedFrom ?? trip.startAt;
-  const before =
-    kind === 'cancel'
-      ? trip
-      : { ...trip, ...wallClock(startAt, ctx.company.timeZone), startAt: '' };
-  const after = { ...trip, status: kind === 'cancel' ? 'cancelled' : 'scheduled' };
-  await tellGuests(ctx, {
-    trips: [{ before, after }],
-    reason: kind === 'cancel' ? null : trip.postponeReason,
-  });
-}

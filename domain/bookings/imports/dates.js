@@ -28,17 +28,17 @@ export function spreadsheetMoment(millis) {
   return { date, time: time.slice(0, 5) };
 }
 
+/** The parser wants spaces between a date's parts, and would take a short year for an hour. */
 function namedDate(text) {
   const spaced = text
-    .replace(/^(\d{1,2})[-/. ]*(\p{L}{3,})[-/. ]*(?:20)?(\d\d)(?![\d:])/u, '$1 $2 20$3')
-    .replace(/^(\p{L}{3,})[-/. ]+(\d{1,2})[-/, ]+(?:20)?(\d\d)(?![\d:])/u, '$1 $2, 20$3');
-  const [, date, rest] = /^(.*?\b20\d\d\b)(.*)$/s.exec(spaced) ?? [];
-  if (!date) return null;
+    .replace(/^(\D*\d{1,2})[-/ ]*(\p{L}{3,})[-/. ]*(?:20)?(\d\d)(?![\d:])/u, '$1 $2 20$3')
+    .replace(/^(\D*\p{L}{3})[-/. ]+(\d{1,2})[-/, ]+(?:20)?(\d\d)(?![\d:])/u, '$1 $2, 20$3');
+  if (!/\b20\d\d\b/.test(spaced)) return null;
+  const parts = ['year', 'month', 'day'];
   for (const language of LANGUAGES) {
-    const start = language.parse(/^20\d\d$/.test(date) ? spaced : date)[0]?.start;
-    const parts = ['year', 'month', 'day'];
+    const start = language.parse(withoutTimes(spaced))[0]?.start;
     if (parts.every((part) => start?.isCertain(part)))
-      return { date: isoDate(...parts.map((part) => start.get(part))), rest };
+      return isoDate(...parts.map((part) => start.get(part)));
   }
   return null;
 }
@@ -66,7 +66,7 @@ export function readDate(cell) {
     return isInstant && Date.parse(text) ? { ...read, instant: toIso(text) } : read;
   }
   const named = /\p{L}{3}/u.test(text) && !YEAR_LAST.test(text) && namedDate(text);
-  if (named) return reading(named.date, named.date, timeWithin(named.rest));
+  if (named) return reading(named, named, timeWithin(text));
 
   const [whole, first, , second, year] = YEAR_LAST.exec(text) ?? [];
   if (!whole) return null;
@@ -94,12 +94,13 @@ const onDial = (hour, half) => (hour % 12) + (/p/i.test(half) ? 12 : 0);
 const isoTime = (hour, minute) =>
   hour < 24 && minute < 60 ? `${two(+hour)}:${two(minute)}` : null;
 
-/** The time of day in some text, such as "TG1~09:00" or "at 5:30 pm". */
+/** The time of day in some text, such as "TG1~09:00" or "at 5:30 pm", but not "9:00 or 14:00". */
 export function timeWithin(text) {
   const match = TIME.exec(
     text.replace(/(?<![\d:.])(\d{1,2})(?=\s*(-|to)\s*[\d:.]+\s*[ap]\.?m)/i, '$1:00'),
   );
-  if (!match) return null;
+  if (!match || /^\s*(or|[/?])/i.test(match.input.slice(match.index + match[0].length)))
+    return null;
   const [, hour, minute = 0, half = AFTERNOON.test(text) && 'p', endHour, , endHalf] = match;
   if (hour > 12 || !(half || endHalf)) return isoTime(hour, minute);
   if (half) return isoTime(onDial(hour, half), minute);

@@ -85,7 +85,8 @@ function seatAll(entries, { departures, company, allowance, newId }, together) {
   function add(entry) {
     const { party, boat: boatName, tripIds } = entry;
     if (!tripIds) return settled(entry, 'problem', entry.noTrip);
-    return seat(entry, tripIds, { partySize: party.partySize, boatName }, (seats) => {
+    const wanted = { partySize: party.partySize, boatName, mayJoinPrivate: entry.private };
+    return seat(entry, tripIds, wanted, (seats) => {
       const bookings = shareOut(party, withIds(seats, [], newId).taken);
       return { ...settled(entry, 'new'), bookings, added: bookings };
     });
@@ -101,7 +102,8 @@ function seatAll(entries, { departures, company, allowance, newId }, together) {
 
     const tripIds = changes.slot ? entry.tripIds : known.parts.map((part) => part.departureId);
     const boatName = changes.slot ? entry.boat : changes.boat;
-    const wanted = { partySize: changes.partySize ?? known.party.partySize, boatName, held };
+    const { partySize } = { ...known.party, ...changes };
+    const wanted = { partySize, boatName, held, mayJoinPrivate: entry.private || !changes.slot };
     const done = seat(entry, tripIds, wanted, (seats) => changed(entry, seats, newId));
     if (done.outcome === 'problem') seating.take(held);
     return done;

@@ -14,9 +14,11 @@ function shrunk(parts, partySize) {
   });
 }
 
-function seatsOn(trip, { partySize, boatName, ownBoatId }, company) {
+function seatsOn(trip, { partySize, boatName, ownBoatId, mayJoinPrivate }, company) {
   const refused = (why) => ({ problem: `${tripName(trip, company)} ${why}.` });
   if (!isOpen(trip)) return refused(trip.status === 'cancelled' ? 'is cancelled' : 'is over');
+  if (trip.private && !mayJoinPrivate && sumBy(trip.boats, 'seatsBooked') > 0)
+    return refused('is private and has its party');
   const isNamed = ({ name }) => name === boatName || nameKey(name) === nameKey(boatName);
   const boats = boatName ? trip.boats.filter(isNamed) : trip.boats;
   if (boats.length === 0) return refused(`has no boat called “${boatName}”`);
@@ -49,10 +51,10 @@ export function createSeating(departures, company) {
      * Gives `seats`, one for each boat, or a `problem`. `held` are those that the party has just
      * freed, and `tripIds` the departures that it may go on.
      */
-    find(tripIds, { partySize, boatName, held = [] }) {
+    find(tripIds, { partySize, boatName, mayJoinPrivate, held = [] }) {
       const stays = !boatName && held.every(({ departureId }) => tripIds.includes(departureId));
       if (stays && partySize <= sumBy(held, 'partySize')) return { seats: shrunk(held, partySize) };
-      const wanted = { partySize, boatName, ownBoatId: held[0]?.boatId };
+      const wanted = { partySize, boatName, mayJoinPrivate, ownBoatId: held[0]?.boatId };
       const tries = tripIds.map((id) => seatsOn(trips.get(id), wanted, company));
       return tries.find(({ seats }) => seats) ?? tries[0];
     },

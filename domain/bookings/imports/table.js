@@ -63,11 +63,14 @@ export function findTable(sheetRows) {
   const headerRows = headerRowsAt(sheetRows, at);
   const rows = sheetRows.slice(sheetRows.indexOf(headerRows.at(-1)) + 1);
   const top = rows.slice(0, ROWS_SEARCHED);
+  const dated = top.filter(hasDate);
   const width = Math.max(0, ...[...headerRows, ...top].map(({ cells }) => cells.length));
 
   const columns = times(Math.min(width, IMPORT_LIMITS.columns), (index) => {
     const titles = titlesOf(headerRows, sheetRows[at], index).map((title) => title.slice(0, 120));
-    const samples = top.map(({ cells }) => cells[index]).filter(Boolean);
+    const samples = (dated.length > 0 ? dated : top)
+      .map(({ cells }) => cells[index])
+      .filter(Boolean);
     return { titles, samples, header: titles[0] ?? `Column ${index + 1}` };
   });
   const titles = columns.map((column) => fold(column.titles.at(-1) ?? ''));

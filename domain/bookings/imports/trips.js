@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
-import { formatDate, wallClock } from '../../time.js';
+import { formatDate, formatWhen, wallClock } from '../../time.js';
 import { tripName } from '../../words.js';
 import { nameKey } from './cells.js';
 import { settled } from './entries.js';
@@ -42,8 +42,13 @@ function tripFinder(departures, { timeZone }) {
 /** Gives the `tripIds` that fit, or a `newTrip` that could be added, or `noTrip` to say why neither. */
 function locate(wanted, activity, findTrips, company) {
   const found = findTrips(wanted);
-  if (found.length > 0 && found.every((trip) => slotOf(trip) === slotOf(found[0])))
-    return { tripIds: found.map(({ id }) => id), time: wanted.time ?? found[0].time };
+  const [trip] = found;
+  if (trip && found.every((other) => slotOf(other) === slotOf(trip))) {
+    const time = wanted.time ?? trip.time;
+    const hasMoved = trip.date !== wanted.date || trip.time !== time;
+    const tripNote = hasMoved && `The trip now leaves ${formatWhen(trip, company)}.`;
+    return { tripIds: found.map(({ id }) => id), time, tripNote };
+  }
   const day = formatDate(wanted.date);
   if (!wanted.time)
     return {

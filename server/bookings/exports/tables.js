@@ -24,6 +24,7 @@ export async function bookingsCsv(ctx, { from, to }) {
     const isCancelled = booking.tripCancelled || booking.status === 'cancelled';
     const shown = {
       ...booking,
+      boat: booking.boatName,
       guestNames: writeList(booking.guestNames),
       status: isCancelled ? 'Cancelled' : 'Confirmed',
       partyKey: numberOf(partyKey(booking)),

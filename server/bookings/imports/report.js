@@ -24,10 +24,10 @@ function bookingOf({ party, status, date, time, activityName, outcome, known, bo
   };
 }
 
-function messageOf({ outcome, line, message, bookings }) {
+function messageOf({ outcome, line, message, bookings, tripNote }) {
   if (outcome === 'problem') return `Line ${line}: ${message}`;
   const split = bookings?.length > 1 && `Split over ${bookings.length} boats.`;
-  return [message, split].filter(Boolean).join(' ') || null;
+  return [message, split, tripNote].filter(Boolean).join(' ') || null;
 }
 
 /** The rows with problems, under the file's own headers, so that the same choices apply to it. */
