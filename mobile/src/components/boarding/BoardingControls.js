@@ -57,7 +57,7 @@ export function BoardingControls({ party, departure, onAction }) {
           <Text kind="caption">How many are aboard?</Text>
           <NumberKeys
             keys={range(1, partySize + 1)}
-            columns={Math.min(partySize, 4)}
+            columns={partySize <= 5 ? partySize : 4}
             chosen={guestsAboard}
             spoken={(guests) => `${guests} of ${partySize} aboard`}
             onPress={action((guests) => guests !== guestsAboard && board(guests))}

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text, Touch } from '@/components';
 import { centred, corner, outline, palette, TARGET } from '@/components/theme';
 
-/** A grid of large keys. `spoken` gives a key's name for screen readers. */
-export function NumberKeys({ keys, columns, chosen, spoken = String, onPress, ...touch }) {
+/** A grid of large keys, `inset` where they type into a field. `spoken` gives a key's name for screen readers. */
+export function NumberKeys({ keys, columns, chosen, inset, spoken = String, onPress, ...touch }) {
   const key = (value) => (
     <Touch
       key={value}
       aria-label={spoken(value)}
-      style={[styles.place, styles.key, value === chosen && styles.chosen]}
+      style={[styles.place, styles.key, inset && styles.inset, value === chosen && styles.chosen]}
       onPress={() => onPress(value)}
       {...touch}
     >
@@ -39,5 +39,6 @@ export function NumberKeys({ keys, columns, chosen, spoken = String, onPress, ..
 const styles = StyleSheet.create({
   place: { ...outline('transparent', corner.control), flex: 1 },
   key: { ...centred, minHeight: TARGET, borderColor: palette.edge, backgroundColor: palette.card },
+  inset: { borderColor: palette.line, backgroundColor: palette.line },
   chosen: { borderColor: palette.ink, backgroundColor: palette.ink },
 });

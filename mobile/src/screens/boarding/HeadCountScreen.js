@@ -26,6 +26,7 @@ import { useSession } from '@/hooks/device';
 import { ask } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
 import { boatsOf } from './manifest-rows';
+import { useShort } from './use-short';
 
 const PROBLEM_TITLES = {
   over_capacity: 'Above capacity',
@@ -48,6 +49,7 @@ const confirmProblems = (problems) =>
 /** Spares wet hands the phone's own keyboard. A number that was not keyed here is typed over. */
 function Keypad({ form }) {
   const keyed = useRef();
+  const short = useShort();
   function press(key) {
     const digits = form.getValues('guests') === keyed.current ? keyed.current : '';
     keyed.current = key === 'Clear' ? '' : Number(`${digits}${key}`.slice(0, 3));
@@ -55,7 +57,16 @@ function Keypad({ form }) {
     form.clearErrors('guests');
   }
   const spoken = (key) => (key === 'Clear' ? key : `Key ${key}`);
-  return <NumberKeys repeatable keys={KEYS} columns={3} spoken={spoken} onPress={press} />;
+  return (
+    <NumberKeys
+      inset
+      repeatable
+      keys={KEYS}
+      columns={short ? 4 : 3}
+      spoken={spoken}
+      onPress={press}
+    />
+  );
 }
 
 /** With an `earlier` figure it is a recount. */
@@ -99,13 +110,13 @@ function CountForm({ manifest, departure, boat, sailing, leg, earlier, navigatio
           {`Earlier: ${peopleCounted(earlier)} (${earlier.memberName}, ${formatTimeOf(earlier.countedAt, company)}). It stays in the log.`}
         </Fact>
       )}
-      <StepperField form={form} name="guests" label="Guests counted" least={0} most={999} />
-      <Keypad form={form} />
       <Field form={form} name="crew" label="Crew counted">
         {({ value, onChange }) => (
           <Chips scroll label="Crew counted" options={CREW} {...{ value, onChange }} />
         )}
       </Field>
+      <StepperField form={form} name="guests" label="Guests counted" least={0} most={999} />
+      <Keypad form={form} />
       {counted &&
         problemsWith(counted).map(({ kind, tone, detail }) => (
           <Callout key={kind} tone={tone} title={PROBLEM_TITLES[kind]} detail={detail} />

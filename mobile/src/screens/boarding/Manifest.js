@@ -14,18 +14,18 @@ import { ManifestFilter } from './ManifestFilter';
 import { PartyRow } from './PartyRow';
 import { SailingLines } from './SailingLines';
 import { Searchable } from './Searchable';
+import { useShort } from './use-short';
 
 const PARTY_WIDTH = 420;
-// On a shorter screen the tallies scroll with the list, or they would leave it no room.
-const PINNED_FROM_HEIGHT = 700;
 
 function TripManifest({ of }) {
   const manifest = of.data;
   const { departure } = manifest;
   const { navigate } = useNavigation();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const columns = useWide() ? Math.floor(width / PARTY_WIDTH) : 1;
-  const pinned = height >= PINNED_FROM_HEIGHT;
+  // On a short screen the tallies scroll with the list, or they would leave it no room.
+  const pinned = !useShort();
 
   // A party that was tapped stays in view, or the next one's button would slide under the thumb.
   const [view, setView] = useState({ filter: 'All', tapped: [] });
@@ -106,7 +106,7 @@ function TripManifest({ of }) {
   );
 
   return (
-    <>
+    <Stack grow gap="none">
       {pinned && <Stack style={styles.pinned}>{tallies}</Stack>}
       <Searchable label="Search by name" beside={tools} resultsFor={resultsFor}>
         <Rows
@@ -120,7 +120,7 @@ function TripManifest({ of }) {
         />
       </Searchable>
       <ManifestBar of={of} boatId={boatId} />
-    </>
+    </Stack>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { boatOn, isOpen } from '#domain/bookings/seats.js';
 import { runsOn } from '#domain/time.js';
 import { Age, Button, Callout, Row, Stack } from '@/components';
@@ -23,7 +23,7 @@ function LastWalkUp({ party, departure, onClose }) {
       detail={party.refusal ? notSaved(party.refusal) : `Aboard · ${saved}`}
       aside={
         <>
-          <Button label="Undo" spoken="Undo the walk-up" onPress={undo} />
+          <Button kind="bare" label="Undo" spoken="Undo the walk-up" onPress={undo} />
           <Button kind="bare" iconOnly icon="close" label="Dismiss" onPress={onClose} />
         </>
       }
@@ -36,6 +36,7 @@ export function ManifestBar({ of, boatId }) {
   const { departure, bookings } = of.data;
   const { navigate } = useNavigation();
   const { today } = useSession();
+  const narrow = useWindowDimensions().width < 360;
   const place = { departureId: departure.id, boatId: boatOn(departure, boatId)?.boatId };
 
   const [walkUpId, setWalkUpId] = useState();
@@ -43,16 +44,22 @@ export function ManifestBar({ of, boatId }) {
   const walkUp = walkUpId && bookings.find(({ id }) => id === walkUpId);
 
   return (
-    <Stack gap="hair" style={styles.bar}>
+    <Stack gap="tight" style={styles.bar}>
       <Age of={of} />
       {walkUp?.guestsAboard > 0 && (
         <LastWalkUp party={walkUp} departure={departure} onClose={() => setWalkUpId(undefined)} />
       )}
       {isOpen(departure) && (
-        <Row>
+        <Row wrap>
           {runsOn(departure, today) && (
             <>
-              <Button grow label="Scan" onPress={() => navigate('Scanner', place)} />
+              <Button
+                grow={!narrow}
+                iconOnly={narrow}
+                icon="qr-code-outline"
+                label="Scan"
+                onPress={() => navigate('Scanner', place)}
+              />
               <WalkUpButton
                 grow
                 departure={departure}

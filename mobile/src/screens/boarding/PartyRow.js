@@ -5,8 +5,20 @@ import { canBoard, partyStatus } from '#domain/boarding/aboard.js';
 import { youngGuests } from '#domain/boarding/lists/passengers.js';
 import { hasLeft } from '#domain/boarding/sailings.js';
 import { boatOn } from '#domain/bookings/seats.js';
+import { formatTimeOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Badge, Button, CallButton, Fact, Row, Sheet, Stack, Text, Touch } from '@/components';
+import {
+  Badge,
+  Button,
+  CallButton,
+  Fact,
+  Icon,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  Touch,
+} from '@/components';
 import { BoardingControls } from '@/components/boarding/BoardingControls';
 import { bookingMark } from '@/components/boarding/PartyBadges';
 import { RebookButton } from '@/components/boarding/RebookButton';
@@ -31,32 +43,58 @@ function PartySheet({ party, departure, onAction, onClose }) {
   );
 }
 
-/** The one thing most likely to be done with a party: board it, board the rest, or undo. */
-function NextStep({ party, departure, onTap }) {
-  const { id, guestName, guestsAboard, partySize } = party;
-  const { today } = useSession();
+/** Undo is never where Check in was, so tapping again to be sure takes nothing back. */
+function RowButtons({ party, departure, onTap, onMore }) {
+  const { id, guestName, guestsAboard, partySize, checkedInAt } = party;
+  const { company, today } = useSession();
   const { board, undo } = useBoarding(party, departure);
   const missing = partySize - guestsAboard;
+  const boat = boatOn(departure, party.boatId);
   const tapping = (action) => () => {
     onTap?.(id);
     return action(partySize);
   };
 
-  if (missing > 0 && canBoard(party, departure, today)) {
-    const boat = boatOn(departure, party.boatId);
+  if (missing <= 0)
     return (
-      <Button
-        kind={party.noShow || (boat && hasLeft(boat)) ? 'plain' : 'main'}
-        label={guestsAboard ? `Board ${missing}` : 'Check in'}
-        spoken={guestsAboard ? `Board ${missing} more of ${guestName}` : `Check in ${guestName}`}
-        onPress={tapping(board)}
-      />
+      <>
+        <Row gap="hair" style={styles.step}>
+          <Icon name="checkmark-circle" tone="green" />
+          <Text kind="label" tone="green">
+            {formatTimeOf(checkedInAt, company)}
+          </Text>
+        </Row>
+        <Button
+          kind="bare"
+          iconOnly
+          icon="arrow-undo-outline"
+          label={`Undo check-in of ${guestName}`}
+          onPress={tapping(undo)}
+        />
+      </>
     );
-  }
   return (
-    guestsAboard > 0 && (
-      <Button label="Undo" spoken={`Undo check-in of ${guestName}`} onPress={tapping(undo)} />
-    )
+    <>
+      <View style={styles.step}>
+        {canBoard(party, departure, today) && (
+          <Button
+            kind={party.noShow || (boat && hasLeft(boat)) ? 'plain' : 'main'}
+            label={guestsAboard ? `Board ${missing}` : 'Check in'}
+            spoken={
+              guestsAboard ? `Board ${missing} more of ${guestName}` : `Check in ${guestName}`
+            }
+            onPress={tapping(board)}
+          />
+        )}
+      </View>
+      <Button
+        kind="bare"
+        iconOnly
+        icon="ellipsis-vertical"
+        label={`More for ${guestName}`}
+        onPress={onMore}
+      />
+    </>
   );
 }
 
@@ -104,16 +142,7 @@ export const PartyRow = memo(function PartyRow({ party, departure, under, onTap 
             {state.filter(Boolean).join(' · ')}
           </Text>
         </Summary>
-        <View style={styles.step}>
-          <NextStep {...{ party, departure, onTap }} />
-        </View>
-        <Button
-          kind="bare"
-          iconOnly
-          icon="ellipsis-vertical"
-          label={`More for ${guestName}`}
-          onPress={() => setOpen(true)}
-        />
+        <RowButtons {...{ party, departure, onTap }} onMore={() => setOpen(true)} />
       </View>
       {details.length > 0 && (
         <Text kind="aside" numberOfLines={2} style={styles.below}>
@@ -145,7 +174,13 @@ const styles = StyleSheet.create({
   green: tinted('green'),
   amber: tinted('amber'),
   line: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingRight: space.hair },
-  step: { minWidth: 92 },
+  summary: {
+    flex: 1,
+    minHeight: TARGET,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingRight: space.hair,
+  },
+  step: { minWidth: 92, justifyContent: 'center' },
   below: { marginRight: space.gap },
 });

@@ -22,7 +22,7 @@ import { WalkUpButton } from './WalkUp';
 
 // The camera gets the height that a verdict card leaves.
 const CARD_ROOM = 290;
-const CAMERA_HEIGHTS = [64, 280];
+const CAMERA_HEIGHTS = [64, 220];
 
 /** Draws `children(manifest)`, so that a check-in redraws no more than what shows it. */
 function WithManifest({ target, children }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { boatIdOf, partiesOf } from '#domain/boarding/aboard.js';
 import { youngGuests } from '#domain/boarding/lists/passengers.js';
@@ -32,7 +33,7 @@ function useScan(scan) {
 const Ticket = memo(function Ticket({ name, place, size, details, notes }) {
   return (
     <>
-      <Text kind="title" numberOfLines={1}>
+      <Text kind="title" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
       <Text kind="figure" numberOfLines={1}>
@@ -45,7 +46,7 @@ const Ticket = memo(function Ticket({ name, place, size, details, notes }) {
         {` · ${details}`}
       </Text>
       {notes ? (
-        <Text kind="strong" numberOfLines={1}>
+        <Text kind="strong" numberOfLines={2}>
           {notes}
         </Text>
       ) : null}
@@ -84,6 +85,7 @@ function Verdict({ given, ...actions }) {
   const { result, reason, party, departure } = scan;
   const { company } = useSession();
   const advice = adviceFor(scan, company);
+  const boarded = BOARDED.includes(reason);
   const partly = party?.guestsAboard > 0 && party.guestsAboard < party.partySize;
   return (
     <VerdictCard result={result} word={VERDICT_WORDS[reason]}>
@@ -102,10 +104,10 @@ function Verdict({ given, ...actions }) {
           />
         </Touch>
       )}
-      {advice && !party && <Text>{advice}</Text>}
+      {advice && !boarded && <Text>{advice}</Text>}
       <Actions scan={scan} {...actions} />
       {/* Under the buttons, so that they stay put as it comes and goes. */}
-      {advice && party && <Text kind="aside">{advice}</Text>}
+      {advice && boarded && <Text>{advice}</Text>}
     </VerdictCard>
   );
 }
@@ -151,3 +153,5 @@ const ScanList = memo(function ScanList({ scans }) {
 export const EarlierScans = ({ scanner }) => (
   <ScanList scans={useDeferredValue(useStore(scanner.scans))} />
 );
+
+const styles = StyleSheet.create({ name: { fontSize: 24, lineHeight: 30 } });
