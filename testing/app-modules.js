@@ -6,5 +6,7 @@ export async function resolve(specifier, context, next) {
   const inApp = context.parentURL?.startsWith(APP);
   if (inApp && specifier.startsWith('#')) return next(ROOT + specifier.slice(1));
   if (!specifier.startsWith('@/') && !(inApp && specifier.startsWith('.'))) return next(specifier);
-  return { ...(await next(`${specifier.replace('@/', APP)}.js`)), format: 'module' };
+  const stem = specifier.replace('@/', APP);
+  const found = await next(`${stem}.js`).catch(() => next(`${stem}/index.js`));
+  return { ...found, format: 'module' };
 }

@@ -21,7 +21,7 @@ import { upgrade, VERSION } from './upgrade';
  */
 
 // These names are stored on devices, so changing one, or its args, needs a step in upgrade.js.
-const KINDS = { ...boarding, ...bookings, ...fleet, ...messages };
+export const KINDS = { ...boarding, ...bookings, ...fleet, ...messages };
 
 /** What the queue is told about writes, so that it need know no kind. */
 export const writeKinds = {

@@ -16,7 +16,7 @@ import * as queries from './queries.js';
 const MOST_FROM_A_MEMBER = 2000;
 
 // Of an Owner's calls, devices queue only these. So a removed Owner cannot dress up another as one.
-const QUEUED_BY_OWNERS = /^\/(bookings|split-bookings|holds|sailings)\//;
+const QUEUED_BY_OWNERS = /^\/(bookings|split-bookings|holds|sailings)\b/;
 
 function requireQueueable(ctx, { call }, index) {
   const { route } = resolveCall(ctx, call) || {};
