@@ -47,7 +47,7 @@ export function useDevice() {
       lookForRelease.cancel,
       onWakeUp(() => {
         tick();
-        lookForRelease();
+        keepAppOffline();
         device.wakeUp();
       }),
       device.close,

@@ -25,9 +25,16 @@ function requireQueueable(ctx, { call }, index) {
   throw invalid({ [`writes.${index}.call`]: 'Must be a write that a device queues' });
 }
 
+// A removed member has no days off or notices left to change.
+const isPersonal = ({ call, body }, { id }) =>
+  call.includes(' /notices/') || call.includes(id) || body?.memberId === id;
+
 async function receive(ctx, writes) {
   writes.forEach((write, index) => requireQueueable(ctx, write, index));
-  const added = await queries.insertWrites(ctx, writes);
+  const added = await queries.insertWrites(
+    ctx,
+    writes.filter((write) => !isPersonal(write, ctx.member)),
+  );
   if ((await queries.countWrites(ctx)) > MOST_FROM_A_MEMBER)
     throw invalid({ writes: `A member can hand over at most ${MOST_FROM_A_MEMBER}` });
   if (added.length === 0) return;
