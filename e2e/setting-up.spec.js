@@ -72,8 +72,8 @@ test('a password is reset by an emailed code, and changed', async ({
 }) => {
   const { email } = owner.member;
   const phone = await open(server);
-  await phone.tap('Forgot password');
   await phone.fill({ Email: email });
+  await phone.tap('Forgot password');
   await phone.tap('Send me a code');
   await expect.poll(() => smtp.mailTo(email)).toHaveLength(1);
   const [, code] = /code is (\w+)/.exec(smtp.mailTo(email)[0].text);
@@ -138,7 +138,7 @@ test('a queued booking past the free plan is kept until the Owner subscribes', a
   await loseSignal(deck, trip);
   await typeBooking(deck, 'One Too Many', 2);
   await deck.tap('Save');
-  await expect(deck.id('sync-banner')).toContainText('1 change waiting');
+  await expect(deck.id('connection-notice')).toContainText('1 change waiting');
   await deck.context.setOffline(false);
   await deck.tap(/Not saved — plan limit/);
   await expect(deck.id('waiting-write')).toContainText(/One Too Many.*Ask the Owner/);
@@ -147,4 +147,49 @@ test('a queued booking past the free plan is kept until the Owner subscribes', a
   await deck.tap('Try again');
   await expect(deck.text('Nothing is waiting')).toBeVisible();
   expect((await owner.reload(trip)).seatsBooked).toBe(22);
+});
+
+test('subscribing goes on with what was blocked, and a second phone restores the purchase', async ({
+  open,
+  server,
+}) => {
+  const owner = await signUp(server.url, { subscribed: false });
+  await owner.addBoat();
+  const phone = await open(owner, 'fleet');
+  await phone.tap('Add boat');
+  await phone.tap('Restore purchase');
+  await expect(phone.id('toast', 'no current purchase')).toBeVisible();
+  await phone.tap('Subscribe');
+  await expect(phone.field('Capacity')).toBeVisible();
+
+  const tablet = await open(owner, 'settings');
+  await expect(tablet.id('backups')).toContainText('No backup has been made yet');
+  await tablet.tap(/Subscription/);
+  await tablet.tap('Restore purchase');
+  await expect(tablet.id('toast', 'The full plan is on')).toBeVisible();
+});
+
+test('a deckhand joins by an invite’s link, and gets back in with a code from the Owner', async ({
+  open,
+  server,
+  owner,
+}) => {
+  const { code } = await owner.call('POST /invite-codes', { role: 'deckhand' });
+  const Email = newEmail();
+  const deck = await open(server, `join?code=${code}`);
+  await deck.fill({ 'Your name': 'Dee Deckhand', Email, Password: PASSWORD });
+  await deck.tap('Join');
+  await deck.tab('Settings');
+  await deck.tap('Sign out');
+  await deck.agree('Sign out');
+
+  const office = await open(owner, 'fleet?section=crew');
+  await office.tap(/Dee Deckhand/);
+  await office.tap('Give a password reset code');
+  await deck.fill({ Email });
+  await deck.tap('Forgot password');
+  const given = await office.id('reset-code').innerText();
+  await deck.fill({ 'Reset code': given, 'New password': 'second password' });
+  await deck.tap('Set password');
+  await expect(deck.text('No departures today')).toBeVisible();
 });

@@ -23,3 +23,8 @@ export const isSubscribed = ({ active, expiresAt }, now) =>
 /** Whether a company may have `total` of a thing. */
 export const planAllows = (entitlement, now, thing, total = 1) =>
   isSubscribed(entitlement, now) || total <= FREE_PLAN[thing];
+
+const endOf = ({ active, expiresAt }) => (active ? Date.parse(expiresAt) || Infinity : 0);
+
+/** Whether one entitlement runs for longer than another. */
+export const outlasts = (one, other) => endOf(one) > endOf(other);

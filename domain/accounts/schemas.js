@@ -4,6 +4,8 @@ import { newCompany } from './company.js';
 
 const newLogin = z.object({ name: requiredText('Enter your name'), email, password: newPassword });
 
+export const SIGNUP_CLOSED = 'This server takes no new companies. Ask your Owner for an invite.';
+
 export const signUp = newLogin.extend({ company: newCompany });
 export const signIn = z.object({ email, password });
 export const join = newLogin.extend({ code });

@@ -18,8 +18,7 @@ const signupOpen = async (db, { SIGNUP }) => SIGNUP === 'open' || !(await hasCom
 
 async function requireSignupOpen(db, settings) {
   if (await signupOpen(db, settings)) return;
-  const message = 'This server takes no new companies. Ask your Owner for an invite.';
-  throw new Refusal(403, 'signup_closed', message);
+  throw new Refusal(403, 'signup_closed', schemas.SIGNUP_CLOSED);
 }
 
 const newLogin = async ({ name, email, password }) => ({

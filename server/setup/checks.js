@@ -1,7 +1,6 @@
 // What must hold before `setup` changes anything. Each refusal says what to do about it.
 import fs from 'node:fs';
 import net from 'node:net';
-import path from 'node:path';
 import { SERVICE, SETTINGS_FILE } from './files.js';
 
 const notPublic = new net.BlockList();
@@ -25,13 +24,7 @@ export function domainFrom(typed) {
   throw new Error(`"${typed}" is not a domain. Give one such as tours.example.com.`);
 }
 
-function everyoneMayRead(file) {
-  const needed = fs.statSync(file).isDirectory() ? fs.constants.S_IXOTH : fs.constants.S_IROTH;
-  const parent = path.dirname(file);
-  return fs.statSync(file).mode & needed && (parent === file || everyoneMayRead(parent));
-}
-
-export function checkSystem(machine) {
+export async function checkSystem(machine) {
   const has = (file) => fs.existsSync(machine.path(file));
   if (!has('/etc/debian_version') || !has('/run/systemd/system')) {
     throw new Error(
@@ -39,11 +32,10 @@ export function checkSystem(machine) {
     );
   }
   if (!machine.isRoot) throw new Error('Setup changes the system. Put sudo before the command.');
-  const hidden = machine.program.find((file) => !everyoneMayRead(file));
-  if (hidden) {
+  if (!(await machine.run('runuser', '-u', 'nobody', '--', ...machine.program, '--help')).ok) {
     throw new Error(
-      `The service's own user could not read ${hidden}. Install Node for the whole system, and ` +
-        'Boat Tours with "npm install --global".',
+      `The service's own user could not run ${machine.program.join(' ')}. ` +
+        'Install Node for the whole system, and Boat Tours with "npm install --global".',
     );
   }
 }

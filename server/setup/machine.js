@@ -20,7 +20,7 @@ import path from 'node:path';
 const run = (command, ...args) =>
   new Promise((resolve) => {
     const env = { ...process.env, DEBIAN_FRONTEND: 'noninteractive', LC_ALL: 'C' };
-    execFile(command, args, { env, maxBuffer: Infinity }, (error, stdout, stderr) =>
+    execFile(command, args, { env, cwd: '/', maxBuffer: Infinity }, (error, stdout, stderr) =>
       resolve({ ok: !error, output: (error ? stderr || stdout || error.message : stdout).trim() }),
     );
   });

@@ -104,7 +104,7 @@ async function waitFor(machine, url, service, advice) {
 /** Leaves the product running at https://DOMAIN. `agree` throws if the person does not. */
 export async function setUp(typedDomain, machine, { agree, print }) {
   const domain = domainFrom(typedDomain);
-  checkSystem(machine);
+  await checkSystem(machine);
   const settingsText = files.settingsText(domain, readFile(machine, SETTINGS_FILE));
   const { PORT, PUBLIC_URL, BACKUP_DIR } = readSettings(parseEnv(settingsText));
   await checkDomain(machine, domain);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { isSubscribed, planAllows } from '#domain/accounts/plan.js';
+import { isSubscribed, outlasts, planAllows } from '#domain/accounts/plan.js';
 import { createBilling } from '@/platform/billing';
 import { reportError } from '@/platform/report-error';
 import * as account from '@/services/account';
@@ -9,7 +9,8 @@ import { showPaywall } from './feedback';
 import { useReachable } from './sync';
 
 const report = online(account.reportEntitlement);
-const billingOf = (companyId) => createBilling({ companyId, now: device.now });
+const fetchReported = async () => (await device.send(account.company())).entitlement;
+const billingOf = (companyId) => createBilling({ companyId, now: device.now, fetchReported });
 
 export const useUsage = () => useRead(account.usage());
 
@@ -20,16 +21,15 @@ export function usePlan() {
     entitlement,
     subscribed: isSubscribed(entitlement, now),
 
-    /** Does `proceed` if the company may have `total` of a thing, or else shows the paywall. */
+    /** Does `proceed` if the company may have `total` of a thing, or else once it has subscribed. */
     within: (thing, total, proceed) =>
-      planAllows(entitlement, now, thing, total) ? proceed() : showPaywall(thing),
+      planAllows(entitlement, now, thing, total) ? proceed() : showPaywall(thing, proceed),
 
     purchase: async () => report(await billingOf(id).purchase()),
 
     async restore() {
       const restored = await billingOf(id).restore();
-      if (!isSubscribed(restored, now))
-        throw new Error('This device has no current purchase to restore.');
+      if (!isSubscribed(restored, now)) throw new Error('There is no current purchase to restore.');
       return report(restored);
     },
   };
@@ -40,14 +40,13 @@ export function usePurchaseReport() {
   const { company, owner } = useSession();
   const reachable = useReachable();
   const { active, expiresAt } = company.entitlement;
-  const unlimited = active && !expiresAt;
 
   useEffect(() => {
-    if (!owner || !reachable || unlimited) return;
+    if (!owner || !reachable) return;
     billingOf(company.id)
       .getEntitlement()
-      .then((own) => own.active && own.expiresAt > (expiresAt ?? '') && report(own))
+      .then((own) => outlasts(own, { active, expiresAt }) && report(own))
       // It is tried again when the server next comes within reach.
       .catch(reportError);
-  }, [owner, reachable, unlimited, company.id, expiresAt]);
+  }, [owner, reachable, company.id, active, expiresAt]);
 }

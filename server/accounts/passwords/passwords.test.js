@@ -65,3 +65,20 @@ test('an Owner gives a code to their own crew, and to nobody else', async () => 
   expect((await staff.request('GET /session')).status).toBe(401);
   expect((await staff.request('POST /auth/reset', { email, code, password })).status).toBe(400);
 });
+
+test('changing a password needs the old one, and ends the other sign-ins', async () => {
+  const phone = await signUp(url);
+  const { email } = phone.member;
+  const tablet = await phone.enter('login', { email, password: PASSWORD });
+  const change = (currentPassword) =>
+    phone.request('PUT /me/password', { currentPassword, password: 'following seas' });
+  expect(await change('wrong')).toMatchObject(refused(400, 'invalid'));
+  await change(PASSWORD);
+  expect([
+    (await phone.request('GET /boats')).status,
+    (await tablet.request('GET /boats')).status,
+  ]).toEqual([200, 401]);
+  expect(
+    (await phone.request('POST /auth/login', { email, password: 'following seas' })).status,
+  ).toBe(200);
+});

@@ -13,7 +13,7 @@ import {
   Section,
 } from '@/components';
 import { useSession } from '@/hooks/device';
-import { toast } from '@/hooks/feedback';
+import { leavePaywall, toast } from '@/hooks/feedback';
 import { usePlan, useUsage } from '@/hooks/plan';
 import { TERM_DAYS } from '@/platform/billing';
 
@@ -22,6 +22,7 @@ const BENEFITS = [
   'Any number of bookings',
   'The public calendar for hotel partners',
   'One-tap reminders',
+  'Seats held for hotels, or for selling with no signal',
 ];
 const COUNTED = { boats: 'Boats', activities: 'Activities', bookings: 'Month’s bookings' };
 
@@ -39,14 +40,14 @@ const FreePlan = () => (
   </Section>
 );
 
-export function PaywallScreen({ route, navigation }) {
+export function PaywallScreen({ route }) {
   const { owner, company } = useSession();
   const { subscribed, entitlement, purchase, restore } = usePlan();
-  const reason = !subscribed && PLAN_MESSAGES[route.params?.limit];
+  const reason = PLAN_MESSAGES[route.params?.limit];
 
   function finish() {
     toast('The full plan is on');
-    navigation.goBack();
+    return leavePaywall();
   }
 
   const unlimited = subscribed && !entitlement.expiresAt;
@@ -63,7 +64,10 @@ export function PaywallScreen({ route, navigation }) {
 
   return (
     <Page title="Subscription" footer={footer}>
-      {reason && <Callout title={reason} />}
+      {reason && !subscribed && <Callout title={reason} />}
+      {reason && subscribed && (
+        <Callout tone="green" title="The full plan is on. Carry on" onPress={leavePaywall} />
+      )}
       {!owner && !subscribed && <Callout tone="blue" title="Ask the Owner to subscribe" />}
       <Card testID="paywall">
         <Headline over={`${TERM_DAYS} days`} name="Full plan">

@@ -2,31 +2,24 @@ import { useState } from 'react';
 import { passwordReset } from '#domain/accounts/schemas.js';
 import { Button, Callout, TextField } from '@/components';
 import { WelcomePage } from '@/components/WelcomePage';
-import { askForResetCode, enter } from '@/hooks/account';
+import { askForResetCode, enter, useServerOffers } from '@/hooks/account';
 import { useSchemaForm } from '@/hooks/form';
 import { BackToSignIn, NewPasswordField } from './login-fields';
 
-export function ResetPasswordScreen() {
-  const [news, setNews] = useState();
+export function ResetPasswordScreen({ route }) {
+  const { mailReady } = useServerOffers();
+  const [asked, setAsked] = useState(false);
   const form = useSchemaForm({
     schema: passwordReset,
-    values: { email: '', code: '', password: '' },
+    values: { email: route.params?.email ?? '', code: '', password: '' },
     save: (values) => enter('reset', values),
     guarded: false,
   });
 
   async function sendCode() {
     if (!(await form.trigger('email'))) return;
-    try {
-      await askForResetCode({ email: form.getValues('email') });
-      setNews({ tone: 'blue', detail: 'If that email has an account, a code is on its way.' });
-    } catch (error) {
-      if (error.code !== 'mail_not_set_up') throw error;
-      setNews({
-        title: error.message,
-        detail: 'Whoever runs it can get you a code with “boat-tours reset-password”.',
-      });
-    }
+    await askForResetCode({ email: form.getValues('email') });
+    setAsked(true);
   }
 
   return (
@@ -37,14 +30,28 @@ export function ResetPasswordScreen() {
       links={<BackToSignIn />}
     >
       <TextField form={form} name="email" label="Email" kind="email" autoComplete="email" />
-      <Button icon="mail-outline" label="Send me a code" onPress={sendCode} />
-      {news && <Callout role="status" {...news} />}
+      {mailReady === false ? (
+        <Callout
+          title="This server sends no email"
+          detail="An Owner can give you a code from your page under Crew. A sole Owner gets one on the server, with “boat-tours reset-password”."
+        />
+      ) : (
+        <Button icon="mail-outline" label="Send me a code" onPress={sendCode} />
+      )}
+      {asked && (
+        <Callout
+          role="status"
+          tone="blue"
+          detail="If that email has an account, a code is on its way."
+        />
+      )}
       <TextField
         form={form}
         name="code"
         label="Reset code"
         kind="code"
         autoComplete="one-time-code"
+        hint={mailReady === false ? undefined : 'From that email, or from an Owner'}
       />
       <NewPasswordField form={form} />
     </WelcomePage>

@@ -1,19 +1,42 @@
 import { count } from '#domain/words.js';
-import { Badge, Button, Callout, Card, Fact, Headline, LinkRow, Page, Section } from '@/components';
+import { Badge, Button, Card, Fact, Headline, LinkRow, Page, Section } from '@/components';
+import { NoMailNotice } from '../messages/NoMailNotice';
 import { askForDeletion, signOut } from '@/hooks/account';
 import { useSession } from '@/hooks/device';
 import { toast } from '@/hooks/feedback';
 import { usePlan } from '@/hooks/plan';
 import { useSync } from '@/hooks/sync';
+import { BackupStatus } from './BackupStatus';
 
-function signOutWarning(unsent) {
-  const kept = `${count(unsent, 'change')} on this device ${unsent === 1 ? 'has' : 'have'} not reached the server, and will wait until you sign in here again. `;
+function signOutWarning({ waiting, refused }) {
+  const warnings = [
+    waiting.length > 0 &&
+      `${count(waiting.length, 'change has', 'changes have')} not reached the server, and will be sent under your name when there is signal.`,
+    refused.length > 0 &&
+      `${count(refused.length, 'change')} that could not be saved will wait until you sign in here again.`,
+  ].filter(Boolean);
   return {
     title: 'Sign out?',
-    body: `${unsent ? kept : ''}Saved manifests are wiped, and signing in needs a connection.`,
-    danger: unsent > 0,
+    body: [...warnings, 'Saved manifests are wiped, and signing in needs a connection.'].join(' '),
+    danger: warnings.length > 0,
   };
 }
+
+const OwnerSections = ({ mailReady, to }) => (
+  <>
+    <Section title="Spreadsheets">
+      <LinkRow icon="download-outline" label="Import bookings" onPress={to('ImportBookings')} />
+      <LinkRow icon="share-outline" label="Export" onPress={to('Export')} />
+    </Section>
+    <Section title="Server">
+      {mailReady && (
+        <LinkRow icon="mail-outline" label="Send a test email" onPress={to('EmailCheck')} />
+      )}
+      <NoMailNotice />
+      <BackupStatus />
+    </Section>
+  </>
+);
 
 export function SettingsScreen({ navigation }) {
   const { member, company, owner, server } = useSession();
@@ -53,18 +76,17 @@ export function SettingsScreen({ navigation }) {
           detail={subscribed ? 'Full plan' : 'Free plan'}
           onPress={to('Paywall')}
         />
-        {owner && !server.mailReady && (
-          <Callout
-            title="Email is not set up"
-            detail="Guests get no tickets or notices by email until this server has an SMTP_URL."
-          />
-        )}
       </Section>
       <Section title="You">
         <LinkRow
           icon="calendar-outline"
           label="My availability"
           onPress={to('Availability', { id: member.id })}
+        />
+        <LinkRow
+          icon="cloud-offline-outline"
+          label="Ready for no signal?"
+          onPress={to('Readiness')}
         />
         <LinkRow
           icon="sync-outline"
@@ -74,10 +96,11 @@ export function SettingsScreen({ navigation }) {
         />
         <LinkRow icon="key-outline" label="Change password" onPress={to('Password')} />
       </Section>
+      {owner && <OwnerSections mailReady={server.mailReady} to={to} />}
       <Button
         icon="log-out-outline"
         label="Sign out"
-        confirm={signOutWarning(unsent)}
+        confirm={signOutWarning({ waiting, refused })}
         onPress={signOut}
       />
       {owner ? (

@@ -1,12 +1,13 @@
 import { signIn } from '#domain/accounts/schemas.js';
-import { Button, Callout, TextField } from '@/components';
+import { Button, TextField } from '@/components';
 import { WelcomePage } from '@/components/WelcomePage';
-import { enter } from '@/hooks/account';
-import { useSessionExpired } from '@/hooks/device';
+import { enter, useServerOffers } from '@/hooks/account';
 import { useSchemaForm } from '@/hooks/form';
+import { EndedSessionNotice } from './device/EndedSessionNotice';
+import { ServerLine } from './device/ServerLine';
 
 export function SignInScreen({ navigation }) {
-  const expired = useSessionExpired();
+  const { signupOpen } = useServerOffers();
   const form = useSchemaForm({
     schema: signIn,
     values: { email: '', password: '' },
@@ -15,23 +16,21 @@ export function SignInScreen({ navigation }) {
   });
   const links = (
     <>
-      <Button label="Create a company" onPress={() => navigation.navigate('SignUp')} />
-      <Button label="Join with an invite code" onPress={() => navigation.navigate('Join')} />
       <Button
         kind="bare"
         label="Forgot password"
-        onPress={() => navigation.navigate('ResetPassword')}
+        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />
+      <Button label="Join with an invite code" onPress={() => navigation.navigate('Join')} />
+      {signupOpen && (
+        <Button label="Create a company" onPress={() => navigation.navigate('SignUp')} />
+      )}
+      <ServerLine />
     </>
   );
   return (
     <WelcomePage title="Sign in" submitLabel="Sign in" form={form} links={links}>
-      {expired && (
-        <Callout
-          title="You were signed out"
-          detail="Any unsent work is kept, and goes out when you sign in again."
-        />
-      )}
+      <EndedSessionNotice />
       <TextField form={form} name="email" label="Email" kind="email" autoComplete="email" />
       <TextField
         form={form}

@@ -1,19 +1,21 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { signUp } from '#domain/accounts/schemas.js';
+import { SIGNUP_CLOSED, signUp } from '#domain/accounts/schemas.js';
+import { Callout } from '@/components';
 import { WelcomePage } from '@/components/WelcomePage';
-import { enter } from '@/hooks/account';
+import { enter, useServerOffers } from '@/hooks/account';
 import { useSchemaForm } from '@/hooks/form';
+import { phoneHabits } from '@/platform/locale';
 import { CompanyFields } from './CompanyFields';
 import { BackToSignIn, BLANK_LOGIN, NewLoginFields } from './login-fields';
 
 const REPLY_TO = 'company.replyEmail';
 
 export function SignUpScreen() {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const { signupOpen } = useServerOffers();
   const form = useSchemaForm({
     schema: signUp,
-    values: { ...BLANK_LOGIN, company: { name: '', replyEmail: '', timeZone } },
+    values: { ...BLANK_LOGIN, company: { name: '', replyEmail: '', ...phoneHabits() } },
     save: (values) => enter('signup', values),
   });
 
@@ -31,6 +33,7 @@ export function SignUpScreen() {
       form={form}
       links={<BackToSignIn />}
     >
+      {signupOpen === false && <Callout title={SIGNUP_CLOSED} />}
       <NewLoginFields form={form} />
       <CompanyFields form={form} prefix="company." />
     </WelcomePage>
