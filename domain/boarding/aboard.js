@@ -1,5 +1,4 @@
 // What a manifest's parties come to: their status, their boats, and each boat's tally.
-import max from 'lodash/max.js';
 import sumBy from 'lodash/sumBy.js';
 import { holdsSeats } from '../bookings/seats.js';
 import { runsOn } from '../time.js';
@@ -106,8 +105,11 @@ function unseatedBy(booking, changed) {
     .filter(({ guests, seats, lastLeg }) => guests > seats && lastLeg !== 'back');
 }
 
-/** Why a booking cannot become `changed` as things stand, or null. */
-export function whyNotChange(booking, changed) {
+/**
+ * Why a booking cannot become `changed`, or null. `ashoreAt` is when the Owner said that its guests
+ * had stepped off, which says nothing about anyone who has boarded since.
+ */
+export function whyNotChange(booking, changed, ashoreAt) {
   const places = unseatedBy(booking, changed);
   if (places.length === 0) return null;
   const guests = sumBy(places, (place) => place.guests - place.seats);
@@ -115,18 +117,18 @@ export function whyNotChange(booking, changed) {
     const message = `${booking.guestName} is at sea. Change the booking once the boat is back.`;
     return { code: 'at_sea', guests, message };
   }
+  if (ashoreAt && ashoreAt >= lastCheckin(booking).checkedInAt) return null;
   const aboard = count(sumBy(places, 'guests'), 'guest');
   const message = `${booking.guestName} has ${aboard} aboard, so ${guests} must step off first.`;
   return { code: 'guests_aboard', guests, message };
 }
 
-/** What is logged when the Owner says that a party has stepped off so that it can be changed. */
-export const stepsAshoreFor = (booking, changed, at) =>
+/** What is logged when a party has stepped off so that its booking can be changed. */
+export const stepsAshoreFor = (booking, changed, steppedAt) =>
   unseatedBy(booking, changed).map(({ boatId, seats }) => ({
     boatId,
     bookingId: booking.id,
     stillAboard: seats,
-    // Two clocks never quite agree, and the step must come after the check-ins that it ends.
-    steppedAt: max([at, lastCheckin(booking).checkedInAt]),
+    steppedAt,
     boardingFrom: null,
   }));

@@ -44,7 +44,7 @@ const readTrip = (log) => ({
 /** How many of a check-in's guests stayed on its boat. `checkins` are all those of its party. */
 function guestsLeft(checkin, checkins, { steps, roundAt, sailings }) {
   const { boatId, bookingId, checkedInAt } = checkin;
-  const round = roundAt(checkedInAt);
+  const round = roundAt(boatId, checkedInAt);
   const sailing = sailings.find((each) => each.boatId === boatId && each.round === round);
 
   // The office may log a whole boat off while its crew, with no signal, cast off. So the boat is
@@ -66,7 +66,7 @@ function guestsLeft(checkin, checkins, { steps, roundAt, sailings }) {
 
 function standingCheckins(checkins, trip) {
   const isCurrent = ({ boatId, checkedInAt }) => {
-    const round = trip.roundAt(checkedInAt);
+    const round = trip.roundAt(boatId, checkedInAt);
     return round === 0 || sailingOf(trip, boatId)?.round === round;
   };
   const standing = checkins.filter(isCurrent).flatMap(({ stillAboard: _, ...checkin }) => {
@@ -122,7 +122,7 @@ function unlistedParty(checkins, departure, trip) {
 /** How many of one party went on a sailing. */
 function guestsWhoSailed(checkins, { boatId, round }, trip) {
   const own = checkins.filter(
-    (checkin) => checkin.boatId === boatId && trip.roundAt(checkin.checkedInAt) === round,
+    (checkin) => checkin.boatId === boatId && trip.roundAt(boatId, checkin.checkedInAt) === round,
   );
   return max(own.map((checkin) => guestsLeft(checkin, checkins, trip))) ?? 0;
 }

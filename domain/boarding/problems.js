@@ -50,19 +50,20 @@ export function countProblems(manifest, boatId, headCount, sailing = sailingOf(m
   return problems.filter(({ kind }) => kind === 'count_differs');
 }
 
-function changeOfPlan({ boatId, castOffAt, round }, departure, company) {
+function changeOfPlan({ boatId, castOffAt, round }, { departure, stepsAshore }, company) {
   if (departure.status === 'cancelled') return 'the trip is cancelled';
   if (!boatOn(departure, boatId)) return 'it was taken off the trip';
-  const early = castOffAt < addMinutes(departure.startAt, -EARLY_MINUTES);
+  const emptied = stepsAshore.findLast((step) => step.boatId === boatId && !step.bookingId);
+  if (emptied && !emptied.boardingFrom) return 'its guests were reseated';
+  // A boat that turned back and casts off again has plainly heard of its new time.
+  const early = !emptied && castOffAt < addMinutes(departure.startAt, -EARLY_MINUTES);
   const moved = round > 0 || (departure.postponedFrom && early);
   return moved && `the trip was moved to ${formatWhen(departure, company)}`;
 }
 
 /** For a cast-off whose crew had not heard what the office had done to their trip. */
-export function unplannedSailing(sailing, { departure, stepsAshore }, company) {
-  const reseated = stepsAshore.some((step) => step.boatId === sailing.boatId && !step.bookingId);
-  const change =
-    changeOfPlan(sailing, departure, company) || (reseated && 'its guests were reseated');
+export function unplannedSailing(sailing, manifest, company) {
+  const change = changeOfPlan(sailing, manifest, company);
   if (!change) return null;
   const left = `${sailing.boatName} cast off at ${formatTimeOf(sailing.castOffAt, company)}`;
   return {

@@ -1,6 +1,5 @@
 // Where a boat is, worked out from its head counts.
 import sortBy from 'lodash/sortBy.js';
-import uniq from 'lodash/uniq.js';
 import { addMinutes, minutesOf } from '../time.js';
 
 /**
@@ -56,14 +55,17 @@ export function whyNotChangeable(departure, today) {
 }
 
 /**
- * A trip boards afresh when it moves to another day, or moves after turning back. Gives a function
- * from an instant to its round of boarding: 0 for the present one, 1 for the one before, and so on.
+ * A boat boards afresh when its trip moves to another day, or moves after the boat turned back.
+ * Gives a function from a boat and an instant to its round of boarding: 0 for the present one, 1
+ * for the one before, and so on.
  */
 export function roundsOf({ departure: { boardingFrom }, stepsAshore }) {
-  const starts = uniq([...stepsAshore.map((step) => step.boardingFrom), boardingFrom]).filter(
-    (start) => start && start <= boardingFrom,
-  );
-  return (at) => starts.filter((start) => at < start).length;
+  // A move back to an earlier day overrides the start that an earlier move had set.
+  const starts = stepsAshore
+    .filter((step) => step.boardingFrom && (step.boatId || step.boardingFrom < boardingFrom))
+    .concat({ boardingFrom });
+  return (boatId, at) =>
+    starts.filter((start) => (start.boatId ?? boatId) === boatId && at < start.boardingFrom).length;
 }
 
 const stands = (count) => !count.takenBackAt;
@@ -82,7 +84,7 @@ function groupCounts(log) {
 
   function groupFor({ boatId, leg, corrects, countedAt }) {
     const own = groups.filter((group) => group.boatId === boatId);
-    const round = roundAt(countedAt);
+    const round = roundAt(boatId, countedAt);
     const inRound = own.find((group) => group.round === round);
     const corrected = own.find(({ counts }) => counts.some(({ id }) => id === corrects));
     const stillOut =

@@ -2,7 +2,7 @@
 import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import { stepsAshoreFor, whyNotChange } from '#domain/boarding/aboard.js';
-import { turnedBack } from '#domain/boarding/sailings.js';
+import { hasLeft, turnedBack } from '#domain/boarding/sailings.js';
 import { noLaterThan, startOfDay, toIso, wallClock } from '#domain/time.js';
 import { conflict } from '#server/http/refusals.js';
 import { listOpenSailings } from './sailings/queries.js';
@@ -12,9 +12,6 @@ export { listOpenSailings };
 
 // Not ctx.now: a check-in that began later may have had the company's lock first.
 const now = () => toIso(Date.now());
-
-const hasTurnedBack = (ctx, departure) =>
-  turnedBack(departure, wallClock(ctx.now, ctx.company.timeZone).date);
 
 export const atSeaMessage = ({ boatName }) =>
   `${boatName} is at sea on this trip. Log Back ashore first.`;
@@ -37,6 +34,7 @@ async function refuseAtSea(ctx, places) {
 
 // Logged even for an empty boat, since check-ins from before may still be waiting on a device.
 const logSteps = (ctx, steps) =>
+  steps.length > 0 &&
   changeLoggedTrips(
     ctx,
     steps.map(({ departureId }) => departureId),
@@ -47,31 +45,34 @@ const logSteps = (ctx, steps) =>
              still_aboard, stepped_at, boarding_from)
            select $1, $2, * from json_to_recordset($3) as t("departureId" uuid, "boatId" uuid,
              "bookingId" uuid, "stillAboard" integer, "steppedAt" timestamptz, "boardingFrom" timestamptz)
-           returning departure_id, boarding_from
+           returning departure_id, boat_id, boarding_from
          )
          update departures d set boarding_from = steps.boarding_from from steps
-         where d.id = steps.departure_id and steps.boarding_from is not null`,
+         where d.id = steps.departure_id and steps.boat_id is null and steps.boarding_from is not null`,
         [ctx.company.id, ctx.member.id, JSON.stringify(steps)],
       ),
   );
 
-async function logEveryoneOff(ctx, places) {
-  if (places.length === 0) return;
-  const steppedAt = now();
-  await logSteps(
-    ctx,
-    places.map((place) => ({ ...place, stillAboard: 0, steppedAt })),
-  );
+const everyoneOff = (place, steppedAt = now()) => ({ ...place, stillAboard: 0, steppedAt });
+
+/** The boats that turned back board afresh, and their sailings stay in the log. */
+function afterTurningBack(ctx, departure) {
+  if (!turnedBack(departure, wallClock(ctx.now, ctx.company.timeZone).date)) return [];
+  const at = now();
+  return departure.boats
+    .filter(hasLeft)
+    .map(({ boatId }) => everyoneOff({ departureId: departure.id, boatId, boardingFrom: at }, at));
 }
 
 /** `changes` are `{ booking, changed }`. Refuses any that would unseat people who are aboard. */
 export async function stepPartiesAshore(ctx, changes, { ashore, ashoreAt } = {}) {
-  const refusals = changes.flatMap(({ booking, changed }) => whyNotChange(booking, changed) ?? []);
-  if (refusals.length === 0) return;
-  const [{ code, message, guests }] = sortBy(refusals, (refusal) => refusal.code !== 'at_sea');
-  if (code === 'at_sea' || !ashore) throw conflict(code, message, { guests });
+  const at = ashore && noLaterThan(now(), ashoreAt);
+  const [refusal] = sortBy(
+    changes.flatMap(({ booking, changed }) => whyNotChange(booking, changed, at) ?? []),
+    ({ code }) => code !== 'at_sea',
+  );
+  if (refusal) throw conflict(refusal.code, refusal.message, { guests: refusal.guests });
 
-  const at = noLaterThan(now(), ashoreAt);
   const steps = changes.flatMap(({ booking, changed }) =>
     stepsAshoreFor(booking, changed, at).map((step) => ({
       ...step,
@@ -82,34 +83,33 @@ export async function stepPartiesAshore(ctx, changes, { ashore, ashoreAt } = {})
 }
 
 export async function logTripsCancelled(ctx, departures) {
-  const places = departures.map((departure) => ({
-    departureId: departure.id,
-    boardingFrom: hasTurnedBack(ctx, departure) ? now() : null,
-  }));
+  const places = departures.map(({ id }) => ({ departureId: id }));
   await refuseAtSea(ctx, places);
-  await logEveryoneOff(ctx, places);
+  await logSteps(ctx, [
+    ...departures.flatMap((departure) => afterTurningBack(ctx, departure)),
+    ...places.map((place) => everyoneOff(place)),
+  ]);
 }
 
-/** `moves` are `{ departure, date }`. Guests stay aboard through a mere delay. */
+/** `moves` are `{ departure, date }`. Guests at the jetty stay aboard through a mere delay. */
 export async function logTripsMoved(ctx, moves) {
   await refuseAtSea(
     ctx,
     moves.map(({ departure }) => ({ departureId: departure.id })),
   );
-  const places = moves
-    .filter(({ departure, date }) => date !== departure.date || hasTurnedBack(ctx, departure))
-    .map(({ departure, date }) => ({
-      departureId: departure.id,
-      boardingFrom: max([now(), startOfDay(date, ctx.company.timeZone)]),
-    }));
-  await logEveryoneOff(ctx, places);
+  const steps = moves.flatMap(({ departure, date }) => {
+    if (date === departure.date) return afterTurningBack(ctx, departure);
+    const boardingFrom = max([now(), startOfDay(date, ctx.company.timeZone)]);
+    return everyoneOff({ departureId: departure.id, boardingFrom });
+  });
+  await logSteps(ctx, steps);
 }
 
 /** For boats, each `{ departureId, boatId }`, that are reseated or taken off their trips. */
 export async function logBoatsEmptied(ctx, boats) {
-  const places = boats.map(({ departureId, boatId }) => ({ departureId, boatId }));
-  await refuseAtSea(ctx, places);
-  await logEveryoneOff(ctx, places);
+  const steps = boats.map(({ departureId, boatId }) => everyoneOff({ departureId, boatId }));
+  await refuseAtSea(ctx, steps);
+  await logSteps(ctx, steps);
 }
 
 /** After boats have joined or left: one may have a log already, or have been the last still to sail. */

@@ -85,6 +85,13 @@ describe('a party that is aboard', () => {
     expect(await aboard(trip)).toEqual([3]);
   });
 
+  test('is not logged off by a word that the Owner gave before it boarded', async () => {
+    const party = await board(await owner.addTrip(), 4);
+    expect(
+      await edit(party, { status: 'cancelled', ashore: true, ashoreAt: minutesAgo(10) }),
+    ).toMatchObject(refused(409, 'guests_aboard'));
+  });
+
   test('cannot be moved at sea, and afterwards stays on that sailing’s list', async () => {
     const trip = await owner.addTrip({ boats: [10, 10] });
     const [first, second] = [await board(trip, 5), await board(trip, 1, { guestName: 'Bo' })];
@@ -185,6 +192,15 @@ describe('a trip that turned back', () => {
     expect(await atSea(trip)).toMatchObject([{ guests: 4 }]);
     expect(await listsOf(trip)).toEqual([[6], [4]]);
     expect(await flagsOn(trip)).toEqual([]);
+  });
+
+  test('keeps aboard the guests of a boat that never left', async () => {
+    const trip = await owner.addTrip({ boats: [10, 10] });
+    for (const boat of [0, 1]) await board(trip, 6, { boat });
+    await castOff(trip, 6);
+    await backAshore(trip, 6);
+    await postpone(trip, owner.today);
+    expect(await aboard(trip)).toEqual([0, 6]);
   });
 
   test('is cancelled with its sailing kept', async () => {

@@ -48,14 +48,12 @@ export function manifestOf({ counted, ...draft }) {
 }
 
 /** Logs who steps off for an edit to a booking. Gives false if the log would refuse that edit. */
-export function logAshore(draft, bookingId, edits, ashoreAt = edits.ashoreAt) {
+export function logAshore(draft, bookingId, edits) {
   if (!draft.bookings.has(bookingId)) return true;
   const checkins = [...draft.checkins.values()].filter((each) => each.bookingId === bookingId);
   const booking = withBoarding(draft.bookings.get(bookingId), { ...draft, checkins });
   const changed = { ...booking, ...edits };
-  const refusal = whyNotChange(booking, changed);
-  if (!refusal) return true;
-  if (refusal.code === 'at_sea' || !ashoreAt) return false;
-  draft.stepsAshore = [...draft.stepsAshore, ...stepsAshoreFor(booking, changed, ashoreAt)];
+  if (whyNotChange(booking, changed, edits.ashoreAt)) return false;
+  draft.stepsAshore = [...draft.stepsAshore, ...stepsAshoreFor(booking, changed, edits.ashoreAt)];
   return true;
 }

@@ -1,13 +1,15 @@
 // Logging and correcting the legs of a sailing.
 import { randomUUID } from 'node:crypto';
+import map from 'lodash/map.js';
 import { closeBefore, closeUncounted, takeBack } from '#domain/boarding/head-counts.js';
 import { unplannedSailing } from '#domain/boarding/problems.js';
 import { noLaterThan } from '#domain/time.js';
 import { findRecord, getRecord, insertRecord } from '#server/db/records.js';
 import { notifyOwners } from '#server/messages/notices/queries.js';
 import { raiseFlag } from '../flags/queries.js';
+import { getManifest } from '../manifests/queries.js';
 import { changeLog } from '../writing.js';
-import { listOvertaken, markCounts } from './queries.js';
+import { listOvertaken, listTripsClosedBy, markCounts } from './queries.js';
 
 async function changeTrip(ctx, id, write) {
   const [manifest] = await changeLog(ctx, [id], ([before]) => write(before));
@@ -57,13 +59,23 @@ export async function logCount(ctx, { id = randomUUID(), countedAt, ...count }) 
   return getRecord(ctx, 'head_counts', id);
 }
 
+async function allCountIds(ctx, { id, departureId }) {
+  const { sailings } = await getManifest(ctx, departureId);
+  return sailings.map(({ counts }) => map(counts, 'id')).find((ids) => ids.includes(id)) ?? [];
+}
+
 export async function takeBackLeg(ctx, sailingId, { leg, countIds, takenBackAt }) {
-  const mark = { takenBackAt: noLaterThan(ctx.now, takenBackAt), takenBackBy: ctx.member.name };
-  const allCounts = ({ sailings }) =>
-    sailings.map(({ counts }) => counts.map(({ id }) => id)).find((ids) => ids.includes(sailingId));
-  await changeCounts(ctx, await getRecord(ctx, 'head_counts', sailingId), (log) =>
-    markCounts(ctx, takeBack(log, { ...mark, leg, countIds: countIds ?? allCounts(log) ?? [] })),
-  );
+  const first = await getRecord(ctx, 'head_counts', sailingId);
+  const mark = {
+    leg,
+    countIds: countIds ?? (await allCountIds(ctx, first)),
+    takenBackAt: noLaterThan(ctx.now, takenBackAt),
+    takenBackBy: ctx.member.name,
+  };
+  const write = (log) => markCounts(ctx, takeBack(log, mark));
+  for (const { departureId } of await listTripsClosedBy(ctx, first.boatId, mark.countIds))
+    await changeTrip(ctx, departureId, write);
+  await changeCounts(ctx, first, write);
 }
 
 export async function closeSailing(ctx, sailingId, { closedAt }) {

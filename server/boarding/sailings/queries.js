@@ -54,6 +54,13 @@ export const listOvertaken = ({ db, company }, boatId) =>
     [company.id, boatId],
   );
 
+/** The trips on which one of a boat's cast-offs closed a sailing. */
+export const listTripsClosedBy = ({ db }, boatId, countIds) =>
+  db.rows(
+    'select distinct departure_id from head_counts where boat_id = $1 and next_cast_off_id = any($2)',
+    [boatId, countIds],
+  );
+
 /** Saves what was taken back or closed. A count's figures never change. */
 export const markCounts = ({ db, company }, headCounts) =>
   db.rows(
