@@ -1,55 +1,63 @@
-// What people do with a device. Each gives nothing if there is nobody to do it to.
+// Everything that people do with a device, which is every kind of queued write.
 import { randomUUID } from 'node:crypto';
-import { holdsSeats } from '#domain/bookings/seats.js';
+import { addDays } from '#domain/time.js';
+import * as messages from '@/services/messages';
+import * as notices from '@/services/notices';
+import * as boarding from './boarding-actions.js';
+import * as booking from './booking-actions.js';
+import { identityOf, withAny } from './choices.js';
 
-function anyParty({ phone, trips, random }, suits) {
-  const parties = phone.manifest(random.pick(trips)).bookings;
-  return random.pick(parties.filter((party) => !party.refusal && suits(party)));
-}
+const queuing = (kind, argsFor) => (scene, chosen) =>
+  scene.phone.enqueue({ kind, args: argsFor(identityOf(scene.phone).member, scene, chosen) });
 
-const withParty = (suits, act) => async (scene) => {
-  const party = anyParty(scene, suits);
-  if (party) await act(scene, party);
-  return party;
-};
+const someDays = ({ id }, { manifest, random }) => ({
+  memberId: id,
+  dates: [addDays(manifest.departure.date, random.upTo(5))],
+});
 
-// A name or a note that is used once lets the audit count how often a write was applied.
-const editing = (suits, editsFor) =>
-  withParty(suits, (scene, party) =>
-    scene.phone.edit(party, { ...editsFor(scene), notes: randomUUID() }),
-  );
+const reportFault = queuing('reportFault', ({ name }, { phone, manifest }) => ({
+  id: randomUUID(),
+  boatId: manifest.departure.boats[0].boatId,
+  description: randomUUID(),
+  canSail: true,
+  reportedAt: phone.device.now(),
+  memberName: name,
+}));
 
-function book({ phone, trips, random }) {
-  const trip = random.pick(trips);
-  return phone.book({ ...trip, boats: [random.pick(trip.boats)] }, random.upTo(5), randomUUID());
-}
+const weeklyDaysOff = queuing('weeklyDaysOff', ({ id }, { random }) => ({
+  memberId: id,
+  weekdays: [random.upTo(6)],
+}));
 
-const board = withParty(
-  (party) => holdsSeats(party) && party.guestsAboard < party.partySize,
-  async ({ phone: { scanner }, random }, party) =>
-    party.ticketCode && party.guestsAboard === 0
-      ? (await scanner.scan(party.ticketCode)).stored
-      : scanner.setAboard(party, random.upTo(party.partySize)),
+const markTold = withAny(
+  ({ phone }) => phone.workspace().view(messages.guestsToTell())?.guests ?? [],
+  queuing('markTold', ({ name }, _scene, { id, told, guestName }) => ({
+    id,
+    told: !told,
+    guestName,
+    memberName: name,
+  })),
 );
 
-const undo = withParty(
-  (party) => party.guestsAboard > 0,
-  ({ phone }, party) => phone.scanner.setAboard(party, 0),
+const readNotice = withAny(
+  ({ phone }) => phone.workspace().view(notices.list()) ?? [],
+  queuing('readNotices', (_member, _scene, { id }) => ({ ids: [id] })),
 );
 
-function elsewhere({ trips, random }) {
-  const { id, boats } = random.pick(trips);
-  return { departureId: id, boatId: random.pick(boats).boatId };
-}
-
-export const STAFF_ACTIONS = { book, board, undo };
-export const OWNER_ACTIONS = {
-  ...STAFF_ACTIONS,
-  move: editing(holdsSeats, elsewhere),
-  resize: editing(holdsSeats, ({ random }) => ({ partySize: random.upTo(8) })),
-  cancel: editing(holdsSeats, () => ({ status: 'cancelled' })),
-  restore: editing(
-    (party) => !holdsSeats(party),
-    () => ({ status: 'confirmed' }),
-  ),
+const STAFF = {
+  ...booking.STAFF,
+  ...boarding.STAFF,
+  'report a fault': [0.5, reportFault],
+  'mark a day off': [0.5, queuing('markDaysOff', someDays)],
+  'clear a day off': [0.5, queuing('clearDaysOff', someDays)],
+  'set weekly days off': [0.5, weeklyDaysOff],
+  'tick a guest as told': [1, markTold],
+  'read a notice': [1, readNotice],
 };
+
+/** From `{ name: [weight, act] }`, a list of `[name, act]` to pick from at random. */
+const weighted = (actions) =>
+  Object.entries(actions).flatMap(([name, [weight, act]]) => Array(2 * weight).fill([name, act]));
+
+export const STAFF_ACTIONS = weighted(STAFF);
+export const OWNER_ACTIONS = weighted({ ...STAFF, ...booking.OWNER, ...boarding.OWNER });

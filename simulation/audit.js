@@ -1,46 +1,90 @@
-import countBy from 'lodash/countBy.js';
 import isEqual from 'lodash/isEqual.js';
+import keyBy from 'lodash/keyBy.js';
+import { guestsOn, partiesOf } from '#domain/boarding/aboard.js';
+import { sailingList } from '#domain/boarding/manifest.js';
 import { WRONG_SEATS } from '#testing/seat-audit.js';
+import { auditWrites } from './ledger.js';
 
-// Each write leaves one mark in the database, and MARK_OF says which.
-const MARKS = `
-  select guest_name as mark from bookings where company_id = $1
-  union all select changes #>> '{notes,to}' from booking_changes where company_id = $1
-  union all select id::text from checkins where company_id = $1
-  union all select 'undo ' || id from checkins where company_id = $1 and undone`;
+const OVERDUE_HOLDS = `select from holds where seats_left > 0 and release_at < now() - interval '1 minute'`;
 
-const MARK_OF = {
-  book: ({ guest }) => guest.guestName,
-  editBooking: ({ edits }) => edits.notes,
-  checkIn: ({ id }) => id,
-  undoCheckIn: ({ checkinId }) => `undo ${checkinId}`,
-};
+/** Holds what the server ends with against one boatload of the tally. */
+function* auditLoad(load, { tally, manifest, boat, atSea, flags }) {
+  const { sailing, boatId, departureId } = load;
+  const { parties, total } = tally.peopleOn(load);
+  const logged = manifest.sailings.find(({ counts }) =>
+    counts.some(({ id }) => id === sailing?.countIds[0]),
+  );
+  const listed = keyBy(logged ? sailingList(manifest, logged) : partiesOf(manifest), 'id');
+  for (const [id, guests] of parties)
+    if (!listed[id] || guestsOn(listed[id], boatId) < guests) yield 'has fewer aboard than crossed';
 
-function faultOf(write, applied, phone) {
-  if (applied > 1) return 'doubled';
-  if (write.state === 'waiting') return 'never answered';
-  if (write.state === 'accepted') return applied === 0 && 'lost';
-  const shown = write.seen || phone.writes().some(({ id }) => id === write.id);
-  // A device withdraws the refusal of a booking that turns out to be saved.
-  if (applied) return (write.kind !== 'book' || shown) && 'refused, yet applied';
-  return !shown && 'refused unseen';
+  const isHere = (row) =>
+    row.departureId === departureId && (row.boatId ?? row.subjectId) === boatId;
+  const flagged = (kind) => flags.some((flag) => isHere(flag) && flag.kind === kind);
+  if (sailing?.open && !atSea.some(isHere)) yield 'is at sea unseen';
+  if (Math.max(total, sailing?.out ?? 0) > boat.capacity && !flagged('over_capacity'))
+    yield 'is overloaded and not flagged';
+  if (sailing?.back < sailing?.out && !flagged('count_differs'))
+    yield 'came back short and is not flagged';
 }
 
-/** Every broken promise at the end of a day, as sentences. */
-export async function audit({ sql, owner, trips, phones }) {
-  const marks = countBy(await sql(MARKS, [owner.company.id]), 'mark');
-  const faults = (await sql(WRONG_SEATS)).map((row) => `Wrong seats: ${JSON.stringify(row)}`);
-  for (const [index, phone] of phones.entries()) {
-    for (const write of phone.ledger.values()) {
-      const fault = faultOf(write, marks[MARK_OF[write.kind](write.args)] ?? 0, phone);
-      if (fault) faults.push(`A write (${write.kind}) was ${fault}`);
-    }
-    // Refused bookings are on this device's manifests alone, until they are dismissed.
-    for (const { id } of phone.writes()) await phone.workspace().queue.remove(id);
-    for (const trip of trips) {
-      if (!isEqual(phone.manifest(trip), await owner.manifest(trip)))
-        faults.push(`Device ${index} disagrees with the server about the ${trip.time} trip`);
+async function auditLog({ owner, office, tally }) {
+  const [atSea, flags] = [await owner.call('GET /at-sea'), await owner.call('GET /flags')];
+  const boats = keyBy(office.boats, 'id');
+  const faults = [];
+  for (const trip of office.trips) {
+    const manifest = await owner.manifest(trip);
+    if (!isEqual(manifest.departure, await owner.reload(trip)))
+      faults.push('A trip’s stored figures differ from its log');
+    for (const load of tally.loads.filter(({ departureId }) => departureId === trip.id)) {
+      const found = auditLoad(load, { tally, manifest, boat: boats[load.boatId], atSea, flags });
+      faults.push(...[...found].map((fault) => `A boat ${fault}`));
     }
   }
   return faults;
+}
+
+/** A sale within a device's own hold is sure, unless the Owner took that back or reseated its boat. */
+function auditPromises({ phones, tally }) {
+  const writesOf = (phone, kind) => [...phone.ledger.values()].filter((each) => each.kind === kind);
+  const emptied = tally.loads.filter((load) => load.emptied.length);
+  return phones.flatMap((phone) => {
+    const others = phones.filter((other) => other !== phone);
+    const takenBack = others
+      .flatMap((other) => writesOf(other, 'releaseHold'))
+      .map(({ args }) => args.hold)
+      .filter(({ id }) => phone.holdIds.includes(id));
+    const disturbed = [...emptied, ...takenBack];
+    return writesOf(phone, 'book')
+      .map(({ first }) => first)
+      .filter(({ args, refusal }) => args.parts[0].promised && refusal?.code === 'boat_full')
+      .filter(({ args }) => !disturbed.some(({ departureId }) => departureId === args.departure.id))
+      .map(() => 'A sale within a standing hold was refused as full');
+  });
+}
+
+async function auditCaches({ phones }) {
+  const faults = [];
+  for (const phone of phones) {
+    const { cache, queue, view } = phone.workspace();
+    // Refused bookings are on this device's manifests alone, until they are dismissed.
+    await queue.remove(...phone.writes().map(({ id }) => id));
+    for (const read of cache.alwaysCached()) {
+      if (!isEqual(view(read), await phone.person.call(`GET ${read.path}`)))
+        faults.push(`A device disagrees with the server about ${read.path}`);
+    }
+  }
+  return faults;
+}
+
+/** Every broken promise at the end of a day, as sentences. */
+export async function audit(day) {
+  return [
+    ...(await day.sql(WRONG_SEATS)).map((row) => `Wrong seats: ${JSON.stringify(row)}`),
+    ...(await day.sql(OVERDUE_HOLDS)).map(() => 'A hold outlived its release time'),
+    ...(await auditWrites(day)),
+    ...auditPromises(day),
+    ...(await auditLog(day)),
+    ...(await auditCaches(day)),
+  ];
 }

@@ -1,28 +1,34 @@
 import sumBy from 'lodash/sumBy.js';
 import { isOwner } from '#domain/crew/roster.js';
 import { MINUTE } from '#domain/time.js';
-import { signUp } from '#testing/company.js';
+import { PASSWORD, signUp } from '#testing/company.js';
 import { noSignal, openDevice, until } from '#testing/device.js';
 import { createRandom } from '#testing/random.js';
 import { OWNER_ACTIONS, STAFF_ACTIONS } from './actions.js';
 import { audit } from './audit.js';
+import { watchWrites } from './ledger.js';
 import { createNetwork } from './network.js';
+import { openOffice } from './office.js';
+import { createTally } from './tally.js';
+import { sailUnheard } from './unheard-sailing.js';
 
 // People work no further ahead of the servers than this, so that they act on each other's changes.
-const MOST_WAITING = 24;
+const MOST_WAITING = 48;
+const OPERATIONS_A_TRIP = 80;
+const OPERATIONS_A_CHANGE = 50;
 
-/** A device whose `ledger` has the last stored state of every write that it ever queued. */
-async function watchedDevice(person, network) {
+async function openPhone(who, network, onWrite) {
+  const person = await who.enter('login', { email: who.member.email, password: PASSWORD });
   const phone = await openDevice(person, { retryMs: 10 });
   await phone.settle();
-  const ledger = new Map();
-  const store = phone.rows.set.bind(phone.rows);
-  phone.rows.set = (key, json) => {
-    if (key.startsWith('queue:')) ledger.set(key.split(':')[2], JSON.parse(json));
-    return store(key, json);
-  };
-  const actions = Object.entries(isOwner(person.member) ? OWNER_ACTIONS : STAFF_ACTIONS);
-  return Object.assign(phone, { ledger, actions, network, fetch: network });
+  return Object.assign(phone, {
+    person,
+    network,
+    fetch: network,
+    ledger: watchWrites(phone, onWrite),
+    holdIds: [],
+    actions: isOwner(person.member) ? OWNER_ACTIONS : STAFF_ACTIONS,
+  });
 }
 
 async function upset(phone, random, note) {
@@ -33,14 +39,38 @@ async function upset(phone, random, note) {
 }
 
 async function dealWithRefusals(phone, random) {
-  for (const write of phone
-    .writes()
-    .filter(({ refusal }) => refusal)
-    .slice(0, -3)) {
+  const refused = phone.writes().filter(({ refusal }) => refusal);
+  for (const write of refused.slice(0, -3)) {
     phone.ledger.get(write.id).seen = true;
     await (random.chance(0.3)
       ? phone.enqueue(write, write.id)
       : phone.workspace().queue.remove(write.id));
+  }
+}
+
+/** One person does one thing, on a trip that their phone knows. Gives whether they found anything. */
+async function operate({ phones, office, tally, random, note }) {
+  const phone = random.pick(phones);
+  const trips = office.tripsInPlay();
+  const manifest = phone.manifest(random.pick(trips));
+  const [name, act] = random.pick(phone.actions);
+  if (!manifest || !(await act({ phone, manifest, trips, tally, random }))) return false;
+  await upset(phone, random, note);
+  await dealWithRefusals(phone, random);
+  return note(name);
+}
+
+async function workInOffice({ phones, office, random, note }, done) {
+  if (done % OPERATIONS_A_TRIP === 0) {
+    const trip = await office.addTrip();
+    const phone = random.pick(phones);
+    await office.holdForHotel(trip);
+    phone.holdIds.push((await office.holdForDevice(trip, phone.person)).id);
+  }
+  if (done % OPERATIONS_A_CHANGE === OPERATIONS_A_CHANGE - 1) {
+    const [name, change] = random.pick(Object.entries(office.changes));
+    const made = await change(random.pick(office.tripsInPlay().slice(0, -1)));
+    note(`office: ${name} ${made ? 'made' : 'refused'}`);
   }
 }
 
@@ -55,17 +85,20 @@ export async function simulateDay(
   const note = (what) => (counts[what] = (counts[what] ?? 0) + 1);
   const random = createRandom(seed);
   const network = createNetwork({ ...deployment, idempotency, note });
+  const tally = createTally();
 
   const owner = await signUp(deployment.urls[0]);
-  const trips = [];
-  const boats = [24, 12].map((seats) => seats + Math.floor(operations / 40));
-  for (const time of ['09:00', '12:00', '15:00']) trips.push(await owner.addTrip({ boats, time }));
+  const office = await openOffice(owner, { tally, random });
   const people = [owner, await owner.addStaff('captain'), owner, await owner.addStaff('deckhand')];
   const phones = await Promise.all(
-    [...people, ...people].map((person, index) =>
-      watchedDevice(person, network.fetchWith(createRandom([seed, index]))),
+    [...people, ...people].map((who, index) =>
+      openPhone(who, network.fetchWith(createRandom([seed, index])), (write) => {
+        note(`queued: ${write.kind}`);
+        tally.note(write);
+      }),
     ),
   );
+  const day = { ...deployment, owner, office, phones, tally, random, note };
 
   const outages = [
     () => note('server kills') && deployment.killServer(0),
@@ -76,14 +109,13 @@ export async function simulateDay(
     phone.fetch === noSignal ? 0 : phone.writes().filter(({ state }) => state === 'waiting').length;
 
   try {
+    await sailUnheard(day);
+    await office.addTrip();
     let mended = Promise.resolve();
-    for (let done = 0; done < operations;) {
+    for (let done = 0; done < operations; done++) {
       if (done > operations * (1 - outages.length / 4)) mended = mended.then(outages.shift());
-      const phone = random.pick(phones);
-      await upset(phone, random, note);
-      await dealWithRefusals(phone, random);
-      const [name, act] = random.pick(phone.actions);
-      if ((await act({ phone, trips, random })) && note(name)) done++;
+      await workInOffice(day, done);
+      await until(() => operate(day), 'someone has something to do');
       await until(() => sumBy(phones, waiting) < MOST_WAITING, 'the servers keep up', 60);
     }
 
@@ -91,9 +123,10 @@ export async function simulateDay(
     await network.calm();
     for (const phone of phones) phone.fetch = phone.network;
     // Once for each device's own writes, and once more to hear of the others'.
-    for (const phone of [...phones, ...phones]) await phone.settle();
+    const settleAll = () => Promise.all(phones.map((phone) => phone.settle()));
+    await settleAll().then(settleAll);
     for (const { ledger } of phones) ledger.forEach(({ state }) => note(`${state} writes`));
-    return await audit({ ...deployment, owner, trips, phones });
+    return await audit(day);
   } finally {
     phones.forEach((phone) => phone.stop());
   }

@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import omit from 'lodash/omit.js';
-import { noSignal } from '#testing/device.js';
+import { isWrite, noSignal } from '#testing/device.js';
 
 /** Takes away all by which a server knows a repeat. */
 function anonymous(request) {
-  const body = request.body && JSON.stringify(omit(JSON.parse(request.body), 'id'));
+  const { id, writes, ...fields } = JSON.parse(request.body ?? '{}');
+  const unmarked = writes?.map((write) => omit(write, 'key', 'body.id'));
+  const body = request.body && JSON.stringify({ ...fields, writes: unmarked });
   return { ...request, body, headers: omit(request.headers, 'Idempotency-Key') };
 }
 
@@ -24,7 +26,7 @@ export function createNetwork({ urls, idempotency, note }) {
       return new Response(await reply.text(), reply);
     }
 
-    if (request.method !== 'GET' && happens('repeated requests', 0.05))
+    if (isWrite(url, request) && happens('repeated requests', 0.05))
       strays.push(
         sleep(random.upTo(random.pick([2, 1000])))
           .then(deliver)

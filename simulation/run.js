@@ -1,6 +1,7 @@
 import { register } from 'node:module';
 import { parseArgs } from 'node:util';
 import { startDeployment } from './deployment.js';
+import { PLANS_REWRITE_THE_LOG } from './old-log.js';
 
 register('#testing/app-modules.js', import.meta.url);
 const { simulateDay } = await import('./day.js');
@@ -12,12 +13,14 @@ const { values } = parseArgs({
     operations: { type: 'string', default: '100000' },
     seed: { type: 'string', default: '1' },
     'without-idempotency': { type: 'boolean' },
+    'with-old-log': { type: 'boolean' },
   },
 });
 
 const deployment = await startDeployment();
 const counts = {};
 try {
+  if (values['with-old-log']) await deployment.sql(PLANS_REWRITE_THE_LOG);
   for (let day = 1, left = Number(values.operations); left > 0; day++, left -= A_DAY) {
     const faults = await simulateDay(deployment, {
       seed: [values.seed, day],
