@@ -166,7 +166,7 @@ test('8. Crew conflict', async ({ open, owner }) => {
   await phone.tap('Mark 1 day unavailable');
   await expect(phone.button('Mark unavailable')).toBeVisible();
 
-  await phone.go(`departures/${trip.id}`);
+  await phone.go(`departures/${trip.id}?tab=trip`);
   await phone.tap('Assign crew');
   await phone.choose(/Rui Costa/, phone.id('captains'));
   await phone.tap('Save');
@@ -182,7 +182,7 @@ test('9. Postpone', async ({ open, owner, smtp }) => {
   await owner.book(trip, 1, { guestName: 'No Mail', guestPhone: '555 0100' });
   const captain = await owner.addStaff('captain');
   await owner.call(`PUT ${boatPath(trip)}/crew`, { captainId: captain.member.id, deckhandIds: [] });
-  const [office, deck] = [await open(owner, `departures/${trip.id}`), await open(captain)];
+  const [office, deck] = [await open(owner, `departures/${trip.id}?tab=trip`), await open(captain)];
 
   await office.tap('Postpone');
   await office.fill({ 'New date': owner.day(1), 'New time': '10:30' });

@@ -1,7 +1,8 @@
 import { listTables } from '#server/db/backups/catalogue.js';
 import { issueResetCode } from '#server/accounts/passwords/queries.js';
 import { createDemoCompany } from '../demo/company.js';
-import { zoneWhereItIs } from './company.js';
+import { bookingFor, newEmail, PASSWORD, zoneWhereItIs } from './company.js';
+import { makeChange } from './trip-changes.js';
 
 const SHARED_TABLES = ['migrations', 'guesses', 'socket_io_attachments', 'deleted_companies'];
 
@@ -18,6 +19,33 @@ export async function rowsOf(db, companyId) {
   return rows;
 }
 
+async function addRareRows(owner) {
+  const { call, enter, company } = owner;
+  const trip = (await call('GET /departures')).findLast(
+    ({ date }, _, [first]) => date === first.date,
+  );
+  const [booking] = (await call(`GET /departures/${trip.id}/manifest`)).bookings;
+  await call(`POST /bookings/${booking.id}/link-voucher`, { code: 'VOUCHER-1' });
+  await call('POST /checkins', { bookingId: booking.id });
+  await makeChange(owner, [trip], {
+    action: 'rebook',
+    from: trip.date,
+    to: trip.date,
+    reason: 'weather',
+  });
+
+  const { code } = await call('POST /invite-codes', { role: 'deckhand' });
+  const leaver = await enter('join', { code, name: 'Lee', email: newEmail(), password: PASSWORD });
+  await call(`DELETE /members/${leaver.member.id}`);
+  await leaver.call('POST /handovers', {
+    companyId: company.id,
+    memberId: leaver.member.id,
+    writes: [
+      { key: 'one', call: 'POST /bookings', body: bookingFor(trip), description: 'Book Ana' },
+    ],
+  });
+}
+
 /** The demo company, with a row in every table. */
 export async function createFullCompany({ url, deps }, domain) {
   const people = await createDemoCompany(url, { timeZone: zoneWhereItIs(6), domain });
@@ -29,6 +57,7 @@ export async function createFullCompany({ url, deps }, domain) {
     { 'Idempotency-Key': 'one' },
   );
   await call('POST /checkins', { bookingId: booking.id, admitted: true });
+  await addRareRows(people.owner);
   await call('POST /downtimes', { boatId: booking.boatId, reason: 'Engine' });
   await issueResetCode(deps.db, member.email);
 

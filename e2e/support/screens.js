@@ -5,7 +5,7 @@ export const AREAS = ['departures', 'bookings', 'boarding', 'fleet', 'crew', 'ac
 /** The address of every signed-in screen, by area, in a company that has trips today. */
 export async function screensOf({ call, company }) {
   const today = wallClock(Date.now(), company.timeZone).date;
-  const [, trip] = await call('GET /departures');
+  const [first, trip] = await call('GET /departures');
   const { bookings } = await call(`GET /departures/${trip.id}/manifest`);
   const { boatId, captainId } = trip.boats.at(-1);
 
@@ -17,7 +17,10 @@ export async function screensOf({ call, company }) {
     departures: {
       calendar: 'calendar',
       today: '',
-      departure,
+      departure: `${departure}?tab=trip`,
+      'edit-departure': `${departure}/edit`,
+      'change-trips': `change-trips?date=${today}`,
+      'guests-to-tell': 'guests-to-tell',
       'departure-form': 'departure-form',
       postpone: `${departure}/postpone`,
       messages: `${departure}/messages`,
@@ -27,12 +30,17 @@ export async function screensOf({ call, company }) {
       booking,
       'edit-booking': `${booking}/edit`,
       'move-booking': `${booking}/move`,
+      hold: `${departure}/hold`,
       waiting: 'waiting',
       search: 'search',
     },
     boarding: {
       manifest: `${departure}?tab=manifest`,
       'head-count': `${sailing}/count/out`,
+      'at-sea': `departures/${first.id}`,
+      'boat-log': `departures/${first.id}/boats/${first.boats[0].boatId}/counts`,
+      passengers: `${departure}/passengers`,
+      pickups: 'pickups',
       inbox: 'inbox',
       scan: 'scan',
       scanner: `${departure}/scan`,
@@ -41,6 +49,8 @@ export async function screensOf({ call, company }) {
       fleet: 'fleet?section=boats',
       boat,
       'boat-form': `boat-form?id=${boatId}`,
+      'coming-trips': `${boat}/coming-trips`,
+      'reseat-trips': `${boat}/reseat`,
       logbook: `${boat}/logbook`,
       downtime: `${boat}/downtime`,
       fault: `${boat}/fault`,
@@ -66,6 +76,9 @@ export async function screensOf({ call, company }) {
       company: 'company',
       'public-link': 'public-link',
       subscription: 'subscription',
+      email: 'settings/email',
+      readiness: 'readiness',
+      handovers: 'handovers',
       password: 'password',
       'delete-account': 'delete-account',
     },

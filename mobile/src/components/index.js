@@ -7,7 +7,6 @@ export * from './choices';
 export * from './fields';
 export * from './layout';
 export * from './MoreDetails';
-export * from './NameLine';
 export * from './Page';
 export * from './Sheet';
 export * from './states';
