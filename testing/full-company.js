@@ -27,6 +27,10 @@ async function addRareRows(owner) {
   const [booking] = (await call(`GET /departures/${trip.id}/manifest`)).bookings;
   await call(`POST /bookings/${booking.id}/link-voucher`, { code: 'VOUCHER-1' });
   await call('POST /checkins', { bookingId: booking.id });
+  await call(
+    'POST /booking-imports',
+    `Date,Time,Activity,Name,Guests\n${trip.date},${trip.time},${trip.activityName},Bo Lind,1`,
+  );
   await makeChange(owner, [trip], {
     action: 'rebook',
     from: trip.date,

@@ -7,6 +7,7 @@ import { TodayScreen } from './departures/TodayScreen';
 import { routes as device } from './accounts/device/routes';
 import { routes as accounts } from './accounts/routes';
 import { routes as boarding } from './boarding/routes';
+import { routes as imports } from './bookings/imports/routes';
 import { routes as bookings } from './bookings/routes';
 import { routes as crew } from './crew/routes';
 import { routes as departures } from './departures/routes';
@@ -30,6 +31,7 @@ export const INNER = {
   ...departures,
   ...device,
   ...fleet,
+  ...imports,
   ...messages,
   ...partners,
 };
