@@ -98,3 +98,20 @@ test('reminders list a split party once, and a tick lasts through a second tap',
   expect((await remind()).toCall).toEqual([]);
   expect(await listOf(trip)).toMatchObject({ total: 1, untold: 0 });
 });
+
+test('with no SMTP server, mail has failed and its guests are on the list to call', async () => {
+  const owner = await signUp((await testServer()).url);
+  const trip = await owner.addTrip();
+  const { id } = await owner.book(trip, 2, { guestEmail: 'ana@example.com' });
+  expect(owner.server.mailReady).toBe(false);
+  expect(await owner.call(`GET /message-logs?departureId=${trip.id}`)).toMatchObject([
+    { result: 'failed', problem: 'not_set_up' },
+  ]);
+  expect(await owner.call(`POST /departures/${trip.id}/reminders`)).toMatchObject({
+    recipients: 0,
+    toCall: [{ id }],
+  });
+  expect((await owner.call('GET /guests-to-tell')).guests).toMatchObject([
+    { bookingId: id, told: false },
+  ]);
+});

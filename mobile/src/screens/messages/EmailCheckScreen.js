@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { count } from '#domain/words.js';
 import { Button, Callout, Fact, Loaded, Page, Text } from '@/components';
+import { NoMailNotice } from '@/components/messages/NoMailNotice';
 import { useSession } from '@/hooks/device';
 import { sendTestEmail, useMailStatus } from '@/hooks/messages';
-import { NoMailNotice } from './NoMailNotice';
 
 const withAnswer = ({ message, answer }) => (answer ? `${message}\n“${answer}”` : message);
 

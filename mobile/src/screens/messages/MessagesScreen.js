@@ -14,9 +14,9 @@ import {
   Rows,
 } from '@/components';
 import { departureScreen } from '@/components/departures/with-manifest';
+import { NoMailNotice } from '@/components/messages/NoMailNotice';
 import { useSession } from '@/hooks/device';
 import { retryMessage, useMessageLog } from '@/hooks/messages';
-import { NoMailNotice } from './NoMailNotice';
 
 const KINDS = {
   ticket: 'Ticket',
