@@ -45,7 +45,7 @@ test('a card fits a small phone with no signal, and follows what is done to its 
   }
 
   await typeCode(party);
-  await expect(green).toContainText(/5 guests · 2 children · 1 infant.*Wheelchair/);
+  await expect(green).toContainText(/5 guests.*2 children · 1 infant · Wheelchair/);
   await expect(phone.field(SEARCH)).toBeFocused();
   for (const left of [4, 3]) {
     await phone.tap('One fewer aboard');

@@ -29,6 +29,7 @@ import { LEG_NAMES, sailingOf } from '../sailings.js';
  * @property {number} guests Made up of `adults`, `children` and `infants`.
  * @property {number} unnamed
  * @property {string} status
+ * @property {boolean} agesUnsure
  */
 
 export const youngGuests = ({ children, infants }) =>
@@ -57,6 +58,7 @@ function listed(party, guests, status) {
     infants,
     unnamed: Math.max(0, guests - otherNames.length - (name ? 1 : 0)),
     status,
+    agesUnsure: guests < party.partySize && children + infants > 0,
   };
 }
 
@@ -66,6 +68,8 @@ function summaryOf(parties) {
     count(total('adults'), 'adult'),
     ...youngGuests({ children: total('children'), infants: total('infants') }),
   ];
+  if (parties.some(({ agesUnsure }) => agesUnsure))
+    ages.push('unless some of the young stayed ashore');
   const named = total('unnamed') ? `${total('unnamed')} not named` : 'all named';
   return `${count(total('guests'), 'guest')} (${ages.join(', ')}), ${named}`;
 }

@@ -20,7 +20,7 @@ function BoatAtSea({ sailing }) {
       tone={overdue ? 'red' : 'blue'}
       icon={overdue ? 'alert-circle' : 'boat'}
       title={`${boatName}${overdue ? ' is overdue' : ''}: ${peopleCounted(sailing)}`}
-      detail={`Left ${when(castOffAt)} · Due ${when(dueAt)} · ${inCharge}`}
+      detail={`Left ${when(castOffAt)} · Due ${when(dueAt)}\n${inCharge}`}
       onPress={() => navigate('PassengerList', { departureId, boatId, sailingId: id })}
     />
   );

@@ -24,9 +24,7 @@ export function GuestMatches({ tickets, typed, target, voucher, onChoose, onCanc
           tone="blue"
           icon="link"
           title="Whose voucher is it?"
-          detail={
-            typed ? 'Tap the guest to link it and check them in.' : 'Type the guest’s name below.'
-          }
+          detail={typed ? 'Tap the guest to check them in.' : 'Type the guest’s name below.'}
           aside={
             <Button kind="bare" iconOnly icon="close" label="Do not link" onPress={onCancel} />
           }

@@ -33,7 +33,8 @@ const PROBLEM_TITLES = {
   count_differs: 'The counts differ',
   checkins_differ: 'Not the number checked in',
 };
-const KEYS = [...range(1, 10), 'Clear', 0];
+const KEYPAD = { keys: [...range(1, 10), 'Clear', 0], columns: 3 };
+const SHORT_KEYPAD = { keys: [...range(1, 10), 0, 'Clear'], columns: 4 };
 const CREW = [...range(1, 21), 0].map((value) => ({ value, label: String(value) }));
 
 const confirmProblems = (problems) =>
@@ -49,7 +50,7 @@ const confirmProblems = (problems) =>
 /** Spares wet hands the phone's own keyboard. A number that was not keyed here is typed over. */
 function Keypad({ form }) {
   const keyed = useRef();
-  const short = useShort();
+  const layout = useShort() ? SHORT_KEYPAD : KEYPAD;
   function press(key) {
     const digits = form.getValues('guests') === keyed.current ? keyed.current : '';
     keyed.current = key === 'Clear' ? '' : Number(`${digits}${key}`.slice(0, 3));
@@ -57,16 +58,7 @@ function Keypad({ form }) {
     form.clearErrors('guests');
   }
   const spoken = (key) => (key === 'Clear' ? key : `Key ${key}`);
-  return (
-    <NumberKeys
-      inset
-      repeatable
-      keys={KEYS}
-      columns={short ? 4 : 3}
-      spoken={spoken}
-      onPress={press}
-    />
-  );
+  return <NumberKeys inset repeatable {...layout} spoken={spoken} onPress={press} />;
 }
 
 /** With an `earlier` figure it is a recount. */

@@ -100,13 +100,13 @@ function PassengerList({ manifest, departure, loaded, params, navigation }) {
   );
   const html = () => passengerHtml(lists, name);
 
-  const chooser = boats.length > 1 && (
+  const chooser = boats.length > 1 && !sailingId && (
     <Chips
       scroll
       label="Boat"
       options={[{ label: 'All boats' }, ...boats]}
       value={boatId}
-      onChange={(id) => navigation.setParams({ boatId: id, sailingId: undefined })}
+      onChange={(id) => navigation.setParams({ boatId: id })}
     />
   );
   const footer = (

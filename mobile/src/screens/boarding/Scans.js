@@ -30,24 +30,28 @@ function useScan(scan) {
   };
 }
 
-const Ticket = memo(function Ticket({ name, place, size, details, notes }) {
+// It takes words, not records, so that it is not drawn again when the check-in is stored.
+const Ticket = memo(function Ticket({ name, time, boatName, size, activityName, needs }) {
   return (
     <>
-      <Text kind="title" numberOfLines={2} style={styles.name}>
+      <Text kind="title" numberOfLines={2} style={styles.large}>
         {name}
       </Text>
-      <Text kind="figure" numberOfLines={1}>
-        {place}
+      <Text kind="title" numberOfLines={2} style={styles.large}>
+        <Text kind="figure" style={styles.large}>
+          {time}
+        </Text>
+        {` ${boatName}`}
       </Text>
-      <Text numberOfLines={2}>
+      <Text numberOfLines={1}>
         <Text kind="heading" testID="aboard-count">
           {size}
         </Text>
-        {` · ${details}`}
+        {` · ${activityName}`}
       </Text>
-      {notes ? (
+      {needs ? (
         <Text kind="strong" numberOfLines={2}>
-          {notes}
+          {needs}
         </Text>
       ) : null}
     </>
@@ -93,14 +97,15 @@ function Verdict({ given, ...actions }) {
         <Touch onPress={scan.open}>
           <Ticket
             name={party.guestName}
-            place={`${formatTime(departure.time, company)} ${boatOn(departure, boatIdOf(party))?.name ?? ''}`}
+            time={formatTime(departure.time, company)}
+            boatName={boatOn(departure, boatIdOf(party))?.name ?? ''}
             size={
               partly
                 ? `${party.guestsAboard} of ${party.partySize} aboard`
                 : count(party.partySize, 'guest')
             }
-            details={youngGuests(party).join(' · ') || departure.activityName}
-            notes={party.notes}
+            activityName={departure.activityName}
+            needs={[...youngGuests(party), party.notes].filter(Boolean).join(' · ')}
           />
         </Touch>
       )}
@@ -154,4 +159,4 @@ export const EarlierScans = ({ scanner }) => (
   <ScanList scans={useDeferredValue(useStore(scanner.scans))} />
 );
 
-const styles = StyleSheet.create({ name: { fontSize: 24, lineHeight: 30 } });
+const styles = StyleSheet.create({ large: { fontSize: 24, lineHeight: 30 } });
