@@ -43,6 +43,7 @@ test('a 0.1.0 log opens as the rules read it, with old cast-offs closed and nobo
   const { DATABASE_URL } = await emptyDatabase();
   const dbClient = new pg.Client(DATABASE_URL);
   await dbClient.connect();
+  await dbClient.query('drop schema public cascade; create schema public');
   const released = { dir: MIGRATIONS, direction: 'up', count: 7, migrationsTable: 'migrations' };
   await runner({ ...released, dbClient, log: () => {} });
   await dbClient.query(LOG_OF_0_1_0);

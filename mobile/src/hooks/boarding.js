@@ -26,9 +26,9 @@ export function useAtSea() {
 }
 
 /** Matches among the manifests on this device, each as `{ booking, departure }`. */
-export function useCachedGuests(typed) {
-  useWrites(typed !== '');
-  if (!typed.trim()) return [];
+export function useCachedGuests(typed, wanted = typed.trim() !== '') {
+  useWrites(wanted);
+  if (!wanted) return [];
   const matches = bookingMatcher(typed);
   return scanner
     .cachedManifests()
