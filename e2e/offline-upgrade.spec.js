@@ -43,7 +43,8 @@ for (const version of VERSIONS) {
       `boats/${boatId}`,
       'settings',
       'waiting',
-      'notices',
+      'inbox',
+      'day-board',
       `departures/${departure.id}?tab=boats`,
     ]) {
       await phone.visit(address);

@@ -35,9 +35,9 @@ test('records that only change places give no result, and never a wrong one', ()
   expect(send(rows, swapped).result).toBeUndefined();
 });
 
-test.each([20, 200, 2000])('one more record among %i costs under 3 kB', (count) => {
-  const rows = fc.sample(record, { seed: 3, numRuns: count });
+test.each([20, 200, 6000])('one more record among %i costs under 1.5 kB', (count) => {
+  const rows = fc.sample(record, { seed: 3, numRuns: count }).with(9, { id: 'new' });
   const { text, result, cost } = send(rows.toSpliced(9, 1), rows);
   expect(result).toBe(text);
-  expect(cost).toBeLessThan(3000);
+  expect(cost).toBeLessThan(1500);
 });
