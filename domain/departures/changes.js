@@ -18,15 +18,15 @@ export const isCancelled = ({ before, after }) =>
   after.status === 'cancelled' && before.status !== 'cancelled';
 export const isRetimed = ({ before, after }) => after.startAt !== before.startAt;
 export const meetsElsewhere = ({ before, after }) => after.meetingPoint !== before.meetingPoint;
-export const concernsGuests = (edit) =>
-  isCancelled(edit) || isRetimed(edit) || meetsElsewhere(edit);
+const changesTickets = (edit) => isCancelled(edit) || isRetimed(edit) || meetsElsewhere(edit);
+export const concernsGuests = (edit) => edit.before.seatsBooked > 0 && changesTickets(edit);
 
 const boatsOnlyOn = (trip, other) => trip.boats.filter(({ boatId }) => !boatOn(other, boatId));
 export const boatsJoining = ({ before, after }) => boatsOnlyOn(after, before);
 export const boatsLeaving = ({ before, after }) => boatsOnlyOn(before, after);
 
 export const changesAnything = (edit) =>
-  concernsGuests(edit) ||
+  changesTickets(edit) ||
   boatsJoining(edit).length + boatsLeaving(edit).length > 0 ||
   ['private', 'weatherFlag'].some((field) => edit.after[field] !== edit.before[field]);
 

@@ -1,3 +1,3 @@
-export const ROUGH = { gustKmh: 40, waveM: 2 };
+const ROUGH = { gustKmh: 40, waveM: 2 };
 
 export const isRough = ({ gustKmh, waveM }) => gustKmh > ROUGH.gustKmh || waveM > ROUGH.waveM;

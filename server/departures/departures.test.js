@@ -63,17 +63,29 @@ test('repeats keep their local time over a clock change, and are saved all or no
 });
 
 test('a series falls only on its weekdays, at each of its times', async () => {
-  const monday = await lisbon.tripRequest({ date: '2041-03-04', until: '2041-03-10', weekdays: [6, 0] });
-  const add = (fields) => lisbon.request('POST /departure-series', { ...monday, time: undefined, ...fields });
+  const monday = await lisbon.tripRequest({
+    date: '2041-03-04',
+    until: '2041-03-10',
+    weekdays: [6, 0],
+  });
+  const add = (fields) =>
+    lisbon.request('POST /departure-series', { ...monday, time: undefined, ...fields });
 
   expect(await add({ times: ['09:00', '10:00'] })).toMatchObject(refused(409, 'boat_busy'));
   expect((await add({})).body.fields).toHaveProperty('time');
-  expect((await add({ time: '09:00', until: '2041-03-08' })).body.fields).toHaveProperty('weekdays');
+  expect((await add({ time: '09:00', until: '2041-03-08' })).body.fields).toHaveProperty(
+    'weekdays',
+  );
   const tooMany = { times: timesEvery(15, '00:00', '23:45'), until: '2042-03-04' };
   expect((await add({ ...tooMany, weekdays: [0, 1, 2] })).body.fields.until).toMatch(/over 10000/);
 
   const { body: series } = await add({ times: ['14:00', '09:00'], private: true });
-  expect(series.map(({ date, time }) => `${date.slice(8)} ${time}`)).toEqual(['09 09:00', '09 14:00', '10 09:00', '10 14:00']);
+  expect(series.map(({ date, time }) => `${date.slice(8)} ${time}`)).toEqual([
+    '09 09:00',
+    '09 14:00',
+    '10 09:00',
+    '10 14:00',
+  ]);
   expect(series).toMatchObject(Array(4).fill({ private: true, seriesId: series[0].seriesId }));
 });
 

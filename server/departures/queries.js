@@ -2,8 +2,6 @@ import { crewOf } from '#domain/crew/roster.js';
 import { RUNS_IN_RANGE, selectDepartures } from './view.js';
 
 const SPAN_COLUMNS = 'start_at, end_at, date, time, end_date, end_time, closes_at';
-const SPAN_VALUES =
-  'n."startAt", n."endAt", n.date, n.time, n."endDate", n."endTime", n."closesAt"';
 const SPAN_FIELDS = `"startAt" timestamptz, "endAt" timestamptz, date date, time text,
   "endDate" date, "endTime" text, "closesAt" timestamptz`;
 
@@ -25,27 +23,22 @@ export const insertDepartures = ({ db, company }, trips) =>
     [company.id, withoutBoats(trips)],
   );
 
-/** All but their times and boats. A weather flag that a trip does not give stays as it is. */
+/** All but their boats. A weather flag that a trip does not give stays as it is. */
 export const updateDepartures = ({ db }, trips) =>
   db.rows(
-    `update departures d set meeting_point = n."meetingPoint", private = n.private,
+    `update departures d
+     set (${SPAN_COLUMNS}) =
+         (n."startAt", n."endAt", n.date, n.time, n."endDate", n."endTime", n."closesAt"),
+       meeting_point = n."meetingPoint", private = n.private,
        cancelled = n.status = 'cancelled', cancel_reason = n."cancelReason",
        postponed_from = n."postponedFrom", postpone_reason = n."postponeReason",
        weather_flag = coalesce(n."looksRough", weather_flag),
        weather_by_hand = coalesce(n."weatherByHand", weather_by_hand)
      from json_to_recordset($1) as n(id uuid, "meetingPoint" text, private boolean, status text,
        "cancelReason" text, "postponedFrom" timestamptz, "postponeReason" text,
-       "looksRough" boolean, "weatherByHand" boolean)
+       "looksRough" boolean, "weatherByHand" boolean, ${SPAN_FIELDS})
      where d.id = n.id`,
     [withoutBoats(trips)],
-  );
-
-/** Each span has its departure's `id`. */
-export const setSpans = ({ db }, spans) =>
-  db.rows(
-    `update departures d set (${SPAN_COLUMNS}) = (${SPAN_VALUES})
-     from json_to_recordset($1) as n(id uuid, ${SPAN_FIELDS}) where d.id = n.id`,
-    [withoutBoats(spans)],
   );
 
 export const insertTripBoats = ({ db, company }, places) =>

@@ -10,12 +10,12 @@ import { applyPlan } from './changes/applying.js';
 import { planChange } from './changes/planning.js';
 import { summariseDays } from './queries.js';
 import * as replies from './replies.js';
-import { createDepartures, lockDeparture } from './scheduling.js';
+import { createDepartures, lockDepartures } from './scheduling.js';
 import { comingDays, getDeparture, listDepartures } from './view.js';
 
 /** A change to one departure needs no preview: its first problem is the answer. */
 async function changeOne(ctx, change) {
-  const plan = await planChange(ctx, [await lockDeparture(ctx, ctx.params.id)], change);
+  const plan = await planChange(ctx, await lockDepartures(ctx, [ctx.params.id]), change);
   if (plan.problems.length) throw refusalFor(plan.problems[0]);
   const changeId = await applyPlan(ctx, plan);
   return { ...(await getDeparture(ctx, ctx.params.id)), changeId };

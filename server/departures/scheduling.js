@@ -7,20 +7,11 @@ import { emptyPlace, skippedTimeMessage } from '#domain/departures/changes.js';
 import { tripSpan } from '#domain/time.js';
 import { addUsualCrew } from '#server/crew/assigning.js';
 import { getRecords } from '#server/db/records.js';
-import { departureClosed, found, invalid } from '#server/http/refusals.js';
+import { departureClosed, found } from '#server/http/refusals.js';
 import { checkBoats, refusalFor } from './boat-checks.js';
-import { deleteTripBoats, insertDepartures, insertTripBoats, lockSeats } from './queries.js';
+import { insertDepartures, insertTripBoats, lockSeats } from './queries.js';
 import { announceDepartures, getDepartures } from './view.js';
 import { withForecast } from './weather/flag.js';
-
-export const skippedTime = (start, field = 'time', company = {}) =>
-  invalid({ [field]: skippedTimeMessage(start, company) });
-
-export function requireSpan(start, timeZone) {
-  const span = tripSpan(start, timeZone);
-  if (!span) throw skippedTime(start);
-  return span;
-}
 
 /** The departures in time order. Refuses unless each is the company's own. */
 export async function requireDepartures(ctx, ids) {
@@ -33,22 +24,6 @@ export async function lockDepartures(ctx, ids) {
   await lockSeats(ctx, ids);
   return requireDepartures(ctx, ids);
 }
-
-export const lockDeparture = async (ctx, id) => (await lockDepartures(ctx, [id]))[0];
-
-export const addBoats = (ctx, [departureId], boatIds) =>
-  insertTripBoats(
-    ctx,
-    boatIds.map((boatId) => ({ departureId, boatId })),
-  );
-
-export const changeBoats = (ctx, { id, boats }, boatIds) =>
-  deleteTripBoats(
-    ctx,
-    boats
-      .filter(({ boatId }) => !boatIds.includes(boatId))
-      .map(({ boatId }) => ({ departureId: id, boatId })),
-  );
 
 export function requireOpen(departure) {
   if (!isOpen(departure)) throw departureClosed();

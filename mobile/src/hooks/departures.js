@@ -1,10 +1,6 @@
-import { useQueries } from '@tanstack/react-query';
-import sumBy from 'lodash/sumBy.js';
-import { use } from 'react';
-import { tally } from '#domain/boarding/aboard.js';
 import { addDays, KEPT_DAYS, runsBetween, wallClock } from '#domain/time.js';
 import * as departures from '@/services/departures';
-import { derived, InView, online, useRead, useWrites } from './behaviours';
+import { derived, online, useRead, useWrites } from './behaviours';
 import { useSession, useWorkspace } from './device';
 
 /** Reads the days that the device keeps anyway if they cover the range, or else `ranged`. */
@@ -41,17 +37,6 @@ export const useManifest = (id) => useRead(departures.manifest(id), { enabled: B
 
 /** Follows a manifest without ever asking the server for it. */
 export const useCachedManifest = (id) => useRead(departures.manifest(id), { enabled: false }).data;
-
-/** How many guests have boarded these trips. */
-export function useAboard(trips) {
-  const { cache, view } = useWorkspace();
-  const reads = trips.map(({ id }) => departures.manifest(id));
-  // The device keeps these anyway, and at a pace that suits the signal.
-  const queries = reads.map((read) => ({ ...cache.optionsFor(read), enabled: false }));
-  useQueries({ queries, subscribed: use(InView) }, cache.client);
-  useWrites();
-  return sumBy(reads.map(view).filter(Boolean), (manifest) => tally(manifest).aboard);
-}
 
 export const addDeparture = online(departures.add);
 export const addSeries = online(departures.addSeries);

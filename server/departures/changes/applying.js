@@ -1,4 +1,6 @@
 // Carries out a Plan, in a number of statements that does not grow with it.
+import map from 'lodash/map.js';
+import uniq from 'lodash/uniq.js';
 import {
   boatsJoining,
   boatsLeaving,
@@ -22,7 +24,6 @@ import {
   freeBoats,
   holdBoats,
   insertTripBoats,
-  setSpans,
   updateDepartures,
 } from '../queries.js';
 import { announceDepartures } from '../view.js';
@@ -47,34 +48,23 @@ const rowFor = (ctx, edit, { weatherFlag }) =>
 async function editTrips(ctx, { edits, change }) {
   const [retimed, cancelled] = [edits.filter(isRetimed), edits.filter(isCancelled)];
   const [leaving, joining] = [placesIn(edits, boatsLeaving), placesIn(edits, boatsJoining)];
-  const ifAny = async (write, items, options) => (items.length ? write(ctx, items, options) : []);
+  const newDates = retimed.map(({ before, after }) => ({ departure: before, date: after.date }));
+  const rows = await Promise.all(edits.map((edit) => rowFor(ctx, edit, change)));
 
-  await ifAny(
-    logTripsCancelled,
-    cancelled.map(({ before }) => before),
-  );
-  await ifAny(
-    logTripsMoved,
-    retimed.map(({ before, after }) => ({ departure: before, date: after.date })),
-  );
-  await ifAny(logBoatsEmptied, leaving);
+  await logTripsCancelled(ctx, map(cancelled, 'before'));
+  await logTripsMoved(ctx, newDates);
+  await logBoatsEmptied(ctx, leaving);
 
   // Every boat is let go before any is held again, so that trips can move into each other's times.
-  await ifAny(freeBoats, idsOf([...retimed, ...cancelled]));
-  await ifAny(deleteTripBoats, leaving);
-  await ifAny(updateDepartures, await Promise.all(edits.map((edit) => rowFor(ctx, edit, change))));
-  await ifAny(
-    setSpans,
-    retimed.map(({ after }) => after),
-  );
-  await ifAny(holdBoats, idsOf(retimed));
-  await ifAny(insertTripBoats, joining);
+  await freeBoats(ctx, idsOf([...retimed, ...cancelled]));
+  await deleteTripBoats(ctx, leaving);
+  await updateDepartures(ctx, rows);
+  await holdBoats(ctx, idsOf(retimed));
+  await insertTripBoats(ctx, joining);
 
-  await ifAny(clearNoShows, idsOf(retimed));
-  await ifAny(settleTrips, [
-    ...new Set([...leaving, ...joining].map(({ departureId }) => departureId)),
-  ]);
-  return ifAny(addUsualCrew, joining, { tell: false });
+  await clearNoShows(ctx, idsOf(retimed));
+  await settleTrips(ctx, uniq(map([...leaving, ...joining], 'departureId')));
+  return addUsualCrew(ctx, joining, { tell: false });
 }
 
 async function moveParties(ctx, { parties, moves, unseated }) {
@@ -98,13 +88,10 @@ export async function applyPlan(ctx, plan) {
   await moveParties(ctx, plan);
   await notifyEach(ctx, crewNotices(edits, newPlaces, ctx.company));
 
-  const rebooked = [
-    ...plan.parties.map((party) => party.fromDepartureId),
-    ...moves.map((move) => move.departureId),
-  ];
-  announceDepartures(ctx, [...new Set([...idsOf(edits), ...rebooked])]);
+  const rebooked = [...map(plan.parties, 'fromDepartureId'), ...map(moves, 'departureId')];
+  announceDepartures(ctx, uniq([...idsOf(edits), ...rebooked]));
 
-  const trips = edits.filter((edit) => concernsGuests(edit) && edit.before.seatsBooked > 0);
+  const trips = edits.filter(concernsGuests);
   if (trips.length + moves.length === 0) return null;
   return tellGuests(ctx, { reason: change.reason, trips, moves });
 }

@@ -15,7 +15,8 @@ async function storm() {
   const [trip, ...later] = await addDaily(owner, 0, 2);
   for (const size of [3, 3, 2]) await owner.book(trip, size);
   const change = { action: 'rebook', from: owner.day(1), to: owner.day(2), reason: 'weather' };
-  const told = () => sql('select booking_id from messages where company_id = $1', [owner.company.id]);
+  const told = () =>
+    sql('select booking_id from messages where company_id = $1', [owner.company.id]);
   return { owner, trip, later, change, told };
 }
 
@@ -39,8 +40,16 @@ test('a server killed in the middle of a change leaves none of it, and the retry
   });
   expect([await days(), await told()]).toEqual([before, []]);
 
-  await owner.call('POST /departure-changes', { ...change, departureIds: [trip.id], fingerprint: plan.fingerprint });
-  expect(await days()).toMatchObject([{ status: 'cancelled', seatsBooked: 0 }, { seatsBooked: 8 }, {}]);
+  await owner.call('POST /departure-changes', {
+    ...change,
+    departureIds: [trip.id],
+    fingerprint: plan.fingerprint,
+  });
+  expect(await days()).toMatchObject([
+    { status: 'cancelled', seatsBooked: 0 },
+    { seatsBooked: 8 },
+    {},
+  ]);
   expect(await told()).toHaveLength(3);
 });
 
@@ -66,9 +75,13 @@ test('bookings that race a rebooking oversell nothing, and none is left behind u
 
     const [source, target] = [await owner.reload(trip), await owner.reload(later[0])];
     for (const { status } of booked) expect([201, 409]).toContain(status);
-    expect(source.seatsBooked + target.seatsBooked).toBe(8 + booked.filter(({ status }) => status === 201).length);
+    expect(source.seatsBooked + target.seatsBooked).toBe(
+      8 + booked.filter(({ status }) => status === 201).length,
+    );
     expect([made.body.code, source]).toMatchObject(
-      made.status === 200 ? [undefined, { status: 'cancelled', seatsBooked: 0 }] : ['bookings_changed', { status: 'scheduled' }],
+      made.status === 200
+        ? [undefined, { status: 'cancelled', seatsBooked: 0 }]
+        : ['bookings_changed', { status: 'scheduled' }],
     );
   }
   expect(await sql(WRONG_SEATS)).toEqual([]);

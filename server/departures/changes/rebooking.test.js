@@ -25,8 +25,12 @@ async function storm(sizes, fields = () => ({})) {
 const idsIn = (parties) => parties.map(({ bookingId }) => bookingId);
 
 test('parties move whole, keep their tickets and get one email with the reason and new time', async () => {
-  const { owner, trip, later, bookings, preview, reload } = await storm([4, 4, 3, 3, 3, 3], () => ({ guestEmail: newEmail() }));
-  await expect.poll(() => bookings.flatMap(({ guestEmail }) => smtp.mailTo(guestEmail))).toHaveLength(6);
+  const { owner, trip, later, bookings, preview, reload } = await storm([4, 4, 3, 3, 3, 3], () => ({
+    guestEmail: newEmail(),
+  }));
+  await expect
+    .poll(() => bookings.flatMap(({ guestEmail }) => smtp.mailTo(guestEmail)))
+    .toHaveLength(6);
   await owner.call('POST /checkins', { bookingId: bookings[0].id });
 
   const plan = await preview();
@@ -40,47 +44,87 @@ test('parties move whole, keep their tickets and get one email with the reason a
   ]);
   for (const booking of bookings) {
     const { departureId } = plan.moves.find(({ bookingId }) => bookingId === booking.id);
-    expect(await reload(booking)).toMatchObject({ departureId, ticketCode: booking.ticketCode, checkedInAt: null });
+    expect(await reload(booking)).toMatchObject({
+      departureId,
+      ticketCode: booking.ticketCode,
+      checkedInAt: null,
+    });
     await expect.poll(() => smtp.mailTo(booking.guestEmail)[1]?.text).toMatch(/weather[^]*09:00/);
   }
-  expect(await sql('select from messages where company_id = $1', [owner.company.id])).toHaveLength(12);
+  expect(await sql('select from messages where company_id = $1', [owner.company.id])).toHaveLength(
+    12,
+  );
   expect(await sql(WRONG_SEATS)).toEqual([]);
 });
 
 test('no guest goes onto a private trip, another activity, a broken boat or held seats', async () => {
   const { owner, later, preview } = await storm([4]);
   await owner.call(`PATCH /departures/${later[0].id}`, { private: true });
-  await owner.call('POST /holds', { departureId: later[1].id, boatId: later[1].boats[0].boatId, seats: 7, label: 'Hotel' });
-  await owner.addTrip({ date: owner.day(1), activityId: (await owner.addActivity({ name: 'Fishing' })).id });
+  await owner.call('POST /holds', {
+    departureId: later[1].id,
+    boatId: later[1].boats[0].boatId,
+    seats: 7,
+    label: 'Hotel',
+  });
+  await owner.addTrip({
+    date: owner.day(1),
+    activityId: (await owner.addActivity({ name: 'Fishing' })).id,
+  });
   const broken = await owner.addTrip({ date: owner.day(1) });
-  await owner.call('POST /faults', { boatId: broken.boats[0].boatId, description: 'No steering', canSail: false });
+  await owner.call('POST /faults', {
+    boatId: broken.boats[0].boatId,
+    description: 'No steering',
+    canSail: false,
+  });
   await owner.addTrip({ time: '01:00' });
 
-  expect(await preview({ from: owner.today })).toMatchObject({ moves: [], unseated: [{ partySize: 4 }] });
+  expect(await preview({ from: owner.today })).toMatchObject({
+    moves: [],
+    unseated: [{ partySize: 4 }],
+  });
 });
 
 test('those who do not fit are told, and need attention until moved or dismissed', async () => {
-  const { owner, trip, bookings, change, preview } = await storm([11, 12, 2], () => ({ guestEmail: newEmail() }));
+  const { owner, trip, bookings, change, preview } = await storm([11, 12, 2], () => ({
+    guestEmail: newEmail(),
+  }));
   await (await preview()).confirm();
-  const waiting = async () => (await owner.call('GET /unseated-bookings')).map(({ partySize }) => partySize).sort();
+  const waiting = async () =>
+    (await owner.call('GET /unseated-bookings')).map(({ partySize }) => partySize).sort();
   expect(await waiting()).toEqual([11, 12]);
-  await expect.poll(() => smtp.mailTo(bookings[0].guestEmail).map(({ subject }) => subject).join()).toMatch(/Cancelled/);
+  await expect
+    .poll(() =>
+      smtp
+        .mailTo(bookings[0].guestEmail)
+        .map(({ subject }) => subject)
+        .join(),
+    )
+    .toMatch(/Cancelled/);
 
   await owner.addTrip({ boats: [11], date: owner.day(3) });
   await makeChange(owner, [trip], { ...change, to: owner.day(3) });
   expect(await waiting()).toEqual([12]);
   await owner.call(`DELETE /unseated-bookings/${bookings[1].id}`);
   expect(await waiting()).toEqual([]);
-  expect(await sql(`select from messages where booking_id = $1 and kind = 'cancel'`, [bookings[1].id])).toHaveLength(1);
+  expect(
+    await sql(`select from messages where booking_id = $1 and kind = 'cancel'`, [bookings[1].id]),
+  ).toHaveLength(1);
 });
 
 test('the Owner can send a party to a trip, drop one, or name the only trip to use', async () => {
   const { owner, later, bookings, preview, reload } = await storm([6, 6, 2]);
   const choose = (...departureIds) => ({
-    choices: departureIds.map((departureId, index) => ({ bookingId: bookings[index].id, departureId })),
+    choices: departureIds.map((departureId, index) => ({
+      bookingId: bookings[index].id,
+      departureId,
+    })),
   });
-  expect((await preview(choose(later[1].id, later[1].id))).problems).toMatchObject([{ code: 'boat_full' }]);
-  expect((await preview({ targetIds: [later[1].id] })).moves).toMatchObject(Array(2).fill({ departureId: later[1].id }));
+  expect((await preview(choose(later[1].id, later[1].id))).problems).toMatchObject([
+    { code: 'boat_full' },
+  ]);
+  expect((await preview({ targetIds: [later[1].id] })).moves).toMatchObject(
+    Array(2).fill({ departureId: later[1].id }),
+  );
 
   const plan = await preview(choose(later[1].id, null));
   expect(plan.unseated).toMatchObject([{ bookingId: bookings[1].id, dropped: true }]);
@@ -105,9 +149,18 @@ test('a plan holds while its seats are free, even if a new one would differ', as
 test.each([
   ['its seats are sold', ({ owner, later }) => owner.book(later[0], 7)],
   ['the called-off trip gains a party', ({ owner, trip }) => owner.book(trip, 1)],
-  ['a party grows', ({ owner, bookings }) => owner.call(`PATCH /bookings/${bookings[0].id}`, { partySize: 5 })],
-  ['its trip moves', ({ owner, later }) => owner.call(`PATCH /departures/${later[0].id}`, { time: '15:00' })],
-  ['its trip turns private', ({ owner, later }) => owner.call(`PATCH /departures/${later[0].id}`, { private: true })],
+  [
+    'a party grows',
+    ({ owner, bookings }) => owner.call(`PATCH /bookings/${bookings[0].id}`, { partySize: 5 }),
+  ],
+  [
+    'its trip moves',
+    ({ owner, later }) => owner.call(`PATCH /departures/${later[0].id}`, { time: '15:00' }),
+  ],
+  [
+    'its trip turns private',
+    ({ owner, later }) => owner.call(`PATCH /departures/${later[0].id}`, { private: true }),
+  ],
 ])('a plan no longer holds once %s', async (_, meanwhile) => {
   const day = await storm([4]);
   const plan = await day.preview();

@@ -29,8 +29,7 @@ export function describePlan(plan) {
     guests: parties.length ? sumBy(parties, 'partySize') : sumBy(edits, 'before.seatsBooked'),
     crew: new Set(edits.flatMap(({ before }) => before.boats.flatMap(crewOf))).size,
     guestsAboard: sumBy(edits, steppingOff),
-    tellsGuests:
-      moves.length > 0 || edits.some((edit) => concernsGuests(edit) && edit.before.seatsBooked > 0),
+    tellsGuests: moves.length > 0 || edits.some(concernsGuests),
     problems: plan.problems.map(named),
     warnings: plan.warnings.map(named),
     following: plan.following,

@@ -42,8 +42,3 @@ export const tripBoatScreen = withManifest(
   ({ departure }, { boatId }) => ({ boat: boatOn(departure, boatId) }),
   'That boat is no longer on this departure',
 );
-
-export const bookingScreen = withManifest(
-  ({ bookings }, { id }) => ({ booking: bookings.find((booking) => booking.id === id) }),
-  'That booking is no longer on this departure',
-);

@@ -4,13 +4,14 @@ import { hasLeft } from '#domain/boarding/sailings.js';
 import { isOpen } from '#domain/bookings/seats.js';
 import { formatDay } from '#domain/time.js';
 import { AddButton, Age, Awaiting, Button, Empty, Figures, Page } from '@/components';
+import { DeviceNotices } from '@/components/accounts/DeviceNotices';
 import { AtSeaNow } from '@/components/boarding/AtSeaNow';
 import { PickupsLink } from '@/components/boarding/PickupsLink';
 import { MyTrips } from '@/components/crew/MyTrips';
 import { InboxButton } from '@/components/messages/InboxButton';
 import { useActivities } from '@/hooks/activities';
 import { useRota } from '@/hooks/crew';
-import { useAboard, useDeparturesOn } from '@/hooks/departures';
+import { useDeparturesOn } from '@/hooks/departures';
 import { useNow, useSession } from '@/hooks/device';
 import { useBoats } from '@/hooks/fleet';
 import { NeedsAttention } from './NeedsAttention';
@@ -61,7 +62,7 @@ export function TodayScreen({ navigation }) {
   const figures = {
     Trips: running.length,
     Guests: sumBy(running, 'seatsBooked'),
-    Aboard: useAboard(running),
+    Aboard: sumBy(running, ({ boats }) => sumBy(boats, (boat) => boat.guestsAboard ?? 0)),
     Attention: alerts.length,
   };
 
@@ -82,6 +83,7 @@ export function TodayScreen({ navigation }) {
   const header = (
     <>
       <AtSeaNow />
+      <DeviceNotices />
       {trips.data && (
         <>
           <Age of={trips} />

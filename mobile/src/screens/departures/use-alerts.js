@@ -6,6 +6,7 @@ import { useMessageAlerts } from '@/components/messages/use-message-alerts';
 import { clearFlag, useFlags } from '@/hooks/boarding';
 import { dismissUnseated, useUnseatedBookings } from '@/hooks/departure-changes';
 import { useSession } from '@/hooks/device';
+import { useHandovers } from '@/hooks/handovers';
 
 /**
  * @typedef {{ id: string, tone: 'red' | 'amber', title: string, detail: string,
@@ -18,8 +19,8 @@ function useFlagAlerts() {
   return (useFlags().data ?? []).map(({ id, kind, detail, departureId, ...trip }) => ({
     id,
     tone: 'red',
-    title: detail,
-    detail: tripName(trip, company),
+    title: detail.split('\n')[0],
+    detail: [tripName(trip, company), ...detail.split('\n').slice(1)].join('\n'),
     onPress: () =>
       kind === 'promised_seat'
         ? navigate('PromisedSeat', { departureId, flagId: id })
@@ -41,8 +42,30 @@ function useUnseatedAlerts() {
   }));
 }
 
+function useHandoverAlerts() {
+  const { navigate } = useNavigation();
+  const waiting = useHandovers().data?.length;
+  if (!waiting) return [];
+  const title = `${count(waiting, 'change')} left by removed crew`;
+  return [
+    {
+      id: 'handovers',
+      tone: 'amber',
+      title,
+      detail: 'Nothing changes until you accept it',
+      onPress: () => navigate('Handovers'),
+    },
+  ];
+}
+
 /** @returns {Alert[]} All that needs attention, the most urgent first. */
 export function useAlerts() {
-  const alerts = [...useFlagAlerts(), ...useUnseatedAlerts(), ...useFleetAlerts(), ...useMessageAlerts()];
+  const alerts = [
+    ...useFlagAlerts(),
+    ...useUnseatedAlerts(),
+    ...useHandoverAlerts(),
+    ...useFleetAlerts(),
+    ...useMessageAlerts(),
+  ];
   return sortBy(alerts, ({ tone }) => tone !== 'red');
 }
