@@ -75,7 +75,7 @@ async function insertRows(db, file) {
   }
 
   for (const [table, columns] of columnsOf) {
-    await db.run(`set constraints all immediate; alter table ${table} enable trigger user`);
+    await db.run(`alter table ${table} enable trigger user`);
     for (const { name, sequence } of columns.filter((column) => column.sequence))
       await db.run(`select setval($1, max(${name})) from ${table}`, [sequence]);
   }

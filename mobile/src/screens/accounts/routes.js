@@ -1,12 +1,10 @@
 import { CompanyScreen } from './CompanyScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { routes as deviceRoutes } from './device/routes';
 import { PasswordScreen } from './PasswordScreen';
 import { PaywallScreen } from './PaywallScreen';
 import { WaitingWritesScreen } from './WaitingWritesScreen';
 
 export const routes = {
-  ...deviceRoutes,
   WaitingWrites: { load: () => WaitingWritesScreen, path: 'waiting' },
   Company: { load: () => CompanyScreen, path: 'company', owner: true },
   Paywall: { load: () => PaywallScreen, path: 'subscription' },
