@@ -1,6 +1,6 @@
 import { count } from '#domain/words.js';
 import { Badge, Button, Card, Fact, Headline, LinkRow, Page, Section } from '@/components';
-import { NoMailNotice } from '../messages/NoMailNotice';
+import { NoMailNotice } from '@/components/messages/NoMailNotice';
 import { askForDeletion, signOut } from '@/hooks/account';
 import { useSession } from '@/hooks/device';
 import { toast } from '@/hooks/feedback';
