@@ -4,8 +4,6 @@ import { isTicketCode } from '../codes.js';
 import { choice, code, id, instant, LIMITS, requiredText, whole } from '../fields.js';
 import { DETAILS, MOST_GUESTS } from './details.js';
 
-export { MOST_GUESTS };
-
 const explained = (schema, description) => schema.optional().meta({ description });
 
 export const guestName = DETAILS.guestName.schema;

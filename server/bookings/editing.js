@@ -81,5 +81,3 @@ export async function changeBookings(ctx, wanted, options = {}) {
       ctx.announce('booking', { id: booking.id, departureId });
   }
 }
-
-export const changeBooking = (ctx, { id }, wanted) => changeBookings(ctx, [{ id, ...wanted }]);

@@ -59,7 +59,7 @@ export const updateBookings = ({ db, company }, bookings) =>
 
 export const clearNoShows = ({ db }, departureIds) =>
   db.rows('update bookings set no_show = false where departure_id = any($1) and no_show', [
-    [departureIds].flat(),
+    departureIds,
   ]);
 
 /** Each entry is `{ id, changes }`. */

@@ -27,7 +27,5 @@ export const findByTicket = async (ctx, code) =>
 export const listBookingsOn = (ctx, departureIds) =>
   selectBookings(ctx, 'b.departure_id = any($2) order by b.search_text, b.id', departureIds);
 
-export const listBookings = (ctx, departureId) => listBookingsOn(ctx, [departureId]);
-
 export const listParts = (ctx, partyId) =>
   selectBookings(ctx, 'b.party_id = $2 order by d.start_at, b.id', partyId);

@@ -1,8 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import max from 'lodash/max.js';
 import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 import { useEffect, useState } from 'react';
-import { guestsOn, whyNotChange } from '#domain/boarding/aboard.js';
+import { guestsOn, lastCheckin, whyNotChange } from '#domain/boarding/aboard.js';
 import { WALK_UP } from '#domain/bookings/details.js';
 import { drawOnHolds, ownHolds } from '#domain/bookings/holds.js';
 import { boatOn } from '#domain/bookings/seats.js';
@@ -83,7 +84,9 @@ export async function editBookings(changes, aboard = whoIsAboard(changes)) {
     const leaving = whyNotChange(booking, { ...booking, ...edits })?.guests;
     if (leaving) await setAboard(booking, booking.guestsAboard - leaving);
   }
-  const steppedOff = aboard && { ashore: true, ashoreAt: device.now() };
+  // This clock may be behind that of the device that checked them in.
+  const boardedAt = changes.map(({ booking }) => lastCheckin(booking)?.checkedInAt);
+  const steppedOff = aboard && { ashore: true, ashoreAt: max([device.now(), ...boardedAt]) };
   const { id, state, refusal } = await submit(
     bookings.edit(changes.map((one) => ({ ...one, edits: { ...one.edits, ...steppedOff } }))),
   );

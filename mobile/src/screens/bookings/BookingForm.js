@@ -9,7 +9,6 @@ import { askIfBookedAlready, askIfPrivate } from '@/hooks/booking-checks';
 import { useBookingWrite, viewBooking } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
-import { toast } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
 import { NewSeats, useSeatChoice } from './NewSeats';
 import { PartyFields, partyValues, toastSaveState } from './party-fields';
@@ -30,14 +29,11 @@ export function BookingForm({ first, boatId, earlier, navigation, children }) {
 
   function showSaved({ state, args: { guest, parts } }) {
     const [{ id, promised }] = parts;
-    const accepted = state === 'accepted';
-    if (promised && !accepted) toast('Confirmed from the seats kept on this phone');
-    else toastSaveState(state);
-
     navigation.popTo('Departure', { id: departureId, tab: 'manifest' });
     const isMailed = guest.guestEmail && server.mailReady;
-    const handOverTicket = accepted ? guest.guestPhone && !isMailed : promised;
-    if (handOverTicket) navigation.navigate('Booking', { id, departureId });
+    const handOverTicket = state === 'accepted' ? guest.guestPhone && !isMailed : promised;
+    if (handOverTicket) navigation.navigate('Booking', { id, departureId, show: 'ticket' });
+    else toastSaveState(state);
   }
 
   const form = useSchemaForm({

@@ -53,12 +53,19 @@ function CancelButton({ booking, otherParts }) {
   return <Button grow kind="danger" label="Cancel booking" onPress={cancel} />;
 }
 
-function Booking({ booking, departure, manifest, loaded, navigation }) {
+function Booking({ booking, departure, manifest, loaded, params, navigation }) {
   const { owner, company } = useSession();
   const otherParts = useOtherParts(booking, manifest);
   const open = (screen, { id, departureId } = booking) =>
     navigation.navigate(screen, { id, departureId });
   const calledOff = holdsSeats(booking) && departure.status === 'cancelled';
+  // Straight after booking, the ticket is what the guest is waiting for.
+  const ticketFirst = params.show === 'ticket';
+  const ticket = booking.ticketCode && holdsSeats(booking) && !calledOff && (
+    <Section title={ticketFirst ? 'Booked: give them this ticket' : 'Ticket'}>
+      <TicketCard booking={booking} departure={departure} />
+    </Section>
+  );
   return (
     <Page
       title="Booking"
@@ -66,6 +73,7 @@ function Booking({ booking, departure, manifest, loaded, navigation }) {
       actions={<CallButton name={booking.guestName} phone={booking.guestPhone} />}
     >
       <Age of={loaded} />
+      {ticketFirst && ticket}
       <Card>
         <Headline over={count(booking.partySize, 'guest')} name={booking.guestName}>
           <PartyBadges party={booking} departure={departure} />
@@ -110,11 +118,7 @@ function Booking({ booking, departure, manifest, loaded, navigation }) {
           ))}
         </Section>
       )}
-      {booking.ticketCode && holdsSeats(booking) && !calledOff && (
-        <Section title="Ticket">
-          <TicketCard booking={booking} departure={departure} />
-        </Section>
-      )}
+      {!ticketFirst && ticket}
       <LinkRow
         icon="boat-outline"
         label="Open the manifest"

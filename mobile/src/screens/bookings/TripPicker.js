@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { isOpen, seatsLeft } from '#domain/bookings/seats.js';
-import { addDays, formatTime } from '#domain/time.js';
+import { addDays, formatDay, formatTime } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import {
   Button,
@@ -50,7 +50,7 @@ export function TripPicker({ choice, partySize }) {
     />
   );
   return (
-    <Section title="Departure">
+    <Section title={`Departures on ${formatDay(date)}`}>
       <Row>
         {dayButton('Previous day', 'chevron-back', -1)}
         <Stack grow>

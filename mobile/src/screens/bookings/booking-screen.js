@@ -36,5 +36,7 @@ export const bookingScreen = (title, View, { keepsTyping } = {}) =>
       );
     }
     const booking = manifest.bookings.find(({ id }) => id === params.id);
-    return <View departure={manifest.departure} {...{ booking, manifest, loaded, navigation }} />;
+    return (
+      <View departure={manifest.departure} {...{ booking, manifest, loaded, params, navigation }} />
+    );
   };
