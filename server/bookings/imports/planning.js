@@ -11,7 +11,7 @@ import { wallClock } from '#domain/time.js';
 import { subscribed, usage } from '#server/accounts/plan/allowance.js';
 import { checkNewDepartures, lockDepartures } from '#server/departures/scheduling.js';
 import { getDepartures } from '#server/departures/view.js';
-import { listCandidates, loadCatalogue } from './queries.js';
+import { areUnchanged, countImportedRows, listCandidates, loadCatalogue } from './queries.js';
 
 const isOpen = (entry) => !entry.outcome;
 const needsTrip = (entry) => isOpen(entry) && (!entry.known || entry.changes.slot);
@@ -70,9 +70,13 @@ const ontoMissingTrip = (trips) => (entry) => {
     : { ...entry, tripIds: [trip.key] };
 };
 
-/** Gives the settled `entries`, the `activities` that the file names, and its `missing` trips. */
-export async function planImport(ctx, file, options) {
+/**
+ * Gives the settled `entries`, the `activities` that the file names, and its `missing` trips.
+ * With `lock`, its trips take no other booking until the transaction ends.
+ */
+export async function planImport(ctx, file, options, { lock } = {}) {
   const { company } = ctx;
+  const importedBefore = await countImportedRows(ctx);
   const read = file.entries.map((entry) => completed(entry, options, company));
   const catalogue = await loadCatalogue(ctx, uniq(read.flatMap(({ date }) => date ?? [])));
   const located = locateEntries(read, { ...catalogue, company, chosen: file.choices.activities });
@@ -86,7 +90,7 @@ export async function planImport(ctx, file, options) {
       ...tripIds,
       ...(known?.parts ?? []).map((part) => part.departureId),
     ]);
-  const departures = await (options.preview ? getDepartures : lockDepartures)(ctx, uniq(tripIds));
+  const departures = await (lock ? lockDepartures : getDepartures)(ctx, uniq(tripIds));
   const toAdd = options.createTrips ? missing : [];
   const entries = planEntries(matched.map(ontoMissingTrip(keyBy(toAdd, 'key'))), {
     departures: [...departures, ...toAdd.map(asDeparture(keyBy(catalogue.boats, 'id')))],
@@ -96,5 +100,11 @@ export async function planImport(ctx, file, options) {
     company,
     newId: randomUUID,
   });
-  return { entries, missing, activities: located.activities };
+  return { entries, missing, activities: located.activities, importedBefore };
+}
+
+/** For a plan made with no lock. Whether its seats are still free is left to the database. */
+export async function stillHolds(ctx, { entries, importedBefore }) {
+  const edited = entries.flatMap(({ edits, known }) => (edits ? known.parts : []));
+  return (await countImportedRows(ctx)) === importedBefore && areUnchanged(ctx, edited);
 }

@@ -38,7 +38,8 @@ export const loadCatalogue = async ({ db, company }, dates) => ({
 /** Every booking that a file's rows could stand for, with its row as last `imported`. */
 export const listCandidates = ({ db, company }, { keys, references, departureIds }) =>
   db.rows(
-    `select ${BOOKING_COLUMNS}, (select name from boats where id = b.boat_id) as boat_name,
+    `select ${BOOKING_COLUMNS}, b.xmin::text as version,
+       (select name from boats where id = b.boat_id) as boat_name,
        (select fields from imported_rows where booking_id = b.id and company_id = $1) as imported,
        (select true from parties_aboard
         where departure_id = b.departure_id and booking_id = b.id limit 1) as has_boarded
@@ -52,6 +53,20 @@ export const listCandidates = ({ db, company }, { keys, references, departureIds
     [company.id, keys, references, departureIds],
     ONCE,
   );
+
+export const countImportedRows = async ({ db, company }) =>
+  (await db.row('select count(*) from imported_rows where company_id = $1', [company.id])).count;
+
+/** Whether none of these candidates has been written to since it was read. */
+export async function areUnchanged({ db, company }, bookings) {
+  const versions = new Map(bookings.map(({ id, version }) => [id, version]));
+  const current = await db.rows(
+    'select id, xmin::text as version from bookings where company_id = $1 and id = any($2)',
+    [company.id, [...versions.keys()]],
+    ONCE,
+  );
+  return current.every(({ id, version }) => versions.get(id) === version);
+}
 
 /** Each row is `{ id, key, fields }`, where `id` is its booking's. */
 export const rememberRows = ({ db, company }, rows) =>

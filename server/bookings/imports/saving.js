@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 import { keysOf, rowFields } from '#domain/bookings/imports/matching.js';
+import { requirePlan } from '#server/accounts/plan/allowance.js';
 import { createDepartures } from '#server/departures/scheduling.js';
 import { announceDepartures } from '#server/departures/view.js';
 import { changeBookings } from '../editing.js';
@@ -45,6 +46,7 @@ export async function saveImport(ctx, file, plan, { email = false }) {
   await changeBookings(ctx, allOf(entries, 'edits'), { mail: email, announce: false });
   await insertBookings(ctx, coming, { mail: email });
   await insertBookings(ctx, past, { mail: false });
+  if (past.length + coming.length > 0) await requirePlan(ctx, 'bookings');
   await rememberRows(ctx, rowsToRemember(entries));
   if (file.headersDigest) await saveFormat(ctx, file);
 

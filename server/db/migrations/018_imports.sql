@@ -8,7 +8,7 @@ create table imported_rows (
   primary key (booking_id, company_id),
   foreign key (booking_id, company_id) references bookings on delete cascade
 );
-create index on imported_rows (key);
+create index on imported_rows (company_id, key);
 
 -- The twin of referenceKey in domain/bookings/imports/matching.js.
 create index on bookings (ltrim(upper(reference), '#0')) where reference is not null;
