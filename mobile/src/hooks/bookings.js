@@ -9,7 +9,7 @@ import { drawOnHolds, ownHolds } from '#domain/bookings/holds.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import * as bookings from '@/services/bookings';
 import * as departures from '@/services/departures';
-import { queued, submit, useRead, useWrites } from './behaviours';
+import { submit, useRead, useWrites } from './behaviours';
 import { setAboard } from './boarding';
 import { askIfAshore, askIfPrivate, BOAT_FULL, requireSeats, whoIsAboard } from './booking-checks';
 import { device, useWorkspace } from './device';
@@ -70,8 +70,8 @@ export const useRefusedBooking = (bookingId) => refusedWriteOf(useWrites(), book
 const errorFrom = (refusal) =>
   Object.assign(new Error(), refusal, refusal.code === 'boat_full' && { message: BOAT_FULL });
 
-export const setNoShow = queued(bookings.setNoShow);
-export const releaseSeats = queued(bookings.releaseSeats);
+export const setNoShow = (booking, noShow) => submit({ kind: 'noShow', args: { booking, noShow } });
+export const releaseSeats = (booking) => submit({ kind: 'releaseSeats', args: { booking } });
 
 /**
  * Changes a booking, or several parts of one party; each change is `{ booking, edits, to? }`. Guests

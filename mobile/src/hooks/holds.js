@@ -1,11 +1,11 @@
 import sumBy from 'lodash/sumBy.js';
 import { LIMITS } from '#domain/fields.js';
 import * as holds from '@/services/holds';
-import { online, queued } from './behaviours';
+import { online, submit } from './behaviours';
 
 export const createHold = online(holds.create);
 export const createHoldSeries = online(holds.createSeries);
-export const releaseHold = queued(holds.release);
+export const releaseHold = (hold, options) => submit(holds.release(hold, options));
 
 /**
  * Holds seats for this device at each of `places`, which are `{ departureId, boatId, seats }`. Gives
