@@ -18,7 +18,7 @@ export const KEPT_DAYS = { manifests: 2, rota: 8 };
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 // A sign-in stored by 0.1.0 has no local habits until the server next answers.
-const firstWeekday = (company) => company?.weekStartsOn ?? 1;
+const firstWeekday = (company) => company.weekStartsOn ?? 1;
 
 /** In the order of the company's week, numbered as JavaScript numbers them. */
 export const weekdaysOf = (company) =>

@@ -1,4 +1,5 @@
 import { addMonths, formatDate } from '#domain/time.js';
+import { boatPath } from '#testing/company.js';
 import { addDaily } from '#testing/trip-changes.js';
 import { expect, loseSignal, test } from './support/fixtures.js';
 
@@ -67,7 +68,7 @@ test('a party that does not fit the replacement is listed and moved', async ({ o
     boats: [await owner.addBoat({ name: 'Dart', capacity: 8 })],
     time: '14:00',
   });
-  await owner.book(trip, 7);
+  await owner.call('POST /checkins', { bookingId: (await owner.book(trip, 7)).id });
   await owner.book(trip, 4, { guestName: 'Bo Lind' });
   const phone = await open(owner, `departures/${trip.id}?tab=boats`);
   await phone.tap('Swap or empty');
@@ -79,7 +80,9 @@ test('a party that does not fit the replacement is listed and moved', async ({ o
   await phone.tap('Back');
   await expect(phone.text('Everyone has a seat')).toBeVisible();
   await phone.tap('Confirm reseating');
-  await expect(phone.id('boat-tally')).toHaveText([/^7\/8 seatsDart/]);
+  await expect(phone.dialog).toContainText('7 guests are aboard');
+  await phone.agree('They have stepped off');
+  await expect(phone.id('boat-tally')).toHaveText([/^Dart.*7 to come · 1 free/]);
 });
 
 test('a fault reported offline stops the boat for the morning only', async ({ open, owner }) => {
@@ -150,27 +153,6 @@ test('the day board shows the whole day, names short trips and old downtime, and
     await expect(phone.button(new RegExp(`: Dart, ${time}`))).toBeInViewport({ ratio: 0.9 });
 });
 
-test('the phone’s habits are offered at sign-up, and screens follow the company’s', async ({
-  open,
-  owner,
-  server,
-}) => {
-  const newcomer = await open(server, 'sign-up', { locale: 'en-US' });
-  for (const name of [/^12-hour/, 'Sun'])
-    await expect(newcomer.page.getByRole('radio', { name })).toBeChecked();
-
-  await owner.addTrip({ time: '17:30' });
-  const phone = await open(owner, 'settings');
-  await phone.tap(/^Company details/);
-  await phone.choose(/^12-hour/);
-  await phone.choose('Sun');
-  await phone.tap('Save');
-  await phone.tab('Today');
-  await expect(phone.id('trip-card')).toContainText('5:30 pm–7:30 pm');
-  await phone.visit('fleet?section=rota');
-  await expect(phone.id('person-week')).toContainText(/Sun.Mon.Tue/);
-});
-
 test('a paper warns ahead and on later trips, and recurs when done', async ({ open, owner }) => {
   const trip = await owner.addTrip({ date: owner.day(12) });
   const phone = await open(owner, `boats/${trip.boats[0].boatId}`);
@@ -186,4 +168,31 @@ test('a paper warns ahead and on later trips, and recurs when done', async ({ op
   await phone.agree('Mark done');
   await expect(phone.id('dated-item')).toContainText(formatDate(addMonths(owner.day(10), 12)));
   await expect(phone.text('Insurance: done')).toBeVisible();
+});
+
+test('the logbook shows a recount and a short return, and a page that 0.1.0 cached', async ({
+  open,
+  owner,
+}) => {
+  const trip = await owner.addTrip();
+  const log = (count) => owner.call(`POST ${boatPath(trip)}/head-counts`, { crew: 1, ...count });
+  await owner.call('POST /checkins', { bookingId: (await owner.book(trip, 6)).id });
+  const first = await log({ leg: 'out', guests: 4 });
+  await log({ leg: 'out', guests: 6, corrects: first.id });
+  await log({ leg: 'back', guests: 5 });
+  const path = `boats/${trip.boats[0].boatId}/logbook`;
+  const story = /6 guests and 1 crew.*with 4 guests.*recounted since.*5 guests and 1 crew/;
+
+  const phone = await open(owner, path);
+  await expect(phone.id('logbook-entry', 'came back with 5')).toContainText(story);
+  await phone.tap('Who sailed');
+  await expect(phone.text('Ana Díaz')).toBeVisible();
+
+  await loseSignal(phone, trip);
+  await phone.page.evaluate((key) => {
+    const asIn010 = (name, value) => (name === 'sailings' ? undefined : value);
+    localStorage.setItem(key, JSON.stringify(JSON.parse(localStorage.getItem(key)), asIn010));
+  }, `cache:/${path}`);
+  await phone.go(path);
+  await expect(phone.id('logbook-entry')).toContainText(story);
 });

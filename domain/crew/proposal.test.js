@@ -75,7 +75,7 @@ test('a proposal changes nothing, makes no conflict and leaves no place that cou
       sailings.some(({ trip, boat }) => !boat.captainId && overlaps(trip, when));
     const eligible = (each, place) =>
       each.active &&
-      personWarnings(each, place).length === 0 &&
+      personWarnings(each, place, {}).length === 0 &&
       !(place.post === 'deckhand' && canSkipper(each) && wheelIsEmpty(place.trip));
     expect(
       assignments.filter(

@@ -65,5 +65,5 @@ test.each([
   const roster = buildRoster(
     aRota({ members: [aPerson('rui', 'captain')], departures: [trip, ...others], ...parts }),
   );
-  expect(crewWarnings(roster, trip, trip.boats[0]).map(({ kind }) => kind)).toEqual(kinds);
+  expect(crewWarnings(roster, trip, trip.boats[0], {}).map(({ kind }) => kind)).toEqual(kinds);
 });

@@ -16,15 +16,12 @@ export const deletePlaces = ({ db, company }, assignments) =>
     [company.id, JSON.stringify(assignments)],
   );
 
-/** The departures themselves, and every other that overlaps one of them. */
+/** The ids of company $1's departures $2, and of every other that overlaps one of them. */
+export const TRIPS_AROUND = `array(
+  select distinct near.id from departures own
+  join departures near on near.company_id = $1 and near.date between own.date - 2 and own.end_date
+    and near.start_at < own.end_at and own.start_at < near.end_at
+  where own.company_id = $1 and own.id = any($2))`;
+
 export const listTripsAround = (ctx, departureIds) =>
-  selectDepartures(
-    ctx,
-    `d.id = any(array(
-       select near.id from departures own
-       join departures near on near.company_id = $1 and near.date between own.date - 2 and own.end_date
-         and near.start_at < own.end_at and own.start_at < near.end_at
-       where own.company_id = $1 and own.id = any($2)))
-     order by d.start_at, d.id`,
-    [departureIds],
-  );
+  selectDepartures(ctx, `d.id = any(${TRIPS_AROUND}) order by d.start_at, d.id`, [departureIds]);

@@ -1,6 +1,8 @@
 // A rota is all that crew warnings are derived from.
 import max from 'lodash/max.js';
-import { addDays } from '#domain/time.js';
+import min from 'lodash/min.js';
+import sortBy from 'lodash/sortBy.js';
+import unionBy from 'lodash/unionBy.js';
 import { listDaysOff } from './availability/queries.js';
 import { listOpenItems } from '#server/fleet/dated-items/queries.js';
 import { listDepartures } from '#server/departures/view.js';
@@ -15,17 +17,25 @@ export const withPeople = async (ctx, departures, range) => ({
   certificates: (await listOpenItems(ctx)).filter((item) => item.memberId),
 });
 
-/** Takes in a day either side, since a trip past midnight can overlap one there. */
+const datesOf = (departures, { from, to } = {}) => ({
+  from: min([from, ...departures.map(({ date }) => date)]),
+  to: max([to, ...departures.map(({ endDate }) => endDate)]),
+});
+
+/** A trip past midnight can overlap one outside the range, so that one is taken in too. */
 export async function rotaBetween(ctx, { from, to }) {
-  const wider = { from: addDays(from, -1), to: addDays(to, 1) };
-  return { from, to, ...(await withPeople(ctx, await listDepartures(ctx, wider), wider)) };
+  const within = await listDepartures(ctx, { from, to });
+  const crossing = within
+    .filter((trip) => trip.date < from || trip.endDate > to)
+    .map(({ id }) => id);
+  const departures = crossing.length
+    ? sortBy(unionBy(within, await listTripsAround(ctx, crossing), 'id'), 'startAt')
+    : within;
+  return { from, to, ...(await withPeople(ctx, departures, datesOf(departures, { from, to }))) };
 }
 
 export async function rotaAround(ctx, departureIds) {
   const departures = await listTripsAround(ctx, departureIds);
-  const range = {
-    from: found(departures[0]).date,
-    to: max(departures.map(({ endDate }) => endDate)),
-  };
-  return withPeople(ctx, departures, range);
+  found(departures[0]);
+  return withPeople(ctx, departures, datesOf(departures));
 }

@@ -1,3 +1,4 @@
+import { sailingsFrom } from '#domain/boarding/sailings.js';
 import { boatObstacle } from '#domain/fleet/obstacles.js';
 import * as fleet from '@/services/fleet';
 import { derived, online, recordIn, submit, together, useRead } from './behaviours';
@@ -11,10 +12,24 @@ export const useBoatUse = (id) => useRead(fleet.boatUse(id));
 export const useComingTrips = (id, after) => useRead(fleet.comingTrips(id, after));
 export const countComingTrips = async (id) =>
   (await device.send({ call: `GET ${fleet.boatUse(id).path}` })).comingCount;
-export const useLogbook = (id, before) => useRead(fleet.logbook(id, before));
 export const saveBoat = online(fleet.saveBoat);
 export const deleteBoat = online(fleet.deleteBoat);
 export const setUsualCrew = online(fleet.setUsualCrew);
+
+/** A page that 0.1.0 cached has head counts but no sailings. */
+function withSailings(trip, boatId) {
+  if (trip.sailings) return trip;
+  const headCounts = trip.headCounts
+    .filter((count) => count.boatId === boatId)
+    .map((count) => ({ ...count, id: count.leg + count.countedAt }));
+  const sailings = sailingsFrom({ departure: trip, headCounts, stepsAshore: [] });
+  return { ...trip, sailings: sailings.map((sailing) => ({ ...sailing, problems: [] })) };
+}
+
+export const useLogbook = (id, before) =>
+  derived(useRead(fleet.logbook(id, before)), (trips) =>
+    trips.map((trip) => withSailings(trip, id)),
+  );
 
 /** Whether there is a boat to swap this one for. */
 export const useHasOtherBoats = (boatId) =>

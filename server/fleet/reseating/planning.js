@@ -5,11 +5,11 @@ import { boatObstacles } from '#domain/fleet/obstacles.js';
 import { planTrip } from '#domain/fleet/reseating.js';
 import { formatTimeOf } from '#domain/time.js';
 import { listBookingsOn } from '#server/bookings/view.js';
-import { listTripsAround } from '#server/crew/queries.js';
 import { requireOpen } from '#server/departures/scheduling.js';
 import { digest } from '#server/http/digest.js';
 import { conflict, found, invalid } from '#server/http/refusals.js';
 import { loadFleet } from '../facts.js';
+import { listBoatsInUse } from './queries.js';
 
 function requireAtJetty(boat, company) {
   if (!boat.lastLeg) return boat;
@@ -37,7 +37,7 @@ const fingerprintOf = ({ boats, ...rest }) =>
 /** A plan for each of a boat's trips. Those never overlap, so no two plans want one spare at once. */
 export async function planTrips(ctx, boatId, trips, { replacementId, findSpare }) {
   const ids = trips.map(({ id }) => id);
-  const fleet = await loadFleet(ctx, await listTripsAround(ctx, ids));
+  const fleet = await loadFleet(ctx, await listBoatsInUse(ctx, ids));
   const replacement = replacementId && found(fleet.boats.find(({ id }) => id === replacementId));
   const booked = (await listBookingsOn(ctx, ids)).filter(
     (booking) => booking.boatId === boatId && holdsSeats(booking),

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import uniqBy from 'lodash/uniqBy.js';
 import xor from 'lodash/xor.js';
 import { boatObstacles } from '#domain/fleet/obstacles.js';
 import { count } from '#domain/words.js';
@@ -8,7 +9,9 @@ import { useBoats, useFleetFor } from '@/hooks/fleet';
 
 function describe(boat, obstacles, fleet) {
   if (obstacles.length > 0) {
-    const text = obstacles.map(({ message }) => message).join('\n');
+    const text = uniqBy(obstacles, 'code')
+      .map(({ message }) => message)
+      .join('\n');
     return { text, tone: obstacles[0].blocks ? 'red' : 'amber' };
   }
   const out = fleet.atSea.some(({ boatId }) => boatId === boat.id);

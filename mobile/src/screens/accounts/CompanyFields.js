@@ -18,7 +18,8 @@ const CLOCKS = [
   { value: 12, label: '12-hour (5:30 pm)' },
 ];
 
-const WEEKDAYS = weekdaysOf({ weekStartsOn: 1 });
+// Friday to Monday, which covers every country's custom.
+const WEEK_STARTS = weekdaysOf({ weekStartsOn: 5 }).slice(0, 4);
 
 const readable = (zone) => zone.replace(/_/g, ' ');
 
@@ -78,7 +79,7 @@ export const CompanyFields = ({ form, prefix = '' }) => (
       form={form}
       name={`${prefix}weekStartsOn`}
       label="Weeks start on"
-      options={WEEKDAYS}
+      options={WEEK_STARTS}
     />
   </>
 );

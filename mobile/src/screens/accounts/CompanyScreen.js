@@ -1,4 +1,4 @@
-import { companyChanges } from '#domain/accounts/schemas.js';
+import { companyChanges } from '#domain/accounts/company.js';
 import { FormPage } from '@/components';
 import { editCompany } from '@/hooks/account';
 import { useSession } from '@/hooks/device';

@@ -17,6 +17,7 @@ import {
 import { derived, recordIn } from '@/hooks/behaviours';
 import { addInvite, removeMember, useDaysOff, useRota } from '@/hooks/crew';
 import { useSession } from '@/hooks/device';
+import { ResetCodeButton } from '@/components/accounts/ResetCodeButton';
 import { Duties, useDuties } from '@/components/crew/MyTrips';
 import { DatedItems } from '@/components/fleet/DatedItems';
 import { asHours, MemberHeadline } from './MemberHeadline';
@@ -68,6 +69,7 @@ function Member({ person, loaded, navigation }) {
             onPress={() => navigation.navigate('MemberForm', { id })}
           />
         )}
+        <ResetCodeButton member={person} />
         {editable && owner && !person.email && (
           <Button
             label="Invite them to claim this record"

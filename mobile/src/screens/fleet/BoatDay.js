@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -101,14 +103,18 @@ export function BoatDay({ boat, fleet, date, day, span, startsOpen }) {
       }));
   const hoursLeft = span.hours.filter(({ startAt }) => startAt >= fleet.now);
   const rest = hoursLeft.length ? gapsIn({ ...span, startAt: hoursLeft[0].startAt }) : [];
-  const lane = (
-    <Lane
-      span={span}
-      now={fleet.now}
-      pressable={wide}
-      bars={wide ? [...hoursLeft.flatMap(gapsIn), ...busy] : busy}
-    />
-  );
+  // A downtime is drawn between the trips that it strands, so that neither covers the other.
+  const betweenTrips = (stop) =>
+    gapsBetween(trips, {
+      startAt: max([stop.startAt, span.startAt]),
+      endAt: min([stop.endAt, span.endAt]),
+    }).map((part) => ({ ...stop, ...part }));
+  const bars = [
+    ...(wide ? hoursLeft.flatMap(gapsIn) : []),
+    ...stops.flatMap(betweenTrips),
+    ...trips,
+  ];
+  const lane = <Lane span={span} now={fleet.now} pressable={wide} bars={sortBy(bars, 'startAt')} />;
 
   return (
     <Card testID="boat-day">

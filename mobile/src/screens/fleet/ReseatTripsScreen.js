@@ -102,7 +102,7 @@ export function ReseatTripsScreen({ route, navigation }) {
       />
       <Text kind="aside">
         Times and tickets stay as they are, and crew go with their guests.
-        {unseated > 0 && ' Those with no seat stay booked, to be rebooked from the boat’s page.'}
+        {unseated > 0 && ' Those with no seat stay booked, and listed on the boat’s page.'}
         {later > 0 && ` Come back here for the ${count(later, 'later trip')}.`}
       </Text>
     </>

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touch } from '@/components';
 import { corner, palette, space, TARGET, tones } from '@/components/theme';
 
-// The narrowest bars that have room for a name, for a figure, and for a pointer.
-const ROOM_FOR = { label: 64, detail: 38, pointer: 24 };
-const HOUR_LABEL_WIDTH = 46;
+// The narrowest bars that have room for a name and for a pointer.
+const ROOM_FOR = { label: 64, pointer: 24 };
+const DIGIT_WIDTH = 7.2;
+const HOUR_LABEL_WIDTH = 6 * DIGIT_WIDTH;
 
 /** Fits a span of time to a view's width. `x(instant)` is its distance from the left. */
 function useScale({ startAt, endAt }) {
@@ -61,7 +62,7 @@ function Bar({ bar: { tone, label, detail, spoken, onPress }, left, width, press
           {label}
         </Text>
       )}
-      {tone && width >= ROOM_FOR.detail && (
+      {tone && width >= DIGIT_WIDTH * detail.length + 2 + (named ? 2 * space.hair : 0) && (
         <Text kind="tiny" {...words}>
           {detail}
         </Text>

@@ -1,4 +1,5 @@
-import { HOUR, toIso } from '#domain/time.js';
+import { MINUTE, toIso } from '#domain/time.js';
+import { inCompanyTransaction } from '#server/http/calls.js';
 import { listCompaniesOnOldRules } from '../queries.js';
 import { keepLocalTimes } from './keeping.js';
 
@@ -7,10 +8,10 @@ async function applyNewZoneRules(deps) {
     const changes = [];
     const announce = (topic, payload = {}) => changes.push({ topic, payload });
     try {
-      await deps.db.transaction(async (db) => {
-        await db.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [company.id]);
-        await keepLocalTimes({ db, company, now: toIso(Date.now()), announce });
-      });
+      await inCompanyTransaction(
+        { deps, company, now: toIso(Date.now()), announce },
+        keepLocalTimes,
+      );
       deps.live.publish(company.id, changes);
     } catch (err) {
       deps.log.error({ err, companyId: company.id }, 'Could not apply new time zone rules');
@@ -19,4 +20,4 @@ async function applyNewZoneRules(deps) {
 }
 
 // An upgrade brings new rules at the start. A restore can bring old plans at any time.
-export const jobs = [{ name: 'Apply new time zone rules', every: HOUR, run: applyNewZoneRules }];
+export const jobs = [{ name: 'Apply new time zone rules', every: MINUTE, run: applyNewZoneRules }];
