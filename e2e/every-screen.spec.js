@@ -17,8 +17,6 @@ async function inspect({ page, resize }, name) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   for (const [width, height] of SIZES) {
     await resize(width, height);
-    if (process.env.SCREENSHOTS)
-      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}/${name}.png` });
     const faults = () =>
       page.evaluate(async () => ({
         overflowing: window.checks.overflowing(),
@@ -28,6 +26,11 @@ async function inspect({ page, resize }, name) {
       .configure({ soft: true })
       .poll(faults, `${name} at ${width}`)
       .toEqual({ overflowing: [], covered: [] });
+    if (process.env.SCREENSHOTS)
+      await page.screenshot({
+        path: `${process.env.SCREENSHOTS}/${width}/${name}.png`,
+        animations: 'disabled',
+      });
   }
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));

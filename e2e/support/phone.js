@@ -5,7 +5,12 @@ import { installChecks } from './in-page.js';
 
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--disable-gpu',
+    '--disable-quic',
+    '--font-render-hinting=none',
+  ],
 };
 
 function storedSession({ url, token, member, company, server, deviceId }) {

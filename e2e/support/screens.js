@@ -31,6 +31,8 @@ export async function screensOf({ call, company }) {
       'edit-booking': `${booking}/edit`,
       'move-booking': `${booking}/move`,
       hold: `${departure}/hold`,
+      import: 'import',
+      export: 'export',
       waiting: 'waiting',
       search: 'search',
     },
