@@ -47,7 +47,7 @@ async function checkCrew(ctx, moved, nearby) {
   const roster = buildRoster(await withPeople(ctx, [...crewed, ...nearby], range));
   return crewed.flatMap((trip) =>
     trip.boats
-      .flatMap((boat) => crewWarnings(roster, trip, { ...boat, outOfService: null }))
+      .flatMap((boat) => crewWarnings(roster, trip, { ...boat, outOfService: null }, ctx.company))
       .filter(({ memberId }) => memberId)
       .map(({ message }) => ({ departureId: trip.id, code: 'crew_conflict', message })),
   );

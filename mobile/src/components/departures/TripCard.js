@@ -9,13 +9,13 @@ import { useSession } from '@/hooks/device';
 const CREW_BADGES = { no_captain: 'No captain', short_crew: 'Short of crew' };
 
 /** Each is `[tone, label]`, the most urgent first. */
-export function badgesOf(trip, roster) {
+export function badgesOf(trip, roster, company) {
   // A boat can be out on a trip that was cancelled meanwhile, or whose day is over.
   const atSea = trip.boats.some((boat) => boat.lastLeg === 'out') && ['blue', 'At sea'];
   if (trip.status === 'cancelled') return [['red', 'Cancelled'], atSea].filter(Boolean);
   if (!isOpen(trip)) return [atSea || ['grey', 'Completed']];
   const [crewWarning] = roster
-    ? trip.boats.flatMap((boat) => crewWarnings(roster, trip, boat))
+    ? trip.boats.flatMap((boat) => crewWarnings(roster, trip, boat, company))
     : [];
   return [
     trip.boats.some((boat) => boat.outOfService) && ['red', 'Out of service'],
@@ -30,13 +30,16 @@ export function badgesOf(trip, roster) {
 export const tripHours = (trip, dated, company) =>
   `${dated ? `${formatDay(trip.date)} ` : ''}${formatHours(trip, company)}`;
 
-export const TripHeadline = ({ trip, roster, dated }) => (
-  <Headline over={tripHours(trip, dated, useSession().company)} name={trip.activityName}>
-    {badgesOf(trip, roster).map(([tone, label]) => (
-      <Badge key={label} tone={tone} label={label} />
-    ))}
-  </Headline>
-);
+export function TripHeadline({ trip, roster, dated }) {
+  const { company } = useSession();
+  return (
+    <Headline over={tripHours(trip, dated, company)} name={trip.activityName}>
+      {badgesOf(trip, roster, company).map(([tone, label]) => (
+        <Badge key={label} tone={tone} label={label} />
+      ))}
+    </Headline>
+  );
+}
 
 /** A departure in a list. With a `boat` it shows that boat's seats, and `children` as its facts. */
 export function TripCard({ trip, boat, seatless, children, ...headline }) {

@@ -22,7 +22,7 @@ function TripTile({ trip, roster }) {
       <Text kind="strong" numberOfLines={2} style={styles.name}>
         {trip.activityName}
       </Text>
-      {badgesOf(trip, roster).map(([tone, label]) => (
+      {badgesOf(trip, roster, company).map(([tone, label]) => (
         <Text key={label} kind="tiny" tone={tone}>
           {label}
         </Text>
