@@ -74,7 +74,7 @@ test('half-hourly rides come from one form despite a lost reply, and go again in
 
   await phone.tap('Add departure');
   await phone.choose(/Repeat/);
-  await phone.tap('Every day');
+  await phone.choose('Every day');
   await phone.choose('Several times a day');
   await phone.page.route(
     '**/departure-series',

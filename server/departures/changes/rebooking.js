@@ -2,6 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { freeSeats, isOpen } from '#domain/bookings/seats.js';
@@ -30,8 +31,13 @@ async function partiesOf(ctx, trips) {
   if (parties.length > MOST_REBOOKED.parties)
     throw invalid({ departureIds: `Rebook at most ${MOST_REBOOKED.parties} parties at a time` });
   return parties.map((party) => {
-    const { activityId, startAt, date, time } = tripsById[party.fromDepartureId];
-    return { ...party, id: party.bookingId, activityId, startAt, was: { date, time } };
+    const trip = tripsById[party.fromDepartureId];
+    return {
+      ...party,
+      id: party.bookingId,
+      ...pick(trip, 'activityId', 'startAt'),
+      was: pick(trip, 'date', 'time', 'private'),
+    };
   });
 }
 

@@ -21,7 +21,7 @@ const party = z.object({
   partySize: z.int(),
   activityId: id,
   fromDepartureId: id,
-  was: departure.pick({ date: true, time: true }),
+  was: departure.pick({ date: true, time: true, private: true }),
 });
 
 export const move = party.extend({ departureId: id, boatId: id });

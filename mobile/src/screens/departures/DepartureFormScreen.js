@@ -64,14 +64,15 @@ function DepartureForm({ activities, boats, preset, navigation }) {
   const form = useSchemaForm({
     schema: SCHEMAS[pattern],
     values: {
-      ...{
-        activityId: activities[0]?.id ?? '',
-        date,
-        time,
-        boatIds: boatsFor(activities[0]),
-        private: false,
-      },
-      ...{ weekdays: [], until: date, everyMinutes: 60, lastTime: '17:00' },
+      activityId: activities[0]?.id ?? '',
+      date,
+      time,
+      boatIds: boatsFor(activities[0]),
+      private: false,
+      weekdays: [],
+      until: date,
+      everyMinutes: 60,
+      lastTime: '17:00',
     },
     async save(values) {
       const starts = repeats ? seriesStarts(values) : [values];

@@ -1,9 +1,10 @@
+import without from 'lodash/without.js';
 import { z } from 'zod';
 import { newSeries } from '#domain/departures/schemas.js';
 import { timesEvery } from '#domain/departures/timetable.js';
 import { time, whole } from '#domain/fields.js';
 import { weekdaysOf } from '#domain/time.js';
-import { Button, ChipsField, ClockField, Option, StepperField } from '@/components';
+import { Chips, ClockField, Field, Option, StepperField } from '@/components';
 import { useSession } from '@/hooks/device';
 
 const INTERVAL = { least: 15, most: 720 };
@@ -21,16 +22,26 @@ export const severalTimesADay = z
   }))
   .pipe(newSeries);
 
-export function SeriesFields({ form, severalTimes, onToggleTimes }) {
+const EVERY_DAY = { label: 'Every day', value: 'all' };
+
+function WeekdayChips({ label, value: ticked, onChange }) {
   const weekdays = weekdaysOf(useSession().company);
-  const everyDay = weekdays.map(({ value }) => value);
+  const all = ticked.length === weekdays.length;
+  function change(next) {
+    if (next.includes(EVERY_DAY.value) === all) onChange(without(next, EVERY_DAY.value));
+    else onChange(all ? [] : weekdays.map(({ value }) => value));
+  }
+  const value = all ? [...ticked, EVERY_DAY.value] : ticked;
+  return <Chips label={label} options={[...weekdays, EVERY_DAY]} value={value} onChange={change} />;
+}
+
+export function SeriesFields({ form, severalTimes, onToggleTimes }) {
+  const label = 'On these weekdays';
   return (
     <>
-      <ChipsField form={form} name="weekdays" label="On these weekdays" options={weekdays} />
-      <Button
-        label="Every day"
-        onPress={() => form.setValue('weekdays', everyDay, { shouldValidate: true })}
-      />
+      <Field form={form} name="weekdays" label={label}>
+        {({ value, onChange }) => <WeekdayChips {...{ label, value, onChange }} />}
+      </Field>
       <ClockField form={form} name="until" label="Until" mode="date" />
       <Option several label="Several times a day" chosen={severalTimes} onPress={onToggleTimes} />
       {severalTimes && (

@@ -42,8 +42,12 @@ function ChangePreview({ kind, departureIds, params, navigation }) {
   const change = typed.data && { ...kind.change(typed.data, params), departureIds, choices };
   const preview = usePreview(change);
   const { data: plan } = preview;
+  const stopped = plan?.problems.length > 0;
+  const ready = preview.current && !stopped && plan.trips + plan.moves.length > 0;
 
   async function save() {
+    // The Enter key saves too, and can be quicker than the preview.
+    if (!ready) return;
     const made = await confirmChange(change, plan.fingerprint).catch((error) => {
       if (error.status === 409) preview.retry();
       throw error;
@@ -55,8 +59,6 @@ function ChangePreview({ kind, departureIds, params, navigation }) {
     );
   }
 
-  const stopped = plan?.problems.length > 0;
-  const ready = preview.current && !stopped && plan.trips + plan.moves.length > 0;
   const footer = (
     <>
       {form.problem && <Callout tone="red" role="alert" title={form.problem} />}
@@ -73,11 +75,7 @@ function ChangePreview({ kind, departureIds, params, navigation }) {
   );
 
   return (
-    <Page
-      title={kind.title ?? kind.label}
-      subtitle={count(departureIds.length, 'trip')}
-      footer={footer}
-    >
+    <Page title={kind.label} subtitle={count(departureIds.length, 'trip')} footer={footer}>
       <kind.Fields form={form} />
       <Text kind="caption" role="heading" aria-level={2}>
         Preview

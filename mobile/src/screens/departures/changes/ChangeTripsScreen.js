@@ -3,76 +3,11 @@ import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { formatDay, formatTime, formatWhen } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Awaiting, Button, Chips, Empty, Option, Page, Row, Rows, Sheet, Text } from '@/components';
+import { Awaiting, Button, Chips, Empty, Option, Page, Row, Rows, Text } from '@/components';
 import { departureScreen } from '@/components/departures/with-manifest';
-import { chooseTrips, useTripChoices } from '@/hooks/departure-changes';
+import { useTripChoices } from '@/hooks/departure-changes';
 import { useNow, useSession } from '@/hooks/device';
-import { useBoats } from '@/hooks/fleet';
-import { KINDS } from './kinds';
-
-const COMMON = ['retime', 'rebook', 'cancel'];
-
-function Actions({ trips, reseating, navigation }) {
-  const [showsMore, setShowsMore] = useState(false);
-  const severalBoats = useBoats().data?.filter(({ active }) => active).length > 1;
-  const departureIds = trips.map(({ id }) => id);
-  const disabled = trips.length === 0;
-
-  function open(kind) {
-    const { date, time } = trips.at(-1);
-    setShowsMore(false);
-    chooseTrips(departureIds);
-    navigation.navigate('ChangePreview', {
-      kind,
-      date,
-      time,
-      ...(reseating && { reason: 'other' }),
-    });
-  }
-  const others = Object.keys(KINDS).filter(
-    (kind) => !COMMON.includes(kind) && (severalBoats || kind !== 'boats'),
-  );
-
-  return (
-    <>
-      {reseating && severalBoats && (
-        <Button
-          kind="main"
-          label="Move guests to other boats"
-          disabled={disabled}
-          onPress={() => navigation.navigate('ReseatTrips', { ...reseating, departureIds })}
-        />
-      )}
-      <Row wrap>
-        {COMMON.map((kind) => (
-          <Button
-            key={kind}
-            grow
-            kind={kind === 'cancel' ? 'danger' : 'plain'}
-            label={KINDS[kind].label}
-            spoken={KINDS[kind].title}
-            disabled={disabled}
-            onPress={() => open(kind)}
-          />
-        ))}
-        <Button
-          iconOnly
-          icon="ellipsis-horizontal"
-          label="Other changes"
-          disabled={disabled}
-          onPress={() => setShowsMore(true)}
-        />
-      </Row>
-      {showsMore && (
-        <Sheet title={`Change ${count(trips.length, 'trip')}`} onClose={() => setShowsMore(false)}>
-          {others.map((kind) => (
-            <Button key={kind} label={KINDS[kind].label} onPress={() => open(kind)} />
-          ))}
-        </Sheet>
-      )}
-    </>
-  );
-}
+import { ChangeButtons } from './ChangeButtons';
 
 /** Each of the `scopes` has a `label`, the `selection` to ask for, and perhaps what it `keeps` of that. */
 function Choosing({ subtitle, scopes, ...actions }) {
@@ -134,7 +69,7 @@ function Choosing({ subtitle, scopes, ...actions }) {
           />
         )
       }
-      footer={trips.length > 0 && <Actions trips={ticked} {...actions} />}
+      footer={trips.length > 0 && <ChangeButtons trips={ticked} {...actions} />}
     >
       <Rows items={trips} initialNumToRender={12} {...{ render, header, empty }} />
     </Page>

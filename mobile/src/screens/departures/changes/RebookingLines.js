@@ -88,7 +88,7 @@ export function RebookingLines({ plan, choices, onChange }) {
     problems[bookingId]?.message ??
     `${dropped ? 'Not rebooked' : 'No room'}: they get the cancellation`;
   const whereTo = ({ was, departureId }) =>
-    `${formatWhen(was, company)} → ${formatWhen(targets[departureId], company)}`;
+    `${formatWhen(was, company)}${was.private ? ' (private)' : ''} → ${formatWhen(targets[departureId], company)}`;
 
   return (
     <>

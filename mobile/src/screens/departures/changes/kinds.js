@@ -1,9 +1,11 @@
 // The things that can be done to chosen trips. Each has its form, and the change that this asks for.
+import min from 'lodash/min.js';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { MOST_REBOOKED, newDeparture, reason } from '#domain/departures/schemas.js';
+import { shifted } from '#domain/departures/timetable.js';
 import { date, whole, withinDays } from '#domain/fields.js';
-import { addDays } from '#domain/time.js';
+import { addDays, formatTime } from '#domain/time.js';
 import {
   CheckField,
   ChipsField,
@@ -13,10 +15,12 @@ import {
   TextField,
 } from '@/components';
 import { BoatsField } from '@/components/fleet/BoatsField';
+import { useSession } from '@/hooks/device';
 import { PrivateField, SideBySide } from '../form-parts';
 import { REASONS } from './outcome';
 
 const { time, boatIds, meetingPoint } = newDeparture.shape;
+const delay = whole(1, 1440);
 const DIRECTIONS = optionsFrom({ later: 'Later', earlier: 'Earlier', at: 'At a set time' });
 
 const Reason = ({ form }) => (
@@ -24,14 +28,29 @@ const Reason = ({ form }) => (
 );
 
 function TimeFields({ form }) {
-  const direction = useWatch({ control: form.control, name: 'direction' });
+  const { company } = useSession();
+  const { direction, minutes } = useWatch({ control: form.control });
+  const first = form.formState.defaultValues;
+  const moved =
+    delay.safeParse(minutes).success &&
+    shifted(first, direction === 'earlier' ? -minutes : minutes);
+  const example =
+    moved && `${formatTime(first.time, company)} becomes ${formatTime(moved.time, company)}`;
   return (
     <>
       <ChipsField form={form} name="direction" label="Leave" options={DIRECTIONS} />
       {direction === 'at' ? (
         <ClockField form={form} name="time" label="New time" mode="time" />
       ) : (
-        <StepperField form={form} name="minutes" label="Minutes" least={5} most={1440} step={5} />
+        <StepperField
+          form={form}
+          name="minutes"
+          label="Minutes"
+          hint={example}
+          least={5}
+          most={1440}
+          step={5}
+        />
       )}
       <Reason form={form} />
     </>
@@ -52,7 +71,7 @@ const edit = (fields) => ({ action: 'edit', ...fields });
 
 /**
  * `values` gives the form's first values from the screen's params, which have the `date` and `time`
- * of the last trip chosen. `verb` begins the button that confirms, and `done` is said afterwards.
+ * of the first trip chosen. `verb` begins the button that confirms, and `done` is said afterwards.
  */
 export const KINDS = {
   retime: {
@@ -60,8 +79,8 @@ export const KINDS = {
     verb: 'Move',
     done: 'moved',
     Fields: TimeFields,
-    schema: z.object({ direction: z.string(), minutes: whole(1, 1440), time, reason }),
-    values: ({ time, byMinutes = 15, reason = 'other' }) => ({
+    schema: z.object({ direction: z.string(), minutes: delay, time, reason }),
+    values: ({ time = '09:00', byMinutes = 15, reason = 'other' }) => ({
       direction: byMinutes < 0 ? 'earlier' : 'later',
       minutes: Math.abs(byMinutes),
       time,
@@ -77,14 +96,19 @@ export const KINDS = {
     }),
   },
   rebook: {
-    label: 'Rebook',
-    title: 'Call off and rebook',
+    label: 'Call off and rebook',
     verb: 'Call off',
     done: 'called off',
     danger: true,
     Fields: RebookFields,
     schema: withinDays(z.object({ from: date, to: date, reason }), MOST_REBOOKED.days),
-    values: ({ date, from = addDays(date, 1), to = addDays(date, 2), reason = 'weather' }) => ({
+    values: ({
+      date,
+      lastDate = date,
+      from = addDays(date, 1),
+      to = min([addDays(lastDate, 2), addDays(from, MOST_REBOOKED.days)]),
+      reason = 'weather',
+    }) => ({
       from,
       to,
       reason,
@@ -97,8 +121,7 @@ export const KINDS = {
     }),
   },
   cancel: {
-    label: 'Cancel',
-    title: 'Cancel trips',
+    label: 'Cancel trips',
     verb: 'Cancel',
     done: 'cancelled',
     danger: true,

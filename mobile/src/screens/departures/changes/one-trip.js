@@ -42,7 +42,7 @@ export function EditChecks({ form, departure, edits }) {
     chooseTrips(departureIds);
     navigation.navigate('ChangePreview', {
       ...params,
-      time: start.time,
+      time: departure.time,
       reason: edits.reason ?? 'other',
     });
   }
