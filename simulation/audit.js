@@ -1,11 +1,10 @@
 import isEqual from 'lodash/isEqual.js';
 import keyBy from 'lodash/keyBy.js';
+import memoize from 'lodash/memoize.js';
 import { guestsOn, partiesOf } from '#domain/boarding/aboard.js';
 import { sailingList } from '#domain/boarding/manifest.js';
 import { WRONG_SEATS } from '#testing/seat-audit.js';
 import { auditWrites } from './ledger.js';
-
-const OVERDUE_HOLDS = `select from holds where seats_left > 0 and release_at < now() - interval '1 minute'`;
 
 /** Holds what the server ends with against one boatload of the tally. */
 function* auditLoad(load, { tally, manifest, boat, atSea, flags }) {
@@ -65,12 +64,16 @@ function auditPromises({ phones, tally }) {
 
 async function auditCaches({ phones }) {
   const faults = [];
+  const fetched = memoize(
+    (person, path) => person.call(`GET ${path}`),
+    (person, path) => person.member.id + path,
+  );
   for (const phone of phones) {
     const { cache, queue, view } = phone.workspace();
     // Refused bookings are on this device's manifests alone, until they are dismissed.
     await queue.remove(...phone.writes().map(({ id }) => id));
     for (const read of cache.alwaysCached()) {
-      if (!isEqual(view(read), await phone.person.call(`GET ${read.path}`)))
+      if (!isEqual(view(read), await fetched(phone.person, read.path)))
         faults.push(`A device disagrees with the server about ${read.path}`);
     }
   }
@@ -81,7 +84,7 @@ async function auditCaches({ phones }) {
 export async function audit(day) {
   return [
     ...(await day.sql(WRONG_SEATS)).map((row) => `Wrong seats: ${JSON.stringify(row)}`),
-    ...(await day.sql(OVERDUE_HOLDS)).map(() => 'A hold outlived its release time'),
+    ...day.lateHolds.map(() => 'A hold outlived its release time'),
     ...(await auditWrites(day)),
     ...auditPromises(day),
     ...(await auditLog(day)),

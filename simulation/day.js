@@ -14,12 +14,15 @@ import { sailUnheard } from './unheard-sailing.js';
 
 // People work no further ahead of the servers than this, so that they act on each other's changes.
 const MOST_WAITING = 48;
-const OPERATIONS_A_TRIP = 80;
+// Longer than the app's, or eight devices in one process would do little else than refetch.
+const REFETCH_PAUSE_MS = 1200;
+const OPERATIONS_A_TRIP = 100;
 const OPERATIONS_A_CHANGE = 50;
+const LONGEST_DAY = 4000;
 
 async function openPhone(who, network, onWrite) {
   const person = await who.enter('login', { email: who.member.email, password: PASSWORD });
-  const phone = await openDevice(person, { retryMs: 10 });
+  const phone = await openDevice(person, { retryMs: 25, pauseMs: REFETCH_PAUSE_MS });
   await phone.settle();
   return Object.assign(phone, {
     person,
@@ -48,16 +51,18 @@ async function dealWithRefusals(phone, random) {
   }
 }
 
-/** One person does one thing, on a trip that their phone knows. Gives whether they found anything. */
+/** One person does one thing, on a trip that their phone knows. Gives whether anyone found any. */
 async function operate({ phones, office, tally, random, note }) {
-  const phone = random.pick(phones);
   const trips = office.tripsInPlay();
-  const manifest = phone.manifest(random.pick(trips));
-  const [name, act] = random.pick(phone.actions);
-  if (!manifest || !(await act({ phone, manifest, trips, tally, random }))) return false;
-  await upset(phone, random, note);
-  await dealWithRefusals(phone, random);
-  return note(name);
+  for (let tries = 0; tries < 50; tries++) {
+    const phone = random.pick(phones);
+    const manifest = phone.manifest(random.pick(trips));
+    const [name, act] = random.pick(phone.actions);
+    if (!manifest || !(await act({ phone, manifest, trips, tally, random }))) continue;
+    await upset(phone, random, note);
+    await dealWithRefusals(phone, random);
+    return note(name);
+  }
 }
 
 async function workInOffice({ phones, office, random, note }, done) {
@@ -76,11 +81,12 @@ async function workInOffice({ phones, office, random, note }, done) {
 
 /**
  * One company's day on eight devices. Gives the promises that were broken, and counts what happened
- * in `counts`. The seed fixes every choice, though not how real processes interleave.
+ * in `counts`. It runs past its `operations` while `goesOn()`. The seed fixes every choice, though
+ * not how real processes interleave.
  */
 export async function simulateDay(
   deployment,
-  { seed, operations, idempotency = true, counts = {} },
+  { seed, operations, idempotency = true, outages = true, goesOn, counts = {} },
 ) {
   const note = (what) => (counts[what] = (counts[what] ?? 0) + 1);
   const random = createRandom(seed);
@@ -100,7 +106,7 @@ export async function simulateDay(
   );
   const day = { ...deployment, owner, office, phones, tally, random, note };
 
-  const outages = [
+  const toCome = [
     () => note('server kills') && deployment.killServer(0),
     () => note('database restarts') && deployment.restartDatabase(),
     () => note('server kills') && deployment.killServer(1),
@@ -112,8 +118,9 @@ export async function simulateDay(
     await sailUnheard(day);
     await office.addTrip();
     let mended = Promise.resolve();
-    for (let done = 0; done < operations; done++) {
-      if (done > operations * (1 - outages.length / 4)) mended = mended.then(outages.shift());
+    for (let done = 0; done < operations || (done < LONGEST_DAY && goesOn?.()); done++) {
+      if (outages && done > operations * (1 - toCome.length / 4))
+        mended = mended.then(toCome.shift());
       await workInOffice(day, done);
       await until(() => operate(day), 'someone has something to do');
       await until(() => sumBy(phones, waiting) < MOST_WAITING, 'the servers keep up', 60);
@@ -121,12 +128,13 @@ export async function simulateDay(
 
     await mended;
     await network.calm();
+    const lateHolds = await office.endHotelHolds();
     for (const phone of phones) phone.fetch = phone.network;
     // Once for each device's own writes, and once more to hear of the others'.
     const settleAll = () => Promise.all(phones.map((phone) => phone.settle()));
     await settleAll().then(settleAll);
     for (const { ledger } of phones) ledger.forEach(({ state }) => note(`${state} writes`));
-    return await audit(day);
+    return await audit({ ...day, lateHolds });
   } finally {
     phones.forEach((phone) => phone.stop());
   }

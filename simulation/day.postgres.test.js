@@ -2,24 +2,38 @@ import { afterAll, expect, test } from 'vitest';
 import { removeScratchFolders } from '#testing/scratch.js';
 import { simulateDay } from './day.js';
 import { startDeployment } from './deployment.js';
+import { PLANS_REWRITE_THE_LOG } from './old-log.js';
 
 const deployment = await startDeployment();
 afterAll(() => deployment.close().then(removeScratchFolders));
 
-test('a day of faults breaks no promise', { timeout: 120_000 }, async () => {
-  const counts = {};
-  expect(await simulateDay(deployment, { seed: 1, operations: 600, counts })).toEqual([]);
-  for (const event of [
-    'accepted writes',
-    'refused writes',
-    'lost replies',
-    'device crashes',
-    'database restarts',
-  ])
-    expect(counts[event], event).toBeGreaterThan(0);
-});
+const lists = import.meta.glob('../mobile/src/writes/kinds-*.js', { eager: true });
+const KINDS = Object.values(lists).flatMap(Object.keys);
 
-test('control: without idempotency, writes are doubled', { timeout: 120_000 }, async () => {
-  const faults = await simulateDay(deployment, { seed: 1, operations: 300, idempotency: false });
-  expect(faults).toContain('A write (book) was doubled');
-});
+test('a day of faults and of every kind of write breaks no promise', async () => {
+  const counts = {};
+  const events = [
+    ...KINDS.map((kind) => `queued: ${kind}`),
+    ...['postpone', 'cancel', 'reseat'].map((change) => `office: ${change} made`),
+    ...['lost replies', 'device crashes', 'database restarts'],
+  ];
+  const unseen = () => events.filter((event) => !counts[event]);
+  const day = { seed: 1, operations: 600, counts, goesOn: () => unseen().length > 0 };
+  expect(await simulateDay(deployment, day)).toEqual([]);
+  expect(unseen()).toEqual([]);
+  expect(Math.min(counts['accepted writes'], counts['refused writes'])).toBeGreaterThan(0);
+}, 180_000);
+
+test('control: it fails without idempotency, and where plans rewrite the log', async () => {
+  await deployment.sql(PLANS_REWRITE_THE_LOG);
+  const day = { seed: 1, operations: 300, idempotency: false, outages: false };
+  expect(await simulateDay(deployment, day)).toEqual(
+    expect.arrayContaining([
+      'A write (book) was doubled',
+      'A boat has fewer aboard than crossed',
+      'A boat is at sea unseen',
+      'A boat is overloaded and not flagged',
+      'A boat came back short and is not flagged',
+    ]),
+  );
+}, 180_000);

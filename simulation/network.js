@@ -26,7 +26,7 @@ export function createNetwork({ urls, idempotency, note }) {
       return new Response(await reply.text(), reply);
     }
 
-    if (isWrite(url, request) && happens('repeated requests', 0.05))
+    if (isWrite(url, request) && happens('repeated requests', 0.2))
       strays.push(
         sleep(random.upTo(random.pick([2, 1000])))
           .then(deliver)

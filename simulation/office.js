@@ -1,10 +1,11 @@
 // What is done over a good connection while the devices are out on the jetty: changes of plan, and holds.
 import { randomUUID } from 'node:crypto';
+import { holdsOn } from '#domain/bookings/holds.js';
 import { addMinutes, toIso } from '#domain/time.js';
 import { until } from '#testing/device.js';
 import { moment } from './tally.js';
 
-const PAIRS_OF_BOATS = 3;
+const PAIRS_OF_BOATS = 4;
 const TRIPS_IN_PLAY = 4;
 
 const later = (time, minutes) => addMinutes(`2020-01-01T${time}:00Z`, minutes).slice(11, 16);
@@ -88,7 +89,15 @@ export async function openOffice(owner, { tally, random }) {
       who,
     );
 
+  /** Ends those that have not expired, so that none does during the audit. Gives any that are late. */
+  async function endHotelHolds() {
+    const standing = (await ask('GET /departures')).flatMap(holdsOn).filter((one) => one.releaseAt);
+    for (const { id } of standing) await ask(`DELETE /holds/${id}`);
+    return standing.filter(({ releaseAt }) => addMinutes(releaseAt, 1) < toIso(Date.now()));
+  }
+
   return {
+    endHotelHolds,
     boats,
     trips,
     addTrip,
