@@ -13,15 +13,19 @@ export function QrCode({ text, label }) {
   const side = size + 2 * QUIET_ZONE;
   return (
     <View role="img" aria-label={label} style={styles.paper}>
-      <Svg
-        width={side * 8}
-        height={side * 8}
-        viewBox={`${-QUIET_ZONE} ${-QUIET_ZONE} ${side} ${side}`}
-      >
+      <Svg width="100%" height="100%" viewBox={`${-QUIET_ZONE} ${-QUIET_ZONE} ${side} ${side}`}>
         <Path d={squares.join('')} fill={palette.ink} />
       </Svg>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ paper: { alignSelf: 'center', backgroundColor: palette.card } });
+const styles = StyleSheet.create({
+  paper: {
+    alignSelf: 'center',
+    width: 264,
+    maxWidth: '100%',
+    aspectRatio: 1,
+    backgroundColor: palette.card,
+  },
+});
