@@ -197,7 +197,7 @@ test('9. Postpone', async ({ open, owner, smtp }) => {
   await expect(office.id('guest-to-tell', 'No Mail')).toContainText('Not emailed');
   await office.tap('Back');
   await office.tap('Message log');
-  await expect(office.id('message', 'Postponement')).toContainText('sent');
+  await expect(office.id('message', 'New time')).toContainText('sent');
   expect(smtp.mailTo(guestEmail)[1].text).toMatch(/because of the weather[^]*10:30/);
   await office.tap('Back');
   await expect(office.text(`${formatDay(owner.day(1))} 10:30–12:30`)).toBeVisible();

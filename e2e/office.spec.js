@@ -36,7 +36,7 @@ test('at a laptop, the tabs are a rail and a booking takes the keyboard alone', 
   await tabTo(desk.field('Phone (optional)'));
   await keyboard.type('555 0100\n');
 
-  await expect(desk.id('party', 'Bo Lind')).toBeVisible();
+  await expect(desk.button('Text Bo Lind')).toBeVisible();
   await expect
     .poll(async () => (await owner.manifest(trip)).bookings)
     .toMatchObject([
