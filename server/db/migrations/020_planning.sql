@@ -1,0 +1,7 @@
+-- A prepared statement is planned once for all companies. Taking each to be of average size, the
+-- planner would read a company's every row rather than look one up, so it is told to expect the largest.
+alter table departures alter company_id set (n_distinct = 1);
+alter table bookings alter company_id set (n_distinct = 1);
+alter table messages alter company_id set (n_distinct = 1);
+
+create index on departures (company_id) where postponed_from is not null;
