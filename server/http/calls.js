@@ -1,11 +1,12 @@
 // Runs a route's handler: role, validation, one transaction, and events after the commit. A call
 // comes here the same way whether it is a request of its own or one of a batch.
 import { isOwner } from '#domain/crew/roster.js';
-import { keepRefusal, onlyOnce, writeKeyOf } from './idempotency.js';
+import { keepAnswers, keepRefusal, onlyOnce, writeKeyOf } from './idempotency.js';
 import { forbidden, invalid } from './refusals.js';
 
 /**
- * @typedef {object} Call
+ * @typedef {object} Call With `req` and `res` too, if it is a request of its own.
+ * @property {object} route
  * @property {object} [session] As `sessions.find` gives it. A visitor has none.
  * @property {string} path
  * @property {string} [key] Its Idempotency-Key.
@@ -24,8 +25,7 @@ function validate(schema, input) {
   throw invalid(fields);
 }
 
-export async function requireAccess(route, { member }, { limits }) {
-  await limits.member(member.id);
+export function requireRole(route, { member }) {
   if (route.access !== 'member' && !isOwner(member)) throw forbidden();
 }
 
@@ -37,16 +37,19 @@ const answerWith = (ctx, work) => async (db) => {
   return { status: ctx.status, reply };
 };
 
-/**
- * Gives `work(ctx)`, or for a repeated Idempotency-Key the first answer. A company's writes run one
- * at a time, so that what one of them reads still holds when it commits.
- */
-export async function inCompanyTransaction(ctx, work) {
-  const { status, reply } = await inFairShare(ctx, 'locked', () =>
+/** A company's writes run one at a time, so that what one reads still holds when it commits. */
+const withCompanyLock = (ctx, work) =>
+  inFairShare(ctx, 'locked', () =>
     ctx.deps.db.transaction(async (db) => {
       await db.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [ctx.company.id]);
-      return onlyOnce({ ...ctx, db }, () => answerWith(ctx, work)(db));
+      return work(db);
     }),
+  );
+
+/** Gives `work(ctx)`, or for a repeated Idempotency-Key the first answer. */
+export async function inCompanyTransaction(ctx, work) {
+  const { status, reply } = await withCompanyLock(ctx, (db) =>
+    onlyOnce({ ...ctx, db }, () => answerWith(ctx, work)(db)),
   );
   Object.assign(ctx, { status, db: ctx.deps.db });
   return reply;
@@ -62,12 +65,8 @@ async function perform(route, ctx) {
   return { status: ctx.status, reply };
 }
 
-/**
- * @param {Call} call With `req` and `res` if it is a request of its own.
- * @returns {Promise<{status: number, reply: *, publish: () => void}>} `publish` sends its events.
- */
-export async function runCall(route, call, deps) {
-  const { session, req, res } = call;
+function prepare(call, deps) {
+  const { route, session, req, res } = call;
   const changes = [];
   const ctx = {
     deps,
@@ -86,10 +85,33 @@ export async function runCall(route, call, deps) {
     req,
     res,
   };
-  const { status, reply } = await perform(route, ctx).catch((error) => {
-    changes.length = 0;
-    return keepRefusal(ctx, error);
-  });
   const publish = () => changes.length && deps.live.publish(ctx.company.id, changes);
-  return { status, reply: reply ?? {}, publish };
+  return { ctx, resultOf: ({ status, reply }) => ({ status, reply: reply ?? {}, publish }) };
 }
+
+/**
+ * @param {Call} call
+ * @returns {Promise<{status: number, reply: *, publish?: () => void}>} `publish` sends its events.
+ */
+export function runCall(call, deps) {
+  const { ctx, resultOf } = prepare(call, deps);
+  return perform(call.route, ctx).then(resultOf, (error) => keepRefusal(ctx, error));
+}
+
+/**
+ * Runs one member's writes in a single transaction, which waits for the disk once. It throws, and
+ * makes none of them, if any is refused or has been made before.
+ */
+export const runAllOrNone = (calls, deps) =>
+  withCompanyLock({ deps, company: calls[0].session.company }, async (db) => {
+    const results = [];
+    const toKeep = [];
+    for (const call of calls) {
+      const { ctx, resultOf } = prepare(call, deps);
+      const answer = await answerWith(ctx, call.route.handle)(db);
+      results.push(resultOf(answer));
+      if (!call.route.unlocked?.(ctx)) toKeep.push({ key: ctx.writeKey, ...answer });
+    }
+    await keepAnswers(db, calls[0].session, toKeep);
+    return results;
+  });

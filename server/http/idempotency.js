@@ -3,15 +3,18 @@ import { digest } from './digest.js';
 import { asRefusal } from './refusals.js';
 
 const KEEP = `insert into applied_writes (company_id, member_id, key, status, reply)
-  values ($1, $2, $3, $4, $5)`;
+  select $1, $2, * from unnest($3::text[], $4::integer[], $5::json[])`;
 
-const valuesOf = ({ company, member, writeKey }, { status, reply }) => [
+const valuesOf = ({ company, member }, answers) => [
   company.id,
   member.id,
-  writeKey,
-  status,
-  JSON.stringify(reply),
+  answers.map(({ key }) => key),
+  answers.map(({ status }) => status),
+  answers.map(({ reply }) => JSON.stringify(reply ?? {})),
 ];
+
+/** Takes `{ key, status, reply }` for each write, and fails if a key has been used before. */
+export const keepAnswers = (db, session, answers) => db.rows(KEEP, valuesOf(session, answers));
 
 export const writeKeyOf = ({ method, snapshot }, { key, session, path }) =>
   key && session && method !== 'get' && !snapshot
@@ -28,7 +31,7 @@ export async function onlyOnce(ctx, write) {
   if (earlier) return earlier;
 
   const answer = await write();
-  await ctx.db.rows(KEEP, valuesOf(ctx, answer));
+  await keepAnswers(ctx.db, ctx, [{ key: ctx.writeKey, ...answer }]);
   return answer;
 }
 
@@ -41,6 +44,6 @@ export function keepRefusal(ctx, error) {
   if (!refusal || refusal.status === 429 || refusal.status >= 500) throw error;
   return ctx.deps.db.row(
     `${KEEP} on conflict (member_id, key) do update set key = excluded.key returning status, reply`,
-    valuesOf(ctx, { status: refusal.status, reply: refusal.body }),
+    valuesOf(ctx, [{ key: ctx.writeKey, status: refusal.status, reply: refusal.body }]),
   );
 }

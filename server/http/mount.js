@@ -2,7 +2,7 @@
 import express from 'express';
 import { z } from 'zod';
 import { id } from '#domain/fields.js';
-import { requireAccess, runCall } from './calls.js';
+import { requireRole, runCall } from './calls.js';
 import { unauthenticated } from './refusals.js';
 
 /** Fills in what a description leaves out. Parts of a path are ids unless it says otherwise. */
@@ -20,9 +20,10 @@ export const bearerToken = (req) => /^Bearer (.+)$/i.exec(req.headers.authorizat
 // Comes before the body is read, so that a stranger cannot make the server take in a large one.
 const admit = (route, deps) => async (req, _res, next) => {
   if (route.access !== 'anyone') req.session = await deps.sessions.find(bearerToken(req));
-  if (req.session) await requireAccess(route, req.session, deps);
-  else await deps.limits.visitor(req.ip);
-  next(req.session || route.access === 'anyone' ? undefined : unauthenticated());
+  await (req.session ? deps.limits.member(req.session.member.id) : deps.limits.visitor(req.ip));
+  if (req.session) requireRole(route, req.session);
+  else if (route.access !== 'anyone') throw unauthenticated();
+  next();
 };
 
 function readBody({ rawBody, body, bodyLimit: limit }) {
@@ -32,6 +33,7 @@ function readBody({ rawBody, body, bodyLimit: limit }) {
 
 const respond = (route, deps) => async (req, res) => {
   const call = {
+    route,
     session: req.session,
     path: req.path,
     key: req.headers['idempotency-key'],
@@ -41,10 +43,16 @@ const respond = (route, deps) => async (req, res) => {
     req,
     res,
   };
-  const { status, reply, publish } = await runCall(route, call, deps);
+  const { status, reply, publish } = await runCall(call, deps);
   if (!res.headersSent) res.status(status).json(reply);
-  publish();
+  publish?.();
 };
 
 export const mountRoute = (app, route, deps, middleware = []) =>
-  app[route.method](route.path, middleware, admit(route, deps), readBody(route), respond(route, deps));
+  app[route.method](
+    route.path,
+    middleware,
+    admit(route, deps),
+    readBody(route),
+    respond(route, deps),
+  );

@@ -1,13 +1,19 @@
 // Calls that arrive inside another request, and run through their routes' own handlers.
 import { parse as parseQuery, unescape } from 'node:querystring';
-import { requireAccess, runCall } from '#server/http/calls.js';
+import { requireRole, runCall } from '#server/http/calls.js';
 import { asRefusal, notFound } from '#server/http/refusals.js';
 
-// These change the sign-in, which a batch looks up only once.
-const ONLY_ALONE = /^(?!GET)\w+ \/(auth|account|me|company|entitlement)(\/|$)/;
+// The resources that devices queue writes to. Their handlers touch nothing but the database, and
+// none of them changes who may do what.
+const QUEUED = [
+  ...['bookings', 'split-bookings', 'holds', 'checkins', 'head-counts', 'sailings', 'faults'],
+  ...['unavailability', 'weekly-days-off', 'guests-to-tell', 'notices'],
+];
 
-const canBeInner = ({ call, access, rawBody, produces, holdsCalls }) =>
-  !(access === 'anyone' || rawBody || produces || holdsCalls || ONLY_ALONE.test(call));
+const canBeInner = ({ method, path, access, produces }) =>
+  method === 'get'
+    ? access !== 'anyone' && !produces
+    : path.split('/').some((part) => QUEUED.includes(part));
 
 function paramsIn(pattern, parts) {
   const names = pattern.split('/');
@@ -28,17 +34,26 @@ export function resolveCall({ req }, call) {
   }
 }
 
-/** Gives `{ status, reply, publish }`, also when the call is refused or fails. */
-export async function runInnerCall(ctx, { call, body, key }, session = ctx.session) {
-  const { route, ...address } = resolveCall(ctx, call) || {};
+/** Turns `{ call, body, key }` into the Call that `ctx.session` would make with it, or refuses. */
+export function innerCall(ctx, { call, body, key }) {
+  const address = resolveCall(ctx, call);
+  if (!address) throw notFound('There is no such call, or it must be a request of its own.');
+  requireRole(address.route, ctx.session);
+  return { ...address, session: ctx.session, body, key };
+}
+
+function resultOfError({ deps }, err) {
+  const refusal = asRefusal(err);
+  if (refusal) return { status: refusal.status, reply: refusal.body };
+  deps.log.error({ err }, 'An inner call failed');
+  return { status: 500, reply: { code: 'server_error', message: 'The server could not do that.' } };
+}
+
+/** Gives what runCall does, also when the call is refused or fails. */
+export async function runInnerCall(ctx, request) {
   try {
-    if (!route) throw notFound('There is no such call, or it must be a request of its own.');
-    await requireAccess(route, session, ctx.deps);
-    return await runCall(route, { ...address, session, body, key }, ctx.deps);
-  } catch (err) {
-    const refusal = asRefusal(err);
-    if (!refusal) ctx.deps.log.error({ err, route: route.call }, 'Request failed');
-    const reply = refusal?.body ?? { code: 'server_error', message: 'The server could not do that.' };
-    return { status: refusal?.status ?? 500, reply, publish() {} };
+    return await runCall(innerCall(ctx, request), ctx.deps);
+  } catch (error) {
+    return resultOfError(ctx, error);
   }
 }

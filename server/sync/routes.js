@@ -12,7 +12,8 @@ export const routes = [
     ...batch,
     call: 'POST /write-batches',
     operation: 'sendWrites',
-    summary: 'Make writes in order, each with its own key and answer. Send unanswered ones again',
+    summary:
+      'Make queued writes in order, each with its own key and answer. Send unanswered ones again',
     body: schemas.writeBatch,
     bodyLimit: '512kb',
     reply: replies.writeAnswers,

@@ -23,7 +23,7 @@ describe('a batch of writes', () => {
       write('POST /bookings', bookingFor(trip, 6)),
       write('POST /bookings', bookingFor(trip, 6)),
       write('POST /bookings', bookingFor(trip, 0)),
-      write(`POST /departures/${trip.id}/cancel`),
+      write(`PATCH /bookings/${trip.id}`, { notes: 'For Owners' }),
       write('POST /bookings', bookingFor(foreign)),
       ...['POST /auth/logout', 'POST /write-batches', 'nonsense', ''].map((call) => write(call)),
       write('POST /bookings', bookingFor(trip, 1)),
@@ -45,11 +45,24 @@ describe('a batch of writes', () => {
     expect((await owner.reload(trip)).seatsBooked).toBe(7);
   });
 
+  test('that is repeated after a lost reply does not undo what came between', async () => {
+    const owner = await signUp(url);
+    const path = `/bookings/${(await owner.book(await owner.addTrip())).id}`;
+    const writes = ['First', 'Second'].map((notes) => write(`PATCH ${path}`, { notes }));
+    const first = await owner.call('POST /write-batches', { writes });
+    await owner.call(`PATCH ${path}`, { notes: 'Third' });
+    expect(await owner.call('POST /write-batches', { writes })).toEqual(first);
+    expect((await owner.call(`GET ${path}`)).notes).toBe('Third');
+  });
+
   test('counts each against the rate limit, and stops there so that none overtakes', async () => {
     const owner = await signUp((await testServer({ RATE_LIMIT_PER_MINUTE: 4 })).url);
-    const writes = [...'ABCDE'].map((name) => write('POST /members', { name, role: 'deckhand' }));
+    const writes = [0, 1, 2, 3, 4].map((day) =>
+      write(`PUT /members/${owner.member.id}/weekly-days-off`, { weekdays: [day] }),
+    );
     const { answers } = await owner.call('POST /write-batches', { writes });
-    expect(answers.map(({ status }) => status)).toEqual([201, 201, 429]);
+    expect(answers.map(({ status }) => status)).toEqual([200, 200, 200]);
+    expect((await owner.request('POST /write-batches', { writes })).status).toBe(429);
   });
 });
 

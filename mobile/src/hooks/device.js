@@ -83,5 +83,3 @@ export function useSession() {
     publicUrl: server.publicUrl ?? use(SignedIn).serverUrl,
   };
 }
-
-export const useSessionExpired = () => useStore(device.state, (state) => state.expired);

@@ -18,9 +18,9 @@ const FEW = 3;
 
 /**
  * Gathers the reads of one moment into one request, which brings only what differs from the copies
- * held. Background reads go one batch at a time, so that on a weak signal they hold up nothing else.
+ * held. Background reads go one batch at a time, after any writes, so that they hold up nothing.
  */
-export function createReadBatches({ send, sequence, now, answerAt, beforeAnswers }) {
+export function createReadBatches({ send, sequence, now, answerAt, beforeAnswers, writesSent }) {
   const unsent = new Map();
   const sums = new WeakMap();
   let timer;
@@ -68,12 +68,15 @@ export function createReadBatches({ send, sequence, now, answerAt, beforeAnswers
     const [background, urgent] = partition([...unsent.values()], 'background');
     if (background.length <= FEW) urgent.push(...background.splice(0));
     while (urgent.length) sendBatch(urgent.splice(0, MOST_READS_IN_A_BATCH));
-    if (backgroundBusy || background.length === 0) return;
+    if (background.length && !backgroundBusy) sendBackground();
+  }
+
+  async function sendBackground() {
     backgroundBusy = true;
-    sendBatch(background.slice(0, MOST_READS_IN_A_BATCH)).then(() => {
-      backgroundBusy = false;
-      sendSoon();
-    });
+    await writesSent();
+    if (unsent.size) await sendBatch([...unsent.values()].slice(0, MOST_READS_IN_A_BATCH));
+    backgroundBusy = false;
+    sendSoon();
   }
 
   const sendSoon = () => (timer ??= setTimeout(sendUnsent));

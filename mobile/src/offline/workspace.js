@@ -29,6 +29,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
     ...shared,
     companyId: member.companyId,
     storage: cacheStorage(storage),
+    writesSent: () => queue.whenSent(),
     onStored(answer) {
       if (closed) return;
       onAnswer(answer);

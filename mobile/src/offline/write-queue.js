@@ -45,13 +45,16 @@ export function createWriteQueue({ onAdded = ignore, onAnswers = ignore, ...setu
 
   /** A refused write takes in the later ones that edit it, and is tried again as that latest draft. */
   function withRevisions(answered) {
-    const writes = new Map([...state.getState().writes, ...answered].map((each) => [each.id, each]));
+    const writes = new Map(
+      [...state.getState().writes, ...answered].map((each) => [each.id, each]),
+    );
     const remove = new Set();
     const put = answered.map((write) => {
       if (!write.refusal || remove.has(write.id)) return write;
       const isLater = ({ id, order, state: now }) =>
         order > write.order && now !== 'accepted' && !remove.has(id);
-      const { args, absorbed } = writeKinds.revised(write, [...writes.values()].filter(isLater)) ?? {};
+      const { args, absorbed } =
+        writeKinds.revised(write, [...writes.values()].filter(isLater)) ?? {};
       if (!absorbed) return write;
       for (const id of args ? absorbed : [write.id, ...absorbed]) remove.add(id);
       return args ? fromDraft({ kind: write.kind, args }, write.id) : write;
@@ -123,6 +126,7 @@ export function createWriteQueue({ onAdded = ignore, onAnswers = ignore, ...setu
     state,
     find,
     flush,
+    whenSent: () => sending,
     load: stored.load,
 
     /** With the id of a refused write, this takes its place, so that what was typed is never lost. */

@@ -15,14 +15,9 @@ import * as queries from './queries.js';
 
 const MOST_FROM_A_MEMBER = 2000;
 
-// Of an Owner's calls, devices queue only these. So a removed Owner cannot dress up another as one.
-const QUEUED_BY_OWNERS = /^\/(bookings|split-bookings|holds|sailings)\b/;
-
 function requireQueueable(ctx, { call }, index) {
-  const { route } = resolveCall(ctx, call) || {};
-  if (route?.method !== 'get' && (route?.access === 'member' || QUEUED_BY_OWNERS.test(route?.path)))
-    return;
-  throw invalid({ [`writes.${index}.call`]: 'Must be a write that a device queues' });
+  if (call.startsWith('GET') || !resolveCall(ctx, call))
+    throw invalid({ [`writes.${index}.call`]: 'Must be a write that a device queues' });
 }
 
 // A removed member has no days off or notices left to change.
@@ -98,8 +93,8 @@ export const routes = [
       const write = found(await queries.findWrite(ctx, ctx.params.id));
       const member = { id: write.memberId, name: write.memberName, role: write.role };
       const session = { member, company: ctx.company, deviceId: write.deviceId };
-      const { status, reply, publish } = await runInnerCall(ctx, write, session);
-      publish();
+      const { status, reply, publish } = await runInnerCall({ ...ctx, session }, write);
+      publish?.();
       if (status < 400) return markDecided(ctx, write.id);
       // A new key, or the next try would only be given this refusal again.
       if (status < 500)
