@@ -5,6 +5,8 @@ import snakeCase from 'lodash/snakeCase.js';
 import { z } from 'zod';
 
 const TABLES = {
+  activitys: 'activities',
+  split_bookings: 'bookings',
   default_boats: 'boats',
   replacements: 'boats',
   captains: 'members',
@@ -22,10 +24,8 @@ export function sampleRequest(route, rows) {
 
   function sampleId({ table }, name) {
     namesRecords = true;
-    const found = [table, name.replace(/Ids?$/, 's'), resource]
-      .map(snakeCase)
-      .map((guess) => rows[TABLES[guess] ?? guess])
-      .find(Boolean);
+    const guess = table ?? snakeCase(/^ids?$/.test(name) ? resource : name.replace(/Ids?$/, 's'));
+    const found = rows[TABLES[guess] ?? guess];
     if (!found) throw new Error(`Give "${name}" of ${route.call} a table in its meta.`);
     return found[name === 'deckhandIds' ? 1 : 0].id;
   }
