@@ -62,19 +62,18 @@ function auditPromises({ phones, tally }) {
   });
 }
 
-async function auditCaches({ phones }) {
+async function auditCaches({ owner, phones }) {
   const faults = [];
-  const fetched = memoize(
-    (person, path) => person.call(`GET ${path}`),
-    (person, path) => person.member.id + path,
-  );
+  const manifestAt = memoize((path) => owner.call(`GET ${path}`));
   for (const phone of phones) {
     const { cache, queue, view } = phone.workspace();
     // Refused bookings are on this device's manifests alone, until they are dismissed.
     await queue.remove(...phone.writes().map(({ id }) => id));
     for (const read of cache.alwaysCached()) {
-      if (!isEqual(view(read), await fetched(phone.person, read.path)))
-        faults.push(`A device disagrees with the server about ${read.path}`);
+      const { path, departureId } = read;
+      const onServer = await (departureId ? manifestAt(path) : phone.person.call(`GET ${path}`));
+      if (!isEqual(view(read), onServer))
+        faults.push(`A device disagrees with the server about ${path}`);
     }
   }
   return faults;

@@ -6,6 +6,9 @@ import { PLANS_REWRITE_THE_LOG } from './old-log.js';
 register('#testing/app-modules.js', import.meta.url);
 const { simulateDay } = await import('./day.js');
 
+// Devices report each request that an outage fails.
+console.info = () => {};
+
 const { days, oldLog } = JSON.parse(process.argv[2]);
 const deployment = await startDeployment();
 try {
