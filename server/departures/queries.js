@@ -1,3 +1,5 @@
+import map from 'lodash/map.js';
+import uniq from 'lodash/uniq.js';
 import { crewOf } from '#domain/crew/roster.js';
 import { RUNS_IN_RANGE, selectDepartures } from './view.js';
 
@@ -6,13 +8,9 @@ const SPAN_FIELDS = `"startAt" timestamptz, "endAt" timestamptz, date date, time
   "endDate" date, "endTime" text, "closesAt" timestamptz`;
 
 const withoutBoats = (trips) => JSON.stringify(trips.map(({ boats: _, ...trip }) => trip));
-const idsOf = (trips) => trips.map(({ id }) => id);
 
 /** A place is one boat on one trip: `{ departureId, boatId }`. */
-const placeColumns = (places) => [
-  places.map(({ departureId }) => departureId),
-  places.map(({ boatId }) => boatId),
-];
+const placeColumns = (places) => [map(places, 'departureId'), map(places, 'boatId')];
 
 export const insertDepartures = ({ db, company }, trips) =>
   db.rows(
@@ -81,37 +79,31 @@ export const holdBoats = ({ db }, departureIds) =>
     [departureIds],
   );
 
-/** The other departures that need a boat or a person while one of these trips does. */
-export const listOverlapping = (ctx, trips) =>
-  selectDepartures(
+/** The other departures that run while any of these trips does, with any of their boats or crew. */
+export function listOverlapping(ctx, trips) {
+  const boats = trips.flatMap((trip) => trip.boats);
+  return selectDepartures(
     ctx,
     `d.id = any(array(
-       select near.id
-       from json_to_recordset($2) as own(date date, "endDate" date, "startAt" timestamptz,
-         "endAt" timestamptz, boats uuid[], crew uuid[])
-       cross join lateral (
-         select id from departures near
-         where company_id = $1 and date between own.date - 2 and own."endDate" and not cancelled
-           and start_at < own."endAt" and own."startAt" < end_at
-           and (own.boats && array(select boat_id from departure_boats where departure_id = near.id)
-             or own.crew && array(select member_id from crew_places where departure_id = near.id))
-         offset 0) near
-       except select unnest($3::uuid[])))
+       select id from departures
+       where company_id = $1 and not cancelled
+         and date = any(array(select day - back from unnest($2::date[]) day, generate_series(0, 2) back))
+         and tstzrange(start_at, end_at) && (select range_agg(tstzrange(starts, ends))
+           from unnest($3::timestamptz[], $4::timestamptz[]) own(starts, ends))
+       except select unnest($5::uuid[])))
+     and ($6 && array(select boat_id from departure_boats where departure_id = d.id)
+       or $7 && array(select member_id from crew_places where departure_id = d.id))
      order by d.start_at, d.id`,
     [
-      JSON.stringify(
-        trips.map(({ date, endDate, startAt, endAt, boats }) => ({
-          date,
-          endDate,
-          startAt,
-          endAt,
-          boats: boats.map(({ boatId }) => boatId),
-          crew: boats.flatMap(crewOf),
-        })),
-      ),
-      idsOf(trips),
+      uniq(trips.flatMap(({ date, endDate }) => [date, endDate])),
+      map(trips, 'startAt'),
+      map(trips, 'endAt'),
+      map(trips, 'id'),
+      uniq(map(boats, 'boatId')),
+      uniq(boats.flatMap(crewOf)),
     ],
   );
+}
 
 export const summariseDays = ({ db, company }, { from, to }) =>
   db.rows(
