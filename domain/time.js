@@ -113,7 +113,7 @@ export const formatMonth = (date) => dayjs.utc(date).format('MMMM YYYY');
 
 /** HH:mm on the company's own clock, as "17:30" or "5:30 pm". */
 export function formatTime(time, company) {
-  if (company?.clockHours !== 12) return time;
+  if (company.clockHours !== 12) return time;
   const hour = Number(time.slice(0, 2)) % 24;
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
 }

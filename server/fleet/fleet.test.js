@@ -85,6 +85,17 @@ test('held seats count in a capacity refusal, which lists every trip', async () 
   );
 });
 
+test('people aboard with no seat keep a boat from shrinking, but never from growing', async () => {
+  const trip = await owner.addTrip();
+  const { id: bookingId } = await owner.book(trip, 8);
+  await owner.call(`PATCH /bookings/${bookingId}`, { status: 'cancelled' });
+  await owner.book(trip, 5);
+  await owner.call('POST /checkins', { bookingId, admitted: true });
+  const resize = (capacity) => owner.request(`PATCH /boats/${trip.boats[0].boatId}`, { capacity });
+  expect(await resize(9)).toMatchObject(refused(409, 'has_bookings'));
+  expect((await resize(11)).status).toBe(200);
+});
+
 test('a trip that a downtime held up can sail late, once that is over', async () => {
   const trip = await owner.addTrip({ time: '05:50' });
   const [{ boatId }] = trip.boats;

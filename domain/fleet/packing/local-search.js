@@ -5,7 +5,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { costOf } from './cost.js';
 
-const ROUNDS_A_PARTY = 40;
+const ROUNDS_A_PARTY = 60;
 const MOST_TAKEN_FROM_A_GAP = 6;
 const MOST_TAKEN_FROM_LEFT_OUT = 3;
 
@@ -64,7 +64,9 @@ export function searchNearby(parties, gaps) {
     const chosen = chooseBins();
     const roomBefore = roominess(chosen);
     const trials = [];
-    for (const bin of chosen) unseat(bin, MOST_TAKEN_FROM_A_GAP, trials);
+    // Small rounds find the swaps that bring guests nearer, and large ones the tighter fits.
+    const most = 1 + random(MOST_TAKEN_FROM_A_GAP);
+    for (const bin of chosen) unseat(bin, most, trials);
     unseat(undefined, random(MOST_TAKEN_FROM_LEFT_OUT + 1), trials);
 
     let change = 0;

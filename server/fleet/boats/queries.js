@@ -9,8 +9,8 @@ export const listBoats = ({ db, company }) =>
 /** The boat's trips that have not ended, which take no bookings until this transaction does. */
 export const lockComingTrips = ({ db }, boatId) =>
   db.rows(
-    `select d.id, d.activity_name, d.date, d.time, s.seats_booked, s.seats_held
-     from departure_boats s join departures d on d.id = s.departure_id
+    `select d.id, d.activity_name, d.date, d.time, s.seats_booked, s.seats_held, seats.guests_unseated
+     from departure_boats s join departures d on d.id = s.departure_id, seats_of(s) seats
      where s.boat_id = $1 and upper(s.during) > now() and d.closes_at > now()
      order by d.start_at for no key update of s`,
     [boatId],

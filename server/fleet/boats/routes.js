@@ -14,10 +14,12 @@ import * as replies from '../replies.js';
 import * as queries from './queries.js';
 
 /** Ended trips keep the capacity that they ran with. */
-async function resizeComingTrips(ctx, boat) {
+async function resizeComingTrips(ctx, boat, before) {
   const trips = await queries.lockComingTrips(ctx, boat.id);
-  const stranded = trips.filter((trip) => trip.seatsBooked + trip.seatsHeld > boat.seats);
-  if (stranded.length) {
+  const stranded = trips.filter(
+    (trip) => trip.seatsBooked + trip.seatsHeld + trip.guestsUnseated > boat.seats,
+  );
+  if (stranded.length && boat.seats < before.seats) {
     const where =
       stranded.length === 1 ? tripName(stranded[0], ctx.company) : `${stranded.length} trips`;
     throw conflict(
@@ -127,7 +129,7 @@ export const routes = [
       const before = await boatInPath(ctx);
       const boat = await updateRecord(ctx, 'boats', before.id, ctx.body);
       if (boat.active && !before.active) await requirePlan(ctx, 'boats');
-      if (boat.seats !== before.seats) await resizeComingTrips(ctx, boat);
+      if (boat.seats !== before.seats) await resizeComingTrips(ctx, boat, before);
       ctx.announce('boat', { id: boat.id });
       return boat;
     },

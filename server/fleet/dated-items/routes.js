@@ -39,7 +39,7 @@ export const routes = [
     ([table, operation]) => ({
       call: `GET /${table}/:id/done-items`,
       operation,
-      summary: 'The last 100 dated items that were marked done',
+      summary: 'The dated items that were marked done',
       access: 'member',
       reply: z.array(datedItem),
       handle: async (ctx) => listDoneItems(ctx, (await getRecord(ctx, table, ctx.params.id)).id),

@@ -32,6 +32,8 @@ const BLANK = {
   notes: '',
 };
 
+const TAKEN = { seatsBooked: 'booked', seatsHeld: 'held', guestsUnseated: 'aboard with no seat' };
+
 /** Every trip that keeps a boat from losing seats. */
 function OverfullTrips({ trips, navigation, onClose }) {
   const { company } = useSession();
@@ -39,7 +41,10 @@ function OverfullTrips({ trips, navigation, onClose }) {
     <Callout
       key={trip.id}
       title={tripName(trip, company)}
-      detail={`${trip.seatsBooked} booked${trip.seatsHeld ? `, ${trip.seatsHeld} held` : ''}`}
+      detail={Object.entries(TAKEN)
+        .filter(([field]) => trip[field] > 0)
+        .map(([field, word]) => `${trip[field]} ${word}`)
+        .join(', ')}
       onPress={() => {
         onClose();
         navigation.navigate('Departure', { id: trip.id });
