@@ -58,7 +58,7 @@ function auditPromises({ phones, tally }) {
       .map(({ first }) => first)
       .filter(({ args, refusal }) => args.parts[0].promised && refusal?.code === 'boat_full')
       .filter(({ args }) => !disturbed.some(({ departureId }) => departureId === args.departure.id))
-      .map(() => 'A sale within a standing hold was refused as full');
+      .map(() => 'A sale within a device’s own hold was refused as full');
   });
 }
 

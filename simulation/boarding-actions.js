@@ -1,4 +1,4 @@
-// What the crew do at the gangway and at sea.
+// What the crew do at the jetty and at sea.
 import { randomUUID } from 'node:crypto';
 import { canBoard, guestsOn } from '#domain/boarding/aboard.js';
 import { hasLeft } from '#domain/boarding/sailings.js';

@@ -27,12 +27,16 @@ test('a day of faults and of every kind of write breaks no promise', async () =>
   expect(Math.min(counts['accepted writes'], counts['refused writes'])).toBeGreaterThan(0);
 }, 180_000);
 
-test('control: it fails without idempotency, and where plans rewrite the log', async () => {
-  await deployment.sql(PLANS_REWRITE_THE_LOG);
+test('control: without idempotency, writes are doubled', async () => {
   const day = { seed: 1, operations: 300, idempotency: false, outages: false };
-  expect([...new Set(await simulateDay(deployment, day))]).toEqual(
+  expect(await simulateDay(deployment, day)).toContain('A write (book) was doubled');
+}, 180_000);
+
+test('control: where plans rewrite the log, guests, sailings and flags go missing', async () => {
+  await deployment.sql(PLANS_REWRITE_THE_LOG);
+  const faults = await simulateDay(deployment, { seed: 1, operations: 20, outages: false });
+  expect(faults).toEqual(
     expect.arrayContaining([
-      'A write (book) was doubled',
       'A boat has fewer aboard than crossed',
       'A boat is at sea unseen',
       'A boat is overloaded and not flagged',

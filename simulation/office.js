@@ -28,7 +28,7 @@ export async function openOffice(owner, { tally, random }) {
     return answer.status < 400 && answer.body;
   }
 
-  async function addTrip() {
+  async function addTrip({ inPlay = true } = {}) {
     const pair = 2 * (trips.length % PAIRS_OF_BOATS);
     const trip = await ask('POST /departures', {
       activityId: activity.id,
@@ -36,7 +36,7 @@ export async function openOffice(owner, { tally, random }) {
       time: later('08:00', 90 * Math.floor(trips.length / PAIRS_OF_BOATS)),
       boatIds: [boats[pair].id, boats[pair + 1].id],
     });
-    trips.push(trip);
+    trips.push({ ...trip, inPlay });
     return trip;
   }
 
@@ -91,9 +91,9 @@ export async function openOffice(owner, { tally, random }) {
 
   /** Ends those that have not expired, so that none does during the audit. Gives any that are late. */
   async function endHotelHolds() {
-    const standing = (await ask('GET /departures')).flatMap(holdsOn).filter((one) => one.releaseAt);
-    for (const { id } of standing) await ask(`DELETE /holds/${id}`);
-    return standing.filter(({ releaseAt }) => addMinutes(releaseAt, 1) < toIso(Date.now()));
+    const active = (await ask('GET /departures')).flatMap(holdsOn).filter((one) => one.releaseAt);
+    for (const { id } of active) await ask(`DELETE /holds/${id}`);
+    return active.filter(({ releaseAt }) => addMinutes(releaseAt, 1) < toIso(Date.now()));
   }
 
   return {
@@ -101,7 +101,7 @@ export async function openOffice(owner, { tally, random }) {
     boats,
     trips,
     addTrip,
-    tripsInPlay: () => trips.slice(-TRIPS_IN_PLAY),
+    tripsInPlay: () => trips.filter((trip) => trip.inPlay).slice(-TRIPS_IN_PLAY),
     changes: { postpone, delay, cancel, reseat },
     holdForHotel: (trip) => hold(trip, { label: 'Hotel', releaseAt: toIso(Date.now() + 500) }),
     holdForDevice: (trip, person) => hold(trip, { label: 'Phone', forDevice: true }, person),

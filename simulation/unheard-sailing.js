@@ -6,7 +6,7 @@ import { noSignal } from '#testing/device.js';
  * parties and postpones the trip. Its sister boat is still out when the signal returns.
  */
 export async function sailUnheard({ owner, office, phones: [, phone] }) {
-  const [trip, other] = [await office.addTrip(), await office.addTrip()];
+  const [trip, other] = [await office.addTrip({ inPlay: false }), await office.addTrip()];
   const [sister, { boatId }] = trip.boats;
   const moved = await owner.book(trip, 8, { boat: 1 });
   await phone.settle();

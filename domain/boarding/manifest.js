@@ -64,24 +64,24 @@ function guestsLeft(checkin, checkins, { steps, roundAt, sailings }) {
   return Math.min(checkin.guests, ...own.map((step) => step.stillAboard));
 }
 
-function standingCheckins(checkins, trip) {
+function activeCheckins(checkins, trip) {
   const isCurrent = ({ boatId, checkedInAt }) => {
     const round = trip.roundAt(boatId, checkedInAt);
     return round === 0 || sailingOf(trip, boatId)?.round === round;
   };
-  const standing = checkins.filter(isCurrent).flatMap(({ stillAboard: _, ...checkin }) => {
+  const active = checkins.filter(isCurrent).flatMap(({ stillAboard: _, ...checkin }) => {
     const stillAboard = guestsLeft(checkin, checkins, trip);
     if (stillAboard === checkin.guests) return checkin;
     return stillAboard ? { ...checkin, stillAboard } : [];
   });
-  return sortBy(standing, 'checkedInAt', 'guests', 'id');
+  return sortBy(active, 'checkedInAt', 'guests', 'id');
 }
 
 const ASHORE = { checkins: [], aboard: [], checkedInAt: null, checkedInBy: null, guestsAboard: 0 };
 
 function boarded(party, ownCheckins, trip) {
   if (!ownCheckins?.length) return { ...party, ...ASHORE };
-  const checkins = standingCheckins(ownCheckins, trip);
+  const checkins = activeCheckins(ownCheckins, trip);
   const aboard = Object.entries(groupBy(checkins, 'boatId')).map(([boatId, onBoat]) => ({
     boatId,
     guests: max(onBoat.map(guestsOf)),
@@ -143,7 +143,7 @@ export function manifestFrom({ departure, bookings, checkins, stepsAshore, headC
     ),
   };
   const parties = partiesOf(lists);
-  const standing = new Set(parties.flatMap((party) => party.checkins.map(({ id }) => id)));
+  const active = new Set(parties.flatMap((party) => party.checkins.map(({ id }) => id)));
   const boats = departure.boats.map((boat) => ({
     ...boat,
     ...whereabouts(sailingOf(trip, boat.boatId)),
@@ -154,7 +154,7 @@ export function manifestFrom({ departure, bookings, checkins, stepsAshore, headC
     const problems = sailingProblems({ ...sailing, checkedIn }, departure);
     return { ...sailing, checkedIn, problems };
   });
-  const past = checkins.filter(({ id }) => !standing.has(id));
+  const past = checkins.filter(({ id }) => !active.has(id));
   return {
     departure: { ...departure, boats },
     ...lists,

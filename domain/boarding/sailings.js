@@ -21,7 +21,7 @@ import { addMinutes, minutesOf } from '../time.js';
  * @property {?string} backAt
  * @property {boolean} open
  * @property {number} round
- * @property {?HeadCount} out The figure that stands.
+ * @property {?HeadCount} out The latest count of the cast-off.
  * @property {?HeadCount} back Likewise; with null figures if the return was not counted.
  * @property {HeadCount[]} counts Every figure, oldest first.
  */
@@ -68,12 +68,10 @@ export function roundsOf({ departure: { boardingFrom }, stepsAshore }) {
     starts.filter((start) => (start.boatId ?? boatId) === boatId && at < start.boardingFrom).length;
 }
 
-const stands = (count) => !count.takenBackAt;
-
 /** A recount alone is no leg, so one that arrives after its leg was taken back revives nothing. */
 function countsOfLeg(counts, leg) {
-  const standing = counts.filter((count) => count.leg === leg && stands(count));
-  return standing.some((count) => !count.corrects) ? standing : [];
+  const active = counts.filter((count) => count.leg === leg && !count.takenBackAt);
+  return active.some((count) => !count.corrects) ? active : [];
 }
 
 /** A boat sails once in a round, so a second count of a leg corrects the first. */

@@ -8,6 +8,7 @@ import { hang, noSignal, requestOf } from '#testing/device.js';
 import { scanCases } from '#testing/scan-cases.js';
 import { testServer } from '#testing/server.js';
 import { testDevice } from '#testing/test-device.js';
+import * as departures from './departures';
 
 const { url } = await testServer();
 
@@ -45,6 +46,45 @@ test('only a code that is not cached asks the server', async () => {
   expect(await phone.scanner.scan(ticketCode)).toMatchObject({ reason: 'other_date' });
   phone.fetch = noSignal;
   expect(await phone.scanner.scan(ticketCode)).toMatchObject({ result: 'red', unanswered: true });
+});
+
+test('the scanner knows every guest on any manifest that the device can show', async () => {
+  const owner = await signUp(url);
+  const trip = await owner.addTrip({ date: owner.day(2) });
+  const { ticketCode } = await owner.book(trip);
+  const phone = await testDevice(owner);
+  const { client, optionsFor } = phone.workspace().cache;
+  await client.query(optionsFor(departures.manifest(trip.id)));
+  await phone.settle();
+  phone.fetch = noSignal;
+  phone.skew = 2 * DAY;
+  await phone.restart();
+  expect(phone.manifest(trip).bookings).toMatchObject([{ ticketCode }]);
+  expect(await phone.scanner.scan(ticketCode)).toMatchObject({ result: 'green' });
+});
+
+test('a voucher linked with no signal scans at once, and then on every phone until it is unlinked', async () => {
+  const owner = await signUp(url);
+  const booking = await owner.book(await owner.addTrip());
+  const [phone, other] = await Promise.all([testDevice(owner), testDevice(owner)]);
+  const syncThenScan = async () => {
+    for (const each of [phone, other]) {
+      each.fetch = fetch;
+      await each.settle();
+      each.fetch = noSignal;
+    }
+    return (await other.scanner.scan('order:77')).reason;
+  };
+  phone.fetch = noSignal;
+  const { reason, code } = await phone.scanner.scan('order:77');
+  expect(reason).toBe('unknown');
+  await phone.scanner.linkVoucher(booking, code);
+  const linked = await phone.scanner.scan('order:77');
+  expect(linked).toMatchObject({ result: 'green', booking: { id: booking.id } });
+  await linked.stored;
+  expect(await syncThenScan()).toBe('already_aboard');
+  await phone.scanner.unlinkVoucher(booking, code);
+  expect(await syncThenScan()).toBe('unknown');
 });
 
 test('a clock that is days wrong is corrected, after an offline restart too', async () => {
@@ -88,7 +128,7 @@ test('two offline devices end with the same counts, in any order of replay', asy
           return people[index].call(call, body, { 'Idempotency-Key': write.key });
         }),
       ),
-      [() => owner.call(`PATCH /bookings/${parties[cancelled].id}`, { status: 'cancelled' })],
+      [() => owner.request(`PATCH /bookings/${parties[cancelled].id}`, { status: 'cancelled' })],
     ];
     for (const sender of [...order, 2]) await senders[sender].shift()?.();
     for (const phone of phones) phone.fetch = fetch;

@@ -154,10 +154,9 @@ test('the CSV keeps every script, runs nothing as a formula, and holds no ticket
   const rows = Buffer.from(await reply.arrayBuffer())
     .toString()
     .split('\r\n');
-  expect(rows[0]).toMatch(/^\uFEFF"Boat","Guest"/);
-  expect(rows.slice(1)).toEqual([
-    `"Boat A","'=HYPERLINK(""x"")",2,0,"Expected",,"'+351912",,"'@a, ""b""\nc"`,
-    `"Boat A","王小明",1,0,"Expected",,"'07700900123",,""`,
-    '',
+  expect(rows).toEqual([
+    '\uFEFFBoat,Guest,Party,Aboard,Status,Checked in,Phone,Email,Notes',
+    `Boat A,"'=HYPERLINK(""x"")",2,0,Expected,,"'+351912",,"'@a, ""b""\nc"`,
+    `Boat A,王小明,1,0,Expected,,"'07700900123",,`,
   ]);
 });

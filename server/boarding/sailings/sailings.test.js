@@ -116,7 +116,7 @@ test('each leg can be taken back, and neither a replay nor a late recount revive
   expect(manifest.headCounts[0]).toMatchObject({ guests: 4, takenBackBy: 'Sam deckhand' });
 });
 
-test('a take-back that arrives late leaves a colleague’s cast-off standing', async () => {
+test('a take-back that arrives late spares a colleague’s cast-off', async () => {
   const trip = await owner.addTrip();
   const mistaken = await castOff(trip, 0, { countedAt: minutesAgo(20) });
   const { countedAt } = await castOff(trip, 7);
