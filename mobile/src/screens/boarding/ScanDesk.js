@@ -65,12 +65,12 @@ export function ScanDesk({ target, onNextRide, children, ...page }) {
   const [typed, setTyped] = useState('');
   const [voucher, setVoucher] = useState();
   const [room, setRoom] = useState(0);
-  const matches = useCachedGuests(typed);
+  const searching = Boolean(voucher || typed.trim());
+  const matches = useCachedGuests(typed, searching);
   const scroller = useRef();
   const searchBox = useRef();
   const verdictOffset = useRef(0);
   const offset = useRef(0);
-  const searching = Boolean(voucher || typed.trim());
 
   const scrollTo = (y) => offset.current !== y && scroller.current.scrollTo({ y, animated: false });
 
