@@ -35,7 +35,7 @@ test('Today leads with the boats at sea, whose names are shared in two taps with
   await loseSignal(phone, trip);
 
   await expect(phone.id('boat-overdue')).toContainText(
-    /Boat A is overdue: 4 guests and 1 crew.*Left.*Due.*Captain Olive Owner/,
+    /Boat A is overdue: 4 guests and 1 crew.*Left.*Due.*\nCaptain Olive Owner/,
   );
   await phone.id('boat-overdue').click();
   await expect(phone.id('passenger')).toHaveText([/Ana Díaz.*Luis Díaz, 2 not named, 2 children/]);

@@ -1,11 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { Row, Text, useWide } from '@/components';
-import { tallyWords } from './tally-words';
+import { useTallyWords } from './use-tally-words';
+
+function TallyDetails({ manifest, boat }) {
+  const { young, progress } = useTallyWords(manifest, boat);
+  return (
+    <Text kind="aside" numberOfLines={1}>
+      {[young, progress].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
 
 /** One line over a boat's parties. Without a `boat`, over those whose boat was taken off the trip. */
 export function BoatHeading({ manifest, boat }) {
-  // On a phone, several boats' tallies have no room for these.
-  const { young, progress } = !useWide() && boat ? tallyWords(manifest, boat) : {};
+  // On a phone, several boats' tallies have no room for their details.
+  const detailed = !useWide() && boat;
   return (
     <Row spread testID="boat-heading">
       <Text
@@ -13,13 +22,11 @@ export function BoatHeading({ manifest, boat }) {
         role="heading"
         aria-level={2}
         numberOfLines={1}
-        style={progress && styles.name}
+        style={detailed && styles.name}
       >
         {boat?.name ?? 'Boat taken off this trip'}
       </Text>
-      <Text kind="aside" numberOfLines={1}>
-        {[young, progress].filter(Boolean).join(' · ')}
-      </Text>
+      {detailed && <TallyDetails manifest={manifest} boat={boat} />}
     </Row>
   );
 }

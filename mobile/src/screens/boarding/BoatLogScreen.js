@@ -57,7 +57,7 @@ function Corrections({ sailing }) {
             />
           ))}
       </Row>
-      {(open || sailing.current) && (
+      {sailing.current && !sailing.back?.nextCastOffId && (
         <Button
           kind="danger"
           label={`Take back the ${legName}`}

@@ -8,7 +8,7 @@ import { Button, Icon, Row, Stack, Text, Touch, useWide } from '@/components';
 import { corner, outline, palette, space, TARGET, tones } from '@/components/theme';
 import { useDeparturesOn } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
-import { tallyWords } from './tally-words';
+import { useTallyWords } from './use-tally-words';
 
 const LEAST_WIDTH = { stacked: 116, wide: 320 };
 
@@ -47,7 +47,7 @@ function NextLeg({ manifest: { departure, sailings }, boat, onNextRide }) {
 
 /** A boat's count and its next leg: in a line, or `stacked` where several boats share a phone's width. */
 export function BoatTally({ manifest, boat, stacked, chosen, onChoose, onNextRide }) {
-  const { figure, unit, tone, progress, young } = tallyWords(manifest, boat);
+  const { figure, unit, tone, progress, young } = useTallyWords(manifest, boat);
   const Summary = onChoose ? Touch : View;
   const choice = onChoose && { role: 'checkbox', 'aria-checked': chosen, onPress: onChoose };
   const Top = stacked ? Stack : Row;

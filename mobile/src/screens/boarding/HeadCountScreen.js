@@ -97,7 +97,7 @@ function CountForm({ manifest, departure, boat, sailing, leg, earlier, navigatio
       saveLabel="Record the count"
     >
       <Figures figures={figures} />
-      {earlier && (
+      {earlier && earlier.guests !== null && (
         <Fact icon="time-outline">
           {`Earlier: ${peopleCounted(earlier)} (${earlier.memberName}, ${formatTimeOf(earlier.countedAt, company)}). It stays in the log.`}
         </Fact>

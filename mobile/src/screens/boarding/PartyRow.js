@@ -109,7 +109,8 @@ function boatNames({ aboard, boatId }, departure, under) {
 export const PartyRow = memo(function PartyRow({ party, departure, under, onTap }) {
   const { id, guestName, guestsAboard, partySize, refusal } = party;
   const { navigate } = useNavigation();
-  const [open, setOpen] = useState(false);
+  // An id, because a row of search results is given one party after another.
+  const [openId, setOpenId] = useState();
   const status = partyStatus(party, departure);
   const mark = bookingMark(party);
   const state = [
@@ -124,7 +125,7 @@ export const PartyRow = memo(function PartyRow({ party, departure, under, onTap 
 
   function act() {
     onTap?.(id);
-    setOpen(false);
+    setOpenId(undefined);
   }
 
   return (
@@ -142,7 +143,7 @@ export const PartyRow = memo(function PartyRow({ party, departure, under, onTap 
             {state.filter(Boolean).join(' · ')}
           </Text>
         </Summary>
-        <RowButtons {...{ party, departure, onTap }} onMore={() => setOpen(true)} />
+        <RowButtons {...{ party, departure, onTap }} onMore={() => setOpenId(id)} />
       </View>
       {details.length > 0 && (
         <Text kind="aside" numberOfLines={2} style={styles.below}>
@@ -155,8 +156,8 @@ export const PartyRow = memo(function PartyRow({ party, departure, under, onTap 
           <RebookButton party={party} />
         </Row>
       )}
-      {open && (
-        <PartySheet {...{ party, departure }} onAction={act} onClose={() => setOpen(false)} />
+      {openId === id && (
+        <PartySheet {...{ party, departure }} onAction={act} onClose={() => setOpenId(undefined)} />
       )}
     </View>
   );

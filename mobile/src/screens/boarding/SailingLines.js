@@ -7,7 +7,7 @@ import { useSession } from '@/hooks/device';
 import { share } from '@/hooks/sharing';
 
 /** Short enough for a text message, which often gets through when data does not. */
-export function lastLegText({ boatName, castOffAt, backAt, out, back, current }, company) {
+function lastLegText({ boatName, castOffAt, backAt, out, back, current }, company) {
   const when = (current ? formatTimeOf : formatInstant)(backAt ?? castOffAt, company);
   return `${boatName}: ${LEG_NAMES[back ? 'back' : 'out'].toLowerCase()} ${when}, ${peopleCounted(back ?? out)}`;
 }
@@ -44,7 +44,7 @@ function SailingLine({ sailing }) {
         tone={pending ? 'blue' : 'grey'}
         icon={pending ? 'cloud-upload-outline' : 'cloud-done-outline'}
         detail={`${text}. ${pending ? 'Not yet on the server' : 'On the server'}.`}
-        aside={pending && shareButton}
+        aside={pending && back?.guests !== null && shareButton}
         onPress={openLog}
       />
     </>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { boatIdOf, partiesOf } from '#domain/boarding/aboard.js';
+import { boatIdOf } from '#domain/boarding/aboard.js';
 import { youngGuests } from '#domain/boarding/lists/passengers.js';
 import { boatOn, holdsSeats } from '#domain/bookings/seats.js';
 import { formatTime, formatTimeOf } from '#domain/time.js';
@@ -13,18 +13,17 @@ import { setAboard } from '@/hooks/boarding';
 import { useCachedManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { AboardControls } from './AboardControls';
+import { BOARDED, currentScan } from './current-scan';
 import { VerdictCard } from './VerdictCard';
-import { adviceFor, BOARDED, scanNow, VERDICT_WORDS } from './verdict-words';
+import { adviceFor, VERDICT_WORDS } from './verdict-words';
 
 /** A scan that follows the manifest, with its `party` and a way to open the booking. */
 function useScan(scan) {
   const { booking, departure } = scan;
   const { navigate } = useNavigation();
   const manifest = useCachedManifest(departure?.id);
-  const party = manifest && (partiesOf(manifest).find(({ id }) => id === booking?.id) ?? null);
   return {
-    ...scanNow(scan, party),
-    party: party ?? booking,
+    ...currentScan(scan, manifest),
     open:
       booking && (() => navigate('Booking', { id: booking.id, departureId: booking.departureId })),
   };
@@ -73,7 +72,7 @@ function Actions({ scan, scanner, onLink }) {
   if (reason === 'undone')
     return (
       holdsSeats(party) &&
-      party !== scan.booking && (
+      scan.listed && (
         <Button
           kind="main"
           label="Check in again"
@@ -125,6 +124,7 @@ export function LatestScan({ children, ...actions }) {
   return children;
 }
 
+// Every check-in on its trip reaches an earlier scan, and hardly any changes its words.
 const ScanLine = memo(
   Callout,
   (last, next) => last.detail === next.detail && last.title === next.title,

@@ -1,4 +1,3 @@
-import { lastCheckin } from '#domain/boarding/aboard.js';
 import { formatDay, formatTimeOf } from '#domain/time.js';
 import { age } from '#domain/words.js';
 import { checkinText } from '@/components/boarding/use-boarding';
@@ -21,24 +20,6 @@ export const VERDICT_WORDS = {
   not_stored: 'Not recorded',
   undone: 'Not aboard',
 };
-
-/** The verdicts that say how many of a party are aboard, which can change while they are shown. */
-export const BOARDED = ['valid', 'already_aboard', 'partly_aboard'];
-
-/** A scan as it stands now, given its party as the manifest has it (null if it no longer does). */
-export function scanNow(scan, party) {
-  if (scan.unanswered) return { ...scan, reason: 'not_listed' };
-  const follows = scan.settled && (scan.leftAt || BOARDED.includes(scan.reason));
-  if (!follows || party === undefined) return scan;
-
-  const untouched =
-    party && scan.reason !== 'valid' && lastCheckin(party)?.id === lastCheckin(scan.booking)?.id;
-  if (untouched) return scan;
-  if (!party?.guestsAboard) return { ...scan, result: 'amber', reason: 'undone' };
-  return party.guestsAboard < party.partySize
-    ? { ...scan, result: 'amber', reason: 'partly_aboard' }
-    : { ...scan, result: 'green', reason: 'valid' };
-}
 
 const leftAdvice = ({ leftAt }, company) =>
   `It left at ${formatTimeOf(leftAt, company)}. Nothing was recorded.`;
