@@ -25,6 +25,7 @@ test('only these routes are open to visitors, and only these writes to staff', (
   expect(calls(({ access }) => access === 'anyone')).toMatchInlineSnapshot(`
     [
       "GET /public/:slug",
+      "GET /server",
       "GET /t/:code",
       "GET /time-zones",
       "POST /auth/join",
@@ -32,34 +33,45 @@ test('only these routes are open to visitors, and only these writes to staff', (
       "POST /auth/reset",
       "POST /auth/reset-code",
       "POST /auth/signup",
+      "POST /handovers",
     ]
   `);
   expect(calls(({ access, method }) => access === 'member' && method !== 'get'))
     .toMatchInlineSnapshot(`
-    [
-      "DELETE /checkins/:id",
-      "DELETE /unavailability/:id",
-      "PATCH /me",
-      "POST /auth/logout",
-      "POST /bookings",
-      "POST /bookings/:id/resend-ticket",
-      "POST /checkins",
-      "POST /departures/:id/boats/:boatId/head-counts",
-      "POST /departures/:id/reminders",
-      "POST /faults",
-      "POST /me/deletion-request",
-      "POST /message-logs/:id/retry",
-      "POST /notices/deliver",
-      "POST /notices/read",
-      "POST /split-bookings",
-      "POST /unavailability",
-      "POST /unavailability/clear",
-      "POST /unavailability/mark",
-      "PUT /bookings/:id/no-show",
-      "PUT /me/password",
-      "PUT /members/:id/weekly-days-off",
-    ]
-  `);
+      [
+        "DELETE /checkins/:id",
+        "DELETE /holds/:id",
+        "DELETE /unavailability/:id",
+        "PATCH /me",
+        "POST /auth/logout",
+        "POST /bookings",
+        "POST /bookings/:id/link-voucher",
+        "POST /bookings/:id/resend-ticket",
+        "POST /bookings/:id/unlink-voucher",
+        "POST /bookings/:id/withdraw",
+        "POST /checkins",
+        "POST /departures/:id/boats/:boatId/head-counts",
+        "POST /departures/:id/reminders",
+        "POST /faults",
+        "POST /holds",
+        "POST /me/deletion-request",
+        "POST /message-logs/:id/retry",
+        "POST /missing-bookings",
+        "POST /notices/deliver",
+        "POST /notices/read",
+        "POST /read-batches",
+        "POST /sailings/:id/take-back",
+        "POST /split-bookings",
+        "POST /unavailability",
+        "POST /unavailability/clear",
+        "POST /unavailability/mark",
+        "POST /write-batches",
+        "PUT /bookings/:id/no-show",
+        "PUT /guests-to-tell/:id",
+        "PUT /me/password",
+        "PUT /members/:id/weekly-days-off",
+      ]
+    `);
 });
 
 test.each(where(({ access }) => access !== 'anyone'))(
