@@ -7,15 +7,18 @@ import { randomCode } from '#server/accounts/secrets.js';
 import { withPartyLog } from '#server/boarding/log.js';
 import { insertRows, toRow } from './queries.js';
 
-/** Bookings that arrive together share one statement, and so one wait for the disk. */
+/** Bookings that arrive while one statement runs share the next, and so one wait for the disk. */
 export function createBookingBatches(deps) {
   const saveAlone = async (row) => (await insertRows(deps, [row]))[0];
-  const save = async (rows) =>
-    rows.length === 1
-      ? rows.map(saveAlone)
-      : // One full or locked boat fails the whole statement, so each is then tried by itself.
-        insertRows(deps, rows, { impatient: true }).catch(() => rows.map(saveAlone));
-  return new DataLoader(save, { cache: false, maxBatchSize: 16 });
+  let running = Promise.resolve();
+  // One full or locked boat fails the whole statement, so each is then tried by itself.
+  const save = (rows) =>
+    (running = insertRows(deps, rows, { impatient: true }).catch(() => rows.map(saveAlone)));
+  return new DataLoader(save, {
+    cache: false,
+    maxBatchSize: 32,
+    batchScheduleFn: (dispatch) => running.then(() => process.nextTick(dispatch)),
+  });
 }
 
 /**

@@ -70,8 +70,8 @@ export const useRefusedBooking = (bookingId) => refusedWriteOf(useWrites(), book
 const errorFrom = (refusal) =>
   Object.assign(new Error(), refusal, refusal.code === 'boat_full' && { message: BOAT_FULL });
 
-export const setNoShow = (booking, noShow) => submit({ kind: 'noShow', args: { booking, noShow } });
-export const releaseSeats = (booking) => submit({ kind: 'releaseSeats', args: { booking } });
+export const setNoShow = (booking, noShow) => submit(bookings.setNoShow(booking, noShow));
+export const releaseSeats = (booking) => submit(bookings.releaseSeats(booking));
 
 /**
  * Changes a booking, or several parts of one party; each change is `{ booking, edits, to? }`. Guests

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { party } from '#domain/bookings/schemas.js';
-import { seatsLeft } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { Awaiting, FormPage } from '@/components';
 import { setAboard } from '@/hooks/boarding';
@@ -13,6 +12,7 @@ import { useSchemaForm } from '@/hooks/form';
 import { NewSeats, useSeatChoice } from './NewSeats';
 import { PartyFields, partyValues, toastSaveState } from './party-fields';
 import { TripPicker, useTripChoice } from './TripPicker';
+import { useUntilItFits } from './use-until-it-fits';
 
 /**
  * With `earlier`, a booking write that was refused, this opens on what was typed and offers other
@@ -40,7 +40,7 @@ export function BookingForm({ first, boatId, earlier, navigation, children }) {
     schema: party,
     values: partyValues(earlier?.args.guest),
     onDiscard: write.discard,
-    dependsOn: JSON.stringify([departureId, picked, departure && seatsLeft(departure)]),
+    dependsOn: JSON.stringify([departureId, picked]),
     async save(guest) {
       if (!departure) throw new Error('Choose a departure.');
       if (choice.seats.length === 0)
@@ -62,7 +62,7 @@ export function BookingForm({ first, boatId, earlier, navigation, children }) {
 
   return (
     <FormPage
-      form={form}
+      form={useUntilItFits(form, choice.fits)}
       title={earlier ? 'Rebook' : 'New booking'}
       subtitle={departure && tripName(departure, company)}
       saveLabel={departure && choice.seats.length > 1 ? 'Split and save' : 'Save'}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { party } from '#domain/bookings/schemas.js';
-import { boatOn, holdsSeats, seatsLeft } from '#domain/bookings/seats.js';
+import { boatOn, holdsSeats, spareSeats } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { FormPage } from '@/components';
 import { requireSeats, seatsWanted } from '@/hooks/booking-checks';
@@ -11,6 +11,7 @@ import { useSchemaForm } from '@/hooks/form';
 import { bookingScreen } from './booking-screen';
 import { PartyFields, partyValues, toastSaveState } from './party-fields';
 import { HeldSeatsNotice, SeatPicker } from './SeatPicker';
+import { useUntilItFits } from './use-until-it-fits';
 
 const ONLY_BOAT_FULL = 'Boat full — move the party to another trip first';
 
@@ -24,13 +25,11 @@ function EditBooking({ booking, departure, navigation }) {
   const form = useSchemaForm({
     schema: party,
     values: partyValues(booking),
-    dependsOn: `${chosenBoatId} ${seatsLeft(departure)}`,
+    dependsOn: chosenBoatId,
     async save(_values, changed) {
       const moves = seated && boat.boatId !== booking.boatId;
       const edits = { ...changed, ...(moves && { boatId: boat.boatId }) };
-      const wanted = seatsWanted(booking, edits);
-      if (wanted.partySize > 0)
-        requireSeats(departure, wanted, hasChoice ? undefined : ONLY_BOAT_FULL);
+      if (more.partySize > 0) requireSeats(departure, more, hasChoice ? undefined : ONLY_BOAT_FULL);
       if (Object.keys(edits).length) {
         const state = await editBookings([{ booking, edits }]);
         if (!state) return;
@@ -40,9 +39,15 @@ function EditBooking({ booking, departure, navigation }) {
     },
   });
   const partySize = Number(useWatch({ control: form.control, name: 'partySize' })) || 1;
+  const more = seatsWanted(booking, { partySize, boatId: boat?.boatId });
+  const fits = !seated || more.partySize <= spareSeats(boat);
 
   return (
-    <FormPage form={form} title="Edit booking" subtitle={tripName(departure, company)}>
+    <FormPage
+      form={useUntilItFits(form, fits)}
+      title="Edit booking"
+      subtitle={tripName(departure, company)}
+    >
       <PartyFields form={form}>
         {hasChoice && (
           <SeatPicker
@@ -52,12 +57,7 @@ function EditBooking({ booking, departure, navigation }) {
             onChange={({ boatId }) => setBoatId(boatId)}
           />
         )}
-        {seated && (
-          <HeldSeatsNotice
-            boats={[boat]}
-            wanted={seatsWanted(booking, { partySize, boatId: boat.boatId })}
-          />
-        )}
+        {seated && <HeldSeatsNotice boats={[boat]} wanted={more} />}
       </PartyFields>
     </FormPage>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { newHoldSeries } from '#domain/bookings/schemas.js';
-import { boatOn, freeSeats, seatsLeft, suggestBoat } from '#domain/bookings/seats.js';
+import { boatOn, freeSeats, suggestBoat } from '#domain/bookings/seats.js';
 import { LIMITS } from '#domain/fields.js';
 import { addMinutes, formatTime } from '#domain/time.js';
 import { count, tripName } from '#domain/words.js';
@@ -17,6 +17,7 @@ import { useSchemaForm } from '@/hooks/form';
 import { createHold, createHoldSeries } from '@/hooks/holds';
 import { SuggestingField } from './party-fields';
 import { SeatPicker } from './SeatPicker';
+import { useUntilItFits } from './use-until-it-fits';
 
 const schema = newHoldSeries
   .omit({ departureId: true, boatId: true })
@@ -52,7 +53,7 @@ function HoldForm({ departure, navigation }) {
       releaseMinutesBefore: releases[0]?.value ?? null,
       later: false,
     },
-    dependsOn: `${chosenBoatId} ${seatsLeft(departure)}`,
+    dependsOn: chosenBoatId,
     async save({ later, releaseMinutesBefore, ...typed }) {
       if (freeSeats(boat) < typed.seats) throw new Error(BOAT_FULL);
       const hold = { ...typed, departureId: departure.id, boatId: boat.boatId };
@@ -69,7 +70,7 @@ function HoldForm({ departure, navigation }) {
 
   return (
     <FormPage
-      form={form}
+      form={useUntilItFits(form, freeSeats(boat) >= seats)}
       title="Hold seats"
       subtitle={tripName(departure, company)}
       saveLabel="Hold them"

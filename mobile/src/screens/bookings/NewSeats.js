@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
-import { holdsOn, seatsToSell } from '#domain/bookings/holds.js';
+import { holdsOn, seatsToSell, seatsWithin } from '#domain/bookings/holds.js';
 import { boatOn, splitParty } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
 import { Option, Section } from '@/components';
@@ -36,6 +36,7 @@ export function useSeatChoice(departure, partySize, { picked, setPicked, boatId 
     hold,
     choose: (wanted) => setPicked({ ...wanted, departureId: departure.id }),
     seats: boat ? [{ boatId: boat.boatId, partySize, holdId: hold?.id }] : (suggested ?? []),
+    fits: !boat || partySize <= seatsWithin(boat, { holdId: hold?.id, deviceId }),
     aboard: Boolean(boat?.lastLeg),
     /** Asks about a boat that has left since it was chosen. */
     confirm: () => !boat || choice.aboard || askIfAboard(boat, company),
