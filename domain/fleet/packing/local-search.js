@@ -3,9 +3,9 @@
 // is worse. The rounds grow in line with the parties.
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { costOf } from './cost.js';
+import { costOf, LEFT_OUT } from './cost.js';
 
-const ROUNDS_A_PARTY = 60;
+const ROUNDS_A_PARTY = 80;
 const MOST_TAKEN_FROM_A_GAP = 6;
 const MOST_TAKEN_FROM_LEFT_OUT = 3;
 
@@ -87,7 +87,10 @@ export function searchNearby(parties, gaps) {
     return keep ? change : 0;
   }
 
-  const ideal = sumBy(parties, (party) => costOf(party, nearestWithRoom(bins, party)));
+  const ideal = Math.max(
+    sumBy(parties, (party) => costOf(party, nearestWithRoom(bins, party))),
+    (sumBy(parties, 'size') - sumBy(gaps, 'free')) * LEFT_OUT,
+  );
   for (const party of parties) seat(party, nearestWithRoom(bins, party));
   let cost = sumBy(parties, (party) => costOf(party, binOf.get(party)));
   for (let left = ROUNDS_A_PARTY * parties.length; left > 0 && cost > ideal; left--)
