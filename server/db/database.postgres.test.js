@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import range from 'lodash/range.js';
 import { expect, onTestFinished, test } from 'vitest';
 import { signUp } from '#testing/company.js';
 import { startPostgres } from '#testing/postgres.js';
@@ -56,4 +57,20 @@ test('sslmode=require encrypts without a known authority, and verify-full still 
     );
   await expect.poll(() => connection('require')).toEqual({ ssl: true });
   await expect(connection('verify-full')).rejects.toThrow(/self.signed certificate/);
+});
+
+test('a large write is not checked by plans that were made for tiny tables', async () => {
+  const rowsScanned = await using((await emptyDatabase()).DATABASE_URL, (database) =>
+    database.transaction(async (db) => {
+      await db.run('create table things (id integer primary key, twin integer references things)');
+      const insert = (ids) =>
+        db.rows('insert into things select n, n from unnest($1::int[]) n', [ids]);
+      await insert([0]);
+      await db.run('analyze things');
+      await insert(range(1, 10));
+      await insert(range(10, 2000));
+      return db.row(`select seq_tup_read from pg_stat_xact_user_tables where relname = 'things'`);
+    }),
+  );
+  expect(rowsScanned.seqTupRead).toBeLessThan(2000);
 });
