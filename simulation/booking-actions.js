@@ -65,7 +65,7 @@ const undoWalkUp = withAny(boatsIn, async (scene, boat) => {
   const draws = own.length ? drawOnHolds(own, own[0], seats.partySize) : [];
   const drawn = draws.map((draw, index) => ({ hold: own[index], seats: draw.seats }));
   await phone.enqueue(
-    bookings.withdraw({ ...seats, id, departureId: manifest.departure.id, drawn }),
+    bookings.withdraw({ ...seats, id, departureId: manifest.departure.id }, drawn),
   );
 });
 

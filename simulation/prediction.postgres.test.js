@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { partiesOf, partyStatus } from '#domain/boarding/aboard.js';
 import { sailingList } from '#domain/boarding/manifest.js';
 import { signUp } from '#testing/company.js';
-import { noSignal, openDevice } from '#testing/device.js';
+import { noSignal, openDevice, until } from '#testing/device.js';
 import { createRandom } from '#testing/random.js';
 import { testServer } from '#testing/server.js';
 import { OWNER_ACTIONS } from './actions.js';
@@ -14,6 +14,8 @@ import { watchWrites } from './ledger.js';
 import { createTally } from './tally.js';
 
 const { url } = await testServer();
+
+const STEPS = 120;
 
 // What only the server can know, and what says that a write is still waiting.
 const UNPREDICTED = ['ticketCode', 'pending', 'promised', 'refusal'];
@@ -32,8 +34,8 @@ const shown = (manifest) => ({
   })),
 });
 
-// Each action equally often, so that the rare ones meet each other.
-const ACTIONS = [...new Map(OWNER_ACTIONS).values()];
+// Half the time every action is as likely as any other, so that the rare ones meet.
+const MIXES = [OWNER_ACTIONS, [...new Map(OWNER_ACTIONS)]];
 
 async function predictsTheServer(seed) {
   const random = createRandom(seed);
@@ -50,12 +52,16 @@ async function predictsTheServer(seed) {
     phone.fetch = noSignal;
     const tally = createTally();
     watchWrites(phone, tally.note);
-    for (let step = 0; step < 120; step++) {
+    for (let step = 0; step < STEPS; step++) {
       const manifest = phone.manifest(random.pick(trips.slice(0, 2)));
-      await random.pick(ACTIONS)({ phone, manifest, trips, tally, random });
+      const [, act] = random.pick(random.pick(MIXES));
+      await act({ phone, manifest, trips, tally, random });
     }
     const predicted = [trips.map(phone.manifest).map(shown), phone.scanner.boatsAtSea()];
 
+    // The server would change a time that is ahead of its own.
+    const latest = Date.parse(phone.device.now()) + STEPS;
+    await until(() => Date.now() > latest, 'the server’s clock has passed the device’s');
     phone.fetch = fetch;
     await phone.settle();
     expect(phone.writes(), 'refused').toEqual([]);
