@@ -131,10 +131,16 @@ export function useBookingWrite(earlier) {
 }
 
 /** A booking as this device's manifest shows it just now. */
-export const viewBooking = (departureId, id) =>
+const viewBooking = (departureId, id) =>
   workspace()
     .view(departures.manifest(departureId))
     ?.bookings.find((booking) => booking.id === id);
+
+/** Checks in a party that was just put on a boat that has left, on the word that it is aboard. */
+export async function markAsSailed(departureId, id) {
+  const booking = viewBooking(departureId, id);
+  if (booking?.guestsAboard === 0) await setAboard(booking, booking.partySize);
+}
 
 // What each walk-up took from this device's holds, so that Undo can show those seats again at once.
 const drawnByWalkUp = new Map();

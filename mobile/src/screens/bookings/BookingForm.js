@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { party } from '#domain/bookings/schemas.js';
 import { tripName } from '#domain/words.js';
 import { Awaiting, FormPage } from '@/components';
-import { setAboard } from '@/hooks/boarding';
 import { askIfBookedAlready, askIfPrivate } from '@/hooks/booking-checks';
-import { useBookingWrite, viewBooking } from '@/hooks/bookings';
+import { markAsSailed, useBookingWrite } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { useSchemaForm } from '@/hooks/form';
@@ -52,8 +51,7 @@ export function BookingForm({ first, boatId, earlier, navigation, children }) {
       if (!agreed) return;
 
       const saved = await write.book(departure, guest, choice.seats);
-      const sailed = choice.aboard && viewBooking(departureId, saved.args.parts[0].id);
-      if (sailed && sailed.guestsAboard === 0) await setAboard(sailed, sailed.partySize);
+      if (choice.aboard) await markAsSailed(departureId, saved.args.parts[0].id);
       showSaved(saved);
     },
   });

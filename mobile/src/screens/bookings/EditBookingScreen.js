@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { party } from '#domain/bookings/schemas.js';
@@ -5,7 +6,7 @@ import { boatOn, holdsSeats, spareSeats } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { FormPage } from '@/components';
 import { requireSeats, seatsWanted } from '@/hooks/booking-checks';
-import { editBookings } from '@/hooks/bookings';
+import { editBookings, markAsSailed, useOtherParts } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
 import { useSchemaForm } from '@/hooks/form';
 import { bookingScreen } from './booking-screen';
@@ -13,26 +14,34 @@ import { PartyFields, partyValues, toastSaveState } from './party-fields';
 import { HeldSeatsNotice, SeatPicker } from './SeatPicker';
 import { useUntilItFits } from './use-until-it-fits';
 
+const SAME_IN_EVERY_PART = ['guestName', 'guestEmail', 'guestPhone', 'source', 'reference'];
 const ONLY_BOAT_FULL = 'Boat full — move the party to another trip first';
 
-function EditBooking({ booking, departure, navigation }) {
+function EditBooking({ booking, departure, manifest, navigation }) {
   const { company } = useSession();
-  const [chosenBoatId, setBoatId] = useState();
-  const boat = boatOn(departure, chosenBoatId) ?? boatOn(departure, booking.boatId);
+  const [chosen, setChosen] = useState();
+  const otherParts = useOtherParts(booking, manifest);
+  const boat = boatOn(departure, chosen?.boatId) ?? boatOn(departure, booking.boatId);
   const seated = holdsSeats(booking);
   const hasChoice = seated && departure.boats.length > 1;
 
   const form = useSchemaForm({
     schema: party,
     values: partyValues(booking),
-    dependsOn: chosenBoatId,
+    dependsOn: chosen?.boatId,
     async save(_values, changed) {
       const moves = seated && boat.boatId !== booking.boatId;
       const edits = { ...changed, ...(moves && { boatId: boat.boatId }) };
       if (more.partySize > 0) requireSeats(departure, more, hasChoice ? undefined : ONLY_BOAT_FULL);
       if (Object.keys(edits).length) {
-        const state = await editBookings([{ booking, edits }]);
+        const shared = pick(changed, SAME_IN_EVERY_PART);
+        const others = Object.keys(shared).length ? otherParts : [];
+        const state = await editBookings([
+          { booking, edits },
+          ...others.map((part) => ({ booking: part, edits: shared })),
+        ]);
         if (!state) return;
+        if (moves && chosen.lastLeg) await markAsSailed(departure.id, booking.id);
         toastSaveState(state);
       }
       navigation.goBack();
@@ -54,7 +63,7 @@ function EditBooking({ booking, departure, navigation }) {
             {...{ departure, partySize }}
             ownBoatId={booking.boatId}
             value={boat.boatId}
-            onChange={({ boatId }) => setBoatId(boatId)}
+            onChange={setChosen}
           />
         )}
         {seated && <HeldSeatsNotice boats={[boat]} wanted={more} />}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { boatOn, freeSeats, holdsSeats, suggestBoat } from '#domain/bookings/seats.js';
 import { pack } from '#domain/fleet/packing/pack.js';
 import { count } from '#domain/words.js';
-import { Awaiting, Button, Fact, Option, Page } from '@/components';
-import { askIfPrivate, requireSeats, seatsWanted } from '@/hooks/booking-checks';
-import { editBookings, useOtherParts } from '@/hooks/bookings';
+import { Awaiting, Button, Callout, Fact, Option, Page } from '@/components';
+import { askIfPrivate, requireSeats, seatsWanted, whoIsAboard } from '@/hooks/booking-checks';
+import { editBookings, markAsSailed, useOtherParts } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
 import { bookingScreen } from './booking-screen';
 import { toastSaveState } from './party-fields';
@@ -72,10 +72,12 @@ function MoveBooking({ booking: latest, departure: from, manifest, navigation })
     if (!staysOnTrip && !(await askIfPrivate(departure))) return;
     const state = await editBookings(changes);
     if (!state) return;
+    if (!wholeParty && boat.lastLeg && chosen.lastLeg) await markAsSailed(departureId, id);
     toastSaveState(state);
     navigation.popTo('Booking', { id, departureId });
   }
 
+  const aboard = whoIsAboard([{ booking: latest, edits: { departureId, boatId: boat?.boatId } }]);
   const isReady = places.every((place) => place.boat && place.boat.boatId !== ownBoatId);
   return (
     <Page
@@ -83,6 +85,7 @@ function MoveBooking({ booking: latest, departure: from, manifest, navigation })
       subtitle={`${booking.guestName}, ${count(partySize, 'guest')}`}
       footer={<Button kind="main" label={`${verb} here`} disabled={!isReady} onPress={save} />}
     >
+      {aboard?.code === 'at_sea' && <Callout tone="red" title={aboard.message} />}
       <TripPicker choice={trip} partySize={partySize} />
       {party.length > 1 && (
         <Option
@@ -100,7 +103,7 @@ function MoveBooking({ booking: latest, departure: from, manifest, navigation })
           <SeatPicker
             {...{ departure, partySize, ownBoatId }}
             value={boat?.boatId}
-            onChange={({ boatId }) => setChosen({ departureId, boatId })}
+            onChange={({ boatId, lastLeg }) => setChosen({ departureId, boatId, lastLeg })}
           />
           <HeldSeatsNotice
             boats={others.filter((other) => !boat || other === boat)}
