@@ -53,7 +53,10 @@ export function sampleRequest(route, rows) {
   return { ...(route.rawBody && { body: FILE }), ...request, namesRecords };
 }
 
-export function send(client, route, { params, query, body }) {
+export function callOf(route, { params, query }) {
   const call = route.call.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
-  return client.request(`${call}?${new URLSearchParams(query)}`, body);
+  return `${call}?${new URLSearchParams(query)}`;
 }
+
+export const send = (client, route, request) =>
+  client.request(callOf(route, request), request.body);

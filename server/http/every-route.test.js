@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { PASSWORD, refused, signUp } from '#testing/company.js';
 import { createFullCompany, rowsOf } from '#testing/full-company.js';
-import { sampleRequest, send } from '#testing/sample-requests.js';
+import { callOf, sampleRequest, send } from '#testing/sample-requests.js';
 import { testServer } from '#testing/server.js';
 import { listen } from '#testing/sockets.js';
 import { createClient } from '../../demo/client.js';
@@ -91,6 +91,15 @@ test.each(where(({ access }) => access === 'owner'))('%s is 403 for staff', asyn
       refused(403, 'forbidden'),
     );
   }
+});
+
+test.each(
+  where(({ method, access, produces }) => method === 'get' && access !== 'anyone' && !produces),
+)('%s answers in a batch as it does alone', async (_, route) => {
+  const request = sampleRequest(route, own.rows);
+  const reads = [{ path: callOf(route, request).replace('GET ', '') }];
+  const { answers } = await own.owner.call('POST /read-batches', { reads });
+  expect(answers[0].status).toBe((await send(own.owner, route, request)).status);
 });
 
 describe('another company’s records', () => {

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { count } from '#domain/words.js';
 import { notSaved, useSlowWrites, useSync } from '@/hooks/sync';
 import { Icon, Row, Text, Touch } from './basics';
@@ -26,6 +26,7 @@ function describe({ reachable, storageFailed, waiting, refused, failing, unreada
 /** One line, hidden when all is well, that leads to the waiting changes. */
 export function ConnectionNotice() {
   const navigation = useNavigation();
+  const route = useRoute();
   const sync = useSync();
   const notice = describe(sync, useSlowWrites(sync.waiting));
   if (!notice) return null;
@@ -35,8 +36,10 @@ export function ConnectionNotice() {
     ...outline(tones[tone].ink, corner.control),
     backgroundColor: tones[tone].fill,
   };
+  const leadsOn = route.name !== 'WaitingWrites';
+  const Frame = leadsOn ? Touch : View;
   return (
-    <Touch
+    <Frame
       testID="connection-notice"
       aria-live="polite"
       style={styles.target}
@@ -47,9 +50,9 @@ export function ConnectionNotice() {
         <Text kind="aside" tone={tone} style={styles.words}>
           {words}
         </Text>
-        <Icon name="chevron-forward" size={16} tone={tone} />
+        {leadsOn && <Icon name="chevron-forward" size={16} tone={tone} />}
       </Row>
-    </Touch>
+    </Frame>
   );
 }
 

@@ -31,6 +31,7 @@ create table handovers (
   call text not null,
   body json,
   description text not null,
+  summary text not null,
   received_at timestamptz not null default now(),
   refusal text,
   decided boolean not null default false,

@@ -15,8 +15,8 @@ export const findEndedSession = (db, { companyId, memberId, tokenHash }) =>
 /** Gives those that were not there before. */
 export const insertWrites = ({ db, company, member, deviceId }, writes) =>
   db.rows(
-    `insert into handovers (company_id, member_id, device_id, key, call, body, description)
-     select $1, $2, $3, * from unnest($4::text[], $5::text[], $6::json[], $7::text[])
+    `insert into handovers (company_id, member_id, device_id, key, call, body, description, summary)
+     select $1, $2, $3, * from unnest($4::text[], $5::text[], $6::json[], $7::text[], $8::text[])
      on conflict (member_id, key) do nothing returning id`,
     [
       company.id,
@@ -26,6 +26,7 @@ export const insertWrites = ({ db, company, member, deviceId }, writes) =>
       writes.map(({ call }) => call),
       writes.map(({ body }) => JSON.stringify(body)),
       writes.map(({ description }) => description),
+      writes.map(({ summary }) => summary),
     ],
   );
 
@@ -34,7 +35,7 @@ export const countWrites = async ({ db, member }) =>
 
 const UNDECIDED = `
   select h.id, h.member_id, m.name as member_name, m.role, h.device_id, h.call, h.body,
-    coalesce(h.retry_key, h.key) as key, h.description, h.received_at, h.refusal
+    coalesce(h.retry_key, h.key) as key, h.description, h.summary, h.received_at, h.refusal
   from handovers h join members m on m.id = h.member_id
   where h.company_id = $1 and not h.decided`;
 

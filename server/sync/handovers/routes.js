@@ -15,9 +15,12 @@ import * as queries from './queries.js';
 
 const MOST_FROM_A_MEMBER = 2000;
 
-function requireQueueable(ctx, { call }, index) {
-  if (call.startsWith('GET') || !resolveCall(ctx, call))
-    throw invalid({ [`writes.${index}.call`]: 'Must be a write that a device queues' });
+// The device's own description may not be true, so the Owner also sees what the call does.
+function withSummary(ctx, write, index) {
+  const { route } = resolveCall(ctx, write.call) || {};
+  if (route && route.method !== 'get')
+    return { ...write, summary: route.summary.split(/[.:] /)[0] };
+  throw invalid({ [`writes.${index}.call`]: 'Must be a write that a device queues' });
 }
 
 // A removed member has no days off or notices left to change.
@@ -25,11 +28,10 @@ const isPersonal = ({ call, body }, { id }) =>
   call.includes(' /notices/') || call.includes(id) || body?.memberId === id;
 
 async function receive(ctx, writes) {
-  writes.forEach((write, index) => requireQueueable(ctx, write, index));
-  const added = await queries.insertWrites(
-    ctx,
-    writes.filter((write) => !isPersonal(write, ctx.member)),
-  );
+  const wanted = writes
+    .map((write, index) => withSummary(ctx, write, index))
+    .filter((write) => !isPersonal(write, ctx.member));
+  const added = await queries.insertWrites(ctx, wanted);
   if ((await queries.countWrites(ctx)) > MOST_FROM_A_MEMBER)
     throw invalid({ writes: `A member can hand over at most ${MOST_FROM_A_MEMBER}` });
   if (added.length === 0) return;
@@ -77,10 +79,9 @@ export const routes = [
     access: 'owner',
     reply: z.array(handedOverWrite),
     handle: async (ctx) =>
-      (await queries.listWrites(ctx)).map((write) => ({
-        ...pick(write, Object.keys(handedOverWrite.shape)),
-        summary: resolveCall(ctx, write.call)?.route?.summary ?? write.call,
-      })),
+      (await queries.listWrites(ctx)).map((write) =>
+        pick(write, Object.keys(handedOverWrite.shape)),
+      ),
   },
   {
     call: 'POST /handovers/:id/accept',

@@ -12,12 +12,15 @@ function RebookButton({ departure, parts, navigation }) {
   const gone = useManifest(departure.id).error?.status === 404;
   const other = useDeparturesOn(departure.date ?? today).data?.[0];
   const departureId = gone ? other?.id : departure.id;
-  if (!departureId) return <Fact>Its trip is gone too. Add a departure on that day first.</Fact>;
+  if (!departureId) return <Fact>Its trip no longer exists. Add one on that day first.</Fact>;
   return (
-    <Button
-      label="Choose another boat or trip"
-      onPress={() => navigation.navigate('BookingForm', { departureId, retry: parts[0].id })}
-    />
+    <>
+      {gone && <Fact>Its trip no longer exists.</Fact>}
+      <Button
+        label="Choose another boat or trip"
+        onPress={() => navigation.navigate('BookingForm', { departureId, retry: parts[0].id })}
+      />
+    </>
   );
 }
 

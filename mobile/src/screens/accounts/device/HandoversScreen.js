@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst.js';
 import { formatInstant } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Awaiting, Button, Card, Empty, Fact, Page, Row, Rows, Text } from '@/components';
@@ -19,7 +20,7 @@ function HandedOverWrite({ write }) {
       <Fact icon="person-outline">
         {`From ${write.memberName}’s phone, ${formatInstant(write.receivedAt, company)}`}
       </Fact>
-      <Fact icon="arrow-forward">{`Accepting will: ${write.summary.split(/[.:] /)[0]}`}</Fact>
+      <Fact icon="arrow-forward">{`Accept it to ${lowerFirst(write.summary)}`}</Fact>
       <Fact tone="red">{write.refusal}</Fact>
       <Row>
         <Button grow label="Accept" onPress={() => accept([write])} />
