@@ -34,6 +34,7 @@ test('a guest is told by a shared message and ticked with no signal, and the off
         `09:00 is postponed because of the weather.*11:00.* ${owner.url}/t/${ticketCode}$`,
       ),
     );
+  await expect(phone.text('Saved copy')).toBeVisible();
   const place = await phone.field('Told Bo Lind').boundingBox();
   await phone.choose('Told Bo Lind');
   await expect(phone.text('Told by Sam deckhand')).toBeVisible();

@@ -6,6 +6,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { boatPath, newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { startSmtp } from '#testing/smtp.js';
+import { makeChange } from '#testing/trip-changes.js';
 import { createLog } from '#server/log.js';
 
 const smtp = await startSmtp();
@@ -251,6 +252,35 @@ test('a moved guest’s messages stay in the log of the trip that they were abou
   await drained();
   expect((await logOf(first)).map(({ kind }) => kind)).toContain('postpone');
   expect(await logOf(second)).toMatchObject([{ kind: 'ticket' }]);
+});
+
+test('a new meeting point and a rebooking each make one email that says what changed, and why', async () => {
+  const company = await signUp(url);
+  const trip = await company.addTrip();
+  const date = company.day(1);
+  await company.addTrip({ date, time: '10:30', boats: [3] });
+  const moved = await company.book(trip, 3, { guestEmail: newEmail() });
+  const left = await company.book(trip, 4, { guestEmail: newEmail() });
+  const departureIds = [trip.id];
+  await drained();
+  await makeChange(company, { departureIds, action: 'edit', meetingPoint: 'North quay' });
+  await drained();
+  await makeChange(company, {
+    departureIds,
+    action: 'rebook',
+    from: date,
+    to: date,
+    reason: 'weather',
+  });
+  await drained();
+
+  expect(subjects(moved)).toEqual(['Your ticket', 'New meeting point', 'Rebooked']);
+  expect(subjects(left)).toEqual(['Your ticket', 'New meeting point', 'Cancelled']);
+  const [, place, rebooking] = smtp.mailTo(moved.guestEmail);
+  expect(place.text).toContain('The meeting point is now North quay.');
+  expect(rebooking.text).toMatch(/09:00 cannot sail because of the weather.*10:30.*Main jetty/);
+  expect(rebooking.text).toContain(moved.ticketCode);
+  expect(await company.call(`GET /message-logs?departureId=${trip.id}`)).toHaveLength(6);
 });
 
 test('a split party gets one email with every ticket, and hears each thing once', async () => {

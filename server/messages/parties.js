@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import { partyKey } from '#domain/bookings/parties.js';
 import { listAddressees } from './queries.js';
 
 /**
@@ -7,7 +8,7 @@ import { listAddressees } from './queries.js';
  */
 export async function listParties(ctx, which) {
   const bookings = await listAddressees(ctx, which);
-  const groups = groupBy(bookings, ({ id, partyId, departureId }) => departureId + (partyId ?? id));
+  const groups = groupBy(bookings, (booking) => booking.departureId + partyKey(booking));
   return Object.values(groups).map((parts) => {
     const confirmed = parts.filter((part) => part.status === 'confirmed');
     const latest = parts.flatMap((part) => part.latest);

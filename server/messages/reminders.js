@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { HOUR, toIso } from '#domain/time.js';
 import { mailTrouble } from './mailer.js';
 import { withdrawMessages } from './outbox.js';
@@ -31,7 +32,7 @@ function withReminderState(ctx, party) {
 
 /** Who is due a reminder, and the summary that the API gives. */
 export async function planReminders(ctx, departure) {
-  const gone = departure.boats.filter((boat) => boat.lastLeg).map(({ boatId }) => boatId);
+  const gone = departure.boats.filter(hasLeft).map(({ boatId }) => boatId);
   const unreached = new Set(await listUnreached(ctx, departure.id));
   const parties = (await listParties(ctx, { departureIds: [departure.id] }))
     .filter((party) => party.parts.some(({ boatId }) => !gone.includes(boatId)))

@@ -62,8 +62,9 @@ export async function tellGuests(ctx, { trips, moves = [], reason }) {
 }
 
 /** What takes the place of a party's last change, if an edit of its booking bears on that. */
-function followUp({ lastChange, departureId }, kind) {
-  if (!lastChange) return null;
+function followUp({ lastChange, departureId, partyId }, kind) {
+  // What is left of a split party must still hear of the change.
+  if (!lastChange || (partyId && kind === 'cancel' && !lastChange.told)) return null;
   const { changeId } = lastChange;
   const hasMoved = lastChange.departureId !== departureId;
   const fromDepartureId = lastChange.fromDepartureId ?? (hasMoved ? lastChange.departureId : null);

@@ -50,7 +50,10 @@ function rowOf(values, columnsOf, headers) {
 function guestNameIn(row) {
   const [first, name = '', last] = ['firstName', 'guestName', 'lastName'].map(row.text);
   const unlessInName = (part) => part && !` ${fold(name)} `.includes(` ${fold(part)} `) && part;
-  return [unlessInName(first), name, unlessInName(last)].filter(Boolean).join(' ');
+  return [unlessInName(first), name, unlessInName(last)]
+    .filter(Boolean)
+    .join(' ')
+    .replace(/[^\S ]/g, ' ');
 }
 
 function countIn(row, field) {

@@ -1,6 +1,7 @@
 // Which field a column holds. A header must match as a whole, so that "Pickup time", "Agent name"
 // and "Adult price" are not taken for a time, a name and a count.
 import { fold } from '../search.js';
+import { nameKey, readStatus } from './cells.js';
 import { hasClearTime, readDate } from './dates.js';
 import { IMPORT_FIELDS } from './fields.js';
 
@@ -70,7 +71,7 @@ const WORDS = {
     maybe: ORDER,
     fit: (cell) => /\d/.test(cell),
   },
-  status: { sure: `(${ORDER} )?status|estado|statut|stato` },
+  status: { sure: `(${ORDER} )?(status|state)|estado|statut|stato` },
   cancelled: { sure: '(is )?cancell?ed' },
   source: {
     sure: '((booking|sales) )?(source|channel)|(agent|agency|reseller|seller|partner|affiliate)( name)?|booked (via|through)',
@@ -143,6 +144,33 @@ const holdsMoney = ({ titles, samples }) =>
   MONEY.test(titles.join(' ')) &&
   mostFit(samples, (cell) => /^\P{L}{1,7}$/u.test(cell) && !cell.includes(':'));
 
+/** A missed status would book cancelled guests, and some sellers give the time only within a code. */
+function withFieldsByContent(columns, fields) {
+  const spare = columns.filter((_, index) => !fields[index]);
+  const statusOf = (cell) => readStatus(nameKey(cell));
+  const status =
+    !fields.includes('status') &&
+    spare.find(
+      ({ samples }) =>
+        mostFit(samples, statusOf) && samples.some((cell) => /^(confirm|cancel)/i.test(cell)),
+    );
+
+  const dates = columns[fields.indexOf('date')]?.samples ?? [];
+  const hasTime = fields.includes('time') || dates.some((cell) => readDate(cell)?.time);
+  const timed = spare.filter(
+    ({ titles, samples }) =>
+      !OTHER_TIME.test(wordsOf(titles.join(' '))) &&
+      mostFit(samples, (cell) => hasClearTime(cell) && !isDate(cell)),
+  );
+  const time = !hasTime && timed.length === 1 && timed[0];
+
+  const found = new Map([
+    [status, 'status'],
+    [time, 'time'],
+  ]);
+  return columns.map((column, index) => found.get(column) ?? fields[index]);
+}
+
 /**
  * @param {{ titles: string[], samples: string[] }[]} columns `titles` are the ways to read a header
  *   of two rows, the likeliest first.
@@ -162,16 +190,5 @@ export function matchColumns(columns) {
         fields[index] = rule.field;
     });
   }
-
-  // Some sellers give the time only within the code or the name of an option.
-  const timed = columns.filter(
-    ({ titles, samples }, index) =>
-      !fields[index] &&
-      !OTHER_TIME.test(wordsOf(titles.join(' '))) &&
-      mostFit(samples, (cell) => hasClearTime(cell) && !isDate(cell)),
-  );
-  const dated = columns[fields.indexOf('date')]?.samples ?? [];
-  const hasTime = fields.includes('time') || dated.some((cell) => readDate(cell)?.time);
-  if (!hasTime && timed.length === 1) fields[columns.indexOf(timed[0])] = 'time';
-  return fields;
+  return withFieldsByContent(columns, fields);
 }

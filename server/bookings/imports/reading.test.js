@@ -114,6 +114,13 @@ test('a phone loses the apostrophe that kept it as text, and "n/a" is no email',
   expect(entries[0].party).toMatchObject({ guestPhone: '0770 1234', guestEmail: null });
 });
 
+test('a column of statuses is known by its cells, under any header', async () => {
+  const { entries } = await read(
+    lines('Date,Name,Pax,Stage', '2032-05-19,Bo,2,Confirmed', '2032-05-19,Cy,2,CANCELED'),
+  );
+  expect(entries).toMatchObject([{ status: 'confirmed' }, { status: 'cancelled' }]);
+});
+
 test('dates that could be either way round are asked about, also where others disagree', async () => {
   const file = (...dates) => lines('Date,Name,Pax', ...dates.map((date) => `${date},Bo,2`));
   for (const unclear of [file('06/05/2032'), file('06/05/2032', '19/05/2032', '05/19/2032')])

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ticketLink } from '#domain/messages/wording.js';
-import { count, tripName } from '#domain/words.js';
+import { formatWhen } from '#domain/time.js';
+import { count } from '#domain/words.js';
 import { Button, Card, Icon, Row, Stack, Text, Touch } from '@/components';
 import { TellButtons } from '@/components/messages/TellButtons';
 import { centred, corner, outline, palette, space, TARGET, tones } from '@/components/theme';
@@ -39,6 +40,7 @@ export function GuestToTell({ guest }) {
   const { guestName, guestPhone, ticketCode, text } = guest;
   const { company, publicUrl } = useSession();
   const words = ticketCode ? `${text} ${ticketLink(publicUrl, ticketCode)}` : text;
+  const when = `${guest.kind === 'postpone' ? 'now ' : ''}${formatWhen(guest, company)}`;
   return (
     <Card testID="guest-to-tell">
       <Row top>
@@ -51,7 +53,7 @@ export function GuestToTell({ guest }) {
         <ToldTick guest={guest} />
       </Row>
       <Stack gap="none">
-        <Text kind="aside">{`${guest.heading}: ${tripName(guest, company)}`}</Text>
+        <Text kind="aside">{`${guest.heading}: ${guest.activityName}, ${when}`}</Text>
         <Text kind="aside" selectable>
           {`${count(guest.partySize, 'guest')} · ${guestPhone ?? 'no phone'}`}
         </Text>

@@ -9,7 +9,7 @@ import { ImportCounts, ImportRows, SaveProblemsButton } from './ImportRows';
 function Corrections({ layout, report, openSheet }) {
   const labels = {
     Sheets: layout.sheets.length > 1 && `Sheet: ${layout.sheet}`,
-    Columns: 'Columns',
+    Columns: report && 'Columns',
     Activities: report?.activities.length > 0 && 'Activities',
     Statuses: report?.statuses.length > 0 && 'Statuses',
     More: report && 'Options',
