@@ -79,26 +79,32 @@ export const holdBoats = ({ db }, departureIds) =>
     [departureIds],
   );
 
+/**
+ * Selects the ids of company $1's departures that run while any row of `own` does. That has a
+ * departure's `date`, `end_date`, `start_at` and `end_at`, and is read in one pass however large.
+ */
+export const overlappingIdsSql = (own) => `
+  with own as materialized (${own})
+  select id from departures
+  where company_id = $1
+    and date = any(array(select distinct date + day from own, generate_series(-2, end_date - date) day))
+    and tstzrange(start_at, end_at) && (select range_agg(tstzrange(start_at, end_at)) from own)`;
+
+const GIVEN_SPANS = `select * from unnest($2::date[], $3::date[], $4::timestamptz[], $5::timestamptz[])
+  as span(date, end_date, start_at, end_at)`;
+
 /** The other departures that run while any of these trips does, with any of their boats or crew. */
 export function listOverlapping(ctx, trips) {
   const boats = trips.flatMap((trip) => trip.boats);
   return selectDepartures(
     ctx,
-    `d.id = any(array(
-       select id from departures
-       where company_id = $1 and not cancelled
-         and date = any(array(select day - back from unnest($2::date[]) day, generate_series(0, 2) back))
-         and tstzrange(start_at, end_at) && (select range_agg(tstzrange(starts, ends))
-           from unnest($3::timestamptz[], $4::timestamptz[]) own(starts, ends))
-       except select unnest($5::uuid[])))
-     and ($6 && array(select boat_id from departure_boats where departure_id = d.id)
-       or $7 && array(select member_id from crew_places where departure_id = d.id))
+    `d.id = any(array(${overlappingIdsSql(GIVEN_SPANS)} except select unnest($6::uuid[])))
+     and not d.cancelled
+     and ($7 && array(select boat_id from departure_boats where departure_id = d.id)
+       or $8 && array(select member_id from crew_places where departure_id = d.id))
      order by d.start_at, d.id`,
     [
-      uniq(trips.flatMap(({ date, endDate }) => [date, endDate])),
-      map(trips, 'startAt'),
-      map(trips, 'endAt'),
-      map(trips, 'id'),
+      ...['date', 'endDate', 'startAt', 'endAt', 'id'].map((field) => map(trips, field)),
       uniq(map(boats, 'boatId')),
       uniq(boats.flatMap(crewOf)),
     ],

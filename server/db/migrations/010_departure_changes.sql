@@ -8,6 +8,11 @@ alter table departures
   -- Tells a trip that lost its bookings from one that never had any.
   add bookings_moved_off boolean not null default false;
 
+-- Only for queries that ask about a date. Offered this index, a foreign key's check reads the whole
+-- company for each row.
+drop index departures_company_id_date_idx;
+create index on departures (company_id, date) where date is not null;
+
 create or replace function note_booking_moved_off() returns trigger language plpgsql as $$
 begin
   update departures set bookings_moved_off = true where id = old.departure_id and not bookings_moved_off;

@@ -30,7 +30,7 @@ async function captainOf(trips) {
 }
 
 test('a series leaves earlier: the preview changes nothing, and everyone hears once', async () => {
-  const trips = await addDaily(owner, 1, 5, { time: '17:00' });
+  const trips = await addDaily(owner, 1, 8, { time: '17:00' });
   const booking = await owner.book(trips[1], 3, { guestEmail: newEmail() });
   const captain = await captainOf(trips);
 
@@ -40,14 +40,14 @@ test('a series leaves earlier: the preview changes nothing, and everyone hears o
     reason: 'other',
   });
   expect(plan).toMatchObject({
-    trips: 5,
+    trips: 8,
     guests: 3,
     crew: 1,
     problems: [],
     moves: [],
     unseated: [],
   });
-  expect(await timesOf(trips)).toEqual(Array(5).fill('17:00'));
+  expect(await timesOf(trips)).toEqual(Array(8).fill('17:00'));
 
   const late = await owner.book(trips[2]);
   const key = { 'Idempotency-Key': randomUUID() };
@@ -56,11 +56,13 @@ test('a series leaves earlier: the preview changes nothing, and everyone hears o
   expect(await plan.confirm(key)).toEqual(first);
   expect(await plan.confirm()).toMatchObject(refused(409, 'bookings_changed'));
 
-  expect(await timesOf(trips)).toEqual(Array(5).fill('16:30'));
+  expect(await timesOf(trips)).toEqual(Array(8).fill('16:30'));
   expect([await newsFor(booking), await newsFor(late)]).toEqual([['postpone'], ['postpone']]);
   const [notice, ...others] = await captain.news();
-  expect([notice.title, others]).toEqual(['Leaves earlier: 5 of your trips', []]);
-  expect(notice.body.split('\n')).toHaveLength(5);
+  expect([notice.title, others]).toEqual(['Leaves earlier: 8 of your trips', []]);
+  expect(notice.body).toMatch(
+    /^Reef snorkel, 17:00, on 8 days from .* to .*: now leaves at 16:30\.$/,
+  );
 });
 
 test('each problem is listed, any one refuses the whole change, and the rest go without them', async () => {
