@@ -9,6 +9,7 @@ test('the parts of a party that release 0.1.0 split are linked, and its namesake
   const client = new pg.Client(await createDatabase(inject('clusterUrl')));
   await client.connect();
   onTestFinished(() => client.end());
+  await client.query('drop schema public cascade; create schema public');
   const migrate = (file) => client.query(fs.readFileSync(path.join(MIGRATIONS, file), 'utf8'));
   for (const file of fs.readdirSync(MIGRATIONS).filter((name) => name < '008')) await migrate(file);
 

@@ -1,5 +1,7 @@
 alter table departure_boats
   add seats_held integer not null default 0,
+  -- False where no downtime can apply, which spares looking for one.
+  add may_have_downtime boolean not null default true,
   drop constraint seats_within_capacity,
   add constraint seats_within_capacity
     check (seats_booked >= 0 and seats_held >= 0 and seats_booked + seats_held <= capacity);
@@ -24,7 +26,9 @@ language sql stable as $$
           and b.departure_id = a.departure_id and b.boat_id = a.boat_id
         where a.departure_id = s.departure_id and a.boat_id = s.boat_id
       ) end as unseated,
-      (select reason from downtime_during(s.boat_id, s.during) order by start_at, id limit 1) as reason
+      case when s.may_have_downtime then (
+        select reason from downtime_during(s.boat_id, s.during) order by start_at, id limit 1
+      ) end as reason
     offset 0 -- Or the planner would repeat each subquery wherever its result is used.
   ) facts,
   lateral (select s.capacity - s.seats_booked - s.seats_held - unseated as spare) seats
