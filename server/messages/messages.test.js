@@ -1,9 +1,7 @@
-import fs from 'node:fs';
-import { createRequire } from 'node:module';
 import { PNG } from 'pngjs';
 import { afterAll, expect, test } from 'vitest';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { boatPath, newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
+import { readQrCode } from '#testing/qr-codes.js';
 import { testServer } from '#testing/server.js';
 import { startSmtp } from '#testing/smtp.js';
 import { makeChange } from '#testing/trip-changes.js';
@@ -51,11 +49,7 @@ test('a ticket has the trip’s facts and an inline QR that decodes on black', a
   const dark = new PNG({ width: 600, height: 600 });
   dark.data.fill(Buffer.from([0, 0, 0, 255]));
   PNG.bitblt(qr, dark, 0, 0, qr.width, qr.height, 150, 150);
-  const wasmBinary = fs.readFileSync(
-    createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'),
-  );
-  prepareZXingModule({ overrides: { wasmBinary } });
-  expect(await readBarcodes(PNG.sync.write(dark))).toMatchObject([{ text: ticketCode }]);
+  expect(await readQrCode(PNG.sync.write(dark))).toBe(ticketCode);
 });
 
 test('HTML, quotes and line breaks stay text in emails and pages', async () => {
@@ -213,7 +207,7 @@ test('a corrected address ends the 12 hours, and a boat that has left gets no re
 
 test('a trip that leaves earlier is never called postponed, and times follow the company’s clock', async () => {
   const company = await signUp(url);
-  await sql('update companies set clock_hours = 12 where id = $1', [company.company.id]);
+  await company.call('PATCH /company', { clockHours: 12 });
   const trip = await company.addTrip({ time: '17:00' });
   const { guestEmail, ticketCode } = await company.book(trip, 2, { guestEmail: newEmail() });
   await drained();
@@ -261,12 +255,10 @@ test('a new meeting point and a rebooking each make one email that says what cha
   await company.addTrip({ date, time: '10:30', boats: [3] });
   const moved = await company.book(trip, 3, { guestEmail: newEmail() });
   const left = await company.book(trip, 4, { guestEmail: newEmail() });
-  const departureIds = [trip.id];
   await drained();
-  await makeChange(company, { departureIds, action: 'edit', meetingPoint: 'North quay' });
+  await makeChange(company, [trip], { action: 'edit', meetingPoint: 'North quay' });
   await drained();
-  await makeChange(company, {
-    departureIds,
+  await makeChange(company, [trip], {
     action: 'rebook',
     from: date,
     to: date,

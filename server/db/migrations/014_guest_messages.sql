@@ -41,7 +41,7 @@ create index on messages (company_id, due_at) where due_at is not null;
 create index on messages (company_id, sent_at) where sent_at is not null and attempts > 0;
 create index on messages (departure_id);
 create index on messages (from_departure_id) where from_departure_id is not null;
-create index on messages (company_id, change_id) where change_id is not null and not withdrawn;
+create index on messages (departure_id, change_id) where change_id is not null and not withdrawn;
 create index on messages (member_id) where member_id is not null;
 
 alter table notices

@@ -3,7 +3,7 @@ import { PARTS, TICKET_COLUMNS } from '#server/bookings/tickets/queries.js';
 import { today } from '#server/departures/view.js';
 import { IS_TOLD } from '../queries.js';
 
-export const MOST_LISTED = 300;
+const MOST_LISTED = 300;
 
 /**
  * The messages that are still true, on trips whose day is not over, each with its ticket. Those not
@@ -22,9 +22,9 @@ export function listMessagesToTell(ctx, { changeId, departureId }) {
       from messages m
       join departures d on d.id = m.departure_id
       join bookings b on b.id = m.booking_id and b.company_id = m.company_id and b.departure_id = d.id
-      where m.company_id = ${ctx.company.id} and m.change_id is not null and not m.withdrawn
-        and d.company_id = m.company_id and d.date >= ${today(ctx)}::date - 2
-        and d.end_date >= ${today(ctx)}
+      where m.change_id is not null and not m.withdrawn
+        and m.departure_id = any(array(select id from departures where company_id = ${ctx.company.id}
+          and date >= ${today(ctx)}::date - 2 and end_date >= ${today(ctx)}))
         and (select bool_or(p.cancelled = (m.kind = 'cancel')) from ${raw(PARTS)})
         ${changeId ? sql`and m.change_id = ${changeId}` : empty}
         ${departureId ? sql`and (m.departure_id = ${departureId} or m.from_departure_id = ${departureId})` : empty}
