@@ -115,7 +115,7 @@ function tripIn(row, { dateOf, timeOf, dateOrder }) {
     time: time || read.time || clearTimeIn(activity),
     instant: time ? undefined : read.instant,
     activity: (time || read.time ? activity : withoutTimes(activity)).trim().slice(0, 200),
-    boat: row.text('boat') || undefined,
+    boat: row.text('boat')?.slice(0, LIMITS.name) || undefined,
     tripBoats: cells.readList(row.text('tripBoats') ?? ''),
     meetingPoint: row.text('meetingPoint')?.slice(0, LIMITS.place),
     private: Boolean(cells.readYesOrNo(cells.nameKey(row.text('private') ?? ''))),
