@@ -5,7 +5,8 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { assignUsualCrew } from '#domain/crew/proposal.js';
 import { boatOn } from '#domain/bookings/seats.js';
-import { count, tripName } from '#domain/words.js';
+import { tripLines } from '#domain/departures/trip-lines.js';
+import { count } from '#domain/words.js';
 import { getRecords } from '#server/db/records.js';
 import { found } from '#server/http/refusals.js';
 import { notifyEach } from '#server/messages/notices/queries.js';
@@ -26,13 +27,16 @@ export function placesOf(assignments, { departures }) {
 /** One notice a person, with a line for each of their places. Whoever made the change gets none. */
 export function tellOfPlaces(ctx, places, { title, line }) {
   const others = places.filter(({ memberId }) => memberId !== ctx.member.id);
-  const byMember = groupBy(sortBy(others, 'trip.startAt'), 'memberId');
+  const byMember = groupBy(sortBy(others, 'trip.date', 'trip.time'), 'memberId');
   return notifyEach(
     ctx,
     Object.entries(byMember).map(([memberId, own]) => ({
       memberId,
       title: title(own.length),
-      body: own.map((place) => `${tripName(place.trip, ctx.company)}: ${line(place)}`).join('\n'),
+      body: tripLines(
+        own.map((place) => ({ trip: place.trip, text: line(place) })),
+        ctx.company,
+      ).join('\n'),
       departureId: own.length === 1 ? own[0].trip.id : null,
     })),
   );

@@ -1,3 +1,4 @@
+import { overlappingIdsSql } from '#server/departures/queries.js';
 import { selectDepartures } from '#server/departures/view.js';
 
 export const insertPlaces = ({ db, company }, assignments) =>
@@ -17,11 +18,7 @@ export const deletePlaces = ({ db, company }, assignments) =>
   );
 
 /** The ids of company $1's departures $2, and of every other that overlaps one of them. */
-export const TRIPS_AROUND = `array(
-  select distinct near.id from departures own
-  join departures near on near.company_id = $1 and near.date between own.date - 2 and own.end_date
-    and near.start_at < own.end_at and own.start_at < near.end_at
-  where own.company_id = $1 and own.id = any($2))`;
+export const TRIPS_AROUND = `array(${overlappingIdsSql('select * from departures where company_id = $1 and id = any($2)')})`;
 
 export const listTripsAround = (ctx, departureIds) =>
   selectDepartures(ctx, `d.id = any(${TRIPS_AROUND}) order by d.start_at, d.id`, [departureIds]);
