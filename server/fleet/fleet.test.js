@@ -96,6 +96,22 @@ test('people aboard with no seat keep a boat from shrinking, but never from grow
   expect((await resize(11)).status).toBe(200);
 });
 
+test('a trip that is added in a downtime, or moved into one, sells no seats', async () => {
+  const boats = [await owner.addBoat()];
+  const moved = await owner.addTrip({ boats });
+  const date = owner.day(1);
+  await owner.call('POST /downtimes', {
+    boatId: boats[0].id,
+    reason: 'Engine',
+    from: { date, time: '00:00' },
+  });
+  await owner.call(`PATCH /departures/${moved.id}`, { date });
+  for (const trip of [moved, await owner.addTrip({ boats, date, time: '14:00' })])
+    expect(await owner.request('POST /bookings', bookingFor(trip))).toMatchObject(
+      refused(409, 'boat_out_of_service'),
+    );
+});
+
 test('a trip that a downtime held up can sail late, once that is over', async () => {
   const trip = await owner.addTrip({ time: '05:50' });
   const [{ boatId }] = trip.boats;

@@ -6,6 +6,29 @@ language sql stable as $$
     and start_at < upper(span)
 $$;
 
+-- Looking for a downtime at every row doubles a long list's time, so rows that have none say so.
+update departure_boats set may_have_downtime = false
+where upper(during) > now() and not exists (select from downtime_during(boat_id, during));
+
+create or replace function look_for_downtime() returns trigger language plpgsql as $$
+begin
+  new.may_have_downtime := exists (select from downtime_during(new.boat_id, new.during));
+  return new;
+end $$;
+
+create trigger look_for_downtime before insert or update of during on departure_boats
+for each row execute function look_for_downtime();
+
+create or replace function mark_downtime() returns trigger language plpgsql as $$
+begin
+  update departure_boats set may_have_downtime = true
+  where boat_id = new.boat_id and during && tstzrange(new.start_at, new.end_at);
+  return null;
+end $$;
+
+create trigger mark_downtime after insert or update on downtimes
+for each row execute function mark_downtime();
+
 -- Takes people out of the places that they can no longer fill, on open trips that have not cast off.
 create or replace function vacate_places(people uuid[]) returns setof crew_places
 language sql as $$
