@@ -1,9 +1,11 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Runs each job now and then after each pause. A job that gives true has more to do at once. */
 export function startJobs(jobs, deps) {
   const stopping = new AbortController();
   const { signal } = stopping;
+  setMaxListeners(jobs.length, signal);
 
   async function repeat(job) {
     while (!signal.aborted) {

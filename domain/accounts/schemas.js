@@ -20,4 +20,3 @@ export const entitlement = z.object({
   expiresAt: instant.nullable().default(null),
 });
 export const publicLink = z.object({ enabled: z.boolean() });
-export { companyChanges } from './company.js';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { textMatcher } from '#domain/bookings/search.js';
-import { isTimeZone } from '#domain/time.js';
+import { isTimeZone } from '#domain/zones.js';
 import { newEmail, PASSWORD, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
 import { listen } from '#testing/sockets.js';
