@@ -18,7 +18,8 @@ export function TripMessageActions({ departure }) {
       skipped > 0 && `${skipped} skipped: reminded in the last 12 hours.`,
       toCall.length > 0 && `${toCall.length} to call: email does not reach them.`,
     ].filter(Boolean);
-    if (recipients + toCall.length === 0) return toast(['Nobody to remind.', ...notes].join('\n'));
+    if (recipients === 0) toast(['Nobody to email.', ...notes].join('\n'));
+    if (recipients + toCall.length === 0) return;
 
     const title = `Send ${count(recipients, 'reminder')}?`;
     if (recipients > 0 && !(await ask({ title, body: notes.join('\n'), yes: 'Send' }))) return;
