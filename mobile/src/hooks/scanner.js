@@ -12,12 +12,14 @@ import { device } from './device';
  * @property {string} [reason]
  * @property {object} [booking] As it was before the scan.
  * @property {object} [departure]
- * @property {boolean} [settled] Any check-in that it made is in the queue.
+ * @property {boolean} [settled] It has been drawn, and any check-in that it made is in the queue.
  */
 
 // A code that the camera has not seen for this long was taken away, not just blurred by a wave.
 const OUT_OF_SIGHT_MS = 2000;
 const SCANS_KEPT = 6;
+
+const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** The ways to board a party, and the latest scans, newest first, in a store so that only they redraw. */
 export function useScanner(target) {
@@ -48,6 +50,7 @@ export function useScanner(target) {
     show(outcome);
     try {
       await outcome.stored;
+      await nextPaint();
       setScans((shown) =>
         shown.map((each) => (each === outcome ? { ...each, settled: true } : each)),
       );

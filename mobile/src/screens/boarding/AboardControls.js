@@ -1,11 +1,12 @@
-import { memo } from 'react';
 import { Button, Row, Stack, Text } from '@/components';
 import { useBoarding } from '@/components/boarding/use-boarding';
 
-/** For a party of whom some are aboard. Each button keeps its place as the count changes. */
-export const AboardControls = memo(function AboardControls({ party, departure }) {
+/** For a party that a scan has let aboard. Each button keeps its place as the count changes. */
+export function AboardControls({ party, departure }) {
   const { guestsAboard, partySize } = party;
   const { board, undo } = useBoarding(party, departure);
+  // The card is drawn a moment before its check-in is on the manifest.
+  const recorded = guestsAboard > 0;
   return (
     <Row>
       {partySize > 1 && (
@@ -19,7 +20,7 @@ export const AboardControls = memo(function AboardControls({ party, departure })
         />
       )}
       <Stack grow>
-        {guestsAboard < partySize ? (
+        {recorded && guestsAboard < partySize ? (
           <Button
             kind="main"
             label={`Board the other ${partySize - guestsAboard}`}
@@ -29,7 +30,7 @@ export const AboardControls = memo(function AboardControls({ party, departure })
           partySize > 1 && <Text kind="aside">Someone missing?</Text>
         )}
       </Stack>
-      <Button label="Undo" onPress={undo} />
+      <Button label="Undo" disabled={!recorded} onPress={undo} />
     </Row>
   );
-});
+}

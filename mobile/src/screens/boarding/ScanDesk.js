@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp.js';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { tally } from '#domain/boarding/aboard.js';
 import { codeMatcher } from '#domain/boarding/tickets.js';
@@ -24,10 +24,10 @@ import { WalkUpButton } from './WalkUp';
 const CARD_ROOM = 290;
 const CAMERA_HEIGHTS = [64, 220];
 
-/** Draws `children(manifest)`, so that a check-in redraws no more than what shows it. */
+/** Draws `children(manifest)` after the verdict, and keeps a check-in from redrawing the rest. */
 function WithManifest({ target, children }) {
-  const { data } = useManifest(target.departureId);
-  return data ? children(data) : null;
+  const manifest = useDeferredValue(useManifest(target.departureId).data);
+  return useMemo(() => manifest && children(manifest), [manifest, children]);
 }
 
 function AboardCount({ manifest, boatId }) {

@@ -49,35 +49,44 @@ function Rides({ all, ...choice }) {
   );
 }
 
-function RidePicker({ target, onChoose }) {
+const PickerButton = ({ name, ...button }) => (
+  <Button
+    icon="chevron-down"
+    label={truncate(name, { length: 19, omission: '…' })}
+    spoken={`Boarding: ${name}`}
+    {...button}
+  />
+);
+
+/** `onGone` is called if its trip is cancelled or moved, or a new day begins. */
+function ChosenRide({ target, onPress, onGone }) {
   const { company } = useSession();
-  const [open, setOpen] = useState(false);
   const ride = useRides().find(isTarget(target));
-
-  // The chosen trip was cancelled or moved, or a new day has begun.
-  const gone = target !== ANY_TRIP && !ride;
   useEffect(() => {
-    if (gone) onChoose(ANY_TRIP);
-  }, [gone, onChoose]);
+    if (!ride) onGone();
+  });
+  return ride && <PickerButton kind="main" name={rideName(ride, company)} onPress={onPress} />;
+}
 
+function RidePicker({ target, onChoose }) {
+  const [open, setOpen] = useState(false);
+  const show = () => setOpen(true);
   function choose(next) {
     setOpen(false);
     onChoose(next);
   }
+  const chooseAny = () => choose(ANY_TRIP);
 
-  const name = ride ? rideName(ride, company) : 'Any trip today';
   return (
     <>
-      <Button
-        kind={ride ? 'main' : 'plain'}
-        icon="chevron-down"
-        label={truncate(name, { length: 19, omission: '…' })}
-        spoken={`Boarding: ${name}`}
-        onPress={() => setOpen(true)}
-      />
+      {target === ANY_TRIP ? (
+        <PickerButton name="Any trip today" onPress={show} />
+      ) : (
+        <ChosenRide target={target} onPress={show} onGone={chooseAny} />
+      )}
       {open && (
         <Sheet title="Which boat are you boarding?" onClose={() => setOpen(false)}>
-          <Option label="Any trip today" chosen={!ride} onPress={() => choose(ANY_TRIP)} />
+          <Option label="Any trip today" chosen={target === ANY_TRIP} onPress={chooseAny} />
           <Rides all target={target} onChoose={choose} />
         </Sheet>
       )}

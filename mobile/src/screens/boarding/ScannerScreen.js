@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual.js';
+import { memo } from 'react';
 import { boatOn } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { Chips } from '@/components';
@@ -5,29 +8,38 @@ import { departureScreen } from '@/components/departures/with-manifest';
 import { useSession } from '@/hooks/device';
 import { ScanDesk } from './ScanDesk';
 
-/** The scanner for one departure. */
-function Scanner({ departure, params, navigation }) {
-  const { boats } = departure;
-  const boatId = (boats.length === 1 ? boats[0] : boatOn(departure, params.boatId))?.boatId;
-  const chooser = boats.length > 1 && (
+// Each scan changes the manifest, and drawing the whole page again would hold up its verdict.
+const TripDesk = memo(function TripDesk({ subtitle, target, options }) {
+  const { setParams } = useNavigation();
+  const chooser = options.length > 1 && (
     <Chips
       scroll
       label="Boarding"
-      options={[
-        { label: 'Any boat' },
-        ...boats.map((boat) => ({ value: boat.boatId, label: boat.name })),
-      ]}
-      value={boatId}
-      onChange={(next) => navigation.setParams({ boatId: next })}
+      options={[{ label: 'Any boat' }, ...options]}
+      value={target.boatId}
+      onChange={(boatId) => setParams({ boatId })}
     />
   );
   return (
     <ScanDesk
       title="Scan"
-      subtitle={tripName(departure, useSession().company)}
-      target={{ departureId: departure.id, boatId }}
+      subtitle={subtitle}
+      target={target}
       pinned={chooser}
-      onNextRide={({ id }) => navigation.setParams({ departureId: id, boatId })}
+      onNextRide={({ id }) => setParams({ ...target, departureId: id })}
+    />
+  );
+}, isEqual);
+
+/** The scanner for one departure. */
+function Scanner({ departure, params }) {
+  const { id, boats } = departure;
+  const boat = boats.length === 1 ? boats[0] : boatOn(departure, params.boatId);
+  return (
+    <TripDesk
+      subtitle={tripName(departure, useSession().company)}
+      target={{ departureId: id, boatId: boat?.boatId }}
+      options={boats.map(({ boatId, name }) => ({ value: boatId, label: name }))}
     />
   );
 }

@@ -21,7 +21,7 @@ import { adviceFor, VERDICT_WORDS } from './verdict-words';
 function useScan(scan) {
   const { booking, departure } = scan;
   const { navigate } = useNavigation();
-  const manifest = useCachedManifest(departure?.id);
+  const manifest = useCachedManifest(scan.settled ? departure?.id : undefined);
   return {
     ...currentScan(scan, manifest),
     open:
@@ -65,8 +65,7 @@ function Actions({ scan, scanner, onLink }) {
     ));
   if (!party)
     return Boolean(scan.code) && <Button label="Link to a booking" onPress={() => onLink(scan)} />;
-  if (BOARDED.includes(reason))
-    return party.guestsAboard > 0 && <AboardControls party={party} departure={departure} />;
+  if (BOARDED.includes(reason)) return <AboardControls party={party} departure={departure} />;
   if (scan.leftAt)
     return <Button label="They are aboard" onPress={() => setAboard(party, party.partySize)} />;
   if (reason === 'undone')

@@ -11,7 +11,7 @@ function verdictFor({ guestsAboard, partySize }) {
 
 /** A scan with its `party`, departure and verdict as they stand on its trip's manifest. */
 export function currentScan(scan, manifest) {
-  const { booking, reason, settled, leftAt } = scan;
+  const { booking, reason, leftAt } = scan;
   if (scan.unanswered) return { ...scan, reason: 'not_listed' };
   if (!manifest) return { ...scan, party: booking };
 
@@ -19,7 +19,7 @@ export function currentScan(scan, manifest) {
   // A manifest that is older than the booking has only its check-ins, if that.
   const party = listed?.status ? listed : { ...booking, ...listed, partySize: booking.partySize };
   const changed = reason === 'valid' || lastCheckin(party)?.id !== lastCheckin(booking)?.id;
-  const follows = settled && changed && (leftAt || BOARDED.includes(reason));
+  const follows = changed && (leftAt || BOARDED.includes(reason));
   return {
     ...scan,
     party,

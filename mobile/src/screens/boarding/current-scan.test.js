@@ -11,7 +11,6 @@ const party = (...counts) => ({
 const withoutBooking = { ...party(3), status: undefined, partySize: 3 };
 
 test.each([
-  ['a check-in still being stored', { reason: 'valid', settled: false }, [party()], 'valid'],
   ['an undone scan', { reason: 'valid' }, [party()], 'undone'],
   ['a party that was since moved away', { reason: 'valid' }, [], 'undone'],
   ['the rest of a party', { reason: 'partly_aboard', booking: party(3) }, [party(3, 5)], 'valid'],
@@ -31,6 +30,6 @@ test.each([
   ['a late guest who had sailed', { reason: 'boat_left', leftAt: '09:00' }, [party(5)], 'valid'],
   ['a guest who found their own boat', { reason: 'other_boat' }, [party(5)], 'other_boat'],
 ])('the card of %s', (_, scan, bookings, reason) => {
-  const given = { settled: true, booking: party(), ...scan };
+  const given = { booking: party(), ...scan };
   expect(currentScan(given, { bookings, unlisted: [] }).reason).toBe(reason);
 });
