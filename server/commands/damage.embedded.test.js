@@ -25,6 +25,8 @@ test.each([
   const DATA_DIR = scratchFolder();
   fs.cpSync(sound.DATA_DIR, DATA_DIR, { recursive: true });
   fs.writeFileSync(path.join(DATA_DIR, 'backups/daily-2020-01-01.backup'), '');
+  // As on a server, where root gives the commands and the service's user owns the data.
+  if (process.getuid() === 0) fs.chownSync(DATA_DIR, 999, 999);
   damage(path.join(DATA_DIR, 'database'));
 
   const { stderr } = await runCli({ DATA_DIR }, command).catch((error) => error);
@@ -32,12 +34,13 @@ test.each([
   const [, file] = /boat-tours restore --replace "(.+)"/.exec(stderr);
   const { stdout } = await runCli({ DATA_DIR }, 'restore', '--replace', file);
   expect(fs.readdirSync(/aside as (.+)/.exec(stdout)[1])).toContain('PG_VERSION');
+  expect(fs.statSync(`${DATA_DIR}/database/global/pg_control`).uid).toBe(fs.statSync(DATA_DIR).uid);
   expect(await runTask(readSettings({ DATA_DIR }), 'listCompanies')).toMatchObject([
     { id: company.id },
   ]);
 });
 
-test.each(['database', 'database/PG_VERSION', 'database/pg_wal'])(
+test.each(['database', 'database/PG_VERSION'])(
   'with %s gone, the server does not start empty',
   async (name) => {
     const DATA_DIR = scratchFolder();

@@ -21,6 +21,7 @@ async function digestOf(file) {
 export function createBackups({ db, settings }) {
   const { BACKUP_DIR, DATABASE_URL, DATA_DIR } = settings;
   let failure = null;
+  let lastSaved;
 
   /** Gives the number of rows. Requests go on meanwhile. */
   const write = async (file) =>
@@ -29,17 +30,18 @@ export function createBackups({ db, settings }) {
       : writeDump(await dumpEmbedded(db, DATA_DIR), file);
 
   async function saveThisHour(now) {
-    removeDrafts(BACKUP_DIR);
     const file = path.join(BACKUP_DIR, automaticName(now));
     const [previous] = listAutomatic(BACKUP_DIR);
     // They begin with the first company, and go on after the last so that its data leaves them.
     const begun = await db.row(
       'select id from companies union all table deleted_companies limit 1',
     );
-    if (!begun || fs.existsSync(file)) return;
+    if (!begun || file === lastSaved || fs.existsSync(file)) return;
 
     fs.mkdirSync(BACKUP_DIR, { recursive: true, mode: 0o700 });
+    removeDrafts(BACKUP_DIR);
     await saveWhole(file, write);
+    lastSaved = file;
     // A day's first is kept even if nothing changed, so that old ones keep giving way.
     const sameDay = previous && file.includes(`-${previous.date}T`);
     if (sameDay && (await digestOf(file)) === (await digestOf(previous.file))) fs.rmSync(file);

@@ -15,7 +15,14 @@ export const automaticName = (now) => `auto-${toIso(now).slice(0, 13)}Z.backup`;
 /** An instant as it can stand in a file's name on any system. */
 export const fileStamp = (now) => toIso(now).replace(/[:.]/g, '-');
 
-const namesIn = (folder) => (fs.existsSync(folder) ? fs.readdirSync(folder) : []);
+function namesIn(folder) {
+  try {
+    return fs.readdirSync(folder);
+  } catch {
+    // It is not made yet, or cannot be read, and then the next backup fails with the cause.
+    return [];
+  }
+}
 
 /** The automatic backups, newest first. */
 export function listAutomatic(folder) {

@@ -1,9 +1,9 @@
-import { HOUR } from '#domain/time.js';
+import { MINUTE } from '#domain/time.js';
 
 export const jobs = [
   {
-    name: 'Back up the database',
-    every: HOUR,
+    name: 'Make this hour’s backup, unless that is done',
+    every: 5 * MINUTE,
     when: (settings) => Boolean(settings.BACKUP_DIR),
     run: ({ backups }) => backups.saveAutomatic(),
   },
