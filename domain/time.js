@@ -4,8 +4,6 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import { offsetAt } from './zones.js';
 
-export { isTimeZone } from './zones.js';
-
 dayjs.extend(utc);
 
 export const MINUTE = 60_000;
