@@ -3,15 +3,12 @@ import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import { stepsAshoreFor, whyNotChange } from '#domain/boarding/aboard.js';
 import { hasLeft, turnedBack } from '#domain/boarding/sailings.js';
-import { noLaterThan, startOfDay, toIso, wallClock } from '#domain/time.js';
+import { startOfDay, wallClock } from '#domain/time.js';
 import { conflict } from '#server/http/refusals.js';
 import { listOpenSailings } from './sailings/queries.js';
-import { changeLoggedTrips } from './writing.js';
+import { changeLoggedTrips, loggedAt } from './writing.js';
 
 export { listOpenSailings };
-
-// Not ctx.now: a check-in that began later may have had the company's lock first.
-const now = () => toIso(Date.now());
 
 export const atSeaMessage = ({ boatName }) =>
   `${boatName} is at sea on this trip. Log Back ashore first.`;
@@ -53,12 +50,12 @@ const logSteps = (ctx, steps) =>
       ),
   );
 
-const everyoneOff = (place, steppedAt = now()) => ({ ...place, stillAboard: 0, steppedAt });
+const everyoneOff = (place, steppedAt = loggedAt()) => ({ ...place, stillAboard: 0, steppedAt });
 
 /** The boats that turned back board afresh, and their sailings stay in the log. */
 function afterTurningBack(ctx, departure) {
   if (!turnedBack(departure, wallClock(ctx.now, ctx.company.timeZone).date)) return [];
-  const at = now();
+  const at = loggedAt();
   return departure.boats
     .filter(hasLeft)
     .map(({ boatId }) => everyoneOff({ departureId: departure.id, boatId, boardingFrom: at }, at));
@@ -66,7 +63,7 @@ function afterTurningBack(ctx, departure) {
 
 /** `changes` are `{ booking, changed }`. Refuses any that would unseat people who are aboard. */
 export async function stepPartiesAshore(ctx, changes, { ashore, ashoreAt } = {}) {
-  const at = ashore && noLaterThan(now(), ashoreAt);
+  const at = ashore && loggedAt(ashoreAt);
   const [refusal] = sortBy(
     changes.flatMap(({ booking, changed }) => whyNotChange(booking, changed, at) ?? []),
     ({ code }) => code !== 'at_sea',
@@ -99,7 +96,7 @@ export async function logTripsMoved(ctx, moves) {
   );
   const steps = moves.flatMap(({ departure, date }) => {
     if (date === departure.date) return afterTurningBack(ctx, departure);
-    const boardingFrom = max([now(), startOfDay(date, ctx.company.timeZone)]);
+    const boardingFrom = max([loggedAt(), startOfDay(date, ctx.company.timeZone)]);
     return everyoneOff({ departureId: departure.id, boardingFrom });
   });
   await logSteps(ctx, steps);

@@ -54,11 +54,18 @@ export async function getLogs({ db }, departures) {
   return rows.map((log, place) => ({ departure: departures[place], ...log }));
 }
 
-/** A trip's log, with the check-ins of one party only. That party need have no booking. */
+/**
+ * A trip's log, with the check-ins of one party only, which need have no booking. Its `departure`
+ * has just what a verdict needs, since the whole one takes longer to read than all the rest.
+ */
 export async function getPartyLog({ db, company }, { departureId, bookingId }) {
   const { checkins, stepsAshore, headCounts, ...departure } = found(
     await db.row(
-      `select boarding_from, start_at, end_at, ${checkinsOn('$2', 'c.booking_id = $3')} as checkins,
+      `select id, date, end_date, start_at, end_at, closes_at, boarding_from,
+         case when cancelled then 'cancelled' end as status,
+         (select json_agg(json_build_object('boatId', boat_id, 'castOffAt', iso(cast_off_at),
+           'backAt', iso(back_at))) from departure_boats where departure_id = $2) as boats,
+         ${checkinsOn('$2', 'c.booking_id = $3')} as checkins,
          ${stepsOn('$2')} as steps_ashore, ${headCountsOn('$2')} as head_counts
        from departures where company_id = $1 and id = $2`,
       [company.id, departureId, bookingId],

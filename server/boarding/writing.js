@@ -3,10 +3,17 @@ import isEqual from 'lodash/isEqual.js';
 import { withBoarding } from '#domain/boarding/manifest.js';
 import { overload } from '#domain/boarding/problems.js';
 import { hasLeft } from '#domain/boarding/sailings.js';
+import { noLaterThan } from '#domain/time.js';
 import { reviseFlags } from './flags/queries.js';
 import { listLoggedTrips } from './log.js';
 import { getManifests } from './manifests/queries.js';
 import { storeManifests, storeParty } from './stored-results.js';
+
+/**
+ * When an entry happened: as its device says, but never in the future. Not from ctx.now, which is
+ * read before the company's lock and so can be earlier than an entry that this one follows.
+ */
+export const loggedAt = (claimed) => noLaterThan(Date.now(), claimed);
 
 const about = ({ boatId }, problems) => problems.map((problem) => ({ ...problem, boatId }));
 

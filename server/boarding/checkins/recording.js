@@ -3,14 +3,13 @@ import { boatIdOf } from '#domain/boarding/aboard.js';
 import { withBoarding } from '#domain/boarding/manifest.js';
 import { chooseTicket } from '#domain/boarding/tickets.js';
 import { judgeScan } from '#domain/boarding/verdict.js';
-import { noLaterThan, wallClock } from '#domain/time.js';
+import { wallClock } from '#domain/time.js';
 import { findBooking } from '#server/bookings/view.js';
 import { findRecord } from '#server/db/records.js';
-import { getDeparture } from '#server/departures/view.js';
 import { invalid } from '#server/http/refusals.js';
 import { getPartyLog } from '../log.js';
 import { findTickets } from '../vouchers/queries.js';
-import { changeParty } from '../writing.js';
+import { changeParty, loggedAt } from '../writing.js';
 import { flagDisagreement } from './disagreements.js';
 import { insertCheckin, markUndone } from './queries.js';
 
@@ -30,7 +29,8 @@ function guestsToRecord(scan, booking, verdict, at) {
 async function ticketOf(ctx, scan, at) {
   if (scan.bookingId) {
     const booking = await findBooking(ctx, scan.bookingId);
-    return { booking, departure: booking && (await getDeparture(ctx, booking.departureId)) };
+    const log = booking && (await getPartyLog(ctx, { ...booking, bookingId: booking.id }));
+    return { booking, log, departure: log?.departure };
   }
   const today = wallClock(at, ctx.company.timeZone).date;
   return chooseTicket(await findTickets(ctx, scan.code), { text: scan.code, today, target: scan });
@@ -56,7 +56,7 @@ export async function recordScan(ctx, scan) {
   }
 
   if (scan.replaces && scan.admitted) await undoCheckin(ctx, scan.replaces);
-  const at = noLaterThan(ctx.now, scan.checkedInAt);
+  const at = loggedAt(scan.checkedInAt);
   const ticket = await ticketOf(ctx, scan, at);
   const { booking = null } = ticket;
   const verdict = judgeScan({ ...ticket, at, timeZone: ctx.company.timeZone, target: scan });
@@ -75,7 +75,8 @@ export async function recordScan(ctx, scan) {
   const entry = { ...checkin, departureId: scan.departureId ?? booking?.departureId };
   if (!Object.values(entry).every(Boolean)) return { id: null, ...verdict, booking };
 
-  const before = await getPartyLog(ctx, entry);
+  const onOwnTrip = booking?.departureId === entry.departureId;
+  const before = (onOwnTrip && ticket.log) || (await getPartyLog(ctx, entry));
   const log = { ...before, checkins: [...before.checkins, checkin] };
   await changeParty(ctx, entry, log, () => insertCheckin(ctx, entry, verdict));
   if (scan.admitted) {
@@ -83,6 +84,5 @@ export async function recordScan(ctx, scan) {
     const { aboard } = withBoarding({}, before);
     await flagDisagreement(ctx, entry, { reason: verdict.reason, aboard, knewOfOthers });
   }
-  const onOwnTrip = booking?.departureId === entry.departureId;
   return { id, ...verdict, booking: onOwnTrip ? withBoarding(booking, log) : booking };
 }

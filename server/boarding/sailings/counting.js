@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import map from 'lodash/map.js';
 import { closeBefore, closeUncounted, takeBack } from '#domain/boarding/head-counts.js';
 import { unplannedSailing } from '#domain/boarding/problems.js';
-import { noLaterThan } from '#domain/time.js';
 import { findRecord, getRecord, insertRecord } from '#server/db/records.js';
 import { notifyOwners } from '#server/messages/notices/queries.js';
 import { raiseFlag } from '../flags/queries.js';
 import { getManifest } from '../manifests/queries.js';
-import { changeLog } from '../writing.js';
+import { changeLog, loggedAt } from '../writing.js';
 import { listOvertaken, listTripsClosedBy, markCounts } from './queries.js';
 
 async function changeTrip(ctx, id, write) {
@@ -50,7 +49,7 @@ export async function logCount(ctx, { id = randomUUID(), countedAt, ...count }) 
     insertRecord(ctx, 'head_counts', {
       ...count,
       id,
-      countedAt: noLaterThan(ctx.now, countedAt),
+      countedAt: loggedAt(countedAt),
       memberId: ctx.member.id,
     }),
   );
@@ -69,7 +68,7 @@ export async function takeBackLeg(ctx, sailingId, { leg, countIds, takenBackAt }
   const mark = {
     leg,
     countIds: countIds ?? (await allCountIds(ctx, first)),
-    takenBackAt: noLaterThan(ctx.now, takenBackAt),
+    takenBackAt: loggedAt(takenBackAt),
     takenBackBy: ctx.member.name,
   };
   const write = (log) => markCounts(ctx, takeBack(log, mark));
@@ -81,7 +80,7 @@ export async function takeBackLeg(ctx, sailingId, { leg, countIds, takenBackAt }
 export async function closeSailing(ctx, sailingId, { closedAt }) {
   const closure = {
     sailingId,
-    closedAt: noLaterThan(ctx.now, closedAt),
+    closedAt: loggedAt(closedAt),
     closedBy: ctx.member.name,
   };
   await changeCounts(ctx, await getRecord(ctx, 'head_counts', sailingId), (log) =>
