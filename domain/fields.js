@@ -30,6 +30,9 @@ export function whole(least, most) {
   return z.int(message).min(least, message).max(most, message);
 }
 
+/** An optional field, with its description for the API document. */
+export const explained = (schema, description) => schema.optional().meta({ description });
+
 export const choice = (missing) => z.guid(missing).toLowerCase();
 export const id = choice('Must be a UUID');
 

@@ -1,10 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { isTicketCode } from '../codes.js';
-import { choice, code, id, instant, LIMITS, requiredText, whole } from '../fields.js';
+import { choice, code, explained, id, instant, LIMITS, requiredText, whole } from '../fields.js';
 import { DETAILS, MOST_GUESTS } from './details.js';
-
-const explained = (schema, description) => schema.optional().meta({ description });
 
 export const guestName = DETAILS.guestName.schema;
 export const partySize = whole(1, MOST_GUESTS);
