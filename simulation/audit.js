@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize.js';
 import { guestsOn, partiesOf } from '#domain/boarding/aboard.js';
 import { sailingList } from '#domain/boarding/manifest.js';
 import { WRONG_SEATS } from '#testing/seat-audit.js';
-import { auditWrites } from './ledger.js';
+import { auditWrites, writesOf } from './ledger.js';
 
 /** Holds what the server ends with against one boatload of the tally. */
 function* auditLoad(load, { tally, manifest, boat, atSea, flags }) {
@@ -45,7 +45,6 @@ async function auditLog({ owner, office, tally }) {
 
 /** A sale within a device's own hold is sure, unless the Owner took that back or reseated its boat. */
 function auditPromises({ phones, tally }) {
-  const writesOf = (phone, kind) => [...phone.ledger.values()].filter((each) => each.kind === kind);
   const emptied = tally.loads.filter((load) => load.emptied.length);
   return phones.flatMap((phone) => {
     const others = phones.filter((other) => other !== phone);

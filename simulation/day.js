@@ -6,7 +6,7 @@ import { noSignal, openDevice, until } from '#testing/device.js';
 import { createRandom } from '#testing/random.js';
 import { OWNER_ACTIONS, STAFF_ACTIONS } from './actions.js';
 import { audit } from './audit.js';
-import { watchWrites } from './ledger.js';
+import { expiredHolds, watchWrites } from './ledger.js';
 import { createNetwork } from './network.js';
 import { openOffice } from './office.js';
 import { createTally } from './tally.js';
@@ -128,6 +128,7 @@ export async function simulateDay(
 
     await mended;
     await network.calm();
+    (await expiredHolds(day)).forEach(() => note('holds expired'));
     const lateHolds = await office.endHotelHolds();
     for (const phone of phones) phone.fetch = phone.network;
     // Once for each device's own writes, and once more to hear of the others'.

@@ -72,3 +72,15 @@ export async function auditWrites({ sql, owner, phones }) {
     }),
   );
 }
+
+export const writesOf = (phone, kind) =>
+  [...phone.ledger.values()].filter((write) => write.kind === kind);
+
+/** The timed holds that have ended without anyone releasing them. */
+export function expiredHolds({ sql, owner, phones }) {
+  const released = phones.flatMap((phone) => writesOf(phone, 'releaseHold'));
+  return sql(
+    'select from holds where company_id = $1 and released and release_at is not null and id <> all($2)',
+    [owner.company.id, released.map(({ args }) => args.hold.id)],
+  );
+}

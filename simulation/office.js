@@ -89,7 +89,7 @@ export async function openOffice(owner, { tally, random }) {
       who,
     );
 
-  /** Ends those that have not expired, so that none does during the audit. Gives any that are late. */
+  /** Ends the hotel's holds, so that none expires during the audit. Gives any that is long overdue. */
   async function endHotelHolds() {
     const active = (await ask('GET /departures')).flatMap(holdsOn).filter((one) => one.releaseAt);
     for (const { id } of active) await ask(`DELETE /holds/${id}`);
