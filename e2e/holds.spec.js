@@ -48,7 +48,7 @@ test('two phones with no signal sell their own seats while the office sells the 
     expect((await owner.call('POST /checkins', { code })).result).toBe('green');
 
   expect((await owner.reload(afternoon)).seatsHeld).toBe(4);
-  await deck.go('settings');
+  await deck.visit('settings');
   await deck.tap('Sign out');
   await deck.agree('Sign out');
   await expect.poll(async () => (await owner.reload(afternoon)).seatsHeld).toBe(0);
