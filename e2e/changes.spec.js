@@ -187,6 +187,7 @@ test('a trip at sea is left out of a change, and the rest of the day is flagged 
   const phone = await open(owner);
 
   await phone.tap('Change trips');
+  await phone.choose('All day');
   await phone.tap('New time');
   await expect(phone.id('problem')).toContainText('at sea');
   await expect(phone.button('Confirm')).toBeDisabled();
@@ -194,7 +195,6 @@ test('a trip at sea is left out of a change, and the rest of the day is flagged 
   await phone.tap('Move 2 trips');
 
   await phone.tap('Change trips');
-  await phone.choose('Rest of the day');
   await phone.choose(/09:15/);
   await phone.tap('Other changes');
   await phone.tap('Weather flag');

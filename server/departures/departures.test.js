@@ -145,6 +145,34 @@ test('postponing carries bookings over, rechecks the boats and tells the crew on
   ]);
 });
 
+test('a trip at sea keeps its time and its boat, until it has turned back', async () => {
+  const trip = await owner.addTrip({ boats: [10, 10] });
+  const path = `/departures/${trip.id}`;
+  const countHeads = (leg) =>
+    owner.call(`POST ${boatPath(trip)}/head-counts`, { leg, guests: 6, crew: 1 });
+  const postpone = () =>
+    owner.request(`POST ${path}/postpone`, {
+      date: owner.day(1),
+      time: '09:00',
+      reason: 'weather',
+    });
+  await countHeads('out');
+
+  expect(await postpone()).toMatchObject(refused(409, 'at_sea'));
+  expect(await owner.request(`POST ${path}/cancel`)).toMatchObject(refused(409, 'at_sea'));
+  const keepOnly = (boat) => owner.request(`PATCH ${path}`, { boatIds: [trip.boats[boat].boatId] });
+  expect(await keepOnly(1)).toMatchObject(refused(409, 'at_sea'));
+  expect((await keepOnly(0)).status).toBe(200);
+
+  await countHeads('back');
+  expect((await owner.reload(trip)).status).toBe('completed');
+  expect((await postpone()).body).toMatchObject({
+    status: 'scheduled',
+    date: owner.day(1),
+    boats: [{ lastLeg: null }],
+  });
+});
+
 test('editing or retiring an activity leaves its departures as they are', async () => {
   const { id: activityId } = await owner.addActivity();
   const trip = await owner.addTrip({ activityId });

@@ -11,8 +11,6 @@ const owner = await signUp(url);
 const reloadAll = (trips) => Promise.all(trips.map(owner.reload));
 const timesOf = async (trips) => (await reloadAll(trips)).map(({ time }) => time);
 const codesOf = ({ problems }) => problems.map(({ departureId, code }) => [departureId, code]);
-const countHeads = (trip, leg, guests) =>
-  owner.call(`POST ${boatPath(trip)}/head-counts`, { leg, guests, crew: 1 });
 const newsFor = async ({ id }) =>
   (
     await sql('select kind from messages where booking_id = $1 and change_id is not null', [id])
@@ -69,7 +67,7 @@ test('each problem is listed, any one refuses the whole change, and the rest go 
   const boats = [await owner.addBoat()];
   const trips = await addDaily(owner, 0, 3, { boats });
   const other = await owner.addTrip({ boats, date: owner.day(1), time: '14:30' });
-  await countHeads(trips[0], 'out', 0);
+  await owner.call(`POST ${boatPath(trips[0])}/head-counts`, { leg: 'out', guests: 0, crew: 1 });
   await owner.call(`POST /departures/${trips[2].id}/cancel`);
 
   const change = { action: 'retime', time: '14:00' };
@@ -191,7 +189,11 @@ test('a cancelled trip leaves the calendar only if it never had a booking', asyn
   const moved = await owner.book(trips[1]);
   await owner.call(`PATCH /bookings/${moved.id}`, { departureId: trips[0].id });
 
-  await makeChange(owner, trips, { action: 'cancel', reason: 'weather' });
+  const place = { departureId: trips[2].id, boatId: trips[2].boats[0].boatId };
+  await owner.call('POST /holds', { ...place, seats: 4, label: 'Hotel' });
+
+  const made = await makeChange(owner, trips, { action: 'cancel', reason: 'weather' });
+  expect(made).toMatchObject({ trips: 4, guests: 4, seatsReleased: 4 });
   expect(
     await owner.call(`GET /departures?from=${owner.day(30)}&to=${owner.day(33)}`),
   ).toMatchObject(
@@ -213,32 +215,6 @@ test('guests at the jetty stay aboard for a delay, and step off for another day'
     guestsAboard: 4,
   });
   expect(await aboard()).toBe(0);
-});
-
-test('a trip at sea keeps its time and its boat, until it has turned back', async () => {
-  const trip = await owner.addTrip({ boats: [10, 10] });
-  const path = `/departures/${trip.id}`;
-  const postpone = () =>
-    owner.request(`POST ${path}/postpone`, {
-      date: owner.day(1),
-      time: '09:00',
-      reason: 'weather',
-    });
-  await countHeads(trip, 'out', 6);
-
-  expect(await postpone()).toMatchObject(refused(409, 'at_sea'));
-  expect(await owner.request(`POST ${path}/cancel`)).toMatchObject(refused(409, 'at_sea'));
-  const keepOnly = (boat) => owner.request(`PATCH ${path}`, { boatIds: [trip.boats[boat].boatId] });
-  expect(await keepOnly(1)).toMatchObject(refused(409, 'at_sea'));
-  expect((await keepOnly(0)).status).toBe(200);
-
-  await countHeads(trip, 'back', 6);
-  expect((await owner.reload(trip)).status).toBe('completed');
-  expect((await postpone()).body).toMatchObject({
-    status: 'scheduled',
-    date: owner.day(1),
-    boats: [{ lastLeg: null }],
-  });
 });
 
 test('trips are chosen by activity and time, series, day or downtime', async () => {

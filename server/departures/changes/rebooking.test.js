@@ -134,6 +134,23 @@ test('the Owner can send a party to a trip, drop one, or name the only trip to u
   expect(await owner.call('GET /unseated-bookings')).toEqual([]);
 });
 
+test('the parts of a split party go on one trip, or none of them goes', async () => {
+  const { owner, change } = await storm([]);
+  const trip = await owner.addTrip({ boats: [8, 8] });
+  await owner.call('POST /split-bookings', {
+    departureId: trip.id,
+    guestName: 'Wedding',
+    parts: trip.boats.map(({ boatId }) => ({ boatId, partySize: 7 })),
+  });
+  expect((await previewChange(owner, [trip], change)).moves).toEqual([]);
+
+  const { id: departureId } = await owner.addTrip({ boats: [8, 8], date: owner.day(2) });
+  expect((await makeChange(owner, [trip], change)).moves).toMatchObject([
+    { departureId },
+    { departureId },
+  ]);
+});
+
 test('a plan holds while its seats are free, even if a new one would differ', async () => {
   const { owner, later, bookings, preview, reload } = await storm([4]);
   const inTheWay = await owner.book(later[0], 8);

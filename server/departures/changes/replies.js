@@ -34,6 +34,7 @@ export const preview = z
     guests: z.int(),
     crew: z.int(),
     guestsAboard: z.int().meta({ description: 'Those who would be logged as stepped off' }),
+    seatsReleased: z.int().meta({ description: 'Held seats on the trips that would be cancelled' }),
     tellsGuests: z.boolean(),
     problems: z.array(problem),
     warnings: z.array(problem),
@@ -58,10 +59,12 @@ export const choice = departure
     meetingPoint: true,
     date: true,
     time: true,
-    startAt: true,
     seatsBooked: true,
   })
-  .extend({ boatNames: z.array(z.string()) });
+  .extend({
+    boatNames: z.array(z.string()),
+    ahead: z.boolean().meta({ description: 'It has neither left nor ended' }),
+  });
 
 export const unseatedBookings = z.array(
   named.extend({

@@ -18,7 +18,9 @@ async function listChoices(ctx) {
   const trips = await listSelected(ctx, { ...ctx.query, from }, schemas.MOST_TRIPS + 1);
   if (trips.length > schemas.MOST_TRIPS)
     throw invalid({ to: `More than ${schemas.MOST_TRIPS} departures match. Choose fewer` });
-  return trips.filter((trip) => canReschedule(trip, first)).map(describeChoice);
+  return trips
+    .filter((trip) => canReschedule(trip, first))
+    .map((trip) => describeChoice(trip, ctx.now));
 }
 
 async function preview(ctx) {

@@ -4,6 +4,7 @@ import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import { guestsAtJetty } from '#domain/boarding/aboard.js';
 import { crewOf } from '#domain/crew/roster.js';
+import { isAhead } from '#domain/departures/ahead.js';
 import { boatsLeaving, concernsGuests, isCancelled } from '#domain/departures/changes.js';
 import { fingerprintOf } from './fingerprint.js';
 import * as replies from './replies.js';
@@ -29,6 +30,7 @@ export function describePlan(plan) {
     guests: parties.length ? sumBy(parties, 'partySize') : sumBy(edits, 'before.seatsBooked'),
     crew: new Set(edits.flatMap(({ before }) => before.boats.flatMap(crewOf))).size,
     guestsAboard: sumBy(edits, steppingOff),
+    seatsReleased: sumBy(edits.filter(isCancelled), 'before.seatsHeld'),
     tellsGuests: moves.length > 0 || edits.some(concernsGuests),
     problems: plan.problems.map(named),
     warnings: plan.warnings.map(named),
@@ -42,5 +44,9 @@ export function describePlan(plan) {
   };
 }
 
-export const describeChoice = (trip) =>
-  fieldsOf(replies.choice)({ ...trip, boatNames: trip.boats.map(({ name }) => name) });
+export const describeChoice = (trip, now) =>
+  fieldsOf(replies.choice)({
+    ...trip,
+    ahead: isAhead(trip, now),
+    boatNames: trip.boats.map(({ name }) => name),
+  });

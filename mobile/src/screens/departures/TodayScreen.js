@@ -1,7 +1,7 @@
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import { hasLeft } from '#domain/boarding/sailings.js';
-import { isOpen } from '#domain/bookings/seats.js';
+import { guestsAtJetty } from '#domain/boarding/aboard.js';
+import { isAhead } from '#domain/departures/ahead.js';
 import { formatDay } from '#domain/time.js';
 import { AddButton, Age, Awaiting, Button, Empty, Figures, Page } from '@/components';
 import { DeviceNotices } from '@/components/accounts/DeviceNotices';
@@ -10,6 +10,7 @@ import { PickupsLink } from '@/components/boarding/PickupsLink';
 import { MyTrips } from '@/components/crew/MyTrips';
 import { InboxButton } from '@/components/messages/InboxButton';
 import { useActivities } from '@/hooks/activities';
+import { useAtSea } from '@/hooks/boarding';
 import { useRota } from '@/hooks/crew';
 import { useDeparturesOn } from '@/hooks/departures';
 import { useNow, useSession } from '@/hooks/device';
@@ -38,10 +39,7 @@ function NextStep({ navigation }) {
 /** What is boarding now and next comes first. What has gone follows, the latest first. */
 function groupsOf(trips, date, now) {
   const [cancelled, running] = partition(trips, ({ status }) => status === 'cancelled');
-  const [ahead, gone] = partition(
-    running,
-    (trip) => isOpen(trip) && trip.endAt > now && !trip.boats.every(hasLeft),
-  );
+  const [ahead, gone] = partition(running, (trip) => isAhead(trip, now));
   const [first, ...others] = [
     { title: 'Now and next', date, trips: ahead },
     { title: 'Earlier today', date, trips: gone.reverse() },
@@ -62,7 +60,7 @@ export function TodayScreen({ navigation }) {
   const figures = {
     Trips: running.length,
     Guests: sumBy(running, 'seatsBooked'),
-    Aboard: sumBy(running, ({ boats }) => sumBy(boats, (boat) => boat.guestsAboard ?? 0)),
+    Aboard: sumBy(running, (trip) => guestsAtJetty(trip)) + sumBy(useAtSea().data, 'guests'),
     Attention: alerts.length,
   };
 

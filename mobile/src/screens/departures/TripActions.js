@@ -8,7 +8,7 @@ import { chooseTrips } from '@/hooks/departure-changes';
 import { cancelDeparture } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { ask } from '@/hooks/feedback';
-import { finishChange, paragraphs, steppingOff, whoIsTold } from './changes/outcome';
+import { finishChange, losingHolds, paragraphs, steppingOff, whoIsTold } from './changes/outcome';
 
 function Changes({ departure }) {
   const { id, status, seatsBooked } = departure;
@@ -29,6 +29,7 @@ function Changes({ departure }) {
       title: 'Cancel this departure?',
       body: paragraphs(
         steppingOff(guestsAtJetty(departure)),
+        losingHolds(departure.seatsHeld),
         seatsBooked > 0 && whoIsTold(server),
         'This cannot be undone.',
       ),

@@ -8,7 +8,7 @@ import { chooseTrips, confirmChange, useChosenTrips, usePreview } from '@/hooks/
 import { useSession } from '@/hooks/device';
 import { useSchemaForm } from '@/hooks/form';
 import { KINDS } from './kinds';
-import { finishChange, steppingOff, whoIsTold } from './outcome';
+import { finishChange, losingHolds, steppingOff, whoIsTold } from './outcome';
 import { Problems, ShiftOffer, Warnings } from './Problems';
 import { RebookingLines } from './RebookingLines';
 
@@ -24,6 +24,7 @@ function Summary({ plan, kind }) {
     <>
       <Figures figures={{ Trips: plan.trips, Guests: plan.guests, Crew: plan.crew }} />
       <Fact tone="amber">{steppingOff(plan.guestsAboard)}</Fact>
+      <Fact tone="amber">{losingHolds(plan.seatsReleased)}</Fact>
       {plan.tellsGuests && <Fact icon="mail-outline">{whoIsTold(server)}</Fact>}
       {kind.danger && plan.trips > 0 && <Fact>A cancelled trip cannot be brought back.</Fact>}
     </>

@@ -6,7 +6,7 @@ import { count } from '#domain/words.js';
 import { Awaiting, Button, Chips, Empty, Option, Page, Row, Rows, Text } from '@/components';
 import { departureScreen } from '@/components/departures/with-manifest';
 import { useTripChoices } from '@/hooks/departure-changes';
-import { useNow, useSession } from '@/hooks/device';
+import { useSession } from '@/hooks/device';
 import { ChangeButtons } from './ChangeButtons';
 
 /** Each of the `scopes` has a `label`, the `selection` to ask for, and perhaps what it `keeps` of that. */
@@ -102,15 +102,10 @@ function FromTrip({ departure, navigation }) {
 
 function FromDay({ route, navigation }) {
   const { today } = useSession();
-  const now = useNow();
   const { date = today } = route.params ?? {};
   const selection = { from: date, to: date };
-  const scopes = [
-    { label: 'All day', selection },
-    ...(date === today
-      ? [{ label: 'Rest of the day', selection, keeps: (trip) => trip.startAt > now }]
-      : []),
-  ];
+  const rest = { label: 'Rest of the day', selection, keeps: (trip) => trip.ahead };
+  const scopes = [...(date === today ? [rest] : []), { label: 'All day', selection }];
   return <Choosing key={today} subtitle={formatDay(date)} {...{ scopes, navigation }} />;
 }
 

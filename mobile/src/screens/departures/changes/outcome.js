@@ -15,6 +15,9 @@ export const steppingOff = (guests) =>
   guests > 0 &&
   `${count(guests, 'guest is', 'guests are')} aboard, and will be logged as stepped off.`;
 
+export const losingHolds = (seats) =>
+  seats > 0 && `${count(seats, 'held seat')} will be released. Tell whoever they are held for.`;
+
 export const paragraphs = (...lines) => lines.filter(Boolean).join('\n\n');
 
 const STEPS = ['ChangeTrips', 'ChangePreview', 'Postpone', 'EditDeparture'];
