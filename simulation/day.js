@@ -14,15 +14,13 @@ import { sailUnheard } from './unheard-sailing.js';
 
 // People work no further ahead of the servers than this, so that they act on each other's changes.
 const MOST_WAITING = 48;
-// Longer than the app's, or eight devices in one process would do little else than refetch.
-const REFETCH_PAUSE_MS = 1200;
 const OPERATIONS_A_TRIP = 100;
 const OPERATIONS_A_CHANGE = 50;
 const LONGEST_DAY = 4000;
 
-async function openPhone(who, network, onWrite) {
+async function openPhone(who, { network, pauseMs, onWrite }) {
   const person = await who.enter('login', { email: who.member.email, password: PASSWORD });
-  const phone = await openDevice(person, { retryMs: 25, pauseMs: REFETCH_PAUSE_MS });
+  const phone = await openDevice(person, { retryMs: 25, pauseMs });
   await phone.settle();
   return Object.assign(phone, {
     person,
@@ -96,12 +94,12 @@ export async function simulateDay(
   const owner = await signUp(deployment.urls[0]);
   const office = await openOffice(owner, { tally, random });
   const people = [owner, await owner.addStaff('captain'), owner, await owner.addStaff('deckhand')];
+  // On a long day, eight devices in one process would otherwise do little else than refetch.
+  const pauseMs = operations / 2;
+  const onWrite = (write) => note(`queued: ${write.kind}`) && tally.note(write);
   const phones = await Promise.all(
     [...people, ...people].map((who, index) =>
-      openPhone(who, network.fetchWith(createRandom([seed, index])), (write) => {
-        note(`queued: ${write.kind}`);
-        tally.note(write);
-      }),
+      openPhone(who, { network: network.fetchWith(createRandom([seed, index])), pauseMs, onWrite }),
     ),
   );
   const day = { ...deployment, owner, office, phones, tally, random, note };

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { guestName, partySize } from '../bookings/schemas.js';
-import { id, ids, instant, whole } from '../fields.js';
+import { explained, id, ids, instant, whole } from '../fields.js';
 import { isUsableCode, LONGEST_CODE } from './tickets.js';
-
-const explained = (schema, description) => schema.optional().meta({ description });
 
 export const newCheckin = z
   .object({
