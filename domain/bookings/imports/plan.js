@@ -1,7 +1,9 @@
 // Decides what becomes of the entries that would add or change a booking.
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
+import reject from 'lodash/reject.js';
 import remove from 'lodash/remove.js';
 import sortBy from 'lodash/sortBy.js';
 import { PLAN_MESSAGES } from '../../accounts/plan.js';
@@ -12,13 +14,13 @@ import { settled } from './entries.js';
 import { createSeating } from './seating.js';
 
 const LABELS = { slot: 'Trip', boat: 'Boat', status: 'Status', partySize: 'Party size' };
+const MOST_ROUNDS = 5;
 const SHARED_OUT = ['children', 'infants', 'guestNames'];
 
 const movesSeats = ({ changes }) => Object.keys(LABELS).some((field) => field in changes);
 const heldBy = ({ known }) => (known.status === 'confirmed' ? known.parts : []);
 const placeOf = (part) => pick(part, 'departureId', 'boatId', 'partySize');
-const freesSeats = ({ changes, known }) =>
-  changes.status === 'cancelled' || changes.partySize < known.party.partySize;
+const isProblem = ({ outcome }) => outcome === 'problem';
 
 function describe(changes) {
   const labels = Object.keys(changes).map((field) => LABELS[field] ?? DETAILS[field].label);
@@ -66,8 +68,8 @@ function whyNotChanged(entry) {
   return changes.slot && !entry.tripIds ? entry.noTrip : null;
 }
 
-/** With `together`, every party that changes first gives up its seats, so that two can swap. */
-function seatAll(entries, { departures, company, allowance, newId }, together) {
+/** Settles entries one at a time, keeping count of the seats and of the company’s allowance. */
+function createPlanner({ departures, company, allowance, newId }) {
   const seating = createSeating(departures, company);
   let allowed = allowance;
 
@@ -92,11 +94,11 @@ function seatAll(entries, { departures, company, allowance, newId }, together) {
     });
   }
 
-  function change(entry) {
+  function change(entry, { hasLeftSeats } = {}) {
     const { known, changes } = entry;
     const held = heldBy(entry);
     if (!movesSeats(entry)) return changed(entry, held.map(placeOf), newId);
-    if (!together) seating.free(held);
+    if (!hasLeftSeats) seating.free(held);
     if (changes.status === 'cancelled')
       return { ...settled(entry, 'cancelled'), edits: held.map(({ id }) => ({ id, ...changes })) };
 
@@ -105,15 +107,34 @@ function seatAll(entries, { departures, company, allowance, newId }, together) {
     const { partySize } = { ...known.party, ...changes };
     const wanted = { partySize, boatName, held, mayJoinPrivate: entry.private || !changes.slot };
     const done = seat(entry, tripIds, wanted, (seats) => changed(entry, seats, newId));
-    if (done.outcome === 'problem') seating.take(held);
+    if (isProblem(done)) seating.take(held);
     return done;
   }
 
-  const [known, unknown] = partition(entries, 'known');
-  if (together) known.filter(movesSeats).map(heldBy).forEach(seating.free);
-  const changes = sortBy(known, (entry) => !freesSeats(entry)).map(change);
-  if (together && changes.some(({ outcome }) => outcome === 'problem')) return null;
-  return [...changes, ...unknown.map(add)];
+  return { add, change, leaveSeats: (entry) => seating.free(heldBy(entry)) };
+}
+
+/**
+ * Parties that change seats all leave theirs first, so that two can swap. One that then finds none
+ * must keep its own, so it is put among the `others` and the rest start again.
+ */
+function changeTogether(entries, facts) {
+  let movers = entries.filter(movesSeats);
+  for (let round = 1; ; round++) {
+    const planner = createPlanner(facts);
+    movers.forEach(planner.leaveSeats);
+    const changes = movers.map((entry) => planner.change(entry, { hasLeftSeats: true }));
+    if (!changes.some(isProblem)) return { planner, changes, others: difference(entries, movers) };
+    movers = round < MOST_ROUNDS ? movers.filter((_, index) => !isProblem(changes[index])) : [];
+  }
+}
+
+/** A change that does not fit is tried again while others go through, since they may free seats. */
+function changeSingly(entries, planner, round = 1) {
+  const changes = entries.map((entry) => planner.change(entry));
+  const stuck = entries.filter((_, index) => isProblem(changes[index]));
+  if (stuck.length === entries.length || round === MOST_ROUNDS) return changes;
+  return [...reject(changes, isProblem), ...changeSingly(stuck, planner, round + 1)];
 }
 
 /** New rows that share a party key are the parts of one split party. */
@@ -139,7 +160,10 @@ export function planEntries(entries, facts) {
     return problem ? settled(entry, 'problem', problem) : entry;
   });
   const [done, open] = partition(judged, 'outcome');
-  const seated = seatAll(open, facts, true) ?? seatAll(open, facts, false);
-  linkParts(seated);
-  return sortBy([...done, ...seated], 'line');
+  const [known, unknown] = partition(open, 'known');
+  const { planner, changes, others } = changeTogether(known, facts);
+  const later = changeSingly(others, planner);
+  const added = unknown.map(planner.add);
+  linkParts(added);
+  return sortBy([...done, ...changes, ...later, ...added], 'line');
 }
