@@ -2,6 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import omitBy from 'lodash/omitBy.js';
+import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import { partyKey, wholeParty } from '../parties.js';
 import { nameKey } from './cells.js';
@@ -133,6 +134,9 @@ function changesOf(entry, known) {
   const news = pickBy(rowFields(entry), (value, field) =>
     field in last ? !isEqual(value, last[field]) : !isBlank(value),
   );
+  // A booking that the file brings back is seated afresh, as the row now has it.
+  if (news.status === 'confirmed' && known.status === 'cancelled')
+    return { ...news, ...pick(rowFields(entry), 'slot', 'partySize', 'children', 'infants') };
   const isSoAlready = {
     slot: () => isOnTrip(entry, known),
     boat: (name) => sameName(name, known.boatName),

@@ -20,6 +20,8 @@ const SHARED_OUT = ['children', 'infants', 'guestNames'];
 const movesSeats = ({ changes }) => Object.keys(LABELS).some((field) => field in changes);
 const heldBy = ({ known }) => (known.status === 'confirmed' ? known.parts : []);
 const placeOf = (part) => pick(part, 'departureId', 'boatId', 'partySize');
+const onlyShrinks = ({ changes, known }) =>
+  !changes.slot && !changes.boat && changes.partySize < known.party.partySize;
 const isProblem = ({ outcome }) => outcome === 'problem';
 
 function describe(changes) {
@@ -119,7 +121,8 @@ function createPlanner({ departures, company, allowance, newId }) {
  * must keep its own, so it is put among the `others` and the rest start again.
  */
 function changeTogether(entries, facts) {
-  let movers = entries.filter(movesSeats);
+  // A party that only shrinks takes its own seats back before anyone else can.
+  let movers = partition(entries.filter(movesSeats), onlyShrinks).flat();
   for (let round = 1; ; round++) {
     const planner = createPlanner(facts);
     movers.forEach(planner.leaveSeats);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, LIMITS, text } from '../../fields.js';
+import { explained, id, LIMITS, text } from '../../fields.js';
 import { IMPORT_FIELDS, IMPORT_LIMITS } from './fields.js';
 
 const name = text(LIMITS.notes);
@@ -22,8 +22,6 @@ function fromJson(json, { issues }) {
     return z.NEVER;
   }
 }
-
-const explained = (schema, description) => schema.optional().meta({ description });
 
 export const importOptions = z.object({
   preview: explained(z.stringbool(), 'Save nothing'),
