@@ -94,9 +94,12 @@ test('Scan leads with the next rides, and is amber for another boat or one that 
     /11:00 Boat B/,
   ]);
 
+  await owner.call('POST /downtimes', { boatId: stray.boatId, reason: 'Engine' });
   await phone.id('ride', '09:00 Boat A').click();
   await phone.showCode(stray.ticketCode);
-  await expect(phone.id('verdict-amber')).toContainText(/Other boat.*Boat B.*Nothing was recorded/);
+  await expect(phone.id('verdict-amber')).toContainText(
+    /Other boat.*Boat B is out of service.*Nothing was recorded/,
+  );
 
   await owner.call(`POST ${boatPath(trip)}/head-counts`, { leg: 'out', guests: 3, crew: 1 });
   await expect(phone.id('boat-tally')).toContainText('3 at sea');

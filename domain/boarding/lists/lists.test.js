@@ -60,7 +60,7 @@ function listsOf(facts) {
   return passengerLists(manifestFrom({ departure: trip('09:00', '11:00'), ...empty, ...facts }), {
     company,
     boats: [{ id: 'A', registration: 'RR-104' }],
-    members: [{ id: 'sam', name: 'Sam' }],
+    members: [{ id: 'sam', name: 'Sam', active: true }],
   });
 }
 
@@ -135,6 +135,19 @@ Expected or aboard: 7 guests (4 adults, 2 children, 1 infant), 5 not named
     expect(passengerText(lists)).toMatch(
       /Due back: .*11:02\n\nBooked, not checked in: 4 guests.*\n- Ana/,
     );
+  });
+
+  test('guesses no ages for part of a party, and names a skipper who works alone', () => {
+    const lists = listsOf({
+      departure: trip('09:00', '11:00', { boats: [boat('A', { captainId: null })] }),
+      bookings: [party('Ana', 5, { children: 3, infants: 1 })],
+      checkins: [checkin('Ana', 2)],
+      headCounts: [headCount('out', 2, '09:02')],
+    });
+    expect(passengerText(lists)).toMatch(
+      /Crew: Sam\n[^]*2 guests \(2 of unknown age\).*\n.*2 of 5 checked in; booked with 3 children and 1 infant/,
+    );
+    expect(passengerCsv(lists)).toContain('Ana,2,,,,1,');
   });
 
   test('keeps what was typed as text', () => {

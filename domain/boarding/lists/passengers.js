@@ -26,10 +26,9 @@ import { LEG_NAMES, sailingOf } from '../sailings.js';
  * @property {string} label
  * @property {string|null} name The lead guest's. A walk-up has none.
  * @property {string[]} otherNames
- * @property {number} guests Made up of `adults`, `children` and `infants`.
+ * @property {number} guests Made up of `adults`, `children` and `infants`, if those are known.
  * @property {number} unnamed
  * @property {string} status
- * @property {boolean} agesUnsure
  */
 
 export const youngGuests = ({ children, infants }) =>
@@ -41,37 +40,40 @@ export const youngGuests = ({ children, infants }) =>
 export const peopleCounted = ({ guests, crew }) =>
   guests === null ? 'not counted' : `${count(guests, 'guest')} and ${crew} crew`;
 
-// Nobody records which of a party stayed ashore, so all its names are kept, and its young first.
 function listed(party, guests, status) {
-  const name = isWalkUp(party) ? null : party.guestName;
-  const otherNames = party.guestNames ?? [];
-  const infants = Math.min(party.infants ?? 0, guests);
-  const children = Math.min(party.children ?? 0, guests - infants);
-  return {
-    id: party.id,
-    label: party.guestName,
-    name,
-    otherNames,
-    guests,
-    adults: guests - children - infants,
-    children,
-    infants,
-    unnamed: Math.max(0, guests - otherNames.length - (name ? 1 : 0)),
-    status,
-    agesUnsure: guests < party.partySize && children + infants > 0,
-  };
+  const {
+    id,
+    guestName,
+    partySize,
+    guestNames: otherNames = [],
+    children = 0,
+    infants = 0,
+  } = party;
+  const name = isWalkUp(party) ? null : guestName;
+  const unnamed = Math.max(0, guests - otherNames.length - (name ? 1 : 0));
+  const row = { id, label: guestName, name, otherNames, guests, unnamed, status };
+  const young = youngGuests(party);
+  // Nobody records which of a party stayed ashore, so all its names are kept and no age is guessed.
+  if (guests < partySize && young.length > 0)
+    return { ...row, status: `${status}; booked with ${young.join(' and ')}` };
+  return { ...row, adults: guests - children - infants, children, infants };
 }
 
 function summaryOf(parties) {
-  const total = (field) => sumBy(parties, field);
+  const [guests, adults, children, infants, unnamed] = [
+    'guests',
+    'adults',
+    'children',
+    'infants',
+    'unnamed',
+  ].map((field) => sumBy(parties, field) ?? 0);
+  const unknown = guests - adults - children - infants;
   const ages = [
-    count(total('adults'), 'adult'),
-    ...youngGuests({ children: total('children'), infants: total('infants') }),
-  ];
-  if (parties.some(({ agesUnsure }) => agesUnsure))
-    ages.push('unless some of the young stayed ashore');
-  const named = total('unnamed') ? `${total('unnamed')} not named` : 'all named';
-  return `${count(total('guests'), 'guest')} (${ages.join(', ')}), ${named}`;
+    adults > 0 && count(adults, 'adult'),
+    ...youngGuests({ children, infants }),
+    unknown > 0 && `${unknown} of unknown age`,
+  ].filter(Boolean);
+  return `${count(guests, 'guest')} (${ages.join(', ')}), ${unnamed ? `${unnamed} not named` : 'all named'}`;
 }
 
 const groupsOf = (byTitle) =>
@@ -133,7 +135,10 @@ export function passengerLists(manifest, { company, boats, members }) {
     const nameOf = (id) =>
       (members.find((member) => member.id === id)?.name ?? 'Unknown') +
       (id === boat.captainId ? ' (captain)' : '');
-    return (boat && crewOf(boat).map(nameOf).join(', ')) || 'Not recorded';
+    // A company of one person assigns no crew.
+    const active = members.filter((member) => member.active);
+    const unassigned = active.length === 1 ? active[0].name : 'Not recorded';
+    return (boat && crewOf(boat).map(nameOf).join(', ')) || unassigned;
   }
 
   function withHeading(list) {

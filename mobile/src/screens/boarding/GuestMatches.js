@@ -5,8 +5,8 @@ import { Button, Callout, ExpandableList, Stack, Text } from '@/components';
 import { GuestHit } from '@/components/bookings/GuestHit';
 import { useNow, useSession } from '@/hooks/device';
 
-/** The tickets that match a search, likeliest first, to check in or to link a `voucher` to. */
-export function GuestMatches({ tickets, typed, target, voucher, onChoose, onCancel }) {
+/** Tickets to choose from, likeliest first. */
+export function TicketChoices({ tickets, target = {}, onChoose }) {
   const { today } = useSession();
   const now = Date.parse(useNow());
   const likeliestFirst = sortBy(
@@ -17,6 +17,19 @@ export function GuestMatches({ tickets, typed, target, voucher, onChoose, onCanc
     ({ departure }) => Math.abs(Date.parse(departure.startAt) - now),
     ({ booking }) => booking.boatId !== target.boatId,
   );
+  return (
+    <ExpandableList
+      items={likeliestFirst}
+      most={4}
+      render={(ticket) => (
+        <GuestHit key={ticket.booking.id} {...ticket} onPress={() => onChoose(ticket)} />
+      )}
+    />
+  );
+}
+
+/** The tickets that match a search, to check in or to link a `voucher` to. */
+export function GuestMatches({ tickets, typed, target, voucher, onChoose, onCancel }) {
   return (
     <Stack gap="tight">
       {voucher ? (
@@ -32,13 +45,7 @@ export function GuestMatches({ tickets, typed, target, voucher, onChoose, onCanc
       ) : (
         <Text kind="caption">Tap a guest to check in</Text>
       )}
-      <ExpandableList
-        items={likeliestFirst}
-        most={4}
-        render={(ticket) => (
-          <GuestHit key={ticket.booking.id} {...ticket} onPress={() => onChoose(ticket)} />
-        )}
-      />
+      <TicketChoices {...{ tickets, target, onChoose }} />
       {typed && tickets.length === 0 ? (
         <Text kind="aside">Nobody on this phone’s lists matches.</Text>
       ) : null}

@@ -1,6 +1,9 @@
+import findKey from 'lodash/findKey.js';
+import mapValues from 'lodash/mapValues.js';
 import range from 'lodash/range.js';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { tally } from '#domain/boarding/aboard.js';
 import { peopleCounted } from '#domain/boarding/lists/passengers.js';
 import { countProblems } from '#domain/boarding/problems.js';
@@ -37,6 +40,9 @@ const KEYPAD = { keys: [...range(1, 10), 'Clear', 0], columns: 3 };
 const SHORT_KEYPAD = { keys: [...range(1, 10), 0, 'Clear'], columns: 4 };
 const CREW = [...range(1, 21), 0].map((value) => ({ value, label: String(value) }));
 
+// A blank is refused at the foot of the form. Beside its field, the message would shift the keypad.
+const countOrBlank = z.object(mapValues(headCount.shape, (field) => field.or(z.literal(''))));
+
 const confirmProblems = (problems) =>
   problems.length === 0 ||
   ask({
@@ -69,13 +75,15 @@ function CountForm({ manifest, departure, boat, sailing, leg, earlier, navigatio
   const problemsWith = (values) => countProblems(manifest, boatId, { ...values, leg }, sailing);
 
   const form = useSchemaForm({
-    schema: headCount,
+    schema: countOrBlank,
     guarded: false,
     // A figure that is offered gets accepted unseen, so only a first cast-off has one.
     values: sailing
       ? { guests: '', crew: '' }
       : { guests: aboard || '', crew: crewOf(boat).length || boat.minCrew },
     async save(values) {
+      const blank = findKey(values, (value) => value === '');
+      if (blank) throw new Error(`Enter how many ${blank} you counted.`);
       if (!(await confirmProblems(problemsWith(values)))) return;
       if (earlier) await recount(sailing, { ...values, leg });
       else await countHeads({ departure, boatId }, { ...values, leg });

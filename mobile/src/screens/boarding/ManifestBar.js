@@ -44,7 +44,7 @@ export function ManifestBar({ of, boatId }) {
   const walkUp = walkUpId && bookings.find(({ id }) => id === walkUpId);
 
   return (
-    <Stack gap="tight" style={styles.bar}>
+    <Stack gap="tight" style={[styles.bar, isOpen(departure) && styles.withButtons]}>
       <Age of={of} />
       {walkUp?.guestsAboard > 0 && (
         <LastWalkUp party={walkUp} departure={departure} onClose={() => setWalkUpId(undefined)} />
@@ -81,8 +81,8 @@ export function ManifestBar({ of, boatId }) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    paddingHorizontal: space.gutter,
+  bar: { paddingHorizontal: space.gutter },
+  withButtons: {
     paddingVertical: space.tight,
     borderTopWidth: 1,
     borderColor: palette.line,

@@ -7,13 +7,13 @@ import { youngGuests } from '#domain/boarding/lists/passengers.js';
 import { boatOn, holdsSeats } from '#domain/bookings/seats.js';
 import { formatTime, formatTimeOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Button, Callout, Section, Text, Touch } from '@/components';
-import { GuestHit } from '@/components/bookings/GuestHit';
+import { Button, Callout, Fact, Section, Text, Touch } from '@/components';
 import { setAboard } from '@/hooks/boarding';
 import { useCachedManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { AboardControls } from './AboardControls';
 import { BOARDED, currentScan } from './current-scan';
+import { TicketChoices } from './GuestMatches';
 import { VerdictCard } from './VerdictCard';
 import { adviceFor, VERDICT_WORDS } from './verdict-words';
 
@@ -60,9 +60,9 @@ const Ticket = memo(function Ticket({ name, time, boatName, size, activityName, 
 function Actions({ scan, scanner, onLink }) {
   const { reason, party, departure } = scan;
   if (reason === 'several_matches')
-    return scan.matches.map((ticket) => (
-      <GuestHit key={ticket.booking.id} {...ticket} onPress={() => scanner.resolve(scan, ticket)} />
-    ));
+    return (
+      <TicketChoices tickets={scan.matches} onChoose={(ticket) => scanner.resolve(scan, ticket)} />
+    );
   if (!party)
     return Boolean(scan.code) && <Button label="Link to a booking" onPress={() => onLink(scan)} />;
   if (BOARDED.includes(reason)) return <AboardControls party={party} departure={departure} />;
@@ -87,6 +87,7 @@ function Verdict({ given, ...actions }) {
   const { result, reason, party, departure } = scan;
   const { company } = useSession();
   const advice = adviceFor(scan, company);
+  const boat = party && boatOn(departure, boatIdOf(party));
   const boarded = BOARDED.includes(reason);
   const partly = party?.guestsAboard > 0 && party.guestsAboard < party.partySize;
   return (
@@ -96,7 +97,7 @@ function Verdict({ given, ...actions }) {
           <Ticket
             name={party.guestName}
             time={formatTime(departure.time, company)}
-            boatName={boatOn(departure, boatIdOf(party))?.name ?? ''}
+            boatName={boat?.name ?? ''}
             size={
               partly
                 ? `${party.guestsAboard} of ${party.partySize} aboard`
@@ -107,6 +108,7 @@ function Verdict({ given, ...actions }) {
           />
         </Touch>
       )}
+      {boat?.outOfService ? <Fact tone="red">{`${boat.name} is out of service`}</Fact> : null}
       {advice && !boarded && <Text>{advice}</Text>}
       <Actions scan={scan} {...actions} />
       {/* Under the buttons, so that they stay put as it comes and goes. */}
