@@ -141,7 +141,9 @@ test('the day board shows the whole day, names short trips and old downtime, and
 
   const phone = await open(owner, 'day-board');
   await expect(phone.id('ruler').getByText('18:00')).toBeInViewport();
-  await expect(phone.id('boat-day', 'Dart')).toContainText('20:00–20:30Harbour ride');
+  await expect(phone.id('boat-day', 'Dart')).toContainText(
+    /DartCannot sail.*20:00–20:30Harbour ride/,
+  );
   await expect(phone.id('boat-day', 'Sea Breeze')).toContainText('All dayGearbox');
   await phone.tap(/^08:30–20:00 Add a departure/);
   await phone.choose(/^Dart.*Cannot sail: No radio/);

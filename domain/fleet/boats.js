@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import { isOverdue } from '../boarding/sailings.js';
 import { boatOn, isOpen } from '../bookings/seats.js';
 import { overlaps, toIso, wallClock } from '../time.js';
 import { dueWarning } from './dated-items.js';
@@ -11,10 +12,11 @@ export const TRIPS_A_PAGE = 20;
 export const tripsOf = (boatId, departures) =>
   departures.filter((trip) => trip.status !== 'cancelled' && boatOn(trip, boatId));
 
-/** "at_sea", "ready", or the code of what would keep a boat from leaving this minute. */
+/** "at_sea", "overdue", "ready", or the code of what would keep a boat from leaving this minute. */
 export function boatState(boatId, fleet) {
   const { now, company } = fleet;
-  if (fleet.atSea.some((sailing) => sailing.boatId === boatId)) return 'at_sea';
+  const sailing = fleet.atSea.find((each) => each.boatId === boatId);
+  if (sailing) return isOverdue(sailing, now) ? 'overdue' : 'at_sea';
   const moment = {
     startAt: now,
     endAt: toIso(Date.parse(now) + 1),

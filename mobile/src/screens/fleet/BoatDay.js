@@ -5,30 +5,51 @@ import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { boatOn } from '#domain/bookings/seats.js';
-import { gapsBetween, tripsOf } from '#domain/fleet/boats.js';
-import { boatObstacle } from '#domain/fleet/obstacles.js';
+import { boatState, gapsBetween, tripsOf } from '#domain/fleet/boats.js';
+import { boatObstacle, boatObstacles } from '#domain/fleet/obstacles.js';
 import { formatHours, formatTimeOf, minutesOf, overlaps, wallClock } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Card, ExpandableList, Icon, Row, Stack, Text, Touch, useWide } from '@/components';
+import { Badge, Card, ExpandableList, Icon, Row, Stack, Text, Touch, useWide } from '@/components';
 import { palette, space, TARGET } from '@/components/theme';
 import { useSession } from '@/hooks/device';
+import { BOAT_BADGES } from './BoatHeadline';
 import { Lane } from './Timeline';
 
 export const NAME_WIDTH = 150;
 const SHORTEST_TRIP_MIN = 15;
 
+/** What is amiss with a boat on a trip, if anything. */
+function troubleOn(trip, boatId, fleet) {
+  const { lastLeg } = boatOn(trip, boatId);
+  if (lastLeg) return lastLeg === 'out' && boatState(boatId, fleet) === 'overdue' && 'Overdue';
+  return trip.endAt > fleet.now && boatObstacle(boatId, trip, fleet)?.message;
+}
+
+/** The badge for what a lane's bars cannot show. */
+function badgeFor(boatId, { fleet, day, date }) {
+  if (day.endAt <= fleet.now) return undefined;
+  const today = day.startAt <= fleet.now;
+  const warnings = boatObstacles(boatId, { ...day, endDate: date }, fleet).filter(
+    ({ blocks }) => !blocks,
+  );
+  const atSea = today && fleet.atSea.some((sailing) => sailing.boatId === boatId);
+  return atSea
+    ? BOAT_BADGES[boatState(boatId, fleet)]
+    : warnings.map(({ code }) => BOAT_BADGES[code]).find(Boolean);
+}
+
 function tripBar(trip, boat, fleet, navigate) {
-  const { seatsBooked, capacity, lastLeg } = boatOn(trip, boat.id);
-  const obstacle = !lastLeg && trip.endAt > fleet.now ? boatObstacle(boat.id, trip, fleet) : null;
+  const { seatsBooked, capacity } = boatOn(trip, boat.id);
+  const note = troubleOn(trip, boat.id, fleet);
   const hours = formatHours(trip, fleet.company);
-  const detail = `${seatsBooked}/${capacity}${obstacle ? ' !' : ''}`;
+  const detail = `${seatsBooked}/${capacity}${note ? ' !' : ''}`;
   return {
     ...trip,
-    tone: obstacle ? 'red' : 'blue',
+    tone: note ? 'red' : 'blue',
     label: trip.activityName,
     detail,
     hours,
-    note: obstacle?.message,
+    note,
     spoken: `${trip.activityName} ${detail}: ${boat.name}, ${hours}`,
     onPress: () => navigate('Departure', { id: trip.id }),
   };
@@ -69,6 +90,7 @@ export function BoatDay({ boat, fleet, date, day, span, startsOpen }) {
   const { owner, company, timeZone } = useSession();
   const wide = useWide();
   const [open, setOpen] = useState(startsOpen);
+  const badge = badgeFor(boat.id, { fleet, day, date });
 
   const stops = fleet.downtimes
     .filter((downtime) => downtime.boatId === boat.id && overlaps(downtime, day))
@@ -131,9 +153,15 @@ export function BoatDay({ boat, fleet, date, day, span, startsOpen }) {
               <Text kind="strong" numberOfLines={1}>
                 {boat.name}
               </Text>
-              <Text kind="tiny" style={styles.whole}>
-                {count(trips.length, 'trip')}
-              </Text>
+              {badge ? (
+                <Row>
+                  <Badge {...badge} />
+                </Row>
+              ) : (
+                <Text kind="tiny" style={styles.whole}>
+                  {count(trips.length, 'trip')}
+                </Text>
+              )}
             </Stack>
           </Row>
           {!wide && lane}

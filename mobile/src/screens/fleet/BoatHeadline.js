@@ -5,7 +5,8 @@ import { Badge, Headline } from '@/components';
 
 export const TYPE_OPTIONS = BOAT_TYPES.map((value) => ({ value, label: capitalize(value) }));
 
-const STATES = {
+export const BOAT_BADGES = {
+  overdue: { tone: 'red', label: 'Overdue' },
   ready: { tone: 'green', label: 'Ready' },
   at_sea: { tone: 'blue', label: 'At sea' },
   cannot_sail: { tone: 'red', label: 'Cannot sail' },
@@ -17,6 +18,6 @@ const STATES = {
 
 export const BoatHeadline = ({ boat, fleet }) => (
   <Headline over={`${capitalize(boat.type)} · ${count(boat.capacity, 'seat')}`} name={boat.name}>
-    <Badge {...STATES[boatState(boat.id, fleet)]} />
+    <Badge {...BOAT_BADGES[boatState(boat.id, fleet)]} />
   </Headline>
 );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { LEG_NAMES } from '#domain/boarding/sailings.js';
+import { isOverdue, LEG_NAMES } from '#domain/boarding/sailings.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { formatInstant, formatTimeOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Button, Card, Fact, Stack, Text, Touch } from '@/components';
 import { CrewFacts } from '@/components/crew/CrewFacts';
 import { TripHeadline } from '@/components/departures/TripCard';
-import { useSession } from '@/hooks/device';
+import { useNow, useSession } from '@/hooks/device';
 import { useLogbook } from '@/hooks/fleet';
 import { PagedTrips } from './BoatTrips';
 
@@ -43,11 +43,14 @@ function Leg({ sailing, leg, at }) {
 function Sailing({ sailing }) {
   const { navigate } = useNavigation();
   const { id: sailingId, departureId, boatId, back } = sailing;
+  const overdue = isOverdue(sailing, useNow());
   return (
     <>
       <Leg sailing={sailing} leg="out" at={sailing.castOffAt} />
       {back?.guests !== null && <Leg sailing={sailing} leg="back" at={sailing.backAt} />}
-      {sailing.open && <Fact tone="blue">Still at sea</Fact>}
+      {sailing.open && (
+        <Fact tone={overdue ? 'red' : 'blue'}>{overdue ? 'Overdue' : 'Still at sea'}</Fact>
+      )}
       {sailing.problems.map(({ kind, tone, detail }) => (
         <Fact key={kind} tone={tone}>
           {detail}

@@ -7,7 +7,7 @@ import { corner, palette, space, TARGET, tones } from '@/components/theme';
 // The narrowest bars that have room for a name and for a pointer.
 const ROOM_FOR = { label: 64, pointer: 24 };
 const DIGIT_WIDTH = 7.2;
-const HOUR_LABEL_WIDTH = 6 * DIGIT_WIDTH;
+const HOUR_LABEL_WIDTH = 7 * DIGIT_WIDTH;
 
 /** Fits a span of time to a view's width. `x(instant)` is its distance from the left. */
 function useScale({ startAt, endAt }) {
@@ -43,7 +43,7 @@ export function Ruler({ span }) {
   );
 }
 
-function Bar({ bar: { tone, label, detail, spoken, onPress }, left, width, pressable }) {
+function Bar({ bar: { tone, label, detail, note, spoken, onPress }, left, width, pressable }) {
   const look = tone && [
     styles.filled,
     { borderColor: tones[tone].ink, backgroundColor: tones[tone].fill },
@@ -52,6 +52,8 @@ function Bar({ bar: { tone, label, detail, spoken, onPress }, left, width, press
   const live = pressable && width >= ROOM_FOR.pointer;
   const Frame = live ? Touch : View;
   const named = width >= ROOM_FOR.label;
+  const room = width - 2 - (named ? 2 * space.hair : 0);
+  const figure = [detail, note && '!'].find((text) => text && DIGIT_WIDTH * text.length <= room);
   return (
     <Frame
       {...(live && { 'aria-label': spoken, onPress })}
@@ -62,9 +64,9 @@ function Bar({ bar: { tone, label, detail, spoken, onPress }, left, width, press
           {label}
         </Text>
       )}
-      {tone && width >= DIGIT_WIDTH * detail.length + 2 + (named ? 2 * space.hair : 0) && (
+      {figure && (
         <Text kind="tiny" {...words}>
-          {detail}
+          {figure}
         </Text>
       )}
     </Frame>
@@ -82,6 +84,9 @@ export function Lane({ span, bars, now, pressable }) {
       {span.hours.map(({ startAt }) => (
         <View key={startAt} style={[styles.mark, styles.hour, { left: x(startAt) }]} />
       ))}
+      {now > span.startAt && now < span.endAt && (
+        <View style={[styles.mark, styles.now, { left: x(now) }]} />
+      )}
       {bars.map((bar, index) => (
         <Bar
           key={index}
@@ -90,9 +95,6 @@ export function Lane({ span, bars, now, pressable }) {
           width={x(bar.endAt) - x(bar.startAt)}
         />
       ))}
-      {now > span.startAt && now < span.endAt && (
-        <View style={[styles.mark, styles.now, { left: x(now) }]} />
-      )}
     </View>
   );
 }
