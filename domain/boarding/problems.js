@@ -15,8 +15,10 @@ export function overload(guests, { name, capacity }) {
   return [{ kind: 'over_capacity', tone: 'red', detail }];
 }
 
-export function sailingProblems({ boatId, boatName: name, out, back, checkedIn }, departure) {
-  const capacity = boatOn(departure, boatId)?.capacity ?? out?.boatCapacity;
+export function sailingProblems(sailing, departure) {
+  const { boatId, boatName: name, out, back, checkedIn, counts = [] } = sailing;
+  // A boat that was made inactive since has no seats on the trip, but had them when it left.
+  const capacity = boatOn(departure, boatId)?.capacity || out?.boatCapacity;
   const problems = overload(Math.max(out?.guests ?? 0, checkedIn), { name, capacity });
   if (!out) return problems;
   const left = `${name} left with ${heads(out)}`;
@@ -28,7 +30,9 @@ export function sailingProblems({ boatId, boatName: name, out, back, checkedIn }
     const detail = `${left}, and came back with ${back.guests} and ${back.crew}`;
     problems.push({ kind: 'count_differs', tone: 'red', detail });
   }
-  if (checkedIn > 0 && checkedIn !== out.guests) {
+  // Check-ins that were undone after the boat left must not take the mark with them.
+  const hasCheckins = [sailing, ...counts].some((each) => each.checkedIn > 0 && !each.takenBackAt);
+  if (hasCheckins && checkedIn !== out.guests) {
     const detail = `${name} cast off with ${count(out.guests, 'guest')}, but has ${checkedIn} checked in`;
     problems.push({ kind: 'checkins_differ', tone: 'amber', detail });
   }

@@ -10,6 +10,7 @@ import { addMinutes, minutesOf } from '../time.js';
  * @property {number} guests
  * @property {number} crew
  * @property {string} countedAt
+ * @property {number} checkedIn How many were checked in on the boat at the time.
  * @property {?string} corrects For a recount, a count of the same leg.
  * @property {?string} takenBackAt
  * @property {?string} closedAt On a cast-off whose return was not counted.

@@ -21,6 +21,7 @@ const headCountsOn = (departureId) => `(
     'boatId', h.boat_id, 'boatName', counted.name, 'boatCapacity', counted.capacity,
     'leg', h.leg, 'guests', h.guests, 'crew', h.crew, 'countedAt', iso(h.counted_at),
     'memberName', (select name from members where id = h.member_id), 'corrects', h.corrects,
+    'checkedIn', h.checked_in,
     'takenBackAt', iso(h.taken_back_at), 'takenBackBy', h.taken_back_by,
     'closedAt', iso(h.closed_at), 'closedBy', h.closed_by, 'nextCastOffId', h.next_cast_off_id
   ) order by h.counted_at, h.id), '[]')

@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { boatIdOf, guestsOf, guestsOn, lastCheckin } from '#domain/boarding/aboard.js';
 import { atSeaOn, listedAtSea } from '#domain/boarding/sailings.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { toIso } from '#domain/time.js';
 import * as boarding from './boarding';
 import * as departures from './departures';
@@ -95,7 +96,9 @@ export function createBoardingLog(device) {
     const earlier = [...counts.map(({ countedAt }) => countedAt), ...stepTimes(place.departureId)];
     const count = { id: device.newId(), leg, guests, crew, countedAt: nowAfter(earlier) };
     const memberName = identity().member.name;
-    return changeCounts('countHeads', place, { ...count, memberName, ...more });
+    const trip = manifestOf(place.departureId)?.departure;
+    const checkedIn = trip && boatOn(trip, place.boatId)?.guestsAboard;
+    return changeCounts('countHeads', place, { ...count, memberName, checkedIn, ...more });
   }
 
   return {
@@ -110,8 +113,7 @@ export function createBoardingLog(device) {
     /** Cast off or Back ashore. */
     countHeads({ departure, boatId }, count) {
       const stillOut = boatsAtSea().filter((row) => row.boatId === boatId);
-      const boatName =
-        departure.boats.find((boat) => boat.boatId === boatId)?.name ?? stillOut[0]?.boatName;
+      const boatName = boatOn(departure, boatId)?.name ?? stillOut[0]?.boatName;
       const otherTripIds = count.leg === 'out' ? tripIdsOf(stillOut) : [];
       return addCount({ departureId: departure.id, boatId, boatName }, count, { otherTripIds });
     },

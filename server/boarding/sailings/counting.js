@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import map from 'lodash/map.js';
 import { closeBefore, closeUncounted, takeBack } from '#domain/boarding/head-counts.js';
 import { unplannedSailing } from '#domain/boarding/problems.js';
+import { boatOn } from '#domain/bookings/seats.js';
 import { findRecord, getRecord, insertRecord } from '#server/db/records.js';
 import { notifyOwners } from '#server/messages/notices/queries.js';
 import { raiseFlag } from '../flags/queries.js';
@@ -45,11 +46,12 @@ export async function logCount(ctx, { id = randomUUID(), countedAt, ...count }) 
     ctx.status = 200;
     return earlier;
   }
-  const manifest = await changeCounts(ctx, count, () =>
+  const manifest = await changeCounts(ctx, count, ({ departure }) =>
     insertRecord(ctx, 'head_counts', {
       ...count,
       id,
       countedAt: loggedAt(countedAt),
+      checkedIn: boatOn(departure, count.boatId)?.guestsAboard,
       memberId: ctx.member.id,
     }),
   );

@@ -75,6 +75,17 @@ test('a cast-off that differs from the check-ins is marked until they agree', as
   expect(await flagsOn(trip)).toEqual([]);
 });
 
+test('undoing every check-in at sea is marked, and making the boat inactive is no overload', async () => {
+  const trip = await owner.addTrip();
+  const party = await board(trip, 5);
+  await castOff(trip, 5);
+  await deckhand.call(`DELETE /checkins/${party.checkins[0].id}`);
+  await owner.call(`PATCH /bookings/${party.id}`, { status: 'cancelled' });
+  await owner.call(`PATCH /boats/${party.boatId}`, { active: false });
+  for (const marks of [(await sailingOn(trip)).problems, await flagsOn(trip)])
+    expect(marks).toMatchObject([{ kind: 'checkins_differ' }]);
+});
+
 test('a recount changes only the figure, and hides neither the earlier one nor its flag', async () => {
   const trip = await owner.addTrip({ boats: [20] });
   const out = await castOff(trip, 13, { countedAt: minutesAgo(60) });

@@ -26,6 +26,8 @@ alter table head_counts
   drop constraint head_counts_pkey,
   add primary key (id, company_id),
   add corrects uuid,
+  -- How many were checked in on the boat when it was counted.
+  add checked_in integer not null default 0,
   add taken_back_at timestamptz,
   add taken_back_by text,
   -- On a cast-off whose return was not counted: when it was closed, and by which Owner or cast-off.
