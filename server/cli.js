@@ -5,9 +5,7 @@ import { RESET_MINUTES } from './accounts/passwords/queries.js';
 import { restore } from './commands/restore.js';
 import { runTask } from './commands/run-task.js';
 import { confirm, say } from './commands/terminal.js';
-import { listAutomatic } from './db/backups/folder.js';
 import { saveWhole } from './db/backups/write.js';
-import { DamagedDatabase } from './db/embedded/folder.js';
 import { readSettings } from './settings.js';
 import { serviceEnvironment } from './setup/files.js';
 import { thisMachine } from './setup/machine.js';
@@ -63,14 +61,6 @@ const commands = {
   },
 };
 
-function adviseRestore({ message }, { BACKUP_DIR }) {
-  const [newest] = listAutomatic(BACKUP_DIR);
-  const advice = newest
-    ? 'To set it aside and load the newest backup, run:'
-    : `There is no backup in ${BACKUP_DIR}. To set it aside and load one of your own, run:`;
-  return `${message} ${advice}\n\n  boat-tours restore --replace "${newest?.file ?? 'FILE'}"`;
-}
-
 const flag = { type: 'boolean' };
 const options = { replace: flag, yes: flag, help: { ...flag, short: 'h' } };
 
@@ -87,9 +77,7 @@ async function main() {
   const service = ownSettings ? {} : serviceEnvironment(thisMachine());
   const settings = readSettings({ ...service, ...process.env });
   const agree = (question) => values.yes || confirm(question);
-  await commands[name]({ settings, agree, ...values }, ...args).catch((error) => {
-    throw error instanceof DamagedDatabase ? new Error(adviseRestore(error, settings)) : error;
-  });
+  await commands[name]({ settings, agree, ...values }, ...args);
 }
 
 await main().catch((error) => {

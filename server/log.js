@@ -11,3 +11,6 @@ const withoutValues = ({ name, code, constraint, stack = '' }) => ({
 
 export const createLog = ({ LOG_LEVEL }, destination) =>
   pino({ level: LOG_LEVEL, serializers: { err: withoutValues } }, destination);
+
+/** For commands, which print their own failures. */
+export const silentLog = pino({ enabled: false });

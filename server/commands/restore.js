@@ -7,9 +7,10 @@ import { fileStamp } from '#server/db/backups/folder.js';
 import { checkBackup, loadBackup } from '#server/db/backups/read.js';
 import { saveWhole, writeRows } from '#server/db/backups/write.js';
 import { openDatabase } from '#server/db/database.js';
-import { DamagedDatabase, databaseFolder, lockFolder } from '#server/db/embedded/folder.js';
+import { DamagedDatabase } from '#server/db/embedded/damage.js';
+import { databaseFolder, lockFolder } from '#server/db/embedded/folder.js';
 import { migrate } from '#server/db/migrate.js';
-import { createLog } from '#server/log.js';
+import { silentLog } from '#server/log.js';
 import { describeLosses, rememberRecords } from './losses.js';
 
 async function saveReplaced(db, folder) {
@@ -61,7 +62,7 @@ export async function restore(settings, file, { replace }) {
   const folder = settings.BACKUP_DIR ?? path.dirname(file);
 
   async function attempt() {
-    const database = await openDatabase(settings, createLog(settings));
+    const database = await openDatabase(settings, silentLog);
     return migrate(database)
       .then(() => database.transaction((db) => replaceData(db, backup, { replace, folder })))
       .finally(database.close);

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { openDatabase } from '#server/db/database.js';
 import { databaseFolder, FolderInUse } from '#server/db/embedded/folder.js';
-import { createLog } from '#server/log.js';
+import { silentLog } from '#server/log.js';
 import { askServer, serverOffersTasks } from './channel.js';
 import { tasks } from './tasks.js';
 
@@ -15,7 +15,7 @@ export async function runTask(settings, name, ...args) {
   }
   let db;
   try {
-    db = await openDatabase(settings, createLog(settings));
+    db = await openDatabase(settings, silentLog);
   } catch (error) {
     const cannotLock = error instanceof FolderInUse || ['EACCES', 'EROFS'].includes(error.code);
     if (cannotLock && serverOffersTasks(DATA_DIR)) return askServer(DATA_DIR, name, args);

@@ -73,6 +73,7 @@ const withStandardSslModes = (url) =>
  * @typedef {object} Engine
  * @property {object} poolOptions
  * @property {() => boolean} hasRoom Whether its disk can take a write.
+ * @property {() => boolean} [isDamaged]
  * @property {(client: pg.Client) => Promise<void>} [beforeUse]
  * @property {(error: Error) => Error} [explain] Gives a statement's error a plainer cause.
  * @property {() => Promise<void>} [close]
@@ -88,10 +89,10 @@ const postgresAt = (url) => ({
   hasRoom: () => true,
 });
 
-export async function openDatabase({ DATABASE_URL, DATA_DIR }, log) {
-  if (DATABASE_URL) return connect(postgresAt(DATABASE_URL), log);
+export async function openDatabase(settings, log) {
+  if (settings.DATABASE_URL) return connect(postgresAt(settings.DATABASE_URL), log);
   const { openEmbedded } = await import('./embedded/engine.js');
-  return connect(await openEmbedded(DATA_DIR, PLANNING, log), log);
+  return connect(await openEmbedded(settings, PLANNING, log), log);
 }
 
 /** @param {Engine} engine */
@@ -145,6 +146,7 @@ export function connect(engine, log) {
         throw new Refusal(503, 'unavailable', 'The database does not answer.');
       });
       if (!engine.hasRoom()) throw diskFull();
+      if (engine.isDamaged?.()) throw new Refusal(503, 'unavailable', 'The database is damaged.');
     },
     async close() {
       await pool.end();

@@ -9,14 +9,6 @@ export const runFolder = (dataDir) => path.join(dataDir, 'run');
 
 export class FolderInUse extends Error {}
 
-export class DamagedDatabase extends Error {
-  name = 'DamagedDatabase';
-
-  constructor(dataDir, cause) {
-    super(`The database in ${path.resolve(databaseFolder(dataDir))} is damaged.`, { cause });
-  }
-}
-
 const loadLocks = () =>
   import('fs-native-extensions').catch((cause) => {
     throw new Error(

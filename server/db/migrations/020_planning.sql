@@ -5,3 +5,6 @@ alter table bookings alter company_id set (n_distinct = 1);
 alter table messages alter company_id set (n_distinct = 1);
 
 create index on departures (company_id) where postponed_from is not null;
+
+-- The settings above wait for the next analysis. An empty table is better left without one.
+do $$ begin if exists (select from departures) then analyze departures; end if; end $$;
