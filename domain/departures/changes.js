@@ -1,6 +1,9 @@
 // The rules for changing a trip, which are the same for one as for thousands.
+import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
 import { canReschedule } from '../boarding/sailings.js';
+import { holdsOn } from '../bookings/holds.js';
 import { boatOn, isOpen, withTotals } from '../bookings/seats.js';
 import { formatDate, formatTime, minutesOf, tripSpan } from '../time.js';
 import { count } from '../words.js';
@@ -29,6 +32,14 @@ export const changesAnything = (edit) =>
   changesTickets(edit) ||
   boatsJoining(edit).length + boatsLeaving(edit).length > 0 ||
   ['private', 'weatherFlag'].some((field) => edit.after[field] !== edit.before[field]);
+
+/** The seats that are held on some trips, added up for each hotel or phone. */
+export const heldByLabel = (trips) =>
+  Object.entries(groupBy(trips.flatMap(holdsOn), 'label')).map(([label, holds]) => ({
+    label,
+    seatsLeft: sumBy(holds, 'seatsLeft'),
+    forDevice: holds[0].forDevice,
+  }));
 
 export const skippedTimeMessage = ({ date, time }, company) =>
   `The clocks skip ${formatTime(time, company)} on ${formatDate(date)}. Choose another time`;

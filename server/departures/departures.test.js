@@ -136,6 +136,7 @@ test('postponing carries bookings over, rechecks the boats and tells the crew on
     endTime: '16:00',
     postponedFrom: trip.startAt,
     postponeReason: 'weather',
+    retimedAt: expect.any(String),
     seatsBooked: 2,
   });
   expect(await owner.call(`GET /bookings/${booking.id}`)).toEqual(booking);

@@ -27,6 +27,7 @@ export const updateDepartures = ({ db }, trips) =>
     `update departures d
      set (${SPAN_COLUMNS}) =
          (n."startAt", n."endAt", n.date, n.time, n."endDate", n."endTime", n."closesAt"),
+       retimed_at = case when start_at = n."startAt" then retimed_at else now() end,
        meeting_point = n."meetingPoint", private = n.private,
        cancelled = n.status = 'cancelled', cancel_reason = n."cancelReason",
        postponed_from = n."postponedFrom", postpone_reason = n."postponeReason",

@@ -43,6 +43,7 @@ export const departure = z
     boardingFrom: instant,
     postponedFrom: instant.nullable(),
     postponeReason: reason,
+    retimedAt: instant.nullable(),
     cancelReason: reason,
     weatherFlag: z.boolean(),
     capacity: z.int(),

@@ -9,7 +9,8 @@ const MOST_LISTED = 8000;
 const SELECT = `
   select d.id, d.activity_id, d.activity_name, d.meeting_point, d.start_at, d.end_at, d.date, d.time,
     d.end_date, d.end_time, d.closes_at, d.boarding_from, d.postponed_from, d.postpone_reason,
-    d.cancel_reason, d.private, d.series_id, d.weather_flag or d.weather_by_hand as weather_flag,
+    d.retimed_at, d.cancel_reason, d.private, d.series_id,
+    d.weather_flag or d.weather_by_hand as weather_flag,
     case when d.cancelled then 'cancelled' when d.closes_at <= now() then 'completed'
       else 'scheduled' end as status,
     (select json_agg(json_build_object(

@@ -4,6 +4,8 @@ alter table departures
   add series_id uuid,
   -- Apart from weather_flag, which each forecast overwrites.
   add weather_by_hand boolean not null default false,
+  -- A booking that was made before this, and sent later, was made for another time.
+  add retimed_at timestamptz,
   add cancel_reason text check (cancel_reason in ('weather', 'other')),
   -- Tells a trip that lost its bookings from one that never had any.
   add bookings_moved_off boolean not null default false;

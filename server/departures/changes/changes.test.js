@@ -185,7 +185,12 @@ test('boats change on many trips, except where one holds bookings or is inactive
 
 test('a cancelled trip leaves the calendar only if it never had a booking', async () => {
   const trips = await addDaily(owner, 30, 33);
+  const replaced = await owner.book(trips[0]);
+  const outdated = await previewChange(owner, trips, { action: 'cancel' });
+  await owner.call(`PATCH /bookings/${replaced.id}`, { status: 'cancelled' });
   const stays = await owner.book(trips[0]);
+  expect(await outdated.confirm()).toMatchObject(refused(409, 'bookings_changed'));
+
   const moved = await owner.book(trips[1]);
   await owner.call(`PATCH /bookings/${moved.id}`, { departureId: trips[0].id });
 
@@ -193,7 +198,7 @@ test('a cancelled trip leaves the calendar only if it never had a booking', asyn
   await owner.call('POST /holds', { ...place, seats: 4, label: 'Hotel' });
 
   const made = await makeChange(owner, trips, { action: 'cancel', reason: 'weather' });
-  expect(made).toMatchObject({ trips: 4, guests: 4, seatsReleased: 4 });
+  expect(made).toMatchObject({ trips: 4, guests: 4, holds: [{ label: 'Hotel', seatsLeft: 4 }] });
   expect(
     await owner.call(`GET /departures?from=${owner.day(30)}&to=${owner.day(33)}`),
   ).toMatchObject(

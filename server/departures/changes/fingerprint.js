@@ -1,11 +1,10 @@
-// A fingerprint is a digest of what a preview showed, then the number of the place that it gave
+// A fingerprint is a digest of what a preview showed, then a short tag for the place that it gave
 // each party. Planning again could seat everyone differently after one new booking elsewhere, so
 // the confirmation takes its seats from here.
 import keyBy from 'lodash/keyBy.js';
-import { isCancelled } from '#domain/departures/changes.js';
 import { digest } from '#server/http/digest.js';
 
-const keyOf = ({ departureId, boatId }) => departureId + boatId;
+const tagOf = ({ departureId, boatId }) => digest(departureId + boatId).slice(0, 8);
 
 const shown = (trip) => [
   trip.id,
@@ -16,27 +15,31 @@ const shown = (trip) => [
   trip.boats.map(({ boatId }) => boatId),
 ];
 
-export function fingerprintOf({ change, trips, edits, parties, places, targets, moves }) {
+export function fingerprintOf({ change, trips, edits, agreedBookings, parties, targets, moves }) {
   const movesById = keyBy(moves, 'bookingId');
   const targetsById = keyBy(targets, 'id');
-  const numbers = new Map(places.map((place, index) => [keyOf(place), index]));
   const facts = [
     change.action,
     trips.map(shown),
-    // A new booking goes along with a trip that moves, but nobody has agreed to cancel it.
-    edits.map((edit) => [shown(edit.after), isCancelled(edit) && edit.before.seatsBooked]),
-    parties.map(({ bookingId, partySize }) => [bookingId, partySize]),
-    moves.map((move) => [move.bookingId, keyOf(move), targetsById[move.departureId].startAt]),
+    edits.map(({ after }) => shown(after)),
+    agreedBookings,
+    moves.map(({ bookingId, departureId, boatId }) => [
+      bookingId,
+      departureId,
+      boatId,
+      targetsById[departureId].startAt,
+    ]),
   ];
-  const seats = parties.map(
-    ({ bookingId }) => movesById[bookingId] && numbers.get(keyOf(movesById[bookingId])),
-  );
-  return [digest(JSON.stringify(facts)), ...seats].join('.');
+  const tags = parties.map(({ bookingId }) => movesById[bookingId] && tagOf(movesById[bookingId]));
+  return [digest(JSON.stringify(facts)), ...tags].join('.');
 }
 
-/** For each party in turn, its place in the preview if it had one. */
-export const previewedPlaces = (fingerprint, places) =>
-  fingerprint
-    .split('.')
-    .slice(1)
-    .map((number) => places[parseInt(number, 10)]);
+/** For each party in turn, its place in the preview, if it had one and that is among the `targets`. */
+export function previewedPlaces(fingerprint, targets) {
+  const places = targets.flatMap(({ id, boats }) =>
+    boats.map(({ boatId }) => ({ departureId: id, boatId })),
+  );
+  const placesByTag = new Map(places.map((place) => [tagOf(place), place]));
+  const [, ...tags] = fingerprint.split('.');
+  return tags.map((tag) => placesByTag.get(tag));
+}

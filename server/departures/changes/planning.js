@@ -7,6 +7,7 @@ import { buildRoster, crewOf } from '#domain/crew/roster.js';
 import { crewWarnings } from '#domain/crew/warnings.js';
 import {
   boatsJoining,
+  cancels,
   changesAnything,
   changeTrip,
   isRetimed,
@@ -19,7 +20,7 @@ import { withPeople } from '#server/crew/rota.js';
 import { listBoats } from '#server/fleet/boats/queries.js';
 import { found } from '#server/http/refusals.js';
 import { checkBoats } from '../boat-checks.js';
-import { listTripsOn } from './queries.js';
+import { digestBookings, listTripsOn } from './queries.js';
 import { planMoves } from './rebooking.js';
 
 /**
@@ -114,6 +115,8 @@ export async function planChange(ctx, trips, change) {
     change,
     trips,
     edits,
+    // A new booking goes along with a trip that moves, but nobody has agreed to cancel it.
+    agreedBookings: cancels(change) ? await digestBookings(ctx, Object.keys(tripsById)) : null,
     problems: inTimeOrder(refusals, boats.problems, rebooking.problems),
     warnings: inTimeOrder(boats.warnings, await checkCrew(ctx, moved, boats.nearby)),
     following: await listFollowing(ctx, { change, trips, moved, ...boats }),

@@ -37,6 +37,16 @@ export const listParties = ({ db }, departureIds, most) =>
 
 const bookingIdsOf = (parties) => parties.map(({ bookingId }) => bookingId);
 
+/** Changes whenever a party joins or leaves any of the departures, or changes its size. */
+export async function digestBookings({ db }, departureIds) {
+  const { digest } = await db.row(
+    `select md5(string_agg(id || ' ' || party_size, ' ' order by id)) as digest
+     from bookings where departure_id = any($1) and status = 'confirmed'`,
+    [departureIds],
+  );
+  return digest;
+}
+
 export const deleteUnseated = ({ db, company }, bookingIds) =>
   db.rows('delete from unseated_bookings where company_id = $1 and booking_id = any($2)', [
     company.id,
@@ -57,13 +67,15 @@ export async function replaceUnseated(ctx, parties, unseated) {
   );
 }
 
+/** A split party is one row, under the id of one of its parts. */
 export const listUnseated = ({ db, company }) =>
   db.rows(
-    `select b.id, b.departure_id, b.guest_name, b.guest_phone, b.party_size, d.activity_name, d.date, d.time
+    `select min(b.id::text) as id, array_agg(b.id order by b.id) as booking_ids, d.id as departure_id,
+       min(b.guest_name) as guest_name, sum(b.party_size) as party_size, d.activity_name, d.date, d.time
      from unseated_bookings u
      join bookings b on (b.id, b.company_id, b.departure_id) = (u.booking_id, u.company_id, u.departure_id)
      join departures d on d.id = u.departure_id
      where u.company_id = $1 and b.status = 'confirmed'
-     order by d.start_at, b.search_text, b.id`,
+     group by d.id, coalesce(b.party_id, b.id) order by d.start_at, min(b.search_text), 1`,
     [company.id],
   );

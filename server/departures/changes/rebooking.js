@@ -18,7 +18,6 @@ import { listParties, listTripIdsOf } from './queries.js';
 
 const NO_REBOOKING = {
   parties: [],
-  places: [],
   targets: [],
   moves: [],
   unseated: [],
@@ -88,11 +87,11 @@ function seatAfresh(parties, targets, choices) {
 }
 
 /** The seats that the preview showed, or none if they are not all still free. */
-function seatAsPreviewed(parties, targets, places) {
-  const open = new Set(targets.map(({ id }) => id));
-  const seated = parties
-    .map((party, index) => ({ ...party, ...places[index] }))
-    .filter(({ departureId }) => open.has(departureId));
+function seatAsPreviewed(parties, targets, fingerprint) {
+  const places = previewedPlaces(fingerprint, targets);
+  const seated = parties.flatMap((party, index) =>
+    places[index] ? { ...party, ...places[index] } : [],
+  );
   const fits = afterSeating(targets, seated).every(({ boats }) =>
     boats.every(({ free }) => free >= 0),
   );
@@ -107,15 +106,12 @@ export async function planMoves(ctx, trips, change) {
   const ids = await listTripIdsOf(ctx, uniq(trips.map(({ activityId }) => activityId)), change);
   const candidates = await (fingerprint ? lockDepartures : getDepartures)(ctx, ids);
   const targets = await targetsAmong(ctx, candidates, change);
-  const places = candidates.flatMap(({ id, boats }) =>
-    boats.map(({ boatId }) => ({ departureId: id, boatId })),
-  );
   const choices = new Map(
     change.choices?.map(({ bookingId, departureId }) => [bookingId, departureId]),
   );
 
   const seated = fingerprint
-    ? seatAsPreviewed(parties, targets, previewedPlaces(fingerprint, places))
+    ? seatAsPreviewed(parties, targets, fingerprint)
     : seatAfresh(parties, targets, choices);
   const seatedById = keyBy(seated, 'id');
   const unseated = parties
@@ -125,7 +121,6 @@ export async function planMoves(ctx, trips, change) {
 
   return {
     parties,
-    places,
     targets,
     moves: parties.map(({ id }) => seatedById[id]).filter(Boolean),
     unseated,

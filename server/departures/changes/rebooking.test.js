@@ -142,7 +142,11 @@ test('the parts of a split party go on one trip, or none of them goes', async ()
     guestName: 'Wedding',
     parts: trip.boats.map(({ boatId }) => ({ boatId, partySize: 7 })),
   });
-  expect((await previewChange(owner, [trip], change)).moves).toEqual([]);
+  expect((await makeChange(owner, [trip], change)).moves).toEqual([]);
+  const waiting = await owner.call('GET /unseated-bookings');
+  expect(waiting).toMatchObject([{ partySize: 14 }]);
+  await owner.call(`DELETE /unseated-bookings/${waiting[0].id}`);
+  expect(await owner.call('GET /unseated-bookings')).toEqual([]);
 
   const { id: departureId } = await owner.addTrip({ boats: [8, 8], date: owner.day(2) });
   expect((await makeChange(owner, [trip], change)).moves).toMatchObject([
@@ -157,6 +161,7 @@ test('a plan holds while its seats are free, even if a new one would differ', as
   const plan = await preview();
   await owner.call(`PATCH /bookings/${inTheWay.id}`, { status: 'cancelled' });
   await owner.book(later[1], 6);
+  await owner.addTrip({ boats: [2], date: owner.day(1), time: '06:00' });
   expect((await preview()).moves).toMatchObject([{ departureId: later[0].id }]);
 
   expect(idsIn((await plan.confirm()).body.moves)).toEqual([bookings[0].id]);

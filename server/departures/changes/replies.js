@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hold } from '#server/bookings/holds/replies.js';
 import { departure } from '../replies.js';
 
 const id = z.guid();
@@ -34,7 +35,9 @@ export const preview = z
     guests: z.int(),
     crew: z.int(),
     guestsAboard: z.int().meta({ description: 'Those who would be logged as stepped off' }),
-    seatsReleased: z.int().meta({ description: 'Held seats on the trips that would be cancelled' }),
+    holds: z
+      .array(hold.pick({ label: true, seatsLeft: true, forDevice: true }))
+      .meta({ description: 'The seats held on trips that would be cancelled, by label' }),
     tellsGuests: z.boolean(),
     problems: z.array(problem),
     warnings: z.array(problem),
@@ -71,7 +74,7 @@ export const unseatedBookings = z.array(
     id,
     departureId: id,
     guestName: z.string(),
-    guestPhone: z.string().nullable(),
+    bookingIds: z.array(id),
     partySize: z.int(),
   }),
 );

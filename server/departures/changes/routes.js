@@ -84,13 +84,16 @@ export const routes = [
   {
     call: 'DELETE /unseated-bookings/:id',
     operation: 'dismissUnseatedBooking',
-    summary: 'Take a booking off that list',
+    summary: 'Take a booking’s party off that list',
     access: 'owner',
     params: z.object({ id: id.meta({ table: 'bookings' }) }),
     reply: z.object({}),
     async handle(ctx) {
       const booking = await getRecord(ctx, 'bookings', ctx.params.id);
-      await deleteUnseated(ctx, [booking.id]);
+      const party = (await listUnseated(ctx)).find(({ bookingIds }) =>
+        bookingIds.includes(booking.id),
+      );
+      await deleteUnseated(ctx, party?.bookingIds ?? []);
       ctx.announce('booking', { id: booking.id, departureId: booking.departureId });
     },
   },

@@ -5,7 +5,12 @@ import sumBy from 'lodash/sumBy.js';
 import { guestsAtJetty } from '#domain/boarding/aboard.js';
 import { crewOf } from '#domain/crew/roster.js';
 import { isAhead } from '#domain/departures/ahead.js';
-import { boatsLeaving, concernsGuests, isCancelled } from '#domain/departures/changes.js';
+import {
+  boatsLeaving,
+  concernsGuests,
+  heldByLabel,
+  isCancelled,
+} from '#domain/departures/changes.js';
 import { fingerprintOf } from './fingerprint.js';
 import * as replies from './replies.js';
 
@@ -30,7 +35,7 @@ export function describePlan(plan) {
     guests: parties.length ? sumBy(parties, 'partySize') : sumBy(edits, 'before.seatsBooked'),
     crew: new Set(edits.flatMap(({ before }) => before.boats.flatMap(crewOf))).size,
     guestsAboard: sumBy(edits, steppingOff),
-    seatsReleased: sumBy(edits.filter(isCancelled), 'before.seatsHeld'),
+    holds: heldByLabel(edits.filter(isCancelled).map(({ before }) => before)),
     tellsGuests: moves.length > 0 || edits.some(concernsGuests),
     problems: plan.problems.map(named),
     warnings: plan.warnings.map(named),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { guestsAtJetty } from '#domain/boarding/aboard.js';
 import { whyNotChangeable } from '#domain/boarding/sailings.js';
+import { heldByLabel } from '#domain/departures/changes.js';
 import { Button, Fact, Section } from '@/components';
 import { HoldSeatsButton } from '@/components/bookings/TripHolds';
 import { TripMessageActions } from '@/components/messages/TripMessageActions';
@@ -29,7 +30,7 @@ function Changes({ departure }) {
       title: 'Cancel this departure?',
       body: paragraphs(
         steppingOff(guestsAtJetty(departure)),
-        losingHolds(departure.seatsHeld),
+        losingHolds(heldByLabel([departure])),
         seatsBooked > 0 && whoIsTold(server),
         'This cannot be undone.',
       ),

@@ -24,7 +24,7 @@ function Summary({ plan, kind }) {
     <>
       <Figures figures={{ Trips: plan.trips, Guests: plan.guests, Crew: plan.crew }} />
       <Fact tone="amber">{steppingOff(plan.guestsAboard)}</Fact>
-      <Fact tone="amber">{losingHolds(plan.seatsReleased)}</Fact>
+      <Fact tone="amber">{losingHolds(plan.holds)}</Fact>
       {plan.tellsGuests && <Fact icon="mail-outline">{whoIsTold(server)}</Fact>}
       {kind.danger && plan.trips > 0 && <Fact>A cancelled trip cannot be brought back.</Fact>}
     </>

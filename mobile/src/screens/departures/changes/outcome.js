@@ -15,8 +15,12 @@ export const steppingOff = (guests) =>
   guests > 0 &&
   `${count(guests, 'guest is', 'guests are')} aboard, and will be logged as stepped off.`;
 
-export const losingHolds = (seats) =>
-  seats > 0 && `${count(seats, 'held seat')} will be released. Tell whoever they are held for.`;
+const losingHold = ({ label, seatsLeft, forDevice }) =>
+  forDevice
+    ? `${label} may have sold up to ${count(seatsLeft, 'seat')} with no signal.`
+    : `${label} loses ${count(seatsLeft, 'held seat')}. Let them know.`;
+
+export const losingHolds = (holds) => holds.map(losingHold).join('\n');
 
 export const paragraphs = (...lines) => lines.filter(Boolean).join('\n\n');
 
