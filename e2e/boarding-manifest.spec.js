@@ -69,7 +69,7 @@ test('rows stay put as parties board in part, fail to show or are undone', async
   await expect(phone.button('Check in Di Marsh')).toBeHidden();
 });
 
-test('a no-show who boards with no signal, after the seats were resold, turns every tally red', async ({
+test('with no signal, an overload turns every tally red, and a cast-off outlives a cancellation', async ({
   open,
   owner,
 }) => {
@@ -90,6 +90,22 @@ test('a no-show who boards with no signal, after the seats were resold, turns ev
     await expect(phone.id('boat-tally')).toContainText(/7 on 4 seats.*3 too many aboard/);
   await office.tap('Back');
   await expect(office.text('7 guests on Boat A, which has 4 seats')).toBeVisible();
+
+  await deck.context.setOffline(true);
+  await deck.tap('Cast off');
+  await deck.tap('Record the count');
+  await deck.agree('Record it');
+  await owner.call(`POST /departures/${trip.id}/cancel`);
+  await deck.context.setOffline(false);
+  await expect(office.id('boat-at-sea')).toContainText('7 guests');
+  await expect(deck.button('Add booking')).toBeHidden();
+  await deck.tap('Back ashore');
+  await deck.tap('Record the count');
+  await expect(deck.text('Enter how many guests you counted.')).toBeVisible();
+  await enterCount(deck, 6, 1);
+  await deck.agree('Record it');
+  await expect(deck.id('problem-red', 'came back with 6')).toBeVisible();
+  await expect(office.text(/came back with 6/)).toBeVisible();
 });
 
 test('a count that differs stays marked, and a recount changes only its figure', async ({

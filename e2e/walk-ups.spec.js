@@ -8,7 +8,7 @@ test('a whole ride of walk-ups takes 12 taps, with no keyboard and no signal', a
   const boat = await owner.addBoat({ capacity: 12 });
   const ride = await owner.addTrip({ boats: [boat] });
   const next = await owner.addTrip({ boats: [boat], time: '11:00' });
-  const phone = await open(await owner.addStaff('captain'), manifestOf(ride));
+  const phone = await open(await owner.addStaff('captain'), manifestOf(ride), { camera: false });
   await loseSignal(phone, next);
   const tally = phone.id('boat-tally');
   async function walkUp(guests) {

@@ -41,7 +41,6 @@ export function BoardingControls({ party, departure, onAction }) {
   const { company, owner, today } = useSession();
   const { board, undo } = useBoarding(party, departure);
   const boardable = canBoard(party, departure, today);
-  const missing = boardable && guestsAboard < partySize;
   const action = (run) => (value) => {
     onAction?.();
     return run(value);
@@ -50,7 +49,12 @@ export function BoardingControls({ party, departure, onAction }) {
   return (
     <>
       {guestsAboard > 0 && (
-        <Fact icon="time-outline">{checkinText(party.checkins[0], company)}</Fact>
+        <Row>
+          <Stack grow>
+            <Fact icon="time-outline">{checkinText(party.checkins[0], company)}</Fact>
+          </Stack>
+          <Button label="Undo" onPress={action(undo)} />
+        </Row>
       )}
       {boardable && partySize > 1 && (
         <>
@@ -64,26 +68,21 @@ export function BoardingControls({ party, departure, onAction }) {
           />
         </>
       )}
-      {(missing || guestsAboard > 0) && (
+      {boardable && guestsAboard < partySize && (
         <Row wrap>
-          {missing && (
-            <Button
-              grow
-              kind="main"
-              label={guestsAboard ? `Board the other ${partySize - guestsAboard}` : 'Check in'}
-              spoken={guestsAboard ? undefined : `Check in ${guestName}`}
-              onPress={action(() => board(partySize))}
-            />
-          )}
-          {missing && (
-            <Button
-              grow
-              label={noShowLabel(party)}
-              spoken={`${noShowLabel(party)}: ${guestName}`}
-              onPress={action(() => setNoShow(party, !party.noShow))}
-            />
-          )}
-          {guestsAboard > 0 && <Button grow label="Undo" onPress={action(undo)} />}
+          <Button
+            grow
+            kind="main"
+            label={guestsAboard ? `Board the other ${partySize - guestsAboard}` : 'Check in'}
+            spoken={guestsAboard ? undefined : `Check in ${guestName}`}
+            onPress={action(() => board(partySize))}
+          />
+          <Button
+            grow
+            label={noShowLabel(party)}
+            spoken={`${noShowLabel(party)}: ${guestName}`}
+            onPress={action(() => setNoShow(party, !party.noShow))}
+          />
         </Row>
       )}
       {boardable && owner && isNoShow(party) && (
