@@ -49,7 +49,7 @@ test('nine crew fill 42 departures, and a sick captain is replaced', async ({ op
   await expect(deck.id('notice')).toHaveCount(1);
   await expect(deck.id('toast'), 'a notice is shown once').toHaveCount(0);
 
-  await deck.go('settings');
+  await deck.visit('settings');
   await deck.tap('My availability');
   await tapDay(deck, from);
   await deck.fill({ 'Note (optional)': 'Flu' });
@@ -124,7 +124,7 @@ test('casual crew become the usual crew, claim their record, and are removed', a
   expect(await office.clipboard()).toContain(link);
   const invitation = link.replace(`${server.url}/app/`, '');
 
-  await office.go(`boats/${boat.id}`);
+  await office.visit(`boats/${boat.id}`);
   await office.tap(/Set the usual crew/);
   await office.choose('Ben', office.id('captains'));
   await office.tap('Save');
