@@ -2,7 +2,7 @@
 // every reply inside a device's time-out, on a slow server or a slow link.
 import { setImmediate } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
-import { makePatch } from '#domain/sync/patches.js';
+import { makePatch, summarize } from '#domain/sync/patches.js';
 import { runAllOrNone } from '#server/http/calls.js';
 import { digest } from '#server/http/digest.js';
 import { innerCall, runInnerCall } from './inner-calls.js';
@@ -62,7 +62,9 @@ async function runRead(ctx, { path, version: held, sums }) {
   if (status !== 200) return { answer: { status, body }, length: 0 };
   const text = JSON.stringify(body);
   const version = versionOf(text);
-  if (version === held) return { answer: { status: 304 }, length: 0 };
+  // The sums also show a copy that was damaged in the device's storage.
+  if (version === held && (!sums || sums === summarize(text)))
+    return { answer: { status: 304 }, length: 0 };
   const content = sums ? { patch: makePatch(text, sums) } : { body };
   return { answer: { status, version, ...content }, length: text.length };
 }

@@ -135,14 +135,15 @@ export function createDevice(dependencies) {
     });
     state.setState({ serverUrl: setup.serverUrl, endedSessions });
 
-    const [stored, identity, offset, readAt, cacheKeptFor] = await Promise.all([
+    const [stored, noted, offset, readAt, cacheKeptFor] = await Promise.all([
       setup.tokenStore.getItem('token').catch(reportError),
       ...['identity', 'clockOffset', 'clockReadAt', 'cacheKeptFor'].map(recall),
     ]);
     keychainFailed = stored === undefined;
     serverClock.state.setState({ offset: Number(offset) || 0, readAt: readAt ?? 0 });
+    const identity = noted?.member ? noted : (await recall('cache:/session'))?.body;
     if (stored && identity) await open(identity, stored).catch(reportError);
-    else if (!identity && !cacheKeptFor) await wipeCache().catch(reportError);
+    else if (!keychainFailed && !cacheKeptFor) await wipeCache().catch(reportError);
     await endedSessions.load().catch(reportError);
     state.setState({ started: true });
   }

@@ -19,6 +19,18 @@ const WRITES_IN_A_HANDOVER = 50;
 
 const tokenKey = ({ id }) => `token-${id}`;
 
+/** Each write takes in its later edits, so that an Owner is asked only about the result. */
+function latestDrafts(writes, writeKinds) {
+  const absorbed = new Set();
+  return writes.flatMap((write, index) => {
+    if (absorbed.has(write.id)) return [];
+    const revision = writeKinds.revised(write, writes.slice(index + 1));
+    if (!revision) return write;
+    revision.absorbed.forEach((id) => absorbed.add(id));
+    return revision.args ? { ...write, args: revision.args } : [];
+  });
+}
+
 /**
  * Sign-ins that are over on this device, but whose business with the server is not. Each keeps its
  * token aside until the server answers: it then sends its queue and signs out, or, if the token is
@@ -66,7 +78,7 @@ export function createEndedSessions(setup, { sendAs, isSignedIn }) {
       });
     const result = await offer([]);
     if (result.outcome !== 'handed_over') return result;
-    const writes = unsaved(queue).map((write) => ({
+    const writes = latestDrafts(unsaved(queue), writeKinds).map((write) => ({
       ...writeKinds.request(write),
       key: write.key,
       description: [...writeKinds.described(write, company)].slice(0, 150).join(''),

@@ -86,6 +86,20 @@ test('a removed member’s work is handed over, and changes nothing until an Own
   expect(keysOf(phone)()).toEqual([]);
 });
 
+test('a handed-over booking is its latest draft, and a cancelled one is left out', async () => {
+  const { owner, trip, deckhand, phone } = await unsentWork();
+  await phone.edit(phone.manifest(trip).bookings[0], { partySize: 5 });
+  await phone.edit(
+    { id: await phone.book(trip, 1), departureId: trip.id },
+    { status: 'cancelled' },
+  );
+  await owner.call(`DELETE /members/${deckhand.member.id}`);
+  phone.fetch = fetch;
+  await expect
+    .poll(() => owner.call('GET /handovers'))
+    .toMatchObject([{ description: expect.stringMatching(/^Book Ana, 5 guests/) }]);
+});
+
 test('after a week the work is still listed, but not handed over', async () => {
   const { owner, deckhand, phone } = await unsentWork();
   await owner.call(`DELETE /members/${deckhand.member.id}`);

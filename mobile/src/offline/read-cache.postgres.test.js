@@ -62,10 +62,17 @@ test('a device starts on damaged storage, and drops or lists only what it cannot
   const damaged = {
     'cache:/boats': '{"path":"/boats","bo',
     'cache:/members': 'null',
+    'cache:/at-sea': '{"body":{}}',
+    'cache:/departures': '{"body":[null]}',
     [`cache:/departures/${other.id}/manifest`]: `{"path":"/departures/${other.id}/manifest","body":{}}`,
   };
   for (const [key, json] of Object.entries(damaged)) phone.rows.set(key, json);
-  phone.rows.set('clockOffset', '{').set(`queue:${owner.member.id}:torn`, '{"vers');
+  const activities = JSON.parse(phone.rows.get('cache:/activities'));
+  phone.rows.set('cache:/activities', JSON.stringify({ ...activities, body: [] }));
+  phone.rows
+    .set('identity', '{"mem')
+    .set('clockOffset', '{')
+    .set(`queue:${owner.member.id}:torn`, '{"vers');
 
   await phone.restart();
   expect(phone.manifest(trip).bookings).toMatchObject([{ pending: true }]);
@@ -74,6 +81,7 @@ test('a device starts on damaged storage, and drops or lists only what it cannot
   phone.fetch = fetch;
   await phone.settle();
   expect((await owner.reload(trip)).seatsBooked).toBe(2);
+  expect(phone.workspace().view({ path: '/activities', topics: [] })).toEqual(activities.body);
 });
 
 test('a device starts, and can sign in, when its keychain throws', async () => {

@@ -78,10 +78,7 @@ export function createStoredReads({ storage, policy, isNeeded, now }) {
 
   function open([path, json]) {
     try {
-      const answer = JSON.parse(json);
-      if (answer.path !== path || typeof answer.body !== 'object' || !answer.body)
-        throw new Error(`The cached ${path} is damaged.`);
-      const opened = policy.open(answer);
+      const opened = policy.open({ ...JSON.parse(json), path });
       rows.set(path, rowFor(opened, json.length));
       return opened;
     } catch (error) {

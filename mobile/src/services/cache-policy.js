@@ -1,16 +1,29 @@
 // What the cache is told about reads, so that it need know no kind of record.
 import chunk from 'lodash/chunk.js';
+import isObject from 'lodash/isObject.js';
 import sortBy from 'lodash/sortBy.js';
 import { MOST_BOOKINGS_CHECKED } from '#domain/sync/limits.js';
 import { bookAgain } from '@/writes/book';
 import { upgradeManifest } from '@/writes/manifest-upgrade';
 import { alwaysCached } from './always-cached';
+import { atSea } from './boarding';
 import * as departures from './departures';
 import { read } from './requests';
 
 const versionIndex = read('/manifest-versions', []);
 
 const isManifest = ({ path }) => path.endsWith('/manifest');
+
+// A device cannot start without reading these.
+const LISTS = [versionIndex, departures.schedule(), atSea()].map(({ path }) => path);
+
+/** Gives a stored answer in this release's shape, or throws if it is damaged. */
+function open(answer) {
+  const { path, body } = answer;
+  if (!isObject(body) || (LISTS.includes(path) && !body.every?.(isObject)))
+    throw new Error(`The cached ${path} is damaged.`);
+  return isManifest(answer) ? { ...answer, body: upgradeManifest(body) } : answer;
+}
 
 /** Drafts that save again each booking on these manifests which the server no longer has. */
 async function findLost(answers, send) {
@@ -41,8 +54,6 @@ export const cachePolicy = {
       ? answer.body.departure.startAt
       : undefined,
 
-  open: (answer) =>
-    isManifest(answer) ? { ...answer, body: upgradeManifest(answer.body) } : answer,
-
+  open,
   findLost,
 };

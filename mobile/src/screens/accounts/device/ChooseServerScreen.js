@@ -47,7 +47,7 @@ export function ChooseServerScreen({ navigation }) {
         form={form}
         name="address"
         label="Server address"
-        hint="Such as tours.example.com"
+        hint="Such as tours.example.com. If it has no HTTPS, start with http://"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
