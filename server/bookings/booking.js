@@ -6,6 +6,7 @@ import { shareOut } from '#domain/bookings/parties.js';
 import { count } from '#domain/words.js';
 import { requirePlan } from '#server/accounts/plan/allowance.js';
 import { raiseFlag } from '#server/boarding/flags/queries.js';
+import { getDeparture } from '#server/departures/view.js';
 import { asRefusal, invalid } from '#server/http/refusals.js';
 import { drawSeats, withHold } from './holds/drawing.js';
 import { clearPromise, findIdByKey } from './queries.js';
@@ -20,6 +21,16 @@ async function findSaved(ctx, part) {
   return booking;
 }
 
+/** A sale that waited on a device while its trip moved was not among the guests who were told. */
+async function flagIfRetimed(ctx, { id, departureId, guestName, createdAt }) {
+  const { retimedAt } = await getDeparture(ctx, departureId);
+  if (!(createdAt < retimedAt)) return;
+  await raiseFlag(ctx, departureId, id, {
+    kind: 'promised_old_time',
+    detail: `${ctx.member.name} sold ${guestName} a ticket for this trip’s old time. Tell them the new one`,
+  });
+}
+
 async function saveParts(ctx, parts) {
   for (const part of parts) {
     if (part.hold && !(await findSaved(ctx, part))) part.seatsFromHold = await drawSeats(ctx, part);
@@ -29,9 +40,10 @@ async function saveParts(ctx, parts) {
   // Holds are honoured after a subscription lapses.
   if (fresh.some((part) => part.seatsFromHold !== part.partySize))
     await requirePlan(ctx, 'bookings');
-  for (const { id, departureId, ticketCode } of fresh) {
-    if (ticketCode) await clearPromise(ctx, id);
-    ctx.announce('booking', { id, departureId });
+  for (const part of fresh) {
+    if (part.ticketCode) await clearPromise(ctx, part.id);
+    if (part.promised) await flagIfRetimed(ctx, part);
+    ctx.announce('booking', { id: part.id, departureId: part.departureId });
   }
 
   for (const [index, part] of parts.entries()) saved[index] ??= await findSaved(ctx, part);

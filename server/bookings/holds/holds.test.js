@@ -179,6 +179,23 @@ describe('a device’s hold', async () => {
     ).toMatchObject(refused(400, 'invalid'));
   });
 
+  test('cannot be made on a boat that has left', async () => {
+    const trip = await owner.addTrip();
+    await owner.call(`POST ${boatPath(trip)}/head-counts`, { leg: 'out', guests: 0, crew: 1 });
+    const late = holdFor(trip, 1, { forDevice: true });
+    expect(await deckhand.request('POST /holds', late)).toMatchObject(FULL);
+  });
+
+  test('follows a postponement, and a sale made for the old time is flagged', async () => {
+    const { trip, sale } = await keepFour();
+    const [before, after] = [sale(1, { createdAt: new Date(Date.now() - 60_000) }), sale(1)];
+    const newTime = { date: owner.day(5), time: '09:00', reason: 'weather' };
+    await owner.call(`POST /departures/${trip.id}/postpone`, newTime);
+    for (const sold of [before, after]) await deckhand.call('POST /bookings', sold);
+    const flags = (await owner.call('GET /flags')).filter((flag) => flag.departureId === trip.id);
+    expect(flags).toMatchObject([{ kind: 'promised_old_time', subjectId: before.id }]);
+  });
+
   test('is good on a boat that is overloaded, and together with the device’s others', async () => {
     const { trip, sale } = await keepFour();
     await deckhand.call('POST /holds', holdFor(trip, 2, { forDevice: true }));

@@ -2,16 +2,29 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { canKeepSeats } from '#domain/bookings/holds.js';
 import { holdRelease, newHold, newHoldSeries } from '#domain/bookings/schemas.js';
-import { isOpen, sameBoatOrSuggested } from '#domain/bookings/seats.js';
+import { boatOn, isOpen, sameBoatOrSuggested } from '#domain/bookings/seats.js';
 import { isOwner } from '#domain/crew/roster.js';
 import { LIMITS } from '#domain/fields.js';
 import { addDays, addMinutes } from '#domain/time.js';
 import { requirePlan } from '#server/accounts/plan/allowance.js';
-import { getDeparture, selectDepartures, today } from '#server/departures/view.js';
-import { forbidden, found, invalid } from '#server/http/refusals.js';
+import {
+  announceDepartures,
+  getDeparture,
+  selectDepartures,
+  today,
+} from '#server/departures/view.js';
+import { conflict, forbidden, found, invalid } from '#server/http/refusals.js';
 import { isOwnHold } from './drawing.js';
 import { findHold, insertHolds, releaseHolds, releaseLaterHolds } from './queries.js';
 import * as replies from './replies.js';
+
+/** A party can be written down after its boat has left, but nothing can be set aside on it. */
+async function departureToHold(ctx) {
+  const departure = await getDeparture(ctx, ctx.body.departureId);
+  const boat = boatOn(departure, ctx.body.boatId);
+  if (isOpen(departure) && boat?.lastLeg) throw conflict('boat_full', `${boat.name} has left.`);
+  return departure;
+}
 
 /** Open trips of the same activity at the same time of day, for a year after this one. */
 async function laterTrips(ctx, { activityId, date, time }) {
@@ -24,7 +37,7 @@ async function laterTrips(ctx, { activityId, date, time }) {
 }
 
 async function holdSeries(ctx) {
-  const { departureId, boatId, seats, label, releaseMinutesBefore: before = null } = ctx.body;
+  const { boatId, seats, label, releaseMinutesBefore: before = null } = ctx.body;
   await requirePlan(ctx, 'holds');
   const seriesId = randomUUID();
   const holdOn = (trip, boat) => ({
@@ -35,14 +48,17 @@ async function holdSeries(ctx) {
     ...{ seats, label, seriesId },
   });
 
-  const first = await getDeparture(ctx, departureId);
+  const first = await departureToHold(ctx);
   const [holds, skipped] = [[holdOn(first, { boatId })], []];
   for (const trip of await laterTrips(ctx, first)) {
     const boat = sameBoatOrSuggested(trip, boatId, seats);
     if (boat) holds.push(holdOn(trip, boat));
     else skipped.push({ departureId: trip.id, date: trip.date });
   }
-  for (const hold of holds) ctx.announce('departure', { id: hold.departureId });
+  announceDepartures(
+    ctx,
+    holds.map((hold) => hold.departureId),
+  );
   return { holds: await insertHolds(ctx, holds), skipped };
 }
 
@@ -63,7 +79,7 @@ export const routes = [
         ctx.status = 200;
         return earlier;
       }
-      const departure = await getDeparture(ctx, wanted.departureId);
+      const departure = await departureToHold(ctx);
       await requirePlan(ctx, 'holds');
       if (forDevice && !canKeepSeats(departure, today(ctx)))
         throw invalid({ departureId: 'A device can hold seats only for today and tomorrow' });

@@ -114,10 +114,10 @@ export function PartyFields({ form, autoFocus, children }) {
         kind="phone"
         autoComplete="off"
       />
-      <TextField form={form} name="notes" label="Notes" kind="notes" />
       <MoreDetails open={RARE_FIELDS.some((field) => detailText(defaultValues[field]))}>
         <RareFields form={form} />
       </MoreDetails>
+      <TextField form={form} name="notes" label="Notes" kind="notes" />
     </>
   );
 }
