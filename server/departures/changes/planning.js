@@ -28,10 +28,11 @@ import { planMoves } from './rebooking.js';
  * @property {object} change What was asked for.
  * @property {Departure[]} trips Those that were chosen, as they are.
  * @property {Edit[]} edits Those that would change.
+ * @property {?string} agreedBookings A digest of the parties on trips that are to be cancelled.
  * @property {Problem[]} problems Each refuses the whole change.
  * @property {Problem[]} warnings
  * @property {string[]} following Other trips that would make room by shifting too.
- * @property {object[]} moves Rebooking's, as are `unseated` and `targets`.
+ * @property {object[]} moves Rebooking's, as are `parties`, `unseated` and `targets`.
  */
 
 /** A boat is checked afresh if it joins a trip, or its trip moves. */

@@ -6,6 +6,7 @@ import { count } from '#domain/words.js';
 import { Awaiting, Button, Callout, Empty, Fact, Figures, Page, Text } from '@/components';
 import { chooseTrips, confirmChange, useChosenTrips, usePreview } from '@/hooks/departure-changes';
 import { useSession } from '@/hooks/device';
+import { messageOf } from '@/hooks/feedback';
 import { useSchemaForm } from '@/hooks/form';
 import { KINDS } from './kinds';
 import { finishChange, losingHolds, steppingOff, whoIsTold } from './outcome';
@@ -82,7 +83,12 @@ function ChangePreview({ kind, departureIds, params, navigation }) {
         Preview
       </Text>
       {typed.error && <Fact>{typed.error.issues[0].message}</Fact>}
-      {change && !plan && <Awaiting of={preview} />}
+      {change && !plan && !preview.error && <Awaiting of={preview} />}
+      {preview.error && (
+        <Callout tone="red" role="alert" title="No preview yet" detail={messageOf(preview.error)}>
+          <Button label="Try again" onPress={() => preview.retry()} />
+        </Callout>
+      )}
       {plan && (
         <>
           {change.byMinutes && (
