@@ -10,15 +10,19 @@ export function CrewFacts({ trip, boat, roster }) {
   const nameOf = useNames();
   const nobody = useWorksAlone() ? null : 'No crew assigned';
   const names = crewOf(boat).map((id) => nameOf(id) + (id === boat.captainId ? ' (captain)' : ''));
+  const warnings = roster ? crewWarnings(roster, trip, boat, company) : [];
+  if (nobody && names.length === 0 && warnings.length > 0)
+    return (
+      <Fact tone="amber">{`${nobody}: needs ${boat.minCrew > 1 ? `a captain and ${boat.minCrew - 1} more` : 'a captain'}`}</Fact>
+    );
   return (
     <>
       <Fact icon="people-outline">{names.join(', ') || nobody}</Fact>
-      {roster &&
-        crewWarnings(roster, trip, boat, company).map(({ message }, index) => (
-          <Fact key={index} tone="amber">
-            {message}
-          </Fact>
-        ))}
+      {warnings.map(({ message }, index) => (
+        <Fact key={index} tone="amber">
+          {message}
+        </Fact>
+      ))}
     </>
   );
 }
