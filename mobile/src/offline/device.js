@@ -6,6 +6,7 @@ import { connectLive } from '@/realtime/live-updates';
 import { createConnection } from './connection';
 import { createEndedSessions } from './ended-sessions';
 import { cacheStorage } from './prefixed-storage';
+import { isFromBefore } from './read-batches';
 import { createServerClock } from './server-clock';
 import { openWorkspace } from './workspace';
 
@@ -103,7 +104,8 @@ export function createDevice(dependencies) {
   }
 
   async function turnedAway(place = setup) {
-    const { identity } = state.getState();
+    const { identity, workspace } = state.getState();
+    const cached = workspace.cache.answers();
     const signIn = [identity, token];
     closeWorkspace();
     const session = await ended().add(...signIn);
@@ -112,7 +114,7 @@ export function createDevice(dependencies) {
     if (token) return;
     state.setState({ expired: !outcome || outcome === 'signed_out' });
     // If a restore ended the sign-in, this cache may hold the only copy of the bookings that it lost.
-    if (outcome === 'signed_out' && restoredAt > (identity.server?.restoredAt ?? ''))
+    if (outcome === 'signed_out' && cached.some(isFromBefore(restoredAt)))
       await note('cacheKeptFor', identity.member.id);
     else await wipeCache(place);
   }

@@ -13,8 +13,11 @@ const FEW = 3;
  * @property {number} askedAt On the same sequence as a write's `acceptedAt`.
  * @property {string} fetchedAt
  * @property {string} [version]
- * @property {string} [restoredAt] When the server had last been restored from a backup.
+ * @property {string | null} [restoredAt] When the server had last been restored from a backup.
  */
+
+export const isFromBefore = (restoredAt) => (answer) =>
+  answer.restoredAt !== undefined && (answer.restoredAt ?? '') < (restoredAt ?? '');
 
 /**
  * Gathers the reads of one moment into one request, which brings only what differs from the copies

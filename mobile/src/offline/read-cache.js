@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { coalesce } from './coalesce';
 import { concerns } from './overlaid';
-import { createReadBatches } from './read-batches';
+import { createReadBatches, isFromBefore } from './read-batches';
 import { createStoredReads } from './stored-reads';
 
 /**
@@ -34,8 +34,6 @@ export function createReadCache({ companyId, onStored, onRestore, ...setup }) {
   const batches = createReadBatches({ ...setup, answerAt, beforeAnswers: noticeRestore });
 
   let lastRestore = '';
-  const isFromBefore = (restoredAt) => (answer) =>
-    answer.restoredAt !== undefined && (answer.restoredAt ?? '') < restoredAt;
 
   /** What the server has lost is known only from the answers held, so none is replaced till then. */
   async function noticeRestore(restoredAt) {

@@ -51,4 +51,9 @@ test('after a restore, devices drop what is gone and list the lost bookings to s
   for (const phone of phones)
     await expect.poll(listedOn(phone)).toEqual(['On a lost trip: server_restored']);
   expect(await owner.call(`GET /bookings/${lost.id}`)).toEqual(lost);
+
+  await owner.call('POST /auth/logout');
+  await expect
+    .poll(() => phones[0].rows.has('cache:/departures'), { message: 'a later 401 wipes as ever' })
+    .toBe(false);
 });
