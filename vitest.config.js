@@ -16,6 +16,8 @@ export default defineConfig({
   test: {
     // These tests wait a lot, so even two cores have room for two of them.
     maxWorkers: Math.max(2, os.availableParallelism() - 1),
+    // Loading the server and the embedded database afresh for each file would take most of the time.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
@@ -27,11 +29,13 @@ export default defineConfig({
       project('embedded', {
         include: ['{server,releases}/**/*.test.js'],
         exclude: ['**/*.postgres.test.js'],
+        setupFiles: 'testing/each-file.js',
         globalSetup: 'testing/embedded-setup.js',
       }),
       project('postgres', {
         include: ['server/**/*.test.js', '{mobile/src,simulation}/**/*.postgres.test.js'],
         exclude: ['**/*.embedded.test.js'],
+        setupFiles: 'testing/each-file.js',
         globalSetup: 'testing/postgres-setup.js',
       }),
     ],

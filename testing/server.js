@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { afterAll, expect, inject } from 'vitest';
+import { expect, inject } from 'vitest';
 import { startServer } from '#server/app.js';
 import { readSettings } from '#server/settings.js';
 import { createDatabase } from './postgres.js';
@@ -8,11 +8,14 @@ import { removeScratchFolders, scratchFolder } from './scratch.js';
 
 const mismatches = checkReplies();
 const running = [];
-afterAll(async () => {
-  await Promise.all(running.map((server) => server.stop()));
+
+export async function stopTestServers() {
+  await Promise.all(running.splice(0).map((server) => server.stop()));
   removeScratchFolders();
-  expect([...mismatches], 'replies that differ from their schemas').toEqual([]);
-});
+  const found = [...mismatches];
+  mismatches.clear();
+  expect(found, 'replies that differ from their schemas').toEqual([]);
+}
 
 /** The settings of an empty database, of the kind that this test project runs on. */
 export async function emptyDatabase() {

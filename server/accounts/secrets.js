@@ -4,7 +4,7 @@ import { customAlphabet } from 'nanoid';
 import { CODE_ALPHABET } from '#domain/codes.js';
 
 // 16 MB for each hash under way, which a small server can afford.
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+export const PASSWORD_COST = { N: 2 ** 14, r: 8, p: 5 };
 
 export const randomCode = customAlphabet(CODE_ALPHABET);
 export const randomToken = (bytes = 32) => randomBytes(bytes).toString('base64url');
@@ -14,11 +14,18 @@ const derive = (password, salt, cost) =>
   promisify(scrypt)(password.normalize('NFKC'), salt, 32, cost);
 
 const format = (salt, key) =>
-  ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join('$');
+  [
+    'scrypt',
+    PASSWORD_COST.N,
+    PASSWORD_COST.r,
+    PASSWORD_COST.p,
+    salt,
+    key.toString('base64url'),
+  ].join('$');
 
 export async function hashPassword(password) {
   const salt = randomToken(16);
-  return format(salt, await derive(password, salt, COST));
+  return format(salt, await derive(password, salt, PASSWORD_COST));
 }
 
 /** Takes as long with no stored hash, so that timing does not tell which emails have accounts. */
