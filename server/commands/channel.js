@@ -9,7 +9,7 @@ import { deserialize, serialize } from 'node:v8';
 import { randomToken } from '#server/accounts/secrets.js';
 import { writeDump } from '#server/db/backups/write.js';
 import { dumpEmbedded } from '#server/db/embedded/dump.js';
-import { runFolder } from '#server/db/embedded/folder.js';
+import { databaseFolder, runFolder } from '#server/db/embedded/folder.js';
 import { digest } from '#server/http/digest.js';
 import { tasks } from './tasks.js';
 
@@ -31,7 +31,9 @@ export async function offerTasks({ db, settings: { DATA_DIR } }) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address();
-  fs.writeFileSync(keyFile(DATA_DIR), JSON.stringify({ port, key }), { mode: 0o600 });
+  // The key is for those who could read the database's own files.
+  const { mode } = fs.statSync(path.join(databaseFolder(DATA_DIR), 'PG_VERSION'));
+  fs.writeFileSync(keyFile(DATA_DIR), JSON.stringify({ port, key }), { mode: mode & 0o640 });
   return () => new Promise((resolve) => server.close(resolve));
 }
 

@@ -41,7 +41,7 @@ test('a backup goes whole from the embedded database into PostgreSQL, and back a
   const second = path.join(folder, 'second.backup');
   await runCli(postgres, 'restore', await backUp(embedded));
   await runCli(postgres, 'backup', second);
-  await runCli(home, 'restore', second);
+  await restore(readSettings(home), second, {});
 
   const companies = [{ ...rows.companies[0], restoredAt: expect.any(String) }];
   for (const settings of [postgres, home]) {

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { scratchFolder } from '#testing/scratch.js';
 import { emptyDatabase } from '#testing/server.js';
 import { openDatabase } from './database.js';
@@ -22,6 +22,7 @@ test('where, as on Windows, a folder cannot be synced, a checkpoint still works'
 
 test('where the lock has no build, as on Alpine, the start says what to use instead', async () => {
   vi.doMock('fs-native-extensions', () => Promise.reject(new Error('Cannot find addon')));
+  onTestFinished(() => vi.doUnmock('fs-native-extensions'));
   await expect(openDatabase({ DATA_DIR: scratchFolder() }, console)).rejects.toThrow(
     /not Alpine.*set DATABASE_URL/,
   );

@@ -15,6 +15,7 @@ function useOpenRead(request, enabled = true) {
       queryKey: [serverUrl, request.call],
       queryFn: () => device.send(request),
       enabled,
+      gcTime: Infinity,
       retry: false,
       networkMode: 'always',
     },

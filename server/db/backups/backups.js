@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { HOUR } from '#domain/time.js';
 import { dumpEmbedded } from '../embedded/dump.js';
 import { automaticName, listAutomatic, removeDrafts, removeOld } from './folder.js';
 import { saveWhole, writeDump, writeRows } from './write.js';
@@ -21,7 +22,7 @@ async function digestOf(file) {
 export function createBackups({ db, settings }) {
   const { BACKUP_DIR, DATABASE_URL, DATA_DIR } = settings;
   let failure = null;
-  let lastSaved;
+  let checkedAt = 0;
 
   /** Gives the number of rows. Requests go on meanwhile. */
   const write = async (file) =>
@@ -29,19 +30,25 @@ export function createBackups({ db, settings }) {
       ? db.snapshot((view) => writeRows(view, file))
       : writeDump(await dumpEmbedded(db, DATA_DIR), file);
 
-  async function saveThisHour(now) {
-    const file = path.join(BACKUP_DIR, automaticName(now));
-    const [previous] = listAutomatic(BACKUP_DIR);
+  /** One is due each hour, and after a restore, which the newest no longer reflects. */
+  async function isDue(now, lastAt) {
     // They begin with the first company, and go on after the last so that its data leaves them.
-    const begun = await db.row(
-      'select id from companies union all table deleted_companies limit 1',
-    );
-    if (!begun || file === lastSaved || fs.existsSync(file)) return;
+    const { begun, restoredAt } = await db.row(`
+      select count(*) > 0 or exists (table deleted_companies) as begun, max(restored_at) as restored_at
+      from companies`);
+    return begun && (lastAt < now - (now % HOUR) || lastAt < Date.parse(restoredAt));
+  }
+
+  async function saveIfDue(now) {
+    const file = path.join(BACKUP_DIR, automaticName(now));
+    // A name from the future was given by a wrong clock, and must not stop the backups until then.
+    const previous = listAutomatic(BACKUP_DIR).find(({ at }) => at <= now);
+    if (fs.existsSync(file) || !(await isDue(now, Math.max(checkedAt, previous?.at ?? 0)))) return;
 
     fs.mkdirSync(BACKUP_DIR, { recursive: true, mode: 0o700 });
     removeDrafts(BACKUP_DIR);
     await saveWhole(file, write);
-    lastSaved = file;
+    checkedAt = now;
     // A day's first is kept even if nothing changed, so that old ones keep giving way.
     const sameDay = previous && file.includes(`-${previous.date}T`);
     if (sameDay && (await digestOf(file)) === (await digestOf(previous.file))) fs.rmSync(file);
@@ -53,7 +60,7 @@ export function createBackups({ db, settings }) {
 
     async saveAutomatic(now = Date.now()) {
       try {
-        await saveThisHour(now);
+        await saveIfDue(now);
         failure = null;
       } catch (error) {
         failure = { at: new Date(), problem: describeFailure(error) };

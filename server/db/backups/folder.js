@@ -8,9 +8,9 @@ import { DAY, toIso } from '#domain/time.js';
 const DAYS_KEPT = 7;
 
 // Release 0.1.0 named them by the day alone.
-const AUTOMATIC = /^(?:auto|daily)-(\d{4}-\d\d-\d\d)(?:T(\d\d)Z)?\.backup$/;
+const AUTOMATIC = /^(?:auto|daily)-(\d{4}-\d\d-\d\d)(?:T(\d\d)(\d\d)Z)?\.backup$/;
 
-export const automaticName = (now) => `auto-${toIso(now).slice(0, 13)}Z.backup`;
+export const automaticName = (now) => `auto-${toIso(now).slice(0, 16).replace(':', '')}Z.backup`;
 
 /** An instant as it can stand in a file's name on any system. */
 export const fileStamp = (now) => toIso(now).replace(/[:.]/g, '-');
@@ -29,12 +29,12 @@ export function listAutomatic(folder) {
   const backups = namesIn(folder)
     .map((name) => AUTOMATIC.exec(name))
     .filter(Boolean)
-    .map(([name, date, hour = '00']) => ({
+    .map(([name, date, hour = '00', minute = '00']) => ({
       file: path.resolve(folder, name),
       date,
-      hourAt: Date.parse(`${date}T${hour}:00Z`),
+      at: Date.parse(`${date}T${hour}:${minute}Z`),
     }));
-  return orderBy(backups, 'hourAt', 'desc');
+  return orderBy(backups, 'at', 'desc');
 }
 
 /** Removes what a killed process left half written. */
@@ -45,7 +45,7 @@ export function removeDrafts(folder) {
 
 /** Keeps those of the last 24 hours, and of the older ones the last of each of seven days. */
 export function removeOld(folder, now) {
-  const older = listAutomatic(folder).filter(({ hourAt }) => hourAt <= now - DAY);
+  const older = listAutomatic(folder).filter(({ at }) => at <= now - DAY);
   const daily = uniqBy(older, 'date').slice(0, DAYS_KEPT);
   for (const { file } of older.filter((backup) => !daily.includes(backup)))
     fs.rmSync(file, { force: true });

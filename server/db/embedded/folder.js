@@ -37,7 +37,7 @@ export async function lockFolder(dataDir) {
   }
   const clear = () => fs.rmSync(runFolder(dataDir), { recursive: true, force: true });
   clear();
-  fs.mkdirSync(runFolder(dataDir), { mode: 0o700 });
+  fs.mkdirSync(runFolder(dataDir));
   return () => {
     clear();
     handToOwner(dataDir);

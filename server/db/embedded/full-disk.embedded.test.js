@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { bookingFor, PASSWORD, refused, signUp } from '#testing/company.js';
 import { scratchFolder } from '#testing/scratch.js';
 import { runCli, spawnServer } from '#testing/server-process.js';
@@ -46,9 +46,9 @@ describe.runIf(canMakeSmallDisk)('on a full disk', () => {
     const disk = await smallDisk(160);
     const settings = await databaseOn(disk);
     disk.fill();
-    await expect(spawnServer(settings)).rejects.toThrow(/disk is full/);
+    await expect(testServer(settings)).rejects.toThrow(/disk is full/);
     disk.free();
-    onTestFinished((await spawnServer(settings)).kill);
+    expect((await fetch(`${(await testServer(settings)).url}/health`)).status).toBe(200);
   });
 
   test('a single write that outgrows the reserve ends the process, and does not hang it', async () => {
@@ -74,7 +74,7 @@ describe.runIf(canMakeSmallDisk)('on a full disk', () => {
     disk.fill();
     const later = Date.parse('2030-02-01T09:00Z');
     await expect(deps.backups.saveAutomatic(later)).rejects.toThrow('ENOSPC');
-    expect(fs.readdirSync(disk.folder).sort()).toEqual(['auto-2030-01-01T09Z.backup', 'filler']);
+    expect(fs.readdirSync(disk.folder).sort()).toEqual(['auto-2030-01-01T0900Z.backup', 'filler']);
     expect(await owner.call('GET /backups')).toEqual({ ...good, problem: 'The disk is full.' });
 
     disk.free();
