@@ -17,7 +17,8 @@ export const nameKey = (name) =>
     .trim();
 
 /** What people put in a cell to say that there is nothing to put. */
-export const isNothing = (cell) => /^([-–—?]*|#?n\/?a|none|null|nil|unknown)$/i.test(cell);
+export const isNothing = (cell) =>
+  /^([-–—?]*|#?n\/?a|none|no (e-?mail|phone)|null|nil|unknown)$/i.test(cell);
 
 /** A long number that a spreadsheet has rounded for show, such as 4.47701E+11. */
 export const hasLostDigits = (cell) => /^\d([.,]\d+)?E\+\d+$/i.test(cell);

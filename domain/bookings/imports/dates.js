@@ -114,11 +114,16 @@ export function readTime(cell) {
   const text = plain(cell);
   if (/^(12 )?(noon|midday)$/i.test(text)) return '12:00';
   if (/^0[.,]\d+$/.test(text)) return spreadsheetMoment(text.replace(',', '.') * DAY).time;
+  // Typed into a spreadsheet, 17.30 loses its zero. 17.5 could as well mean half past.
+  if (/^\d\d?[.,][1-4]$/.test(text)) return readTime(`${text}0`);
   const [, hour, minute = 0] = /^(\d{1,2}?)(?:,?(\d\d))?(?:\.0)?\s*(?:h|hrs?)?$/i.exec(text) ?? [];
   if (hour) return isoTime(hour, minute);
   const dated = readDate(text);
   return dated ? dated.time : timeWithin(text);
 }
+
+/** Such as "5:30", with neither a leading zero nor an "am". */
+export const couldBeAfternoon = (cell) => /^[1-9]([:.]\d\d?)?$/.test(cell);
 
 const CLEAR_TIME = /\d{1,2}(:\d\d\s*([ap]\.?m\b\.?)?|\s*[ap]\.?m\b\.?)/gi;
 

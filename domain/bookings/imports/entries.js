@@ -6,7 +6,7 @@ import { date as dateSchema, LIMITS } from '../../fields.js';
 import { party as partySchema } from '../schemas.js';
 import { fold } from '../search.js';
 import * as cells from './cells.js';
-import { clearTimeIn, readDate, readTime, withoutTimes } from './dates.js';
+import { clearTimeIn, couldBeAfternoon, readDate, readTime, withoutTimes } from './dates.js';
 import { IMPORT_FIELDS } from './fields.js';
 
 /**
@@ -83,7 +83,8 @@ function textIn(row, field) {
   if (text === undefined) return undefined;
   if (cells.hasLostDigits(text))
     row.fail(field, 'The spreadsheet has rounded it. Format the column as text and type it again');
-  return cells.isNothing(text) ? null : text;
+  if (cells.isNothing(text)) return null;
+  return (field === 'guestEmail' && /^[^<]*<([^<>]+)>$/.exec(text)?.[1]) || text;
 }
 
 function partyIn(row) {
@@ -113,6 +114,7 @@ function tripIn(row, { dateOf, timeOf, dateOrder }) {
   return {
     date,
     time: time || read.time || clearTimeIn(activity),
+    couldBeAfternoon: couldBeAfternoon(clock),
     instant: time ? undefined : read.instant,
     activity: (time || read.time ? activity : withoutTimes(activity)).trim().slice(0, 200),
     boat: row.text('boat')?.slice(0, LIMITS.name) || undefined,

@@ -107,9 +107,13 @@ const MONEY =
 const OTHER_TIME =
   /\b(pick ?up|end|ends|return|back|arriv|finish|creat|book|purchas|updat|modif|duration|length|check|flight)/;
 
+// "Child aged 4–12" is a count, but "Child ages" is not.
+const AGE_RANGE = /\b(ages?|aged|under|over)(?= \d)|(?<=\d\W*)(years?|yrs)\b/g;
+
 const wordsOf = (text) =>
   fold(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
-    .replace(/\b(ages?|aged|years?|yrs|under|over)\b|\P{L}/gu, ' ')
+    .replace(AGE_RANGE, ' ')
+    .replace(/\P{L}/gu, ' ')
     .replace(/ +/g, ' ')
     .trim();
 

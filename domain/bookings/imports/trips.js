@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
-import { formatDate, formatWhen, wallClock } from '../../time.js';
+import { formatDate, formatTime, formatWhen, wallClock } from '../../time.js';
 import { tripName } from '../../words.js';
 import { nameKey } from './cells.js';
 import { settled } from './entries.js';
@@ -40,7 +40,7 @@ function tripFinder(departures, { timeZone }) {
 }
 
 /** Gives the `tripIds` that fit, or a `newTrip` that could be added, or `noTrip` to say why neither. */
-function locate(wanted, activity, findTrips, company) {
+function locate(wanted, { activity, couldBeAfternoon }, findTrips, company) {
   const found = findTrips(wanted);
   const [trip] = found;
   if (trip && found.every((other) => slotOf(other) === slotOf(trip))) {
@@ -53,6 +53,11 @@ function locate(wanted, activity, findTrips, company) {
   if (!wanted.time)
     return {
       noTrip: `It has no time, and ${day} has ${found.length ? 'several trips' : 'no trip'}.`,
+    };
+  const later = `${Number(wanted.time.slice(0, 2)) + 12}${wanted.time.slice(2)}`;
+  if (couldBeAfternoon && findTrips({ ...wanted, time: later }).length > 0)
+    return {
+      noTrip: `Is it the trip at ${formatTime(later, company)}? Write the time with am or pm.`,
     };
   if (!activity) return { noTrip: 'It names no activity. Choose one for it.', needsActivity: true };
   const newTrip = { ...wanted, activityName: activity.name };
@@ -78,7 +83,10 @@ export function locateEntries(entries, { activities, departures, company, chosen
     if (!places.has(slot)) {
       const isUnknown = key && !activity?.id;
       const unknown = { noTrip: `No activity is called “${entry.activity}”. Choose one for it.` };
-      places.set(slot, isUnknown ? unknown : locate(wanted, activity, findTrips, company));
+      places.set(
+        slot,
+        isUnknown ? unknown : locate(wanted, { ...entry, activity }, findTrips, company),
+      );
     }
     const place = places.get(slot);
     if (entry.status === 'confirmed' && (key || place.needsActivity || '' in chosen)) {

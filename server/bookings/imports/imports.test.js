@@ -167,6 +167,10 @@ test('missing trips are offered, and added only where their boat is free', async
       { time: '10:00', problem: expect.stringContaining('Boat A') },
     ],
   });
+  expect(await load(['D,2:00,Di,2'])).toMatchObject({
+    rows: [{ message: expect.stringContaining('the trip at 14:00?') }],
+    missingTrips: [],
+  });
   const counts = { new: 2, problem: 1 };
   expect(await load(rows, { createTrips: true, preview: true })).toMatchObject({ counts });
   expect(await load(rows, { createTrips: true })).toMatchObject({ counts, tripsAdded: 1 });

@@ -114,6 +114,21 @@ test('a phone loses the apostrophe that kept it as text, and "n/a" is no email',
   expect(entries[0].party).toMatchObject({ guestPhone: '0770 1234', guestEmail: null });
 });
 
+test('pasted cells keep their quotation marks, and children’s ages are no count', async () => {
+  const { entries } = await read(
+    lines(
+      'Date\tName\tAdults\tChildren 4-12 yrs\tChild ages\tEmail',
+      '2032-05-19\t"Big" Al\t2\t1\t7\tAl <al@example.com>',
+    ),
+  );
+  expect(entries[0].party).toEqual({
+    guestName: '"Big" Al',
+    partySize: 3,
+    children: 1,
+    guestEmail: 'al@example.com',
+  });
+});
+
 test('a column of statuses is known by its cells, under any header', async () => {
   const { entries } = await read(
     lines('Date,Name,Pax,Stage', '2032-05-19,Bo,2,Confirmed', '2032-05-19,Cy,2,CANCELED'),

@@ -27,12 +27,13 @@ function addRow(rows, line, values) {
   if (cells.some(Boolean)) rows.push({ line, cells });
 }
 
-function parseCsv(text, delimiter, most) {
+function parseCsv(text, delimiter, most, quoteChar = '"') {
   const rows = [];
   let line = 0;
   let brokenLine;
   Papa.parse(text, {
     delimiter,
+    quoteChar,
     newline: '\n',
     step({ data, errors }, parser) {
       addRow(rows, ++line, data);
@@ -40,7 +41,10 @@ function parseCsv(text, delimiter, most) {
       if (brokenLine || rows.length >= most) parser.abort();
     },
   });
-  return { rows, brokenLine };
+  // Cells that are copied from a spreadsheet keep their quotation marks as typed.
+  return brokenLine && delimiter === '\t' && quoteChar === '"'
+    ? parseCsv(text, delimiter, most, '\0')
+    : { rows, brokenLine };
 }
 
 function decode(bytes) {

@@ -4,7 +4,8 @@ const ABOUT_ONE_MESSAGE = ['MAIL FROM', 'RCPT TO', 'DATA'];
 
 // Servers often wait until RCPT TO or DATA to refuse the sender, so the command does not tell.
 const NAMES_SENDER = /\b(sender|from address)/i;
-const NAMES_POLICY = /\b(relay|authenticat|5\.7\.\d|5\.1\.[78]\b)/i;
+const NAMES_POLICY =
+  /\b(relay|authenticat|sending|daily|hourly|rate.?limit|too many|5\.4\.5|5\.7\.\d|5\.1\.[78]\b)/i;
 // RFC 3463: the destination's address, or a mailbox that is disabled or full.
 const NAMES_MAILBOX = /\b5\.(1\.([0-46]|10)|2\.[12])\b/;
 

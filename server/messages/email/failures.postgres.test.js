@@ -14,7 +14,7 @@ test.each([
   ['RCPT TO', '550 Relaying denied', 'sender_refused'],
   ['RCPT TO', '554 5.7.1 Recipient address rejected: Access denied', 'sender_refused'],
   ['DATA', '554 Message rejected: Email address is not verified', 'sender_refused'],
-  ['DATA', '550 5.4.5 Daily sending limit exceeded', 'sender_refused'],
+  ['RCPT TO', '550 5.4.5 Daily sending limit exceeded', 'sender_refused'],
   ['RCPT TO', '450 4.2.0 Greylisted', 'unreachable'],
 ])('%s answered by "%s" means %s', (command, response, problem) => {
   expect(failureOf({ command, response, responseCode: parseInt(response) })).toMatchObject({

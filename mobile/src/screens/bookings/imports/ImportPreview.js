@@ -14,6 +14,7 @@ function Corrections({ layout, report, openSheet }) {
     Statuses: report?.statuses.length > 0 && 'Statuses',
     More: report && 'Options',
   };
+  const otherSheets = layout.sheets.filter((name) => name !== layout.sheet);
   const dropped = layout.columns.filter(({ field, samples }) => !field && samples.length > 0);
   return (
     <>
@@ -23,6 +24,9 @@ function Corrections({ layout, report, openSheet }) {
             label && <Button grow key={name} label={label} onPress={() => openSheet(name)} />,
         )}
       </Row>
+      {otherSheets.length > 0 && (
+        <Fact>{`One sheet goes in at a time. Not included: ${otherSheets.join(', ')}`}</Fact>
+      )}
       {report && dropped.length > 0 && (
         <Fact>{`Left out: ${dropped.map(({ header }) => header).join(', ')}`}</Fact>
       )}
