@@ -116,7 +116,7 @@ export const STAFF = {
 
 export const OWNER = {
   'close a sailing': [
-    2,
+    7,
     withSailing(
       (sailing) => sailing.open,
       ({ phone }, sailing) => phone.scanner.closeUncounted(sailing),

@@ -124,7 +124,7 @@ const releasing = (suits) =>
 
 export const STAFF = {
   book: [12, book],
-  'book over two boats': [1, bookSplit],
+  'book over two boats': [2, bookSplit],
   'book from a hold': [8, bookFromHold],
   'undo a walk-up': [1, undoWalkUp],
   'give back seats': [1, releasing((holder, own) => holder === own)],
@@ -140,7 +140,7 @@ export const OWNER = {
   move: [5, editing(holdsSeats, elsewhere)],
   resize: [4, editing(holdsSeats, ({ random }) => ({ partySize: random.upTo(6) }))],
   cancel: [5, editing(holdsSeats, () => ({ status: 'cancelled' }))],
-  'cancel a split party': [1, cancelSplit],
+  'cancel a split party': [3, cancelSplit],
   restore: [
     2,
     editing(

@@ -71,8 +71,10 @@ async function workInOffice({ phones, office, random, note }, done) {
     phone.holdIds.push((await office.holdForDevice(trip, phone.person)).id);
   }
   if (done % OPERATIONS_A_CHANGE === OPERATIONS_A_CHANGE - 1) {
-    const [name, change] = random.pick(Object.entries(office.changes));
-    const made = await change(random.pick(office.tripsInPlay().slice(0, -1)));
+    const changes = Object.entries(office.changes);
+    const [name, change] = changes[Math.floor(done / OPERATIONS_A_CHANGE) % changes.length];
+    const tryOne = () => change(random.pick(office.tripsInPlay().slice(0, -1)));
+    const made = (await tryOne()) || (await tryOne());
     note(`office: ${name} ${made ? 'made' : 'refused'}`);
   }
 }

@@ -102,7 +102,7 @@ export async function openOffice(owner, { tally, random }) {
     trips,
     addTrip,
     tripsInPlay: () => trips.filter((trip) => trip.inPlay).slice(-TRIPS_IN_PLAY),
-    changes: { postpone, delay, cancel, reseat },
+    changes: { reseat, postpone, delay, cancel },
     holdForHotel: (trip) => hold(trip, { label: 'Hotel', releaseAt: toIso(Date.now() + 500) }),
     holdForDevice: (trip, person) => hold(trip, { label: 'Phone', forDevice: true }, person),
   };
