@@ -20,6 +20,7 @@ const noZonePlugin = {
   regex: '^dayjs/plugin/timezone',
   message: 'It gives Invalid Date on Hermes. Use domain/time.js.',
 };
+const noAreas = { regex: '^#server/(?!http/|db/).*/', message: 'Plumbing imports no area.' };
 const noEffects = { regex: '^(node:|react|expo|pg$|express$)', message: 'domain/ is pure.' };
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
@@ -72,6 +73,7 @@ export default defineConfig(
     rules: { 'import/no-named-as-default-member': 'off' },
   },
   { files: ['server/**'], rules: forbid(noMobile) },
+  { files: ['server/{http,db}/**'], ignores: ['**/*.test.js'], rules: forbid(noMobile, noAreas) },
   { files: ['domain/**'], rules: forbid(noServer, noMobile, noZonePlugin, noEffects) },
   {
     rules: {

@@ -2,9 +2,12 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
+const programIn = (folder, name) =>
+  path.join(folder, process.platform === 'win32' ? `${name}.exe` : name);
+
 export const findOnPath = (name) =>
   process.env.PATH.split(path.delimiter)
-    .map((folder) => path.join(folder, name))
+    .map((folder) => programIn(folder, name))
     .find((file) => fs.existsSync(file));
 
 /** The system's Chromium. Without one, Playwright uses its own. */
@@ -15,5 +18,5 @@ export const findChromium = () =>
 /** The folder of PostgreSQL's server programs, if they are installed. */
 export function findPostgres() {
   const folder = spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim();
-  return folder && fs.existsSync(path.join(folder, 'initdb')) ? folder : undefined;
+  return folder && fs.existsSync(programIn(folder, 'initdb')) ? folder : undefined;
 }
