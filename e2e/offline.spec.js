@@ -103,7 +103,7 @@ test('signing out warns of unsent work, wipes guests, and sends the work as its 
   await phone.tap('Back');
   await phone.tab('Settings');
   await phone.tap('Sign out');
-  await expect(phone.dialog).toContainText('1 change on this device has not reached the server');
+  await expect(phone.dialog).toContainText('1 change has not reached the server');
   await phone.agree('Sign out');
   await expect
     .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))

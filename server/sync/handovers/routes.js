@@ -38,7 +38,7 @@ async function receive(ctx, writes) {
   ctx.announce('handover');
   await notifyOwners(ctx, {
     title: `${ctx.member.name} left ${count(added.length, 'unsent change')}`,
-    body: 'Their phone sent them after they were removed. Accept or dismiss them from Today.',
+    body: 'Their phone found signal after they were removed. Review its work from Today.',
   });
 }
 
