@@ -75,6 +75,7 @@ export function Page({
   }));
 
   const insets = useSafeAreaInsets();
+  const isNarrowColumn = useWide() && !wide;
   const Header = caption ? TabHeader : InnerHeader;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, !wide && styles.column]}>
@@ -93,7 +94,7 @@ export function Page({
         )}
       </Stack>
       {footer ? (
-        <Stack gap="tight" style={styles.footer}>
+        <Stack gap="tight" style={[styles.footer, isNarrowColumn && styles.bareFooter]}>
           {footer}
         </Stack>
       ) : null}
@@ -152,5 +153,6 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
+  bareFooter: { backgroundColor: palette.page },
   underFooter: { backgroundColor: palette.card },
 });
