@@ -7,7 +7,7 @@ import zlib from 'node:zlib';
 import { startServer } from '#server/app.js';
 import { writeBackup } from '#server/db/backups/write.js';
 import { readSettings } from '#server/settings.js';
-import { createFullCompany } from '#testing/full-company.js';
+import { createFullCompany, rowsOf } from '#testing/full-company.js';
 import { scratchFolder } from '#testing/scratch.js';
 
 register('#testing/app-modules.js', import.meta.url);
@@ -27,9 +27,9 @@ const keep = (name, content) =>
 
 const DATA_DIR = scratchFolder();
 const server = await startServer(readSettings({ PORT: 0, DATA_DIR }));
-const { owner, rows } = await createFullCompany(server);
-keep('rows.json', JSON.stringify(rows));
+const { owner } = await createFullCompany(server);
 keep('device.json', JSON.stringify(await workOffline(owner)));
+keep('rows.json', JSON.stringify(await rowsOf(server.deps.db, owner.company.id)));
 await writeBackup(server.deps.db, path.join(folder, 'company.backup'));
 await server.stop();
 keep(
