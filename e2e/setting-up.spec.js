@@ -117,7 +117,9 @@ test('reminders say how many they reach, skip a repeat and list whom to call', a
   await expect(phone.id('guest-to-tell', 'No Mail')).toBeVisible();
   await phone.tap('Back');
   await phone.tap('Message log');
-  await expect(phone.id('message', 'Reminder')).toContainText('sent');
+  await expect(phone.id('message', 'Reminder').filter({ hasText: 'Ana Díaz' })).toContainText(
+    'sent',
+  );
   await phone.tap('Back');
   await phone.tap('Send reminders');
   await expect(phone.id('toast', '1 skipped')).toBeVisible();

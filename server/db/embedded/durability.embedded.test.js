@@ -3,10 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import times from 'lodash/times.js';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { bookingFor, signUp } from '#testing/company.js';
-import { freePort, scratchFolder } from '#testing/scratch.js';
+import { freePort } from '#testing/scratch.js';
 import { WRONG_SEATS } from '#testing/seat-audit.js';
 import { spawnServer } from '#testing/server-process.js';
-import { testServer } from '#testing/server.js';
+import { emptyDatabase, testServer } from '#testing/server.js';
+
+const KILLS = import.meta.env.MODE === 'soak' ? 20 : 3;
 
 test('every commit is synced to disk, and a failed sync ends the process', async () => {
   const { sql } = await testServer();
@@ -26,10 +28,10 @@ test('every commit is synced to disk, and a failed sync ends the process', async
 });
 
 test(
-  '20 kills under load lose nothing acknowledged, and a second start is refused',
+  `${KILLS} kills under load lose nothing acknowledged, and a second start is refused`,
   { timeout: 360_000 },
   async () => {
-    const settings = { DATA_DIR: scratchFolder(), PORT: await freePort() };
+    const settings = { ...(await emptyDatabase()), PORT: await freePort() };
     let server = await spawnServer(settings);
     onTestFinished(() => server.kill());
     await expect(spawnServer({ DATA_DIR: settings.DATA_DIR })).rejects.toThrow(
@@ -38,7 +40,7 @@ test(
     const owner = await signUp(server.url);
     const acknowledged = [];
 
-    for (let kill = 0; kill < 20; kill++) {
+    for (let kill = 0; kill < KILLS; kill++) {
       const trip = await owner.addTrip({ boats: [300] });
       acknowledged.push((await owner.book(trip, 1)).id);
       const load = Promise.allSettled(
@@ -46,7 +48,7 @@ test(
           for (;;) acknowledged.push((await owner.call('POST /bookings', bookingFor(trip, 1))).id);
         }),
       );
-      await sleep(20 + kill * 5);
+      await sleep(20 + (kill * 100) / KILLS);
       await server.kill();
       await load;
       server = await spawnServer(settings);
