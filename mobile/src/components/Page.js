@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack, Text } from './basics';
 import { Button } from './buttons';
 import { Callout } from './cards';
+import { useWide } from './layout';
 import { Awaiting } from './states';
 import { ConnectionNotice } from './ConnectionNotice';
 import { COLUMN, palette, space, TARGET } from './theme';
