@@ -5,6 +5,7 @@ import { closeBefore, closeUncounted, takeBack } from '#domain/boarding/head-cou
 import { unplannedSailing } from '#domain/boarding/problems.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { findRecord, getRecord, insertRecord } from '#server/db/records.js';
+import { found } from '#server/http/refusals.js';
 import { notifyOwners } from '#server/messages/notices/queries.js';
 import { raiseFlag } from '../flags/queries.js';
 import { getManifest } from '../manifests/queries.js';
@@ -12,7 +13,7 @@ import { changeLog, loggedAt } from '../writing.js';
 import { listOvertaken, listTripsClosedBy, markCounts } from './queries.js';
 
 async function changeTrip(ctx, id, write) {
-  const [manifest] = await changeLog(ctx, [id], ([before]) => write(before));
+  const [manifest] = await changeLog(ctx, [id], ([before]) => write(found(before)));
   ctx.announce('departure', { id });
   return manifest;
 }
