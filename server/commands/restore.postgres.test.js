@@ -34,18 +34,18 @@ const statusOf = async (person, ...request) => (await person.request(...request)
 const signInStatus = (person, password = PASSWORD) =>
   statusOf(person, 'POST /auth/login', { email: person.member.email, password });
 
-test('a backup goes whole from the embedded database into PostgreSQL, and back again', async () => {
-  const embedded = await testServer({ DATA_DIR: scratchFolder() });
-  const { owner, rows } = await createFullCompany(embedded);
-  const [postgres, home] = [await emptyDatabase(), { DATA_DIR: scratchFolder() }];
-  const second = path.join(folder, 'second.backup');
-  await runCli(postgres, 'restore', await backUp(embedded));
-  await runCli(postgres, 'backup', second);
-  await restore(readSettings(home), second, {});
+test('a backup goes whole from PostgreSQL into the embedded database, and back again', async () => {
+  async function move(server, settings) {
+    await restore(readSettings(settings), await backUp(server), {});
+    return testServer(settings);
+  }
+  const first = await testServer();
+  const { owner, rows } = await createFullCompany(first);
+  const embedded = await move(first, { DATA_DIR: scratchFolder() });
+  const postgres = await move(embedded, await emptyDatabase());
 
   const companies = [{ ...rows.companies[0], restoredAt: expect.any(String) }];
-  for (const settings of [postgres, home]) {
-    const { url, deps } = await testServer(settings);
+  for (const { url, deps } of [embedded, postgres]) {
     expect(await rowsOf(deps.db, owner.company.id)).toEqual({ ...rows, companies });
     const { call, request } = createClient(url, owner.token);
     const trip = (await call('GET /departures')).findLast(
@@ -64,7 +64,7 @@ test('nothing is overwritten unasked, or by a damaged file', async () => {
   fs.writeFileSync(cut, fs.readFileSync(file).subarray(0, -50));
 
   await expect(runCli(settings, 'backup', file)).rejects.toThrow(/already exists/);
-  await expect(runCli(settings, 'restore', file)).rejects.toThrow(/already holds data/);
+  await expect(restore(readSettings(settings), file, {})).rejects.toThrow(/already holds data/);
   await expect(replaceWith(cut)).rejects.toThrow(/not a whole boat-tours backup/);
   await expect(replaceWith(`${cut}s`)).rejects.toThrow(/There is no file/);
   expect(await server.sql('select id from companies')).toEqual([{ id: owner.company.id }]);
