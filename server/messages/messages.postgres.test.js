@@ -6,19 +6,22 @@ import { testServer } from '#testing/server.js';
 import { startSmtp } from '#testing/smtp.js';
 import { makeChange } from '#testing/trip-changes.js';
 import { createLog } from '#server/log.js';
+import { jobs } from './email/jobs.js';
 
 const smtp = await startSmtp();
 afterAll(() => smtp.stop());
 const logged = [];
 const log = createLog({ LOG_LEVEL: 'debug' }, { write: (line) => logged.push(line) });
-const { url, sql } = await testServer(
+const { url, sql, deps } = await testServer(
   { SMTP_URL: smtp.url, PUBLIC_URL: 'https://tours.example/', SIGNUP: 'open' },
   { log },
 );
 const owner = await signUp(url);
 
-const drained = () =>
-  expect.poll(() => sql('select id from messages where due_at is not null')).toEqual([]);
+// The worker is run by hand too, so that no test waits out its pause.
+const stillQueued = () =>
+  jobs[0].run(deps).then(() => sql('select id from messages where due_at is not null'));
+const drained = () => expect.poll(stillQueued).toEqual([]);
 const subjects = ({ guestEmail }) =>
   smtp.mailTo(guestEmail).map(({ subject }) => subject.split(':')[0]);
 const logOf = (trip) => owner.call(`GET /message-logs?departureId=${trip.id}`);

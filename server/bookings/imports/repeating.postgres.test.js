@@ -8,6 +8,7 @@ import { importFile } from '#testing/imports.js';
 import { createRandom } from '#testing/random.js';
 import { testServer } from '#testing/server.js';
 
+const DAYS = import.meta.env.MODE === 'soak' ? 150 : 10;
 const TIMES = ['09:00', '14:00'];
 
 test('over a seller’s changing files, the bookings are the rows that went in, and a repeat changes none', async () => {
@@ -58,7 +59,7 @@ test('over a seller’s changing files, the bookings are the rows that went in, 
     return previewed;
   }
 
-  for (let day = 0; day < 40; day++) {
+  for (let day = 0; day < DAYS; day++) {
     times(3, () => (rows[random.upTo(rows.length) - 1] = newRow()));
     await load();
     expect((await load()).join()).not.toMatch(/new|\bchanged|cancelled/);
