@@ -50,12 +50,14 @@ async function dealWithRefusals(phone, random) {
 }
 
 /** One person does one thing, on a trip that their phone knows. Gives whether anyone found any. */
-async function operate({ phones, office, tally, random, note }) {
+async function operate({ phones, office, tally, random, counts, note }) {
   const trips = office.tripsInPlay();
   for (let tries = 0; tries < 50; tries++) {
     const phone = random.pick(phones);
     const manifest = phone.manifest(random.pick(trips));
-    const [name, act] = random.pick(phone.actions);
+    // What nobody has done yet is tried first, so that even a short day has some of everything.
+    const untried = tries < 3 ? phone.actions.filter(([name]) => !counts[name]) : [];
+    const [name, act] = random.pick(untried) ?? random.pick(phone.actions);
     if (!manifest || !(await act({ phone, manifest, trips, tally, random }))) continue;
     await upset(phone, random, note);
     await dealWithRefusals(phone, random);
@@ -63,7 +65,7 @@ async function operate({ phones, office, tally, random, note }) {
   }
 }
 
-async function workInOffice({ phones, office, random, note }, done) {
+async function workInOffice({ phones, office, random, counts, note }, done) {
   if (done % OPERATIONS_A_TRIP === 0) {
     const trip = await office.addTrip();
     const phone = random.pick(phones);
@@ -72,7 +74,8 @@ async function workInOffice({ phones, office, random, note }, done) {
   }
   if (done % OPERATIONS_A_CHANGE === OPERATIONS_A_CHANGE - 1) {
     const changes = Object.entries(office.changes);
-    const [name, change] = changes[Math.floor(done / OPERATIONS_A_CHANGE) % changes.length];
+    const untried = changes.filter(([name]) => !counts[`office: ${name} made`]);
+    const [name, change] = random.pick(untried) ?? random.pick(changes);
     const tryOne = () => change(random.pick(office.tripsInPlay().slice(0, -1)));
     const made = (await tryOne()) || (await tryOne());
     note(`office: ${name} ${made ? 'made' : 'refused'}`);
@@ -104,7 +107,7 @@ export async function simulateDay(
       openPhone(who, { network: network.fetchWith(createRandom([seed, index])), pauseMs, onWrite }),
     ),
   );
-  const day = { ...deployment, owner, office, phones, tally, random, note };
+  const day = { ...deployment, owner, office, phones, tally, random, counts, note };
 
   const toCome = [
     () => note('server kills') && deployment.killServer(0),

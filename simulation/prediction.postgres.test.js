@@ -75,5 +75,5 @@ async function predictsTheServer(seed) {
 test('what a device predicts with no signal is what the server holds after the replay', () =>
   fc.assert(fc.asyncProperty(fc.noShrink(fc.nat()), predictsTheServer), {
     seed: 1,
-    numRuns: 6,
+    numRuns: import.meta.env.MODE === 'soak' ? 30 : 3,
   }));

@@ -148,6 +148,6 @@ test('two offline devices end with the same counts, in any order of replay', asy
       fc.array(fc.nat(2), { minLength: 6 }),
       check,
     ),
-    { seed: 1, numRuns: 12 },
+    { seed: 1, numRuns: import.meta.env.MODE === 'soak' ? 12 : 4 },
   );
 });
