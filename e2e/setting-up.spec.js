@@ -123,6 +123,7 @@ test('reminders say how many they reach, skip a repeat and list whom to call', a
   await phone.tap('Back');
   await phone.tap('Send reminders');
   await expect(phone.id('toast', '1 skipped')).toBeVisible();
+  await expect(phone.id('guest-to-tell', 'No Mail')).toBeVisible();
 
   await phone.tap('Back');
   await phone.tap('Cancel departure');
