@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from '@/components/AppFrame';
-import { SignedIn, useDevice } from '@/hooks/device';
+import { noteFirstScreen, SignedIn, useDevice } from '@/hooks/device';
 import { fontFiles } from '@/platform/fonts';
 import { keepPhoneUpright } from '@/platform/orientation';
 import { SignedInNavigator } from '@/screens/on-demand';
@@ -11,6 +11,11 @@ import { SignedOutNavigator } from '@/screens/SignedOutNavigator';
 
 SplashScreen.preventAutoHideAsync();
 keepPhoneUpright();
+
+function onReady() {
+  SplashScreen.hide();
+  noteFirstScreen();
+}
 
 export function App() {
   const device = useDevice();
@@ -23,7 +28,7 @@ export function App() {
       <StatusBar style="dark" />
       <SignedIn value={device}>
         <AppFrame>
-          <Navigator onReady={SplashScreen.hide} />
+          <Navigator onReady={onReady} />
         </AppFrame>
       </SignedIn>
     </SafeAreaProvider>

@@ -18,7 +18,18 @@ import { writeKinds } from '@/writes';
 // Not randomUUID, which a browser withholds from a plain HTTP address on the jetty's own network.
 const newId = () => uuid({ random: getRandomValues(new Uint8Array(16)) });
 
-export const device = createDevice({ newId, policy: cachePolicy, writeKinds });
+const PAINTING_MS = 50;
+
+let showFirstScreen;
+const firstScreen = new Promise((resolve) => (showFirstScreen = resolve));
+export const noteFirstScreen = () => setTimeout(showFirstScreen, PAINTING_MS);
+
+export const device = createDevice({
+  newId,
+  policy: cachePolicy,
+  writeKinds,
+  afterFirstScreen: (work) => firstScreen.then(work),
+});
 
 /** Opens what this device holds for that server, or with no address for the one used last. */
 export const startAt = async (address) =>

@@ -15,6 +15,7 @@ const DEFAULTS = {
   uptime: () => performance.now(),
   fetch: (...args) => fetch(...args),
   connectLive,
+  afterFirstScreen: (work) => work(),
   retryMs: 1000,
   pauseMs: 150,
 };

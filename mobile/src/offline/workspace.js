@@ -80,23 +80,32 @@ export async function openWorkspace(setup, { connection, send, token, member, on
 
   await Promise.all([cache.load().catch(reportError), queue.load().catch(reportError)]);
   updateAlwaysCached();
-  catchUp();
 
   const probing = setInterval(() => connection.state.getState().reachable || probe(), 3 * retryMs);
   const endings = [
     () => clearInterval(probing),
     catchUpRarely.cancel,
     connection.state.subscribe((now, before) => now.reachable && !before.reachable && resume()),
-    connectLive({
-      serverUrl,
-      token,
-      onChange: (change) => cache.refresh([change]),
-      onMissedChanges: catchUp,
-      onDrop: probe,
-    }),
     queue.stop,
     cache.stop,
   ];
+
+  function connect() {
+    if (closed) return;
+    catchUp();
+    endings.push(
+      connectLive({
+        serverUrl,
+        token,
+        onChange: (change) => cache.refresh([change]),
+        onMissedChanges: catchUp,
+        onDrop: probe,
+      }),
+    );
+  }
+  // What is stored is drawn first, since asking the server takes a slow phone's time too.
+  if (cache.answers().length) setup.afterFirstScreen(connect);
+  else connect();
 
   return {
     cache,
