@@ -3,6 +3,7 @@ import keyBy from 'lodash/keyBy.js';
 import { digest } from '#server/http/digest.js';
 import { randomToken } from './secrets.js';
 
+// The subquery hides how many tokens there are, or PostgreSQL would plan this afresh each time.
 const FIND = `
   select s.token_hash, s.device_id, s.used_at < now() - interval '1 day' as stale,
     json_build_object('id', m.id, 'name', m.name, 'role', m.role) as member,
@@ -13,7 +14,8 @@ const FIND = `
   from sessions s
   join members m on m.id = s.member_id
   join companies c on c.id = s.company_id
-  where s.token_hash = any($1) and m.active and s.used_at > now() - interval '90 days'`;
+  where s.token_hash = any(array(select unnest($1::text[])))
+    and m.active and s.used_at > now() - interval '90 days'`;
 
 export function createSessions(db) {
   // Requests that arrive together share one look-up. Nothing is remembered between them, so a
