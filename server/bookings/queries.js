@@ -6,15 +6,21 @@ import { queueMailSql } from '#server/messages/queries.js';
 
 const COLUMN_OF = BOOKING_FIELDS.map((field) => [field, snakeCase(field)]);
 
-/** A booking under its columns' names, added to `row`. */
-export function toRow(booking, row = {}) {
+const INSERTED = [
+  ...BOOKING_FIELDS.map(snakeCase),
+  ...['search_text', 'company_id', 'created_by', 'created_at', 'seats_from_hold', 'write_key'],
+];
+
+// V8 keeps a copied object fast, and not one that is given many fields in turn.
+const BLANK_ROW = Object.fromEntries(INSERTED.map((column) => [column, undefined]));
+
+/** A booking under its columns' names, with `more` columns. */
+export function toRow(booking, more) {
+  const row = Object.assign({ ...BLANK_ROW }, more);
   for (const [field, column] of COLUMN_OF) row[column] = booking[field] ?? undefined;
   row.search_text = searchText(booking);
   return row;
 }
-
-const INSERTED = `${BOOKING_FIELDS.map(snakeCase)}, search_text, company_id, created_by, created_at,
-  seats_from_hold, write_key`;
 
 // With $4, it gives up on a lock long before that could be a deadlock.
 // The key is looked up row by row: as `not exists`, the plan would read all of applied_writes.

@@ -7,18 +7,30 @@ import { randomCode } from '#server/accounts/secrets.js';
 import { withPartyLog } from '#server/boarding/log.js';
 import { insertRows, toRow } from './queries.js';
 
-/** Bookings that arrive while one statement runs share the next, and so one wait for the disk. */
+const NOT_BOARDED = withPartyLog(freshBooking({}));
+
+// While one waits for the disk, the other can run.
+const STATEMENTS_AT_ONCE = 2;
+
+/** Bookings that arrive while earlier ones are being saved share a statement, and so a commit. */
 export function createBookingBatches(deps) {
+  const running = new Set();
   const saveAlone = async (row) => (await insertRows(deps, [row]))[0];
-  let running = Promise.resolve();
-  // One full or locked boat fails the whole statement, so each is then tried by itself.
-  const save = (rows) =>
-    (running = insertRows(deps, rows, { impatient: true }).catch(() => rows.map(saveAlone)));
-  return new DataLoader(save, {
-    cache: false,
-    maxBatchSize: 32,
-    batchScheduleFn: (dispatch) => running.then(() => process.nextTick(dispatch)),
-  });
+
+  function save(rows) {
+    const statement = insertRows(deps, rows, { impatient: true })
+      // One full or locked boat fails the whole statement, so each is then tried by itself.
+      .catch(() => rows.map(saveAlone))
+      .finally(() => running.delete(statement));
+    running.add(statement);
+    return statement;
+  }
+
+  async function batchScheduleFn(dispatch) {
+    await (running.size >= STATEMENTS_AT_ONCE && Promise.race(running));
+    process.nextTick(dispatch);
+  }
+  return new DataLoader(save, { cache: false, maxBatchSize: 32, batchScheduleFn });
 }
 
 /**
@@ -36,7 +48,7 @@ export async function insertBookings({ db, company, member, deps, now }, wanted,
     toRow(bookings[index], {
       company_id: company.id,
       created_by: member.id,
-      created_at: noLaterThan(now, createdAt),
+      created_at: createdAt ? noLaterThan(now, createdAt) : now,
       seats_from_hold: seatsFromHold,
       write_key: writeKey,
     }),
@@ -45,5 +57,7 @@ export async function insertBookings({ db, company, member, deps, now }, wanted,
   const saved = canShareStatement
     ? [await deps.bookingBatches.load(rows[0])]
     : await insertRows({ db, mailer: deps.mailer }, rows, options);
-  return bookings.map((booking, index) => (saved[index] ? withPartyLog(booking) : undefined));
+  return bookings.map((booking, index) =>
+    saved[index] ? Object.assign({ ...NOT_BOARDED }, booking) : undefined,
+  );
 }
