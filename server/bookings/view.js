@@ -6,11 +6,10 @@ import { found } from '#server/http/refusals.js';
 
 export const BOOKING_COLUMNS = BOOKING_FIELDS.map((field) => `b.${snakeCase(field)}`).join(', ');
 
-// The company is checked on the departure, or the planner reads the index of all its bookings.
+// No index serves `is not distinct from`, so the planner cannot start from all of a company's rows.
 const SELECT = `
   select ${BOOKING_COLUMNS}, ${PARTY_LOG}
-  from bookings b join departures d on d.id = b.departure_id
-  where d.company_id = $1`;
+  from bookings b where b.company_id is not distinct from $1`;
 
 async function selectBookings({ db, company }, rest, value) {
   const rows = await db.rows(`${SELECT} and ${rest}`, [company.id, value]);
@@ -28,4 +27,8 @@ export const listBookingsOn = (ctx, departureIds) =>
   selectBookings(ctx, 'b.departure_id = any($2) order by b.search_text, b.id', departureIds);
 
 export const listParts = (ctx, partyId) =>
-  selectBookings(ctx, 'b.party_id = $2 order by d.start_at, b.id', partyId);
+  selectBookings(
+    ctx,
+    'b.party_id = $2 order by (select start_at from departures where id = b.departure_id), b.id',
+    partyId,
+  );

@@ -22,8 +22,11 @@ language sql stable as $$
       case when s.guests_aboard = 0 then 0 else (
         select coalesce(sum(greatest(0, a.guests - coalesce(b.party_size, 0))), 0)::integer
         from parties_aboard a
-        left join bookings b on b.id = a.booking_id and b.status = 'confirmed'
-          and b.departure_id = a.departure_id and b.boat_id = a.boat_id
+        -- By its key alone, or the planner may read all of the boat's bookings for each party.
+        left join lateral (
+          select party_size, status, departure_id, boat_id from bookings
+          where id = a.booking_id and company_id = a.company_id offset 0
+        ) b on b.status = 'confirmed' and b.departure_id = a.departure_id and b.boat_id = a.boat_id
         where a.departure_id = s.departure_id and a.boat_id = s.boat_id
       ) end as unseated,
       case when s.may_have_downtime then (
