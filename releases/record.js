@@ -5,10 +5,10 @@ import { createRequire, register } from 'node:module';
 import path from 'node:path';
 import zlib from 'node:zlib';
 import { startServer } from '#server/app.js';
-import { writeBackup } from '#server/db/backups/write.js';
 import { readSettings } from '#server/settings.js';
 import { createFullCompany, rowsOf } from '#testing/full-company.js';
 import { scratchFolder } from '#testing/scratch.js';
+import { runCli } from '#testing/server-process.js';
 
 register('#testing/app-modules.js', import.meta.url);
 const { workOffline } = await import('./offline-work.js');
@@ -30,7 +30,7 @@ const server = await startServer(readSettings({ PORT: 0, DATA_DIR }));
 const { owner } = await createFullCompany(server);
 keep('device.json', JSON.stringify(await workOffline(owner)));
 keep('rows.json', JSON.stringify(await rowsOf(server.deps.db, owner.company.id)));
-await writeBackup(server.deps.db, path.join(folder, 'company.backup'));
+await runCli({ DATA_DIR }, 'backup', path.join(folder, 'company.backup'));
 await server.stop();
 keep(
   'database.tar',
