@@ -1,9 +1,10 @@
-import { use, useEffect, useRef, useState } from 'react';
+import { use, useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { createStore } from 'zustand';
 import { signalVerdict, standByForScans } from '@/platform/scan-signals';
+import { manifest } from '@/services/departures';
 import { InView } from './behaviours';
 import { admit, linkVoucher, scan } from './boarding';
-import { device } from './device';
+import { device, useWorkspace } from './device';
 
 /**
  * @typedef {object} Scan
@@ -20,6 +21,22 @@ const OUT_OF_SIGHT_MS = 2000;
 const SCANS_KEPT = 6;
 
 const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+/** A cached manifest whose changes are drawn a frame late, so that they never hold up a verdict. */
+export function useManifestAfterPaint(departureId) {
+  const { cache, queue, view } = useWorkspace();
+  const following = use(InView) && Boolean(departureId);
+  const subscribe = useCallback(
+    (redraw) => {
+      const later = () => nextPaint().then(redraw);
+      const sources = following ? [queue.state, cache.client.getQueryCache()] : [];
+      const endings = sources.map((source) => source.subscribe(later));
+      return () => endings.forEach((end) => end());
+    },
+    [cache, queue, following],
+  );
+  return useSyncExternalStore(subscribe, () => departureId && view(manifest(departureId)));
+}
 
 /** The ways to board a party, and the latest scans, newest first, in a store so that only they redraw. */
 export function useScanner(target) {

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp.js';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { tally } from '#domain/boarding/aboard.js';
 import { codeMatcher } from '#domain/boarding/tickets.js';
@@ -10,9 +10,8 @@ import { Button, Page, Row, scrolling, SearchBox, Stack, Text } from '@/componen
 import { corner, palette, space } from '@/components/theme';
 import { Viewfinder } from '@/components/Viewfinder';
 import { useCachedGuests } from '@/hooks/boarding';
-import { useManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
-import { useScanner } from '@/hooks/scanner';
+import { useManifestAfterPaint, useScanner } from '@/hooks/scanner';
 import { useSoundLocked } from '@/platform/scan-sounds';
 import { signalVerdict } from '@/platform/scan-signals';
 import { BoatTally } from './BoatTally';
@@ -26,8 +25,8 @@ const CAMERA_HEIGHTS = [64, 220];
 
 /** Draws `children(manifest)` after the verdict, and keeps a check-in from redrawing the rest. */
 function WithManifest({ target, children }) {
-  const manifest = useDeferredValue(useManifest(target.departureId).data);
-  return useMemo(() => manifest && children(manifest), [manifest, children]);
+  const manifest = useManifestAfterPaint(target.departureId);
+  return manifest && children(manifest);
 }
 
 function AboardCount({ manifest, boatId }) {

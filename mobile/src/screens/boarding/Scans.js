@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { boatIdOf } from '#domain/boarding/aboard.js';
@@ -9,8 +9,8 @@ import { formatTime, formatTimeOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Button, Callout, Fact, Section, Text, Touch } from '@/components';
 import { setAboard } from '@/hooks/boarding';
-import { useCachedManifest } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
+import { useManifestAfterPaint } from '@/hooks/scanner';
 import { AboardControls } from './AboardControls';
 import { BOARDED, currentScan } from './current-scan';
 import { TicketChoices } from './GuestMatches';
@@ -21,18 +21,18 @@ import { adviceFor, VERDICT_WORDS } from './verdict-words';
 function useScan(scan) {
   const { booking, departure } = scan;
   const { navigate } = useNavigation();
-  const manifest = useCachedManifest(scan.settled ? departure?.id : undefined);
-  return {
-    ...currentScan(scan, manifest),
-    open:
-      booking && (() => navigate('Booking', { id: booking.id, departureId: booking.departureId })),
-  };
+  const manifest = useManifestAfterPaint(scan.settled && departure?.id);
+  const open = useCallback(
+    () => navigate('Booking', { id: booking.id, departureId: booking.departureId }),
+    [navigate, booking],
+  );
+  return { ...currentScan(scan, manifest), open: booking && open };
 }
 
 // It takes words, not records, so that it is not drawn again when the check-in is stored.
-const Ticket = memo(function Ticket({ name, time, boatName, size, activityName, needs }) {
+const Ticket = memo(function Ticket({ name, time, boatName, size, activityName, needs, onPress }) {
   return (
-    <>
+    <Touch onPress={onPress}>
       <Text kind="title" numberOfLines={2} style={styles.large}>
         {name}
       </Text>
@@ -53,7 +53,7 @@ const Ticket = memo(function Ticket({ name, time, boatName, size, activityName, 
           {needs}
         </Text>
       ) : null}
-    </>
+    </Touch>
   );
 });
 
@@ -93,20 +93,19 @@ function Verdict({ given, ...actions }) {
   return (
     <VerdictCard result={result} word={VERDICT_WORDS[reason]}>
       {party && (
-        <Touch onPress={scan.open}>
-          <Ticket
-            name={party.guestName}
-            time={formatTime(departure.time, company)}
-            boatName={boat?.name ?? ''}
-            size={
-              partly
-                ? `${party.guestsAboard} of ${party.partySize} aboard`
-                : count(party.partySize, 'guest')
-            }
-            activityName={departure.activityName}
-            needs={[...youngGuests(party), party.notes].filter(Boolean).join(' · ')}
-          />
-        </Touch>
+        <Ticket
+          onPress={scan.open}
+          name={party.guestName}
+          time={formatTime(departure.time, company)}
+          boatName={boat?.name ?? ''}
+          size={
+            partly
+              ? `${party.guestsAboard} of ${party.partySize} aboard`
+              : count(party.partySize, 'guest')
+          }
+          activityName={departure.activityName}
+          needs={[...youngGuests(party), party.notes].filter(Boolean).join(' · ')}
+        />
       )}
       {boat?.outOfService ? <Fact tone="red">{`${boat.name} is out of service`}</Fact> : null}
       {advice && !boarded && <Text>{advice}</Text>}
@@ -155,9 +154,12 @@ const ScanList = memo(function ScanList({ scans }) {
   );
 });
 
-// Deferred, so that the verdict is drawn first.
-export const EarlierScans = ({ scanner }) => (
-  <ScanList scans={useDeferredValue(useStore(scanner.scans))} />
-);
+/** It catches up only once the latest verdict has been drawn. */
+export function EarlierScans({ scanner }) {
+  const scans = useStore(scanner.scans);
+  const [listed, setListed] = useState(scans);
+  if (listed !== scans && (scans.length === 0 || scans[0].settled)) setListed(scans);
+  return <ScanList scans={listed} />;
+}
 
 const styles = StyleSheet.create({ large: { fontSize: 24, lineHeight: 30 } });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Row, scrolling, SearchBox, Stack } from '@/components';
 import { palette, space } from '@/components/theme';
@@ -9,7 +9,23 @@ import { palette, space } from '@/components/theme';
  */
 export function Searchable({ label, beside, resultsFor, children }) {
   const [typed, setTyped] = useState('');
-  const searching = typed.trim() !== '';
+  // On a slow phone the letters never wait for their results.
+  const sought = useDeferredValue(typed.trim());
+  const list = useMemo(
+    () => (
+      <Stack grow>
+        {sought !== '' && (
+          <ScrollView style={[StyleSheet.absoluteFill, styles.results]} {...scrolling()}>
+            {resultsFor(sought)}
+          </ScrollView>
+        )}
+        <Stack grow aria-hidden={sought !== ''}>
+          {children}
+        </Stack>
+      </Stack>
+    ),
+    [sought, resultsFor, children],
+  );
   return (
     <Stack grow gap="hair">
       <Row style={styles.box}>
@@ -18,16 +34,7 @@ export function Searchable({ label, beside, resultsFor, children }) {
         </Stack>
         <Row style={typed ? styles.hidden : null}>{beside}</Row>
       </Row>
-      <Stack grow>
-        {searching && (
-          <ScrollView style={[StyleSheet.absoluteFill, styles.results]} {...scrolling()}>
-            {resultsFor(typed)}
-          </ScrollView>
-        )}
-        <Stack grow aria-hidden={searching}>
-          {children}
-        </Stack>
-      </Stack>
+      {list}
     </Stack>
   );
 }
