@@ -3,6 +3,7 @@ import { noSignal, openDevice } from '#testing/device.js';
 import * as bookings from '@/services/bookings';
 import * as holds from '@/services/holds';
 import { guestsToTell } from '@/services/messages';
+import * as notices from '@/services/notices';
 
 /** Today's trip on two new boats, with a party to tell, a split party and this device's hold. */
 async function prepareTrip({ call }) {
@@ -60,7 +61,8 @@ async function queueBoarding({ scanner, manifest }, trip, party) {
 
 async function queueTheRest(phone, trip, { id: memberId, name: memberName }) {
   const days = { memberId, dates: [trip.date] };
-  const [{ id, guestName }] = phone.workspace().view(guestsToTell()).guests;
+  const { view } = phone.workspace();
+  const [{ id, guestName }] = view(guestsToTell()).guests;
   const fault = { boatId: trip.boats[0].boatId, description: 'Horn', canSail: true };
   for (const [kind, args] of Object.entries({
     reportFault: { ...fault, id: randomUUID(), reportedAt: phone.device.now(), memberName },
@@ -68,7 +70,7 @@ async function queueTheRest(phone, trip, { id: memberId, name: memberName }) {
     clearDaysOff: days,
     weeklyDaysOff: { memberId, weekdays: [0] },
     markTold: { id, told: true, guestName, memberName },
-    readNotices: { ids: [randomUUID()] },
+    readNotices: { ids: view(notices.list()).map((notice) => notice.id) },
   }))
     await phone.enqueue({ kind, args });
 }

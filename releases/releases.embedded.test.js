@@ -1,21 +1,22 @@
 import { execFileSync } from 'node:child_process';
 import omit from 'lodash/omit.js';
 import some from 'lodash/some.js';
-import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { tally } from '#domain/boarding/aboard.js';
 import { MINUTE } from '#domain/time.js';
+import { restore } from '#server/commands/restore.js';
+import { readSettings } from '#server/settings.js';
 import { signUp } from '#testing/company.js';
 import { noSignal, openDevice } from '#testing/device.js';
 import { rowsOf } from '#testing/full-company.js';
 import { scratchFolder } from '#testing/scratch.js';
-import { runCli } from '#testing/server-process.js';
 import { testServer } from '#testing/server.js';
 import { KINDS } from '@/writes';
 import { VERSION } from '@/writes/upgrade';
 import { workOffline } from './offline-work.js';
 import { recordedRelease, VERSIONS } from './stored.js';
 
-const DERIVED_COLUMNS = ['searchText'];
+const MAY_CHANGE = ['searchText', 'restoredAt'];
 
 const queueIn = (rows) =>
   [...rows].filter(([name]) => name.startsWith('queue:')).map(([, json]) => JSON.parse(json));
@@ -26,12 +27,17 @@ describe.each(VERSIONS)('what %s stored', (version) => {
   const { file, database, rows, device, recordedAt } = recordedRelease(version);
 
   // The embedded database reads this clock too, so nothing has expired or sailed meanwhile.
-  async function serveWhole(DATA_DIR) {
+  beforeEach(() => {
     vi.useFakeTimers({ toFake: ['Date'], now: recordedAt + MINUTE, shouldAdvanceTime: true });
+  });
+
+  async function serveWhole(DATA_DIR) {
     const server = await testServer({ DATA_DIR });
+    const [{ time }] = await server.sql('select now() as time');
+    expect(Date.parse(time) - recordedAt).toBeLessThan(10 * MINUTE);
     const now = await rowsOf(server.deps.db, rows.companies[0].id);
     for (const [table, then] of Object.entries(rows)) {
-      const lost = then.filter((row) => !some(now[table], omit(row, DERIVED_COLUMNS)));
+      const lost = then.filter((row) => !some(now[table], omit(row, MAY_CHANGE)));
       expect(lost, table).toEqual([]);
     }
     return server;
@@ -62,7 +68,7 @@ describe.each(VERSIONS)('what %s stored', (version) => {
 
   test('its backup restores', async () => {
     const DATA_DIR = scratchFolder();
-    await runCli({ DATA_DIR }, 'restore', file('company.backup'));
+    await restore(readSettings({ DATA_DIR }), file('company.backup'), {});
     await serveWhole(DATA_DIR);
   });
 });
