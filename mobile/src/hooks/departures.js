@@ -35,9 +35,6 @@ export const useDeparturesOn = (date) => useDepartures({ from: date, to: date })
 export const useCalendar = (range) => useRead(departures.calendar(range));
 export const useManifest = (id) => useRead(departures.manifest(id), { enabled: Boolean(id) });
 
-/** Follows a manifest without ever asking the server for it. */
-export const useCachedManifest = (id) => useRead(departures.manifest(id), { enabled: false }).data;
-
 export const addDeparture = online(departures.add);
 export const addSeries = online(departures.addSeries);
 export const editDeparture = online(departures.edit);
