@@ -61,7 +61,10 @@ export async function addUsualCrew(ctx, tripBoats, { tell = true } = {}) {
   const wanted = tripBoats.filter(({ boatId }) => crewed.some(({ id }) => id === boatId));
   if (wanted.length === 0) return [];
 
-  const rota = await rotaAround(ctx, uniq(wanted.map(({ departureId }) => departureId)));
+  const people = crewed
+    .flatMap((boat) => [boat.usualCaptainId, ...boat.usualDeckhandIds])
+    .filter(Boolean);
+  const rota = await rotaAround(ctx, uniq(wanted.map(({ departureId }) => departureId)), people);
   const keys = new Set(wanted.map(({ departureId, boatId }) => departureId + boatId));
   const assignments = assignUsualCrew(rota, fleet, ({ trip, boat }) =>
     keys.has(trip.id + boat.boatId),

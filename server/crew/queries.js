@@ -20,5 +20,12 @@ export const deletePlaces = ({ db, company }, assignments) =>
 /** The ids of company $1's departures $2, and of every other that overlaps one of them. */
 export const TRIPS_AROUND = `array(${overlappingIdsSql('select * from departures where company_id = $1 and id = any($2)')})`;
 
-export const listTripsAround = (ctx, departureIds) =>
-  selectDepartures(ctx, `d.id = any(${TRIPS_AROUND}) order by d.start_at, d.id`, [departureIds]);
+/** Given `memberIds`, of the other trips only those that any of them is on. */
+export const listTripsAround = (ctx, departureIds, memberIds = null) =>
+  selectDepartures(
+    ctx,
+    `d.id = any(${TRIPS_AROUND}) and ($3::uuid[] is null or d.id in (select unnest($2::uuid[]))
+       or $3 && array(select member_id from crew_places where departure_id = d.id))
+     order by d.start_at, d.id`,
+    [departureIds, memberIds],
+  );

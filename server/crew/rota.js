@@ -34,8 +34,8 @@ export async function rotaBetween(ctx, { from, to }) {
   return { from, to, ...(await withPeople(ctx, departures, datesOf(departures, { from, to }))) };
 }
 
-export async function rotaAround(ctx, departureIds) {
-  const departures = await listTripsAround(ctx, departureIds);
+export async function rotaAround(ctx, departureIds, memberIds) {
+  const departures = await listTripsAround(ctx, departureIds, memberIds);
   found(departures[0]);
   return withPeople(ctx, departures, datesOf(departures));
 }
