@@ -58,7 +58,8 @@ export function installChecks() {
     async covered() {
       await untilUnshielded();
       const missed = controls().filter((control) => !control.contains(nodeAt(centreOf(control))));
-      for (const node of inView('*')) if (node.scrollTop) node.scrollTop = 0;
+      for (const node of inView('*').filter((each) => each.scrollTop || each.scrollLeft))
+        Object.assign(node, { scrollTop: 0, scrollLeft: 0 });
       return missed.map(nameOf);
     },
 
