@@ -57,9 +57,9 @@ export const updateBookings = ({ db, company }, bookings) =>
     `update bookings b set ${UPDATED.map((column) => `${column} = wanted.${column}`)},
        last_reminder_at = case when b.departure_id = wanted.departure_id
          and b.guest_email = wanted.guest_email then b.last_reminder_at end
-     from json_populate_recordset(null::bookings, $2) wanted
-     where b.id = wanted.id and b.company_id = $1`,
-    [company.id, JSON.stringify(bookings.map((booking) => toRow(booking)))],
+     from json_populate_recordset(null::bookings, $1) wanted
+     where b.id = wanted.id and b.company_id = wanted.company_id`,
+    [JSON.stringify(bookings.map((booking) => toRow(booking, { company_id: company.id })))],
     { prepare: false },
   );
 
