@@ -13,7 +13,9 @@ export function prefixedStorage(storage, prefix) {
     async readAll() {
       const all = await keys();
       const rows = await storage.multiGet(all).catch(() => Promise.all(all.map(readAlone)));
-      return rows.flatMap(([key, json]) => (json == null ? [] : [[key.slice(prefix.length), json]]));
+      return rows.flatMap(([key, json]) =>
+        json == null ? [] : [[key.slice(prefix.length), json]],
+      );
     },
   };
 }
