@@ -20,7 +20,8 @@ export const insertMessages = ({ db, deps, company }, messages) =>
      select b.company_id, b.id, b.departure_id, "fromDepartureId", kind, was, reason, "changeId", state.*
      from jsonb_to_recordset($3) as news
        ("bookingId" uuid, "fromDepartureId" uuid, kind text, was jsonb, reason text, "changeId" uuid)
-     join bookings b on b.id = "bookingId" and b.company_id = $1 ${EMAIL_STATE}
+     join lateral (select * from bookings where id = "bookingId" offset 0) b on b.company_id = $1
+     ${EMAIL_STATE}
      where b.guest_email is not null or "changeId" is not null`,
     [company.id, Boolean(deps.mailer), JSON.stringify(messages)],
     { prepare: false },

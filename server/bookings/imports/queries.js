@@ -35,20 +35,27 @@ export const loadCatalogue = async ({ db, company }, dates) => ({
   ),
 });
 
-/** Every booking that a file's rows could stand for, with its row as last `imported`. */
+/**
+ * Every booking that a file's rows could stand for, with its row as last `imported`. The statistics
+ * know nothing yet of a company that has just imported, so with no `offset 0` the planner would
+ * read all its rows once for each booking.
+ */
 export const listCandidates = ({ db, company }, { keys, references, departureIds }) =>
   db.rows(
-    `select ${BOOKING_COLUMNS}, b.xmin::text as version,
+    `select ${BOOKING_COLUMNS}, b.version,
        (select name from boats where id = b.boat_id) as boat_name,
-       (select fields from imported_rows where booking_id = b.id and company_id = $1) as imported,
+       (select fields from (select * from imported_rows where booking_id = b.id offset 0) i
+        where company_id = $1) as imported,
        (select true from parties_aboard
         where departure_id = b.departure_id and booking_id = b.id limit 1) as has_boarded
-     from bookings b
-     where b.company_id = $1 and b.id = any(array(
-       select booking_id from imported_rows where key = any($2) and company_id = $1
+     from (
+       select booking_id as id from imported_rows where key = any($2) and company_id = $1
        union select id from bookings
          where reference is not null and ltrim(upper(reference), '#0') = any($3) and company_id = $1
-       union select id from bookings where departure_id = any($4)))
+       union select id from bookings where departure_id = any($4)
+     ) wanted
+     cross join lateral (select *, xmin::text as version from bookings where id = wanted.id offset 0) b
+     where b.company_id = $1
      order by b.created_at, b.id is distinct from b.party_id, b.id`,
     [company.id, keys, references, departureIds],
     ONCE,
