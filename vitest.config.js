@@ -1,6 +1,7 @@
 import os from 'node:os';
 import path from 'node:path';
 import { defineConfig } from 'vitest/config';
+import { QUICK_START } from './testing/server-process.js';
 
 const folder = (name) => path.join(import.meta.dirname, name);
 const project = (name, test) => ({ extends: true, test: { name, ...test } });
@@ -18,6 +19,7 @@ export default defineConfig({
     maxWorkers: Math.max(2, os.availableParallelism() - 1),
     // Loading the server and the embedded database afresh for each file would take most of the time.
     isolate: false,
+    execArgv: QUICK_START,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },

@@ -5,6 +5,9 @@ import { promisify } from 'node:util';
 
 const CLI = path.join(import.meta.dirname, '../server/cli.js');
 
+/** Optimising the embedded database's code costs a short-lived process more than it saves. */
+export const QUICK_START = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
+
 const children = new Set();
 process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
 
@@ -17,11 +20,13 @@ const environment = (settings) => ({
 });
 
 export const runCli = (settings, ...args) =>
-  promisify(execFile)(process.execPath, [CLI, ...args], { env: environment(settings) });
+  promisify(execFile)(process.execPath, [...QUICK_START, CLI, ...args], {
+    env: environment(settings),
+  });
 
 /** A server in a process of its own; by default `boat-tours serve`. */
-export async function spawnServer(settings, args = [CLI, 'serve']) {
-  const child = spawn(process.execPath, args, { env: environment(settings) });
+export async function spawnServer(settings, args = [CLI, 'serve'], nodeFlags = QUICK_START) {
+  const child = spawn(process.execPath, [...nodeFlags, ...args], { env: environment(settings) });
   children.add(child);
   const ended = once(child, 'close').finally(() => children.delete(child));
   let output = '';
