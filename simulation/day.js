@@ -132,7 +132,7 @@ export async function simulateDay(
     await mended;
     await network.calm();
     (await expiredHolds(day)).forEach(() => note('holds expired'));
-    const lateHolds = await office.endHotelHolds();
+    const lateHolds = await office.endExpiringHolds(deployment.sql);
     for (const phone of phones) phone.fetch = phone.network;
     // Once for each device's own writes, and once more to hear of the others'.
     const settleAll = () => Promise.all(phones.map((phone) => phone.settle()));

@@ -1,6 +1,5 @@
 // What is done over a good connection while the devices are out on the jetty: changes of plan, and holds.
 import { randomUUID } from 'node:crypto';
-import { holdsOn } from '#domain/bookings/holds.js';
 import { addMinutes, toIso } from '#domain/time.js';
 import { until } from '#testing/device.js';
 import { moment } from './tally.js';
@@ -89,15 +88,23 @@ export async function openOffice(owner, { tally, random }) {
       who,
     );
 
-  /** Ends the hotel's holds, so that none expires during the audit. Gives any that is long overdue. */
-  async function endHotelHolds() {
-    const active = (await ask('GET /departures')).flatMap(holdsOn).filter((one) => one.releaseAt);
-    for (const { id } of active) await ask(`DELETE /holds/${id}`);
-    return active.filter(({ releaseAt }) => addMinutes(releaseAt, 1) < toIso(Date.now()));
+  /**
+   * Ends every hold that a server's timer could end during the audit: the timed ones, and those of
+   * cancelled trips. Gives any that was long overdue.
+   */
+  async function endExpiringHolds(sql) {
+    const holds = await sql(
+      `select h.id, h.release_at < now() - interval '1 minute' as late
+       from holds h join departures d on d.id = h.departure_id
+       where h.company_id = $1 and not h.released and (h.release_at is not null or d.cancelled)`,
+      [owner.company.id],
+    );
+    for (const { id } of holds) await ask(`DELETE /holds/${id}`);
+    return holds.filter(({ late }) => late);
   }
 
   return {
-    endHotelHolds,
+    endExpiringHolds,
     boats,
     trips,
     addTrip,
