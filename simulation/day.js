@@ -59,7 +59,8 @@ async function operate({ phones, office, tally, random, counts, note }) {
     const untried = tries < 3 ? phone.actions.filter(([name]) => !counts[name]) : [];
     const [name, act] = random.pick(untried) ?? random.pick(phone.actions);
     if (!manifest || !(await act({ phone, manifest, trips, tally, random }))) continue;
-    await upset(phone, random, note);
+    // Any phone: one that has missed every trip in play cannot act, and must still regain signal.
+    await upset(random.pick(phones), random, note);
     await dealWithRefusals(phone, random);
     return note(name);
   }
