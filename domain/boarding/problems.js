@@ -7,7 +7,7 @@ import { sailingOf } from './sailings.js';
 // A boat whose guests have all come may leave this early without anything being amiss.
 const EARLY_MINUTES = 30;
 
-const heads = ({ guests, crew }) => `${count(guests, 'guest')} and ${crew} crew`;
+export const heads = ({ guests, crew }) => `${count(guests, 'guest')} and ${crew} crew`;
 
 export function overload(guests, { name, capacity }) {
   if (!(guests > capacity)) return [];

@@ -19,7 +19,7 @@ const SHOW_TICKET = 'Show your ticket when you board.';
 const STILL_VALID = 'Your ticket stays valid.';
 
 const startOf = ({ date, time }) => `${date} ${time}`;
-const because = (reason) => (reason === 'weather' ? ' because of the weather' : '');
+export const because = (reason) => (reason === 'weather' ? ' because of the weather' : '');
 
 function cancellation({ reason }, ticket, company) {
   const when = formatWhen(ticket, company);

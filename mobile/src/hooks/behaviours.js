@@ -57,7 +57,7 @@ export function together(results) {
   };
 }
 
-const workspace = () => device.state.getState().workspace;
+export const workspace = () => device.state.getState().workspace;
 
 /** Queued. Gives the write, whose `state` says how far it has come. */
 export const submit = (draft, replacesId) => workspace().submit(draft, replacesId);

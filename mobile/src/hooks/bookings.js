@@ -9,14 +9,13 @@ import { drawOnHolds, ownHolds } from '#domain/bookings/holds.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import * as bookings from '@/services/bookings';
 import * as departures from '@/services/departures';
-import { submit, useRead, useWrites } from './behaviours';
+import { submit, useRead, useWrites, workspace } from './behaviours';
 import { setAboard } from './boarding';
 import { askIfAshore, askIfPrivate, BOAT_FULL, requireSeats, whoIsAboard } from './booking-checks';
 import { device, useWorkspace } from './device';
 
 const TYPING_PAUSE_MS = 150;
 
-const workspace = () => device.state.getState().workspace;
 const thisDevice = () => ({
   deviceId: device.state.getState().identity.deviceId,
   newId: device.newId,

@@ -1,6 +1,7 @@
 import { isAtSea } from '#domain/boarding/sailings.js';
 import { freeSeats, isOpen, seatsLeft } from '#domain/bookings/seats.js';
 import { leavesEarlier } from '#domain/departures/moved.js';
+import { because } from '#domain/messages/wording.js';
 import { formatInstant } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Badge, Card, Fact, Figures, Headline, Meter, Section } from '@/components';
@@ -9,8 +10,6 @@ import { TripHeadline } from '@/components/departures/TripCard';
 import { TripBoatStatus } from '@/components/fleet/TripBoatStatus';
 import { useSession } from '@/hooks/device';
 import { TripActions } from './TripActions';
-
-const because = (reason) => (reason === 'weather' ? ' because of the weather' : '');
 
 function Identity({ departure }) {
   const { company, server } = useSession();

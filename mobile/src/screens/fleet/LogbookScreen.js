@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { heads } from '#domain/boarding/problems.js';
 import { isOverdue, LEG_NAMES } from '#domain/boarding/sailings.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { formatInstant, formatTimeOf } from '#domain/time.js';
@@ -9,8 +10,6 @@ import { TripHeadline } from '@/components/departures/TripCard';
 import { useNow, useSession } from '@/hooks/device';
 import { useLogbook } from '@/hooks/fleet';
 import { PagedTrips } from './BoatTrips';
-
-const heads = ({ guests, crew }) => `${count(guests, 'guest')} and ${crew} crew`;
 
 /** A figure that no longer stands. */
 function Correction({ entry }) {
