@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { holdsSeats } from '../bookings/seats.js';
 import { runsOn } from '../time.js';
 import { count } from '../words.js';
+import { boatsFinished } from './sailings.js';
 
 /** Bookings, and people aboard whose booking was refused or is now on another trip. */
 export const partiesOf = (manifest) => [...manifest.bookings, ...manifest.unlisted];
@@ -17,6 +18,10 @@ export const boatIdOf = (party) =>
   guestsOn(party, party.boatId) || !party.guestsAboard
     ? party.boatId
     : party.aboard.find(({ lastLeg }) => lastLeg !== 'back').boatId;
+
+/** It needs no check-in, since some crews only count heads. */
+export const hasHadTrip = (party, departure) =>
+  boatsFinished(departure).some(({ boatId }) => boatId === boatIdOf(party));
 
 /** What Undo cancels. */
 export const lastCheckin = (party) => party.checkins.at(-1);

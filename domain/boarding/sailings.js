@@ -37,13 +37,24 @@ export const isOverdue = ({ dueAt, backAt }, now) =>
 
 const dueBack = (castOffAt, departure) => addMinutes(castOffAt, minutesOf(departure));
 
+const isBackEarly = ({ castOffAt, backAt }, departure) =>
+  Boolean(castOffAt && backAt) && backAt < dueBack(castOffAt, departure);
+
+export const boatsTurnedBack = (departure) =>
+  departure.boats.filter((boat) => isBackEarly(boat, departure));
+
+/** Back from the whole trip, so that a later change to the trip no longer concerns it. */
+export const hasFinished = (boat, departure) =>
+  boat.lastLeg === 'back' && !isBackEarly(boat, departure);
+
+export const boatsFinished = (departure) =>
+  departure.boats.filter((boat) => hasFinished(boat, departure));
+
 /** Every boat that left was in before it was due, and the trip's day is not over. */
-export function turnedBack(departure, today) {
+function turnedBack(departure, today) {
   const sailed = departure.boats.filter(hasLeft);
-  const early = ({ castOffAt, backAt }) =>
-    castOffAt && backAt && backAt < dueBack(castOffAt, departure);
   const current = departure.status !== 'cancelled' && today <= departure.endDate;
-  return current && sailed.length > 0 && sailed.every(early);
+  return current && sailed.length > 0 && sailed.every((boat) => isBackEarly(boat, departure));
 }
 
 export const canReschedule = (departure, today) =>

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
-import { canReschedule } from '../boarding/sailings.js';
+import { boatsFinished, canReschedule, hasFinished } from '../boarding/sailings.js';
 import { holdsOn } from '../bookings/holds.js';
 import { boatOn, isOpen, withTotals } from '../bookings/seats.js';
 import { formatDate, formatTime, minutesOf, tripSpan } from '../time.js';
@@ -12,7 +12,8 @@ import { minutesApart, shifted } from './timetable.js';
 /**
  * @typedef {{ departureId: string, code: string, message: string, field?: string,
  *   otherDepartureId?: string }} Problem
- * @typedef {{ before: Departure, after: Departure }} Edit
+ * @typedef {{ before: Departure, after: Departure, guests: number }} Edit `guests` counts those
+ *   who are booked and have yet to have their trip.
  */
 
 export const cancels = ({ action }) => action === 'cancel' || action === 'rebook';
@@ -22,11 +23,13 @@ export const isCancelled = ({ before, after }) =>
 export const isRetimed = ({ before, after }) => after.startAt !== before.startAt;
 export const meetsElsewhere = ({ before, after }) => after.meetingPoint !== before.meetingPoint;
 const changesTickets = (edit) => isCancelled(edit) || isRetimed(edit) || meetsElsewhere(edit);
-export const concernsGuests = (edit) => edit.before.seatsBooked > 0 && changesTickets(edit);
+export const concernsGuests = (edit) => edit.guests > 0 && changesTickets(edit);
 
 const boatsOnlyOn = (trip, other) => trip.boats.filter(({ boatId }) => !boatOn(other, boatId));
 export const boatsJoining = ({ before, after }) => boatsOnlyOn(after, before);
 export const boatsLeaving = ({ before, after }) => boatsOnlyOn(before, after);
+export const boatsConcerned = ({ before }) =>
+  before.boats.filter((boat) => !hasFinished(boat, before));
 
 export const changesAnything = (edit) =>
   changesTickets(edit) ||
@@ -72,6 +75,11 @@ const atSea = ({ message }) => ({ code: 'at_sea', message });
 
 const CLOSED = { code: 'departure_closed', message: 'This departure is cancelled or completed.' };
 
+const partlySailed = ({ name }) => ({
+  ...CLOSED,
+  message: `${name} has already sailed this trip. Call it off and rebook the other guests.`,
+});
+
 function cancelled(trip, { reason = null }, { clock, sailings }) {
   if (sailings[trip.id]) return { problem: atSea(sailings[trip.id][0]) };
   if (trip.status === 'cancelled') return { after: trip };
@@ -87,6 +95,10 @@ function retimed(trip, start, change, { clock, company, sailings }) {
     ? whyTooEarly(start, clock)
     : { field: 'time', message: skippedTimeMessage(start, company) };
   if (wrong) return { problem: { code: 'invalid', ...wrong } };
+
+  // On another day every boat boards afresh, so guests who have had the trip would be expected again.
+  const [finished] = boatsFinished(trip);
+  if (finished && start.date !== trip.date) return { problem: partlySailed(finished) };
 
   // Guests hold tickets for the old time, so moving their trip is marked even with no reason given.
   const { reason = trip.seatsBooked > 0 ? 'other' : null } = change;

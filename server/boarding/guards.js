@@ -2,8 +2,8 @@
 import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import { stepsAshoreFor, whyNotChange } from '#domain/boarding/aboard.js';
-import { hasLeft, turnedBack } from '#domain/boarding/sailings.js';
-import { startOfDay, wallClock } from '#domain/time.js';
+import { boatsTurnedBack } from '#domain/boarding/sailings.js';
+import { startOfDay } from '#domain/time.js';
 import { conflict } from '#server/http/refusals.js';
 import { listOpenSailings } from './sailings/queries.js';
 import { changeLoggedTrips, loggedAt } from './writing.js';
@@ -53,12 +53,11 @@ const logSteps = (ctx, steps) =>
 const everyoneOff = (place, steppedAt = loggedAt()) => ({ ...place, stillAboard: 0, steppedAt });
 
 /** The boats that turned back board afresh, and their sailings stay in the log. */
-function afterTurningBack(ctx, departure) {
-  if (!turnedBack(departure, wallClock(ctx.now, ctx.company.timeZone).date)) return [];
+function afterTurningBack(departure) {
   const at = loggedAt();
-  return departure.boats
-    .filter(hasLeft)
-    .map(({ boatId }) => everyoneOff({ departureId: departure.id, boatId, boardingFrom: at }, at));
+  return boatsTurnedBack(departure).map(({ boatId }) =>
+    everyoneOff({ departureId: departure.id, boatId, boardingFrom: at }, at),
+  );
 }
 
 /** `changes` are `{ booking, changed }`. Refuses any that would unseat people who are aboard. */
@@ -83,7 +82,7 @@ export async function logTripsCancelled(ctx, departures) {
   const places = departures.map(({ id }) => ({ departureId: id }));
   await refuseAtSea(ctx, places);
   await logSteps(ctx, [
-    ...departures.flatMap((departure) => afterTurningBack(ctx, departure)),
+    ...departures.flatMap(afterTurningBack),
     ...places.map((place) => everyoneOff(place)),
   ]);
 }
@@ -95,7 +94,7 @@ export async function logTripsMoved(ctx, moves) {
     moves.map(({ departure }) => ({ departureId: departure.id })),
   );
   const steps = moves.flatMap(({ departure, date }) => {
-    if (date === departure.date) return afterTurningBack(ctx, departure);
+    if (date === departure.date) return afterTurningBack(departure);
     const boardingFrom = max([loggedAt(), startOfDay(date, ctx.company.timeZone)]);
     return everyoneOff({ departureId: departure.id, boardingFrom });
   });

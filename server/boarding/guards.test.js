@@ -3,10 +3,11 @@ import { sailingList } from '#domain/boarding/manifest.js';
 import { atTheJetty, minutesAgo } from '#testing/boarding.js';
 import { boatPath, bookingFor, refused, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
+import { makeChange } from '#testing/trip-changes.js';
 
 const { url } = await testServer();
 const owner = await signUp(url);
-const { scan, admit, board, castOff, backAshore, aboard, atSea, flagsOn, noticesOn } =
+const { deckhand, scan, admit, board, castOff, backAshore, aboard, atSea, flagsOn, noticesOn } =
   await atTheJetty(owner);
 
 const OK = { status: 200 };
@@ -212,5 +213,58 @@ describe('a trip that turned back', () => {
   test('is not one that stayed out its whole length', async () => {
     const { trip } = await sailed(125);
     expect(await postpone(trip)).toMatchObject(refused(409, 'departure_closed'));
+  });
+});
+
+describe('a trip that one of its two boats has finished', () => {
+  async function halfSailed(bookMore = () => {}) {
+    const trip = await owner.addTrip({ boats: [10, 10] });
+    const sailed = await board(trip, 4, { guestName: 'Sailed' });
+    await owner.book(trip, 1, { guestName: 'Only counted' });
+    await owner.book(trip, 2, { guestName: 'Waiting', boat: 1 });
+    await bookMore(trip);
+    await castOff(trip, 5, { countedAt: minutesAgo(125) });
+    await backAshore(trip, 5);
+    return { trip, sailed };
+  }
+  const named = (parties) => parties.map((party) => `${party.guestName} ${party.partySize}`).sort();
+  const toTell = async ({ id }) =>
+    named((await owner.call(`GET /guests-to-tell?departureId=${id}`)).guests);
+
+  test('is cancelled only for the guests and crew who have not sailed', async () => {
+    const { trip, sailed } = await halfSailed(async (trip) => {
+      const crew = { captainId: null, deckhandIds: [deckhand.member.id] };
+      await owner.call(`PUT ${boatPath(trip)}/crew`, crew);
+      await owner.call('POST /split-bookings', {
+        departureId: trip.id,
+        guestName: 'Split',
+        parts: trip.boats.map(({ boatId }) => ({ boatId, partySize: 3 })),
+      });
+    });
+    const made = await makeChange(owner, [trip], { action: 'cancel' });
+    expect(await toTell(trip)).toEqual(['Split 3', 'Waiting 2']);
+    expect(made).toMatchObject({ guests: 5, crew: 0 });
+    expect(await deckhand.call('GET /notices')).toMatchObject([{ title: 'You have 1 new trip' }]);
+    expect(await owner.call(`GET /t/${sailed.ticketCode}`)).toContain('This trip is over.');
+    expect(await listsOf(trip)).toEqual([[4]]);
+  });
+
+  test('rebooks only those, going by the boat that each party boarded', async () => {
+    const { trip } = await halfSailed(async (trip) =>
+      admit(await owner.book(trip, 3, { guestName: 'Swapped' }), { boatId: trip.boats[1].boatId }),
+    );
+    const { date } = await owner.addTrip({ boats: [20], date: owner.day(9) });
+    const change = { action: 'rebook', from: date, to: date, reason: 'weather' };
+    const { moves, unseated } = await makeChange(owner, [trip], change);
+    expect([named(moves), unseated]).toEqual([['Swapped 3', 'Waiting 2'], []]);
+    expect(await toTell(trip)).toEqual(named(moves));
+  });
+
+  test('is delayed only for those, and cannot take the others to another day', async () => {
+    const { trip } = await halfSailed();
+    expect(await postpone(trip)).toMatchObject(refused(409, 'departure_closed'));
+    expect(await postpone(trip, owner.today)).toMatchObject(OK);
+    expect(await toTell(trip)).toEqual(['Waiting 2']);
+    expect(await aboard(trip)).toEqual([4, 0]);
   });
 });

@@ -25,10 +25,11 @@ function kindOf({ before, after }) {
  *
  * @param {object} change
  * @param {{ before: object, after: object }[]} change.trips Departures.
- * @param {{ bookingId: string, fromDepartureId: string }[]} [change.moves]
+ * @param {{ bookingId: string, fromDepartureId: string }[]} change.moves
+ * @param {string[]} change.sailedIds Bookings that have had their trip, and so hear nothing.
  * @param {'weather' | 'other'} [change.reason]
  */
-export async function tellGuests(ctx, { trips, moves = [], reason }) {
+export async function tellGuests(ctx, { trips, moves, sailedIds, reason }) {
   const changeId = randomUUID();
   const changed = keyBy(trips.filter(kindOf), 'before.id');
   const moved = keyBy(moves, 'bookingId');
@@ -38,9 +39,13 @@ export async function tellGuests(ctx, { trips, moves = [], reason }) {
     departureIds: Object.keys(changed),
     bookingIds: Object.keys(moved),
   });
-  const booked = parties.filter((party) => party.status === 'confirmed');
+  const sailed = new Set(sailedIds);
+  const concerned = parties.flatMap((party) => {
+    const part = party.parts.find(({ id }) => !sailed.has(id));
+    return part ? { ...party, id: part.id } : [];
+  });
 
-  const messages = booked.map(({ id, departureId, lastChange }) => {
+  const messages = concerned.map(({ id, departureId, lastChange }) => {
     const fromDepartureId = moved[id]?.fromDepartureId;
     const unheard = lastChange?.told ? null : lastChange;
     return {
@@ -52,7 +57,7 @@ export async function tellGuests(ctx, { trips, moves = [], reason }) {
       reason: reason ?? unheard?.reason,
     };
   });
-  const overtaken = booked.flatMap((party) => party.latest.map(({ id }) => id));
+  const overtaken = concerned.flatMap((party) => party.latest.map(({ id }) => id));
   const retimed = trips.filter((trip) => kindOf(trip) === 'postpone').map(({ after }) => after.id);
   await withdrawMessages(ctx.db, overtaken);
   await resetReminders(ctx, retimed);

@@ -13,7 +13,7 @@ const page = template(new URL('./page.hbs', import.meta.url));
 
 function noticeFor(ticket, now) {
   if (ticket.cancelled) return `This ${ticket.tripCancelled ? 'trip' : 'booking'} is cancelled.`;
-  if (ticket.closesAt <= now) return 'This trip is over.';
+  if (ticket.hadTrip || ticket.closesAt <= now) return 'This trip is over.';
   if (!ticket.postponedFrom) return null;
   const moved = leavesEarlier(ticket) ? 'Leaves earlier than' : 'Postponed from';
   return `${moved} ${formatInstant(ticket.postponedFrom, ticket.company)}. This ticket stays valid.`;

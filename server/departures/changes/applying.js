@@ -83,7 +83,7 @@ async function moveParties(ctx, { parties, moves, unseated }) {
 
 /** Gives the id under which the guests to tell are listed, or null if guests notice nothing. */
 export async function applyPlan(ctx, plan) {
-  const { change, edits, moves } = plan;
+  const { change, edits, moves, sailedIds } = plan;
   const newPlaces = await editTrips(ctx, plan);
   await moveParties(ctx, plan);
   await notifyEach(ctx, crewNotices(edits, newPlaces, ctx.company));
@@ -93,5 +93,5 @@ export async function applyPlan(ctx, plan) {
 
   const trips = edits.filter(concernsGuests);
   if (trips.length + moves.length === 0) return null;
-  return tellGuests(ctx, { reason: change.reason, trips, moves });
+  return tellGuests(ctx, { reason: change.reason, trips, moves, sailedIds });
 }

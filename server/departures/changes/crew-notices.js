@@ -1,7 +1,12 @@
 // What a change means to each member of the crew, as one notice however many trips it touches.
 import groupBy from 'lodash/groupBy.js';
 import { crewOf } from '#domain/crew/roster.js';
-import { isCancelled, isRetimed, meetsElsewhere } from '#domain/departures/changes.js';
+import {
+  boatsConcerned,
+  isCancelled,
+  isRetimed,
+  meetsElsewhere,
+} from '#domain/departures/changes.js';
 import { leavesEarlier } from '#domain/departures/moved.js';
 import { tripLines } from '#domain/departures/trip-lines.js';
 import { formatTime, formatWhen } from '#domain/time.js';
@@ -29,7 +34,7 @@ function newsOf(edit, company) {
 function entriesFor(edit, newPlaces, company) {
   const { before, after } = edit;
   const entries = new Map();
-  for (const boat of before.boats) {
+  for (const boat of boatsConcerned(edit)) {
     const news = after.boats.includes(boat)
       ? newsOf(edit, company)
       : { title: 'You are off a trip', text: `you are no longer on ${boat.name}.` };

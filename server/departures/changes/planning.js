@@ -2,7 +2,11 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
+import { hasHadTrip } from '#domain/boarding/aboard.js';
+import { boatsFinished } from '#domain/boarding/sailings.js';
+import { holdsSeats } from '#domain/bookings/seats.js';
 import { buildRoster, crewOf } from '#domain/crew/roster.js';
 import { crewWarnings } from '#domain/crew/warnings.js';
 import {
@@ -16,6 +20,7 @@ import { pushedAlong } from '#domain/departures/clashes.js';
 import { minutesApart } from '#domain/departures/timetable.js';
 import { wallClock } from '#domain/time.js';
 import { atSeaMessage, listOpenSailings } from '#server/boarding/guards.js';
+import { listBookingsOn } from '#server/bookings/view.js';
 import { withPeople } from '#server/crew/rota.js';
 import { listBoats } from '#server/fleet/boats/queries.js';
 import { found } from '#server/http/refusals.js';
@@ -28,6 +33,7 @@ import { planMoves } from './rebooking.js';
  * @property {object} change What was asked for.
  * @property {Departure[]} trips Those that were chosen, as they are.
  * @property {Edit[]} edits Those that would change.
+ * @property {string[]} sailedIds Bookings whose boat has finished the trip. None is moved or told.
  * @property {?string} agreedBookings A digest of the parties on trips that are to be cancelled.
  * @property {Problem[]} problems Each refuses the whole change.
  * @property {Problem[]} warnings
@@ -80,6 +86,17 @@ async function listFollowing(ctx, { change, trips, moved, problems }) {
   );
 }
 
+async function listSailedBookings(ctx, trips) {
+  const partlySailed = keyBy(
+    trips.filter((trip) => boatsFinished(trip).length > 0),
+    'id',
+  );
+  const bookings = await listBookingsOn(ctx, Object.keys(partlySailed));
+  return bookings.filter(
+    (booking) => holdsSeats(booking) && hasHadTrip(booking, partlySailed[booking.departureId]),
+  );
+}
+
 /** @returns {Promise<Plan>} */
 export async function planChange(ctx, trips, change) {
   const sailings = await listOpenSailings(ctx);
@@ -94,7 +111,14 @@ export async function planChange(ctx, trips, change) {
   };
   change.boatIds?.forEach((id) => found(facts.boats[id]));
 
-  const outcomes = trips.map((before) => ({ before, ...changeTrip(before, change, facts) }));
+  const sailed = await listSailedBookings(ctx, trips);
+  const sailedIds = sailed.map(({ id }) => id);
+  const sailedOn = groupBy(sailed, 'departureId');
+  const outcomes = trips.map((before) => ({
+    before,
+    guests: before.seatsBooked - sumBy(sailedOn[before.id], 'partySize'),
+    ...changeTrip(before, change, facts),
+  }));
   const allowed = outcomes.filter(({ after }) => after);
   const edits = allowed.filter(changesAnything);
   const moved = edits.filter(isRetimed).map(({ after }) => after);
@@ -103,6 +127,7 @@ export async function planChange(ctx, trips, change) {
     ctx,
     allowed.map(({ before }) => before),
     change,
+    sailedIds,
   );
 
   const tripsById = keyBy(trips, 'id');
@@ -116,6 +141,7 @@ export async function planChange(ctx, trips, change) {
     change,
     trips,
     edits,
+    sailedIds,
     // A new booking goes along with a trip that moves, but nobody has agreed to cancel it.
     agreedBookings: cancels(change) ? await digestBookings(ctx, Object.keys(tripsById)) : null,
     problems: inTimeOrder(refusals, boats.problems, rebooking.problems),

@@ -27,12 +27,12 @@ export async function listTripIdsOf({ db, company }, activityIds, { from, to }) 
   return trips.map(({ id }) => id);
 }
 
-export const listParties = ({ db }, departureIds, most) =>
+export const listPartiesToRebook = ({ db }, departureIds, sailedIds, most) =>
   db.rows(
     `select id as booking_id, departure_id as from_departure_id, party_id, guest_name, party_size
-     from bookings where departure_id = any($1) and status = 'confirmed'
-     order by search_text, id limit $2`,
-    [departureIds, most],
+     from bookings where departure_id = any($1) and status = 'confirmed' and id <> all($2)
+     order by search_text, id limit $3`,
+    [departureIds, sailedIds, most],
   );
 
 const bookingIdsOf = (parties) => parties.map(({ bookingId }) => bookingId);

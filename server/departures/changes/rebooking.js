@@ -14,7 +14,7 @@ import { invalid } from '#server/http/refusals.js';
 import { lockDepartures } from '../scheduling.js';
 import { getDepartures } from '../view.js';
 import { previewedPlaces } from './fingerprint.js';
-import { listParties, listTripIdsOf } from './queries.js';
+import { listPartiesToRebook, listTripIdsOf } from './queries.js';
 
 const NO_REBOOKING = {
   parties: [],
@@ -24,9 +24,14 @@ const NO_REBOOKING = {
   problems: [],
 };
 
-async function partiesOf(ctx, trips) {
+async function partiesOf(ctx, trips, sailedIds) {
   const tripsById = keyBy(trips, 'id');
-  const parties = await listParties(ctx, Object.keys(tripsById), MOST_REBOOKED.parties + 1);
+  const parties = await listPartiesToRebook(
+    ctx,
+    Object.keys(tripsById),
+    sailedIds,
+    MOST_REBOOKED.parties + 1,
+  );
   if (parties.length > MOST_REBOOKED.parties)
     throw invalid({ departureIds: `Rebook at most ${MOST_REBOOKED.parties} parties at a time` });
   return parties.map((party) => {
@@ -99,10 +104,10 @@ function seatAsPreviewed(parties, targets, fingerprint) {
 }
 
 /** The rebooking part of a Plan. A change that has a fingerprint is being confirmed. */
-export async function planMoves(ctx, trips, change) {
+export async function planMoves(ctx, trips, change, sailedIds) {
   if (change.action !== 'rebook') return NO_REBOOKING;
   const { fingerprint } = change;
-  const parties = await partiesOf(ctx, trips);
+  const parties = await partiesOf(ctx, trips, sailedIds);
   const ids = await listTripIdsOf(ctx, uniq(trips.map(({ activityId }) => activityId)), change);
   const candidates = await (fingerprint ? lockDepartures : getDepartures)(ctx, ids);
   const targets = await targetsAmong(ctx, candidates, change);

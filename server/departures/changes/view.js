@@ -6,6 +6,7 @@ import { guestsAtJetty } from '#domain/boarding/aboard.js';
 import { crewOf } from '#domain/crew/roster.js';
 import { isAhead } from '#domain/departures/ahead.js';
 import {
+  boatsConcerned,
   boatsLeaving,
   concernsGuests,
   heldByLabel,
@@ -32,8 +33,8 @@ export function describePlan(plan) {
   return {
     fingerprint: fingerprintOf(plan),
     trips: edits.length,
-    guests: parties.length ? sumBy(parties, 'partySize') : sumBy(edits, 'before.seatsBooked'),
-    crew: new Set(edits.flatMap(({ before }) => before.boats.flatMap(crewOf))).size,
+    guests: parties.length ? sumBy(parties, 'partySize') : sumBy(edits, 'guests'),
+    crew: new Set(edits.flatMap(boatsConcerned).flatMap(crewOf)).size,
     guestsAboard: sumBy(edits, steppingOff),
     holds: heldByLabel(edits.filter(isCancelled).map(({ before }) => before)),
     tellsGuests: moves.length > 0 || edits.some(concernsGuests),
