@@ -11,6 +11,7 @@ import { tripName } from '#domain/words.js';
 import { stepPartiesAshore } from '#server/boarding/guards.js';
 import { getRecords } from '#server/db/records.js';
 import { found } from '#server/http/refusals.js';
+import { divideMessages } from '#server/messages/queries.js';
 import { mailBookings } from '#server/messages/telling.js';
 import { EDITABLE, insertHistory, updateBookings } from './queries.js';
 import { getBookings } from './view.js';
@@ -44,6 +45,11 @@ async function recordHistory(ctx, edits) {
   );
 }
 
+const partsLeavingTrips = (edits) =>
+  edits
+    .filter(({ booking, changes }) => booking.partyId && changes.departureId)
+    .map(({ booking }) => pick(booking, 'id', 'partyId', 'departureId'));
+
 function mailFor({ changes, changed }) {
   if (changed.status === 'cancelled') return changes.status ? 'cancel' : null;
   return changes.departureId || changes.status || changes.guestEmail ? 'ticket' : null;
@@ -73,6 +79,8 @@ export async function changeBookings(ctx, wanted, options = {}) {
   await updateBookings(ctx, map(edits, 'changed'));
   await recordHistory(ctx, edits);
 
+  const leavers = partsLeavingTrips(edits);
+  if (leavers.length > 0) await divideMessages(ctx, leavers);
   const mailed = mail ? groupBy(edits.filter(mailFor), mailFor) : {};
   for (const [kind, ofKind] of Object.entries(mailed))
     await mailBookings(ctx, map(ofKind, 'booking.id'), kind);

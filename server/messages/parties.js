@@ -12,11 +12,14 @@ export async function listParties(ctx, which) {
   return Object.values(groups).map((parts) => {
     const confirmed = parts.filter((part) => part.status === 'confirmed');
     const latest = parts.flatMap((part) => part.latest);
+    // There can be several, since each part that moves brings its own.
+    const changes = latest.filter(({ kind }) => kind !== 'reminder');
     return {
       ...(confirmed[0] ?? parts[0]),
       parts: confirmed,
       latest,
-      lastChange: latest.find(({ kind }) => kind !== 'reminder'),
+      changes,
+      lastChange: changes[0],
     };
   });
 }

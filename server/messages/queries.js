@@ -50,6 +50,35 @@ export const listAddressees = ({ db, company }, { departureIds = [], bookingIds 
     { prepare: false },
   );
 
+/**
+ * A split party's messages are filed under one of its parts. When some parts have left a trip, those
+ * that stay get the messages, and each that left gets a copy of the last change, to be followed up
+ * as any moved party's is. `leavers` are `{ id, partyId, departureId }`, with the trip that they left.
+ */
+export const divideMessages = ({ db, company }, leavers) =>
+  db.rows(
+    `with shared as (
+       select m.*, leaver.id as leaver_id, stayer.id as stayer_id,
+         case when ${IS_TOLD} then coalesce(m.told_at, m.sent_at) end as heard_at
+       from json_to_recordset($2) as leaver(id uuid, "partyId" uuid, "departureId" uuid)
+       cross join lateral (
+         select id from bookings
+         where departure_id = "departureId" and party_id = "partyId" order by status <> 'confirmed', id limit 1
+       ) stayer
+       join bookings part on part.party_id = "partyId" and part.company_id = $1
+       join messages m on m.booking_id = part.id and m.departure_id = "departureId"
+       where not m.withdrawn and (m.change_id is not null or m.due_at is not null)
+     ), refiled as (
+       update messages set booking_id = stayer_id from shared where messages.id = shared.id
+     )
+     insert into messages (company_id, booking_id, departure_id, from_departure_id, kind, was, reason,
+       change_id, told_at)
+     select $1, leaver_id, departure_id, from_departure_id, kind, was, reason, change_id, heard_at
+     from shared where change_id is not null and kind <> 'reminder'`,
+    [company.id, JSON.stringify(leavers)],
+    { prepare: false },
+  );
+
 /** The bookings of a departure whose last email failed. */
 export const listUnreached = async ({ db }, departureId) =>
   (

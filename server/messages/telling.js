@@ -84,7 +84,7 @@ export async function mailBookings(ctx, bookingIds, kind) {
   const overtaken = [];
   const messages = (await listParties(ctx, { bookingIds })).map((party) => {
     const news = followUp(party, kind);
-    if (news) overtaken.push(party.lastChange.id);
+    if (news) overtaken.push(...party.changes.map(({ id }) => id));
     return { kind, ...news, bookingId: party.id };
   });
   if (overtaken.length > 0) {

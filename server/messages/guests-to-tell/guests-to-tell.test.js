@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import { afterAll, expect, test } from 'vitest';
 import { newEmail, signUp } from '#testing/company.js';
 import { testServer } from '#testing/server.js';
@@ -14,6 +15,12 @@ const firstOn = async (trip) => (await listOf(trip)).guests[0];
 const tick = ({ id }, told = true) => deckhand.call(`PUT /guests-to-tell/${id}`, { told });
 const postpone = ({ id, date }, time) =>
   owner.call(`POST /departures/${id}/postpone`, { date, time, reason: 'weather' });
+const bookSplit = (trip) =>
+  owner.call('POST /split-bookings', {
+    departureId: trip.id,
+    guestName: 'Bo Lind',
+    parts: trip.boats.map(({ boatId }) => ({ boatId, partySize: 3 })),
+  });
 
 test('a guest is told by a sent email or a tick, and not while their mail waits or fails', async () => {
   const trip = await owner.addTrip();
@@ -82,13 +89,23 @@ test('a guest of a cancelled trip who is then moved is to be told of the new tri
   }
 });
 
+test.each([0, 1])('when part %i of a split party moves, both are to be told', async (moved) => {
+  const trip = await owner.addTrip({ boats: [4, 4] });
+  const other = await owner.addTrip({ time: '14:00' });
+  const parts = sortBy(await bookSplit(trip), 'id');
+  await postpone(trip, '11:00');
+  const { id } = await firstOn(trip);
+
+  await owner.call(`PATCH /bookings/${parts[moved].id}`, { departureId: other.id });
+  expect((await listOf(trip)).guests).toMatchObject([
+    { id, heading: 'Postponed', ticketCode: parts[1 - moved].ticketCode, told: false },
+    { departureId: other.id, ticketCode: parts[moved].ticketCode, told: false },
+  ]);
+});
+
 test('reminders list a split party once, and a tick lasts through a second tap', async () => {
   const trip = await owner.addTrip({ boats: [4, 4] });
-  await owner.call('POST /split-bookings', {
-    departureId: trip.id,
-    guestName: 'Bo Lind',
-    parts: trip.boats.map(({ boatId }) => ({ boatId, partySize: 3 })),
-  });
+  await bookSplit(trip);
   const remind = () => deckhand.call(`POST /departures/${trip.id}/reminders`);
   expect((await remind()).toCall).toMatchObject([{ partySize: 6 }]);
   await remind();
