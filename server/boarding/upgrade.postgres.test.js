@@ -39,7 +39,26 @@ const LOG_OF_0_1_0 = `
     from places, (values ('out', '0'), ('out', '1 min'), ('back', '1 hour')) t(leg, later)
     where back or leg = 'out'`;
 
-test('a 0.1.0 log opens as the rules read it, with old cast-offs closed and nobody alarmed', async () => {
+// The same crew is on every trip, and on two that have not cast off.
+const CREW_OF_0_1_0 = `
+  insert into departures (company_id, activity_id, activity_name, meeting_point, start_at, end_at,
+      date, time, end_date, end_time, closes_at, cancelled)
+    select company_id, id, t.name, '', '2090-01-01 09:00', '2090-01-01 10:00',
+      '2090-01-01', '09:00', '2090-01-01', '10:00', '2090-01-02', t.name = 'cancelled'
+    from activities, unnest('{coming,cancelled}'::text[]) t(name);
+  insert into departure_boats (company_id, departure_id, boat_id, during, capacity)
+    select d.company_id, d.id, b.id, case when cancelled then 'empty' else tstzrange(start_at, end_at) end, 10
+    from departures d, boats b where start_at > now() and b.name = 'A';
+  insert into members (company_id, name, role, active)
+    select id, t.* from companies, (values ('Demoted', 'deckhand', true), ('Kept', 'deckhand', true),
+      ('Removed', 'captain', false)) t;
+  insert into crew_places (company_id, departure_id, boat_id, member_id, post)
+    select s.company_id, departure_id, boat_id, m.id, case name when 'Demoted' then 'captain' else 'deckhand' end
+    from departure_boats s, members m where role <> 'owner';
+  update boats b set usual_captain_id = m.id from members m
+    where (b.name, m.name) in (('A', 'Demoted'), ('B', 'Olive'))`;
+
+async function releasedDatabase() {
   const { DATABASE_URL } = await emptyDatabase();
   const dbClient = new pg.Client(DATABASE_URL);
   await dbClient.connect();
@@ -47,11 +66,16 @@ test('a 0.1.0 log opens as the rules read it, with old cast-offs closed and nobo
   const released = { dir: MIGRATIONS, direction: 'up', count: 7, migrationsTable: 'migrations' };
   await runner({ ...released, dbClient, log: () => {} });
   await dbClient.query(LOG_OF_0_1_0);
+  await dbClient.query(CREW_OF_0_1_0);
   await dbClient.end();
+  return { DATABASE_URL };
+}
 
-  const { deps, sql } = await testServer({ DATABASE_URL });
+const { deps, sql } = await testServer(await releasedDatabase());
+
+test('a 0.1.0 log opens as the rules read it, with old cast-offs closed and nobody alarmed', async () => {
   const [company] = await sql('select id, time_zone from companies');
-  const ids = (await sql('select id from departures')).map(({ id }) => id);
+  const ids = (await sql('select id from departures where start_at < now()')).map(({ id }) => id);
   const ctx = { db: deps.db, company, announce: () => {} };
   const sailings = (await getManifests(ctx, ids)).map(({ departure, sailings: [sailing] }) => [
     departure.activityName,
@@ -76,4 +100,18 @@ test('a 0.1.0 log opens as the rules read it, with old cast-offs closed and nobo
   const migrated = await stored();
   await settleTrips(ctx, ids);
   expect(migrated).toEqual(await stored());
+});
+
+test('removed members, and deckhands at the helm, come off only the trips that are still to sail', async () => {
+  const crews = await sql(`
+    select activity_name, string_agg(m.name, ' ' order by m.name) as names
+    from crew_places join departures d on d.id = departure_id join members m on m.id = member_id
+    group by 1 order by 2, 1`);
+  expect(crews).toMatchObject([
+    ...Array(5).fill({ names: 'Demoted Kept Removed' }),
+    { activityName: 'coming', names: 'Kept' },
+  ]);
+  expect(await sql('select m.name from boats join members m on m.id = usual_captain_id')).toEqual([
+    { name: 'Olive' },
+  ]);
 });

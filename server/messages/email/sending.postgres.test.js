@@ -123,13 +123,37 @@ test('a later companyâ€™s mail stops at the daily limit, and the first companyâ€
   await eachGetsOne(guests);
 });
 
-test('beyond loopback, a server with no STARTTLS is not given the password', async () => {
-  // This reaches the test's own mail server, by an address that is not loopback's.
-  const mailer = createMailer({ SMTP_URL: SMTP_URL.replace('127.0.0.1', '0.0.0.0') });
-  onTestFinished(mailer.close);
-  const before = logins.length;
-  expect(await mailer.send(owner.company, { to: newEmail(), text: 'Hello' })).toMatchObject({
-    problem: 'no_tls',
+/** This reaches the test's own mail server, by an address that is not loopback's. */
+function sendBeyondLoopback(server, query = '') {
+  const mailer = createMailer({
+    SMTP_URL: server.url.replace('127.0.0.1', 'desk:secret@0.0.0.0') + query,
   });
+  onTestFinished(mailer.close);
+  return mailer.send(owner.company, { to: newEmail(), text: 'Hello' });
+}
+
+test('beyond loopback, a server with no STARTTLS is not given the password', async () => {
+  const before = logins.length;
+  expect(await sendBeyondLoopback(smtp)).toMatchObject({ problem: 'no_tls' });
   expect(logins).toHaveLength(before);
+});
+
+test('after STARTTLS the password and the mail go encrypted, unless the certificate is bad', async () => {
+  const sessions = [];
+  const secured = await startSmtp({
+    disabledCommands: [],
+    onAuth({ username, password }, { secure }, done) {
+      sessions.push({ username, password, secure });
+      done(null, { user: username });
+    },
+  });
+  onTestFinished(secured.stop);
+
+  // The certificate that comes with smtp-server is self-signed, so the second address waives the check.
+  expect(await sendBeyondLoopback(secured)).toMatchObject({
+    answer: expect.stringContaining('certificate'),
+  });
+  expect(await sendBeyondLoopback(secured, '?tls.rejectUnauthorized=false')).toBeNull();
+  expect(sessions).toEqual([{ username: 'desk', password: 'secret', secure: true }]);
+  expect(secured.taken()).toBe(1);
 });
