@@ -77,6 +77,10 @@ export const recordFailed = (db, id, { problem, answer }) =>
     [id, problem, answer],
   );
 
+/** Unlike a withdrawn message, it stays among the guests to tell. */
+export const stopEmailing = (db, id) =>
+  db.rows('update messages set due_at = null where id = $1', [id]);
+
 export const withdrawMessages = (db, ids) =>
   db.rows('update messages set withdrawn = true, due_at = null, letter = null where id = any($1)', [
     ids,

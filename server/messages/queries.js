@@ -37,6 +37,7 @@ export const listAddressees = ({ db, company }, { departureIds = [], bookingIds 
   db.rows(
     `select b.id, b.party_id, b.departure_id, b.boat_id, b.status, b.guest_name, b.guest_email,
        b.guest_phone, b.party_size, b.last_reminder_at,
+       (select cancelled from departures where id = b.departure_id) as trip_cancelled,
        coalesce((select json_agg(json_build_object('id', m.id, 'kind', m.kind, 'was', m.was,
            'reason', m.reason, 'changeId', m.change_id, 'departureId', m.departure_id,
            'fromDepartureId', m.from_departure_id, 'told', ${IS_TOLD}, 'toldAt', iso(m.told_at),

@@ -67,15 +67,15 @@ export async function tellGuests(ctx, { trips, moves, sailedIds, reason }) {
 }
 
 /** What takes the place of a party's last change, if an edit of its booking bears on that. */
-function followUp({ lastChange, departureId, partyId }, kind) {
+function followUp({ lastChange, departureId, partyId, tripCancelled }, kind) {
   // What is left of a split party must still hear of the change.
   if (!lastChange || (partyId && kind === 'cancel' && !lastChange.told)) return null;
   const { changeId } = lastChange;
   const hasMoved = lastChange.departureId !== departureId;
   const fromDepartureId = lastChange.fromDepartureId ?? (hasMoved ? lastChange.departureId : null);
-  if (hasMoved || kind === 'cancel' || lastChange.kind === 'cancel')
-    return { changeId, fromDepartureId };
-  // A ticket for a corrected address carries the news that never reached the old one.
+  const isRestored = lastChange.kind === 'cancel' && !tripCancelled;
+  if (hasMoved || kind === 'cancel' || isRestored) return { changeId, fromDepartureId };
+  // A corrected address gets the news that never reached the old one.
   return lastChange.told ? null : lastChange;
 }
 

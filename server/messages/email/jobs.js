@@ -12,6 +12,7 @@ async function deliver({ db, mailer, settings, live, log }, company, message) {
   const { id, departureId, changeId } = message;
   const letter = await writeLetter({ db, company, settings }, message);
   if (!letter) return outbox.withdrawMessages(db, [id]);
+  if (!letter.to) return outbox.stopEmailing(db, id);
 
   const renewal = setInterval(
     () => outbox.renewLease(db, id).catch((err) => log.warn({ err }, 'A lease was not renewed')),

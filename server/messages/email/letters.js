@@ -20,7 +20,7 @@ function partsConcerned({ kind, was, departureId }, ticket) {
 
 async function writeToGuest({ db, company, settings }, message) {
   const ticket = await ticketOfBooking(db, company.id, message.bookingId);
-  const parts = ticket?.guestEmail ? partsConcerned(message, ticket) : [];
+  const parts = ticket ? partsConcerned(message, ticket) : [];
   if (parts.length === 0) return null;
 
   const valid = message.kind !== 'cancel';
@@ -42,8 +42,9 @@ async function writeToGuest({ db, company, settings }, message) {
     return { cid, filename: `${cid}.png`, content: await ticketQr(part) };
   };
   const facts = [letter, ...letter.parts].map((each) => asLines(each.facts));
+  const address = ticket.guestEmail;
   return {
-    to: { name: ticket.guestName.replace(/\s+/g, ' '), address: ticket.guestEmail },
+    to: address && { name: ticket.guestName.replace(/\s+/g, ' '), address },
     subject: `${letter.heading}: ${tripName(ticket, company)}`,
     text: [letter.greeting, letter.opening, ...facts, letter.link, letter.closing]
       .filter(Boolean)
@@ -53,7 +54,7 @@ async function writeToGuest({ db, company, settings }, message) {
   };
 }
 
-/** The email for a queued message, or null if it is no longer true. */
+/** The email for a queued message, or null if it is no longer true. Its `to` may have been removed. */
 export function writeLetter(ctx, message) {
   if (message.kind !== 'letter') return writeToGuest(ctx, message);
   const { expiresAt, ...letter } = message.letter;

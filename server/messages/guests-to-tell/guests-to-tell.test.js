@@ -89,6 +89,27 @@ test('a guest of a cancelled trip who is then moved is to be told of the new tri
   }
 });
 
+test('a cancellation outlives a corrected address, and one that is removed', async () => {
+  const trip = await owner.addTrip();
+  const corrected = newEmail();
+  const addresses = new Map();
+  for (const address of [corrected, null])
+    addresses.set(await owner.book(trip, 1, { guestEmail: 'typo@nowhere.example' }), address);
+
+  await smtp.stop();
+  await owner.call(`POST /departures/${trip.id}/cancel`);
+  for (const [{ id }, guestEmail] of addresses)
+    await owner.call(`PATCH /bookings/${id}`, { guestEmail });
+  await smtp.start();
+  await expect
+    .poll(async () => (await listOf(trip)).guests)
+    .toMatchObject([
+      { heading: 'Cancelled', email: expect.not.stringMatching('waiting'), told: false },
+      { heading: 'Cancelled', email: 'sent' },
+    ]);
+  expect(smtp.mailTo(corrected)).toMatchObject([{ subject: expect.stringMatching(/^Cancelled/) }]);
+});
+
 test.each([0, 1])('when part %i of a split party moves, both are to be told', async (moved) => {
   const trip = await owner.addTrip({ boats: [4, 4] });
   const other = await owner.addTrip({ time: '14:00' });
