@@ -5,6 +5,9 @@ export const INVITE_CODE_LENGTH = 6;
 
 const TICKET_CODE = new RegExp(`^[${CODE_ALPHABET}]{${TICKET_CODE_LENGTH}}$`);
 
+/** PostgreSQL can store neither a NUL nor half of a surrogate pair. */
+export const isStorable = (text) => !/[\0\uD800-\uDFFF]/u.test(text);
+
 /** Text pasted from a chat, an email or the contacts brings direction marks and soft breaks. */
 export const withoutInvisibles = (typed) =>
   typed.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '');

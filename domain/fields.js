@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cleanCode, withoutInvisibles } from './codes.js';
+import { cleanCode, isStorable, withoutInvisibles } from './codes.js';
 import { daysBetween, toIso } from './time.js';
 
 export const LIMITS = {
@@ -13,15 +13,12 @@ export const LIMITS = {
   rotaDays: 62,
 };
 
-// PostgreSQL can store neither a NUL nor half of a surrogate pair.
-const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
-
 export const text = (most, missing = 'Must be text') =>
   z
     .string(missing)
     .trim()
     .max(most, `Use at most ${most} characters`)
-    .refine((value) => !UNSTORABLE.test(value), 'Remove the unreadable character');
+    .refine(isStorable, 'Remove the unreadable character');
 
 export const requiredText = (missing, most = LIMITS.name) => text(most, missing).min(1, missing);
 

@@ -1,14 +1,14 @@
 // Which booking a scanned code stands for. A ticket here is `{ booking, departure }`.
 import differenceBy from 'lodash/differenceBy.js';
 import unionBy from 'lodash/unionBy.js';
-import { cleanCode } from '../codes.js';
+import { cleanCode, isStorable } from '../codes.js';
 import { runsOn } from '../time.js';
 
 export const LONGEST_CODE = 1000;
 
 /** Anything else can be neither stored nor looked up, and so is nobody's. */
 export const isUsableCode = (text) =>
-  text.length <= LONGEST_CODE && !/[\0\uD800-\uDFFF]/u.test(text) && cleanCode(text) !== '';
+  text.length <= LONGEST_CODE && isStorable(text) && cleanCode(text) !== '';
 
 /** Gives a test of a booking against a scanned ticket code, reference or voucher. */
 export function codeMatcher(text) {
