@@ -59,6 +59,7 @@ export function firstInstantFrom(date, time, timeZone) {
 
 // Chile and Cuba change their clocks at midnight, so a day can begin at 01:00.
 export const startOfDay = (date, timeZone) => firstInstantFrom(date, '00:00', timeZone);
+export const endOfDay = (date, timeZone) => startOfDay(addDays(date, 1), timeZone);
 
 /** Every time that follows from a local start and a duration, or null if the start is skipped. */
 export function tripSpan({ date, time, durationMin }, timeZone) {
@@ -67,7 +68,7 @@ export function tripSpan({ date, time, durationMin }, timeZone) {
   const end = Date.parse(startAt) + durationMin * MINUTE;
   const endDate = wallClock(end - MINUTE, timeZone).date;
   const endTime = wallClock(end, timeZone).time.replace('00:00', '24:00');
-  const closesAt = startOfDay(addDays(endDate, 1), timeZone);
+  const closesAt = endOfDay(endDate, timeZone);
   return { date, time, startAt, endAt: toIso(end), endDate, endTime, closesAt };
 }
 

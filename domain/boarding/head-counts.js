@@ -2,7 +2,7 @@
 // Each takes the trip's `{ departure, headCounts, stepsAshore }` and gives the new head counts.
 import max from 'lodash/max.js';
 import unionBy from 'lodash/unionBy.js';
-import { addDays, noLaterThan, startOfDay } from '../time.js';
+import { endOfDay, noLaterThan } from '../time.js';
 import { hasLeft, sailingsFrom } from './sailings.js';
 
 const NOT_CLOSED = { closedAt: null, closedBy: null, nextCastOffId: null };
@@ -45,8 +45,7 @@ export function takeBack({ headCounts }, { leg, countIds, takenBackAt, takenBack
   });
 }
 
-export const endOfLastDay = (departure, timeZone) =>
-  startOfDay(addDays(departure.endDate, 1), timeZone);
+export const endOfLastDay = (departure, timeZone) => endOfDay(departure.endDate, timeZone);
 
 /** When the last boat came back, or else the end of the trip's last day. */
 export function closingTime(departure, dayEnd) {

@@ -1,5 +1,6 @@
 // Where a boat is, worked out from its head counts.
 import sortBy from 'lodash/sortBy.js';
+import { boatOn, isOpen } from '../bookings/seats.js';
 import { addMinutes, minutesOf } from '../time.js';
 
 /**
@@ -58,7 +59,7 @@ function turnedBack(departure, today) {
 }
 
 export const canReschedule = (departure, today) =>
-  departure.status === 'scheduled' || turnedBack(departure, today);
+  isOpen(departure) || turnedBack(departure, today);
 
 /** The code with which postponing or cancelling a trip is refused, or null. */
 export function whyNotChangeable(departure, today) {
@@ -169,7 +170,7 @@ export const atSeaOn = ({ departure, sailings }) =>
   sailings
     .filter((sailing) => sailing.open)
     .map(({ id, boatId, boatName, out, castOffAt, dueAt }) => {
-      const boat = departure.boats.find((each) => each.boatId === boatId);
+      const boat = boatOn(departure, boatId);
       return {
         id,
         boatId,

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq.js';
 import { proposeCrew } from '#domain/crew/proposal.js';
 import { personWarnings } from '#domain/crew/warnings.js';
 import { buildRoster, canSkipper, crewOf } from '#domain/crew/roster.js';
@@ -10,7 +11,7 @@ import { getRecords, updateRecord } from '#server/db/records.js';
 import { boat as boatReply } from '#server/fleet/replies.js';
 import { departure } from '#server/departures/replies.js';
 import { requireOpen } from '#server/departures/scheduling.js';
-import { comingDays, getDeparture } from '#server/departures/view.js';
+import { announceDepartures, comingDays, getDeparture } from '#server/departures/view.js';
 import { conflict, found, invalid } from '#server/http/refusals.js';
 import { placesOf, tellAssigned, tellPlacesLost } from './assigning.js';
 import { deletePlaces, insertPlaces } from './queries.js';
@@ -133,8 +134,7 @@ export const routes = [
     async handle(ctx) {
       const places = await assign(ctx, ctx.body.assignments, { confirm: false });
       await tellAssigned(ctx, places);
-      for (const id of new Set(places.map(({ departureId }) => departureId)))
-        ctx.announce('departure', { id });
+      announceDepartures(ctx, uniq(places.map(({ departureId }) => departureId)));
       return { assigned: places.length };
     },
   },

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
+import { isCancelled, isRetimed } from '#domain/departures/changes.js';
 import { getRecords } from '#server/db/records.js';
 import { withdrawMessages } from './outbox.js';
 import { listParties } from './parties.js';
@@ -13,10 +14,9 @@ const factsOf = (departure) => ({
   ...pick(departure, 'date', 'time', 'meetingPoint'),
 });
 
-function kindOf({ before, after }) {
-  if (after.status === 'cancelled') return 'cancel';
-  if (after.startAt !== before.startAt) return 'postpone';
-  return after.meetingPoint === before.meetingPoint ? null : 'ticket';
+function kindOf(edit) {
+  if (isCancelled(edit)) return 'cancel';
+  return isRetimed(edit) ? 'postpone' : 'ticket';
 }
 
 /**
@@ -24,14 +24,14 @@ function kindOf({ before, after }) {
  * off cancelled trips. Called once all of it is written. Gives the id of the list of guests to tell.
  *
  * @param {object} change
- * @param {{ before: object, after: object }[]} change.trips Departures.
+ * @param {Edit[]} change.trips Those that concern guests.
  * @param {{ bookingId: string, fromDepartureId: string }[]} change.moves
  * @param {string[]} change.sailedIds Bookings that have had their trip, and so hear nothing.
  * @param {'weather' | 'other'} [change.reason]
  */
 export async function tellGuests(ctx, { trips, moves, sailedIds, reason }) {
   const changeId = randomUUID();
-  const changed = keyBy(trips.filter(kindOf), 'before.id');
+  const changed = keyBy(trips, 'before.id');
   const moved = keyBy(moves, 'bookingId');
   const leftIds = moves.map((move) => move.fromDepartureId);
   const left = keyBy(await getRecords(ctx, 'departures', leftIds), 'id');
@@ -58,7 +58,7 @@ export async function tellGuests(ctx, { trips, moves, sailedIds, reason }) {
     };
   });
   const overtaken = concerned.flatMap((party) => party.latest.map(({ id }) => id));
-  const retimed = trips.filter((trip) => kindOf(trip) === 'postpone').map(({ after }) => after.id);
+  const retimed = trips.filter(isRetimed).map(({ after }) => after.id);
   await withdrawMessages(ctx.db, overtaken);
   await resetReminders(ctx, retimed);
   await insertMessages(ctx, messages);

@@ -8,7 +8,7 @@ import { formatDate, formatInstant, formatTime } from '../../time.js';
 import { count } from '../../words.js';
 import { guestsOn, partiesOn, partyStatus, stillToCome } from '../aboard.js';
 import { sailingList } from '../manifest.js';
-import { boatProblems } from '../problems.js';
+import { boatProblems, heads } from '../problems.js';
 import { LEG_NAMES, sailingOf } from '../sailings.js';
 
 /**
@@ -37,8 +37,8 @@ export const youngGuests = ({ children, infants }) =>
     infants > 0 && count(infants, 'infant'),
   ].filter(Boolean);
 
-export const peopleCounted = ({ guests, crew }) =>
-  guests === null ? 'not counted' : `${count(guests, 'guest')} and ${crew} crew`;
+export const peopleCounted = (headCount) =>
+  headCount.guests === null ? 'not counted' : heads(headCount);
 
 function listed(party, guests, status) {
   const {

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { partyKey } from '../../bookings/parties.js';
+import { partyKey, wholeParty } from '../../bookings/parties.js';
 import { holdsSeats } from '../../bookings/seats.js';
 import { formatDate, formatTime } from '../../time.js';
 import { count } from '../../words.js';
@@ -16,12 +16,7 @@ import { youngGuests } from './passengers.js';
 const groupsOf = (items, keyOf) => Object.values(groupBy(items, keyOf));
 
 // A party that is split over boats still waits at one door.
-const joinParts = (parts) => ({
-  ...parts[0],
-  partySize: sumBy(parts, 'partySize'),
-  children: sumBy(parts, 'children'),
-  infants: sumBy(parts, 'infants'),
-});
+const joinParts = (parts) => ({ ...parts[0], ...wholeParty(parts) });
 
 const placeKey = ({ pickup }) => pickup.toLowerCase().replace(/\s+/g, ' ');
 

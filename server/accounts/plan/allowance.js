@@ -1,5 +1,5 @@
 import { isSubscribed, PLAN_MESSAGES, planAllows } from '#domain/accounts/plan.js';
-import { addDays, monthOf, startOfDay, wallClock } from '#domain/time.js';
+import { endOfDay, monthOf, startOfDay, wallClock } from '#domain/time.js';
 import { Refusal } from '#server/http/refusals.js';
 import { countUsage } from './queries.js';
 
@@ -9,7 +9,7 @@ export const subscribed = ({ company, now }) => isSubscribed(company.entitlement
 export function usage(ctx) {
   const { timeZone } = ctx.company;
   const { from, to } = monthOf(wallClock(ctx.now, timeZone).date);
-  return countUsage(ctx, startOfDay(from, timeZone), startOfDay(addDays(to, 1), timeZone));
+  return countUsage(ctx, startOfDay(from, timeZone), endOfDay(to, timeZone));
 }
 
 /** Called after a thing is added, in the same transaction, which a refusal undoes. */

@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import sortBy from 'lodash/sortBy.js';
 import { codeMatcher, isUsableCode } from '#domain/boarding/tickets.js';
 import { cleanCode } from '#domain/codes.js';
@@ -26,9 +27,8 @@ export async function findTickets(ctx, text) {
     [ctx.company.id, text, cleanCode(text)],
   );
   if (candidates.length === 0) return [];
-  const idsOf = (records, field) => records.map((record) => record[field]);
-  const bookings = (await getBookings(ctx, idsOf(candidates, 'id'))).filter(codeMatcher(text));
-  const departures = keyBy(await getDepartures(ctx, idsOf(bookings, 'departureId')), 'id');
+  const bookings = (await getBookings(ctx, map(candidates, 'id'))).filter(codeMatcher(text));
+  const departures = keyBy(await getDepartures(ctx, map(bookings, 'departureId')), 'id');
   return sortBy(
     bookings.map((booking) => ({ booking, departure: departures[booking.departureId] })),
     'departure.startAt',

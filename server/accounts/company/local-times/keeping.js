@@ -3,7 +3,7 @@
 import isEqual from 'lodash/isEqual.js';
 import max from 'lodash/max.js';
 import min from 'lodash/min.js';
-import { addDays, addMinutes, firstInstantFrom, minutesOf, startOfDay } from '#domain/time.js';
+import { addMinutes, endOfDay, firstInstantFrom, minutesOf, startOfDay } from '#domain/time.js';
 import { offsetByRules, offsetByRuntime } from '#domain/zones.js';
 import { getStoredZone, setZone } from '../queries.js';
 import { listInstants, listTripsFrom, setInstants, setTripInstants } from './queries.js';
@@ -20,7 +20,7 @@ const endAfter = (startAt, endAt, before) =>
 
 function retimed(trip, timeZone, now) {
   const startAt = firstInstantFrom(trip.date, trip.time, timeZone);
-  const dayEnd = startOfDay(addDays(trip.endDate, 1), timeZone);
+  const dayEnd = endOfDay(trip.endDate, timeZone);
   const endAt =
     trip.endTime === '24:00' ? dayEnd : firstInstantFrom(trip.endDate, trip.endTime, timeZone);
   // The change neither completes a trip nor reopens one.
