@@ -5,10 +5,9 @@ import { stepsAshoreFor, whyNotChange } from '#domain/boarding/aboard.js';
 import { boatsTurnedBack } from '#domain/boarding/sailings.js';
 import { startOfDay } from '#domain/time.js';
 import { conflict } from '#server/http/refusals.js';
+import { insertStepsAshore } from './queries.js';
 import { listOpenSailings } from './sailings/queries.js';
 import { changeLoggedTrips, loggedAt } from './writing.js';
-
-export { listOpenSailings };
 
 export const atSeaMessage = ({ boatName }) =>
   `${boatName} is at sea on this trip. Log Back ashore first.`;
@@ -35,19 +34,7 @@ const logSteps = (ctx, steps) =>
   changeLoggedTrips(
     ctx,
     steps.map(({ departureId }) => departureId),
-    () =>
-      ctx.db.rows(
-        `with steps as (
-           insert into steps_ashore (company_id, member_id, departure_id, boat_id, booking_id,
-             still_aboard, stepped_at, boarding_from)
-           select $1, $2, * from json_to_recordset($3) as t("departureId" uuid, "boatId" uuid,
-             "bookingId" uuid, "stillAboard" integer, "steppedAt" timestamptz, "boardingFrom" timestamptz)
-           returning departure_id, boat_id, boarding_from
-         )
-         update departures d set boarding_from = steps.boarding_from from steps
-         where d.id = steps.departure_id and steps.boat_id is null and steps.boarding_from is not null`,
-        [ctx.company.id, ctx.member.id, JSON.stringify(steps)],
-      ),
+    () => insertStepsAshore(ctx, steps),
   );
 
 const everyoneOff = (place, steppedAt = loggedAt()) => ({ ...place, stillAboard: 0, steppedAt });
@@ -108,5 +95,8 @@ export async function logBoatsEmptied(ctx, boats) {
   await logSteps(ctx, steps);
 }
 
-/** After boats have joined or left: one may have a log already, or have been the last still to sail. */
+/**
+ * Works out the trips' stored results again after boats have joined or left. A boat that rejoins may
+ * have a log already, and taking off the last one still to sail completes the trip.
+ */
 export const settleTrips = (ctx, departureIds) => changeLoggedTrips(ctx, departureIds, () => {});

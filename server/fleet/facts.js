@@ -1,4 +1,4 @@
-import { listOpenSailings } from '#server/boarding/guards.js';
+import { listOpenSailings } from '#server/boarding/sailings/queries.js';
 import { listBoats } from './boats/queries.js';
 import { listOpenItems } from './dated-items/queries.js';
 import { listDowntimes } from './downtimes/queries.js';

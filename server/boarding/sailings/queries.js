@@ -1,7 +1,7 @@
 import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 import { manifestFrom } from '#domain/boarding/manifest.js';
-import { atSeaOn, listedAtSea, sailingsFrom } from '#domain/boarding/sailings.js';
+import { atSeaOn, listedAtSea, OVERDUE_MINUTES, sailingsFrom } from '#domain/boarding/sailings.js';
 import { getDepartures } from '#server/departures/view.js';
 import { getLogs } from '../log.js';
 
@@ -10,7 +10,7 @@ const logsOfTrips = async (ctx, ids) =>
 
 const tripIdsOf = (sailings) => uniq(sailings.map(({ departureId }) => departureId));
 
-/** Of those trips, or without any of the whole company. */
+/** Those of the given trips, or by default of the whole company. */
 export const listOpenSailings = ({ db, company }, departureIds = null) =>
   db.rows(
     `select s.id, s.departure_id, s.boat_id, b.name as boat_name, s.cast_off_at, s.due_at
@@ -70,4 +70,18 @@ export const markCounts = ({ db, company }, headCounts) =>
        "closedAt" timestamptz, "closedBy" text, "nextCastOffId" uuid)
      where h.company_id = $1 and h.id = t.id`,
     [company.id, JSON.stringify(headCounts)],
+  );
+
+/** Gives every company's overdue sailings whose Owners have not been told, and marks them as told. */
+export const claimOverdue = (db) =>
+  db.rows(
+    `update sailings s set overdue_told = true from companies c, boats b
+     where (s.id, s.company_id) in (
+         select id, company_id from sailings
+         where back_at is null and not overdue_told and due_at <= now() - make_interval(mins => $1)
+         for update skip locked)
+       and c.id = s.company_id and b.id = s.boat_id
+     returning s.departure_id, s.due_at, b.name as boat_name,
+       json_build_object('id', c.id, 'timeZone', c.time_zone, 'clockHours', c.clock_hours) as company`,
+    [OVERDUE_MINUTES],
   );

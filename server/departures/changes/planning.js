@@ -19,7 +19,8 @@ import {
 import { pushedAlong } from '#domain/departures/clashes.js';
 import { minutesApart } from '#domain/departures/timetable.js';
 import { wallClock } from '#domain/time.js';
-import { atSeaMessage, listOpenSailings } from '#server/boarding/guards.js';
+import { atSeaMessage } from '#server/boarding/guards.js';
+import { listOpenSailings } from '#server/boarding/sailings/queries.js';
 import { listBookingsOn } from '#server/bookings/view.js';
 import { withPeople } from '#server/crew/rota.js';
 import { listBoats } from '#server/fleet/boats/queries.js';
