@@ -33,7 +33,7 @@ const schema = z.object({
 export const isLoopback = (host) => /^(localhost|(::ffff:)?127(\.\d+){3}|\[?::1]?)$/i.test(host);
 
 /** Whether the settings are those of a server that people elsewhere are meant to reach. */
-export const isPublished = ({ PUBLIC_URL, TRUST_PROXY, SMTP_URL, HOST }) =>
+const isPublished = ({ PUBLIC_URL, TRUST_PROXY, SMTP_URL, HOST }) =>
   Boolean(PUBLIC_URL || TRUST_PROXY || (SMTP_URL && !isLoopback(HOST)));
 
 export const isOpenToStrangers = (settings) => isPublished(settings) && settings.SIGNUP === 'open';

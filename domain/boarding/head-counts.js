@@ -18,16 +18,17 @@ function close(log, isChosen, closure) {
   return log.headCounts.map((count) => (ids.includes(count.id) ? { ...count, ...closure } : count));
 }
 
-const holds = (sailing, countId) => sailing.counts.some(({ id }) => id === countId);
+const hasCount = (sailing, countId) => sailing.counts.some(({ id }) => id === countId);
 
 export const closeUncounted = (log, { sailingId, closedAt, closedBy }) =>
-  close(log, (sailing) => holds(sailing, sailingId), { closedAt, closedBy });
+  close(log, (sailing) => hasCount(sailing, sailingId), { closedAt, closedBy });
 
 /** A boat that casts off has come back from wherever it was, on this trip or another. */
 export const closeBefore = (log, { id, boatId, countedAt }) =>
   close(
     log,
-    (sailing) => sailing.boatId === boatId && sailing.castOffAt < countedAt && !holds(sailing, id),
+    (sailing) =>
+      sailing.boatId === boatId && sailing.castOffAt < countedAt && !hasCount(sailing, id),
     { closedAt: countedAt, nextCastOffId: id },
   );
 

@@ -30,7 +30,7 @@ export function sailingProblems(sailing, departure) {
     const detail = `${left}, and came back with ${back.guests} and ${back.crew}`;
     problems.push({ kind: 'count_differs', tone: 'red', detail });
   }
-  // Check-ins that were undone after the boat left must not take the mark with them.
+  // A count remembers its check-ins, so undoing them all after the boat left does not hide a mismatch.
   const hasCheckins = [sailing, ...counts].some((each) => each.checkedIn > 0 && !each.takenBackAt);
   if (hasCheckins && checkedIn !== out.guests) {
     const detail = `${name} cast off with ${count(out.guests, 'guest')}, but has ${checkedIn} checked in`;

@@ -81,7 +81,7 @@ export function roundsOf({ departure: { boardingFrom }, stepsAshore }) {
     starts.filter((start) => (start.boatId ?? boatId) === boatId && at < start.boardingFrom).length;
 }
 
-/** A recount alone is no leg, so one that arrives after its leg was taken back revives nothing. */
+/** None if only recounts are left, or a late recount would bring back a leg that was taken back. */
 function countsOfLeg(counts, leg) {
   const active = counts.filter((count) => count.leg === leg && !count.takenBackAt);
   return active.some((count) => !count.corrects) ? active : [];

@@ -1,4 +1,5 @@
 // A party that fits no single boat is several bookings, which share a `partyId`.
+import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import { detailsOf, isWalkUp } from './details.js';
 import { nationalNumber } from './phones.js';
@@ -8,7 +9,7 @@ export const partyKey = (booking) => booking.partyId ?? booking.id;
 
 /** Shares `total` people out in proportion to `places`, with no more in one than it has room for. */
 function inProportion(total, places) {
-  const all = sumBy(places) || 1;
+  const all = sum(places) || 1;
   let placesSoFar = 0;
   return places.map((room) => {
     const before = Math.round((total * placesSoFar) / all);

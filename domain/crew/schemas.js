@@ -12,7 +12,7 @@ import {
   weekdays,
 } from '../fields.js';
 
-export const memberDetails = z.object({
+const memberDetails = z.object({
   name: requiredText('Enter a name'),
   phone: optionalPhone.optional(),
 });

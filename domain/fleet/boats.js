@@ -22,7 +22,7 @@ export function boatState(boatId, fleet) {
     endAt: toIso(Date.parse(now) + 1),
     endDate: wallClock(now, company.timeZone).date,
   };
-  // A logged return knows better than the timetable.
+  // A boat that is back is free, even if its trip's time is not up.
   const departures = tripsOf(boatId, fleet.departures).filter(
     (trip) => isOpen(trip) && !boatOn(trip, boatId).lastLeg,
   );

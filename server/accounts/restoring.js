@@ -11,7 +11,7 @@ const CARRIED = [
   'invite_codes',
 ];
 
-// Changes made by release 0.1.0 have no stamp. A backup is taken to be the older of two such.
+// Release 0.1.0 did not stamp its changes. Where neither row has a stamp, the backup's is the older.
 const NOT_OLDER = `coalesce(was.access_changed_at, '-infinity') >= coalesce(t.access_changed_at, '-infinity')`;
 const KNOWN = 'company_id in (select id from was_companies union table was_deleted_companies)';
 
@@ -49,7 +49,7 @@ const REAPPLY = `
 
   update companies set restored_at = now()`;
 
-// The trigger has stamped them with a time within this transaction.
+// The members whom REAPPLY changed: a trigger stamped each after this transaction began.
 const JUST_CHANGED = 'select id, company_id, active from members where access_changed_at >= now()';
 
 const LOCK_DELETED = `

@@ -53,7 +53,11 @@ export const changeLoggedTrips = async (ctx, departureIds, write) =>
 export async function changeParty(ctx, checkin, log, write) {
   const { departureId, bookingId, boatId } = checkin;
   ctx.announce('booking', { id: bookingId, departureId });
-  if (log.headCounts.some((count) => count.boatId === boatId || log.stepsAshore.length)) {
+  // Boarding one boat can also show that a party did step off another before that one sailed.
+  const mayChangeSailing = log.headCounts.some(
+    (count) => count.boatId === boatId || log.stepsAshore.length > 0,
+  );
+  if (mayChangeSailing) {
     await changeLog(ctx, [departureId], write);
     return;
   }

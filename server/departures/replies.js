@@ -8,7 +8,7 @@ const date = z.iso.date();
 const time = z.string().meta({ example: '09:30' });
 const reason = z.enum(['weather', 'other']).nullable();
 
-export const departureBoat = z
+const departureBoat = z
   .object({
     boatId: id,
     name: z.string(),

@@ -15,11 +15,11 @@ export const ridesOf = (departures) =>
     .filter(({ status }) => status !== 'cancelled')
     .flatMap((departure) => departure.boats.map((boat) => ({ departure, boat })));
 
-const canBoard = ({ departure, boat }) => isOpen(departure) && !hasLeft(boat);
+const isAtJetty = ({ departure, boat }) => isOpen(departure) && !hasLeft(boat);
 
 /** The few rides that board nearest to `now`, the others still to board, and those that have gone. */
 export function byBoardingTime(rides, now) {
-  const [waiting, gone] = partition(rides, (ride) => canBoard(ride) && ride.departure.endAt > now);
+  const [waiting, gone] = partition(rides, (ride) => isAtJetty(ride) && ride.departure.endAt > now);
   const distance = ({ departure }) => Math.abs(Date.parse(departure.startAt) - Date.parse(now));
   const near = sortBy(sortBy(waiting, distance).slice(0, MOST_NEAR), 'departure.startAt');
   return { near, others: difference(waiting, near), gone: gone.reverse() };
@@ -32,7 +32,7 @@ export const nextDeparture = (departures, { departure, boat }) =>
       (ride) =>
         ride.boat.boatId === boat.boatId &&
         ride.departure.startAt > departure.startAt &&
-        canBoard(ride),
+        isAtJetty(ride),
     ),
     'departure.startAt',
   )?.departure;

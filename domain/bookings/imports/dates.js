@@ -95,7 +95,7 @@ const isoTime = (hour, minute) =>
   hour < 24 && minute < 60 ? `${two(+hour)}:${two(minute)}` : null;
 
 /** The time of day in some text, such as "TG1~09:00" or "at 5:30 pm", but not "9:00 or 14:00". */
-export function timeWithin(text) {
+function timeWithin(text) {
   const match = TIME.exec(
     text.replace(/(?<![\d:.])(\d{1,2})(?=\s*(-|to)\s*[\d:.]+\s*[ap]\.?m)/i, '$1:00'),
   );

@@ -71,7 +71,8 @@ function isSameBooking(entry, known) {
   return entry.party.source && last.source ? signs.every(Boolean) : signs.some(Boolean);
 }
 
-const isSameGuest = ({ party, status }, known) =>
+/** A row that has a reference matches by name only to give it to a booking that has none. */
+const canMatchByName = ({ party, status }, known) =>
   !party.reference || (!known.party.reference && status === 'confirmed');
 
 /** Tells apart bookings that share a key, so that the order of the rows does not matter. */
@@ -111,7 +112,7 @@ function pairUp(entries, parties) {
     [entry.slot, ...(entry.tripIds ?? [])].map((trip) => byGuest(trip, entry.party));
   const ways = [
     [(entry) => [byReference(entry.party)], isSameBooking],
-    [guestKeys, isSameGuest],
+    [guestKeys, canMatchByName],
   ];
   const rounds = [isAlike, (entry) => entry.status === 'confirmed', () => true];
   for (const [keysFor, isSame] of parties.length > 0 ? ways : []) {

@@ -1,4 +1,4 @@
-/** More than all the guests of a plan can be moved by together, so that seating always comes first. */
+/** The cost of leaving one guest out. It outweighs all moves together, so that seating comes first. */
 export const LEFT_OUT = 1e11;
 
 /** Guest-minutes away from the old time. With no gap, the party is left out. */

@@ -19,7 +19,7 @@ function fillTable(parties, mostSeats) {
 
 /** Branch and bound: a cheaper Seating than the one known, or else that one. */
 export function searchAll(parties, allGaps, known) {
-  // The others can fill no more gaps than they are parties, so nobody need look further than that.
+  // Of n parties, the others fill at most n - 1 gaps, so each need try only its n nearest.
   const options = parties.map((party) =>
     sortBy(
       allGaps.filter(({ free }) => free >= party.size),

@@ -23,6 +23,6 @@ export const routes = [
     summary: 'What counts against the free plan',
     access: 'member',
     reply: replies.usage,
-    handle: (ctx) => usage(ctx),
+    handle: usage,
   },
 ];

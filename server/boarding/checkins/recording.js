@@ -23,6 +23,7 @@ function guestsToRecord(scan, booking, verdict, at) {
     throw invalid({ guests: `The party has only ${booking.partySize}` });
   if (verdict.result === 'green') return scan.guests ?? booking.partySize;
   if (scan.guests > booking.guestsAboard) return scan.guests;
+  // A repeat is logged only if it was made earlier, since the earliest gives checkedInAt.
   return at < booking.checkedInAt ? booking.guestsAboard : 0;
 }
 
@@ -73,6 +74,7 @@ export async function recordScan(ctx, scan) {
     memberName: ctx.member.name,
   };
   const entry = { ...checkin, departureId: scan.departureId ?? booking?.departureId };
+  // Nothing is logged for a scan that boards nobody, or whose party, trip or boat is unknown.
   if (!Object.values(entry).every(Boolean)) return { id: null, ...verdict, booking };
 
   const onOwnTrip = booking?.departureId === entry.departureId;

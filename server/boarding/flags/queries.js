@@ -39,7 +39,7 @@ const byFlag = (problems) =>
 
 /**
  * Makes a trip's flags follow its boats' problems. Only a new or changed one is raised, so a flag
- * that the Owner has cleared stays so. A grave one outlives its correction, lest a recount hide it.
+ * that the Owner has cleared stays so. A red one stays after its correction, or a recount could hide it.
  */
 export async function reviseFlags(ctx, departureId, problemsBefore, problemsAfter) {
   const [before, after] = [byFlag(problemsBefore), byFlag(problemsAfter)];

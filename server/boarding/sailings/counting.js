@@ -12,7 +12,7 @@ import { getManifest } from '../manifests/queries.js';
 import { changeLog, loggedAt } from '../writing.js';
 import { listOvertaken, listTripsClosedBy, markCounts } from './queries.js';
 
-async function changeTrip(ctx, id, write) {
+async function changeTripLog(ctx, id, write) {
   const [manifest] = await changeLog(ctx, [id], ([before]) => write(found(before)));
   ctx.announce('departure', { id });
   return manifest;
@@ -20,9 +20,9 @@ async function changeTrip(ctx, id, write) {
 
 /** Whichever of two cast-offs reaches the server first, the later one closes the earlier. */
 async function changeCounts(ctx, { departureId, boatId }, write) {
-  const manifest = await changeTrip(ctx, departureId, write);
+  const manifest = await changeTripLog(ctx, departureId, write);
   for (const overtaken of await listOvertaken(ctx, boatId)) {
-    await changeTrip(ctx, overtaken.departureId, (log) =>
+    await changeTripLog(ctx, overtaken.departureId, (log) =>
       markCounts(ctx, closeBefore(log, overtaken.next)),
     );
   }
@@ -76,7 +76,7 @@ export async function takeBackLeg(ctx, sailingId, { leg, countIds, takenBackAt }
   };
   const write = (log) => markCounts(ctx, takeBack(log, mark));
   for (const { departureId } of await listTripsClosedBy(ctx, first.boatId, mark.countIds))
-    await changeTrip(ctx, departureId, write);
+    await changeTripLog(ctx, departureId, write);
   await changeCounts(ctx, first, write);
 }
 

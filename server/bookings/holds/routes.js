@@ -45,7 +45,9 @@ async function holdSeries(ctx) {
     departureId: trip.id,
     boatId: boat.boatId,
     releaseAt: before === null ? null : addMinutes(trip.startAt, -before),
-    ...{ seats, label, seriesId },
+    seats,
+    label,
+    seriesId,
   });
 
   const first = await departureToHold(ctx);

@@ -18,7 +18,8 @@ function tableOf({ name, rows }, formats) {
   return { ...table, name, headersDigest, remembered, fields: remembered.fields ?? table.fields };
 }
 
-const looksLikeBookings = ({ fields, rows }) =>
+/** A sheet scores by having the needed fields, then by its other fields, and last by its rows. */
+const scoreAsBookings = ({ fields, rows }) =>
   rows.length > 0
     ? 100 - 25 * missingFields(fields).length + uniq(fields).length - 1 / rows.length
     : -1;
@@ -52,7 +53,7 @@ export async function readFile(bytes, { choices: asked = {}, formats, dateOrder,
   const tables = (await readSheets(bytes)).map((sheet) => tableOf(sheet, formats));
   const found = asked.sheet
     ? tables.find(({ name }) => name === asked.sheet)
-    : maxBy(tables, looksLikeBookings);
+    : maxBy(tables, scoreAsBookings);
   if (!found) throw unreadable('The workbook has no such sheet.', 'choices');
   if (found.rows.length > IMPORT_LIMITS.rows)
     throw tooLarge(`This file has more than ${IMPORT_LIMITS.rows.toLocaleString('en')} rows.`);

@@ -143,7 +143,7 @@ export async function planChange(ctx, trips, change) {
     trips,
     edits,
     sailedIds,
-    // A new booking goes along with a trip that moves, but nobody has agreed to cancel it.
+    // A booking made since the preview spoils only a cancellation, as the Owner has not seen it.
     agreedBookings: cancels(change) ? await digestBookings(ctx, Object.keys(tripsById)) : null,
     problems: inTimeOrder(refusals, boats.problems, rebooking.problems),
     warnings: inTimeOrder(boats.warnings, await checkCrew(ctx, moved, boats.nearby)),

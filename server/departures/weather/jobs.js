@@ -1,9 +1,9 @@
 import { MINUTE } from '#domain/time.js';
 import { looksRough } from './flag.js';
-import { listComingTrips, setWeatherFlag } from './queries.js';
+import { listTripsToForecast, setWeatherFlag } from './queries.js';
 
 async function refreshFlags(deps, after) {
-  const trips = await listComingTrips(deps.db, after);
+  const trips = await listTripsToForecast(deps.db, after);
   for (const trip of trips) {
     const rough = await looksRough(deps, trip);
     if (rough === trip.weatherFlag) continue;

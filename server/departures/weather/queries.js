@@ -1,5 +1,5 @@
 /** A page of every company's coming trips, after the given one. */
-export const listComingTrips = (db, after) =>
+export const listTripsToForecast = (db, after) =>
   db.rows(
     `select id, company_id, start_at, end_at, weather_flag from departures
      where end_at >= $1 and (end_at, id) > ($1, $2) and not cancelled

@@ -56,7 +56,7 @@ export const countComingTrips = ({ db, company, now }, boatId) =>
   ]);
 
 /** A trip that the boat sailed is there even if it was since moved, cancelled or reseated. */
-export const listLoggedTrips = (ctx, boatId, before = 'infinity') =>
+export const listLogbookTrips = (ctx, boatId, before = 'infinity') =>
   selectDepartures(
     ctx,
     `d.id = any(array(select id from (

@@ -36,7 +36,7 @@ async function resizeComingTrips(ctx, boat, before) {
 }
 
 async function readLogbook(ctx, boatId) {
-  const trips = await queries.listLoggedTrips(ctx, boatId, ctx.query.before);
+  const trips = await queries.listLogbookTrips(ctx, boatId, ctx.query.before);
   const log = await listLogbook(
     ctx,
     boatId,

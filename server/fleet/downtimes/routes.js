@@ -17,7 +17,7 @@ function instantOf({ body, company }, field) {
   return instant;
 }
 
-async function announceTrips(ctx, downtime) {
+async function lockAndAnnounceTrips(ctx, downtime) {
   const ids = (await queries.lockOverlappedTrips(ctx, downtime)).map(({ id }) => id);
   announceDepartures(ctx, ids);
   ctx.announce('boat', { id: downtime.boatId });
@@ -67,7 +67,7 @@ export const routes = [
       const wanted = { boatId, reason, ...span };
       const downtime =
         (await queries.findRepeat(ctx, wanted)) ?? (await insertRecord(ctx, 'downtimes', wanted));
-      return { ...downtime, departureIds: await announceTrips(ctx, downtime) };
+      return { ...downtime, departureIds: await lockAndAnnounceTrips(ctx, downtime) };
     },
   },
   {
@@ -79,7 +79,7 @@ export const routes = [
     async handle(ctx) {
       const downtime = await getRecord(ctx, 'downtimes', ctx.params.id);
       if (isOver(downtime, ctx.now)) return;
-      await announceTrips(ctx, downtime);
+      await lockAndAnnounceTrips(ctx, downtime);
       const begun = downtime.startAt < ctx.now;
       if (begun) await updateRecord(ctx, 'downtimes', downtime.id, { endAt: ctx.now });
       else await deleteRecord(ctx, 'downtimes', downtime.id);
