@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { extended } from '../records.js';
 import { guestsOf, guestsOn, partiesOf } from './aboard.js';
 import { sailingProblems } from './problems.js';
 import { roundsOf, sailingOf, sailingsFrom, whereabouts } from './sailings.js';
@@ -80,7 +81,7 @@ function activeCheckins(checkins, trip) {
 const ASHORE = { checkins: [], aboard: [], checkedInAt: null, checkedInBy: null, guestsAboard: 0 };
 
 function boarded(party, ownCheckins, trip) {
-  if (!ownCheckins?.length) return { ...party, ...ASHORE };
+  if (!ownCheckins?.length) return extended(party, ASHORE);
   const checkins = activeCheckins(ownCheckins, trip);
   const aboard = Object.entries(groupBy(checkins, 'boatId')).map(([boatId, onBoat]) => ({
     boatId,
@@ -92,14 +93,13 @@ function boarded(party, ownCheckins, trip) {
     ({ boatId, lastLeg }) => boatId === (party.boatId ?? boatId) || lastLeg !== 'back',
   );
   const first = checkins.find(({ boatId }) => present.some((place) => place.boatId === boatId));
-  return {
-    ...party,
+  return extended(party, {
     checkins,
     aboard,
     checkedInAt: first?.checkedInAt ?? null,
     checkedInBy: first?.memberId ?? null,
     guestsAboard: max(present.map(({ guests }) => guests)) ?? 0,
-  };
+  });
 }
 
 /** One booking with what follows from its check-ins, and from the rest of its trip's log. */

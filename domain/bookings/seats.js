@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy.js';
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { extended } from '../records.js';
 
 /**
  * @typedef {object} BoatSeats The seats of one boat on one departure.
@@ -56,12 +57,12 @@ export function countSeats(boat, bookings, aboard) {
   return { ...counted, seatsFree: freeSeats(counted) };
 }
 
-export const withTotals = (departure) => ({
-  ...departure,
-  capacity: sumBy(departure.boats, 'capacity'),
-  seatsBooked: sumBy(departure.boats, 'seatsBooked'),
-  seatsHeld: sumBy(departure.boats, 'seatsHeld') ?? 0,
-});
+export const withTotals = (departure) =>
+  extended(departure, {
+    capacity: sumBy(departure.boats, 'capacity'),
+    seatsBooked: sumBy(departure.boats, 'seatsBooked'),
+    seatsHeld: sumBy(departure.boats, 'seatsHeld') ?? 0,
+  });
 
 /** The fullest boat that fits, which keeps the big gaps for big parties. */
 export const suggestBoat = (boats, partySize, roomOn = freeSeats) =>

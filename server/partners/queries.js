@@ -5,17 +5,22 @@ export const findPublishedCompany = (db, slug) =>
     [slug],
   );
 
-/** `onSale` is false if none of a trip's boats is at the jetty and in service. */
+/**
+ * `onSale` is false if none of a trip's boats is at the jetty and in service. The trips are sorted
+ * before their seats are looked up, so that the first rows are read here while the rest are made.
+ */
 export const listSlots = ({ db, company }, { from, to }) =>
   db.rows(
     `select d.date, d.time, d.activity_name, boats.*
-     from departures d
+     from (
+       select id, date, time, start_at, activity_name from departures
+       where company_id = $1 and date between $2 and $3
+         and not cancelled and not private and start_at > now() and closes_at > now()
+       order by start_at, activity_name, id) d
      cross join lateral (
        select coalesce(sum(seats.seats_free), 0) as seats_left,
          bool_or(seats.out_of_service is null and s.last_leg is null and s.capacity > 0) as on_sale
        from departure_boats s, seats_of(s) seats where s.departure_id = d.id) boats
-     where d.company_id = $1 and d.date between $2 and $3
-       and not d.cancelled and not d.private and d.start_at > now() and d.closes_at > now()
      order by d.start_at, d.activity_name, d.id`,
     [company.id, from, to],
   );

@@ -1,4 +1,5 @@
-import { getManifests } from '#server/boarding/manifests/queries.js';
+import { KEPT_DAYS } from '#domain/time.js';
+import { manifestsOf } from '#server/boarding/manifests/queries.js';
 import { comingDays, listDepartures } from '#server/departures/view.js';
 import { runReads, runWrites, versionOf } from './batches.js';
 import { listMissingBookings } from './queries.js';
@@ -39,8 +40,8 @@ export const routes = [
     snapshot: true,
     reply: replies.manifestVersions,
     async handle(ctx) {
-      const ids = (await listDepartures(ctx, comingDays(ctx, 2))).map(({ id }) => id);
-      return (await getManifests(ctx, ids)).map((manifest) => ({
+      const departures = await listDepartures(ctx, comingDays(ctx, KEPT_DAYS.manifests));
+      return (await manifestsOf(ctx, departures)).map((manifest) => ({
         id: manifest.departure.id,
         version: versionOf(JSON.stringify(manifest)),
       }));

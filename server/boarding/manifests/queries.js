@@ -5,10 +5,8 @@ import { getDepartures } from '#server/departures/view.js';
 import { found } from '#server/http/refusals.js';
 import { getLogs, VOUCHERS } from '../log.js';
 
-/** In time order, in three queries however many there are. Another company's ids give nothing. */
-export async function getManifests(ctx, ids) {
-  if (ids.length === 0) return [];
-  const departures = await getDepartures(ctx, ids);
+/** Two queries, however many departures there are. */
+export async function manifestsOf(ctx, departures) {
   const bookings = await ctx.db.rows(
     `select ${BOOKING_COLUMNS}, ${VOUCHERS} from bookings b
      where b.departure_id = any($1) order by b.search_text, b.id`,
@@ -18,5 +16,9 @@ export async function getManifests(ctx, ids) {
   const logs = await getLogs(ctx, departures);
   return logs.map((log) => manifestFrom({ ...log, bookings: byTrip[log.departure.id] ?? [] }));
 }
+
+/** In time order. Another company's ids give nothing. */
+export const getManifests = async (ctx, ids) =>
+  ids.length ? manifestsOf(ctx, await getDepartures(ctx, ids)) : [];
 
 export const getManifest = async (ctx, id) => found((await getManifests(ctx, [id]))[0]);

@@ -7,6 +7,7 @@ import { writeList } from '#domain/bookings/imports/cells.js';
 import { IMPORT_FIELDS } from '#domain/bookings/imports/fields.js';
 import { partyKey } from '#domain/bookings/parties.js';
 import { csvLines, writeCsv } from '#domain/csv.js';
+import { extended } from '#domain/records.js';
 import { datesBetween } from '#domain/time.js';
 import { countBySource, countCrewWork, listBookingsIn } from './queries.js';
 
@@ -22,15 +23,14 @@ export async function bookingsCsv(ctx, { from, to }) {
   const numberOf = memoize(() => ++parties);
   function rowOf(booking) {
     const isCancelled = booking.tripCancelled || booking.status === 'cancelled';
-    const shown = {
-      ...booking,
+    const shown = extended(booking, {
       boat: booking.boatName,
       guestNames: writeList(booking.guestNames),
       status: isCancelled ? 'Cancelled' : 'Confirmed',
       partyKey: numberOf(partyKey(booking)),
       tripBoats: writeList(booking.tripBoats),
       private: booking.private ? 'Yes' : 'No',
-    };
+    });
     return BOOKING_FIELDS.map((field) => shown[field]);
   }
 

@@ -12,6 +12,7 @@ import {
   heldByLabel,
   isCancelled,
 } from '#domain/departures/changes.js';
+import { extended } from '#domain/records.js';
 import { fingerprintOf } from './fingerprint.js';
 import * as replies from './replies.js';
 
@@ -51,8 +52,6 @@ export function describePlan(plan) {
 }
 
 export const describeChoice = (trip, now) =>
-  fieldsOf(replies.choice)({
-    ...trip,
-    ahead: isAhead(trip, now),
-    boatNames: trip.boats.map(({ name }) => name),
-  });
+  fieldsOf(replies.choice)(
+    extended(trip, { ahead: isAhead(trip, now), boatNames: trip.boats.map(({ name }) => name) }),
+  );

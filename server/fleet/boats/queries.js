@@ -60,7 +60,8 @@ export const listLogbookTrips = (ctx, boatId, before = 'infinity') =>
   selectDepartures(
     ctx,
     `d.id = any(array(select id from (
-       select sailed.id, sailed.end_at from sailings g join departures sailed on sailed.id = g.departure_id
+       select sailed.* from sailings g,
+         lateral (select id, end_at from departures where id = g.departure_id limit 1) sailed
        where g.boat_id = $2 and sailed.end_at < $3
        union
        (select departure_id, upper(during) from departure_boats
