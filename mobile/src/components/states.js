@@ -55,6 +55,10 @@ export function Awaiting({ of: { error, retry } }) {
   );
 }
 
+/** For a list with no rows. Until its read has data it shows why, so a failure never looks empty. */
+export const EmptyList = ({ of, ...message }) =>
+  of.data ? <Empty {...message} /> : <Awaiting of={of} />;
+
 /** `children` is a function of the read's data. */
 export function Loaded({ of, children }) {
   if (!of.data) return <Awaiting of={of} />;

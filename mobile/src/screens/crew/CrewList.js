@@ -4,11 +4,10 @@ import { tripName } from '#domain/words.js';
 import {
   AddButton,
   Age,
-  Awaiting,
   Button,
   CallButton,
   Card,
-  Empty,
+  EmptyList,
   Fact,
   LinkRow,
   Page,
@@ -71,7 +70,8 @@ export function CrewList({ frame, navigation: { navigate } }) {
     </>
   );
   const empty = (
-    <Empty
+    <EmptyList
+      of={rota}
       icon="people-outline"
       title="No crew yet"
       detail={owner && 'Invite people with a code, or add casual crew with the + above.'}
@@ -83,7 +83,7 @@ export function CrewList({ frame, navigation: { navigate } }) {
       <Rows
         items={rota.data && activePeople(rota.data.roster).filter(({ id }) => id !== member.id)}
         header={header}
-        empty={rota.data ? empty : <Awaiting of={rota} />}
+        empty={empty}
         render={(person) => <MemberCard person={person} onPress={() => open(person)} />}
       />
     </Page>

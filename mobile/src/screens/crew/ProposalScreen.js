@@ -4,18 +4,7 @@ import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { formatDay } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import {
-  Awaiting,
-  Button,
-  Card,
-  Empty,
-  Fact,
-  Figures,
-  Option,
-  Page,
-  Rows,
-  Text,
-} from '@/components';
+import { Button, Card, EmptyList, Fact, Figures, Option, Page, Rows, Text } from '@/components';
 import { together } from '@/hooks/behaviours';
 import { applyProposal, useNames, useProposal, useRota } from '@/hooks/crew';
 import { toast } from '@/hooks/feedback';
@@ -96,15 +85,12 @@ export function ProposalScreen({ route: { params: range }, navigation }) {
         items={loaded.data && dutiesOf(loaded.data)}
         {...{ header, render }}
         empty={
-          loaded.data ? (
-            <Empty
-              icon="checkmark-done"
-              title="No empty places"
-              detail="To replace someone who has a conflict, tap their trip in the rota."
-            />
-          ) : (
-            <Awaiting of={loaded} />
-          )
+          <EmptyList
+            of={loaded}
+            icon="checkmark-done"
+            title="No empty places"
+            detail="To replace someone who has a conflict, tap their trip in the rota."
+          />
         }
       />
     </Page>

@@ -1,15 +1,4 @@
-import {
-  AddButton,
-  Age,
-  Awaiting,
-  Badge,
-  Card,
-  Empty,
-  Fact,
-  Headline,
-  Page,
-  Rows,
-} from '@/components';
+import { AddButton, Age, Badge, Card, EmptyList, Fact, Headline, Page, Rows } from '@/components';
 import { useActivities } from '@/hooks/activities';
 import { useSession } from '@/hooks/device';
 import { useBoats } from '@/hooks/fleet';
@@ -54,15 +43,12 @@ export function Activities({ frame, navigation: { navigate } }) {
         header={<Age of={activities} />}
         render={render}
         empty={
-          activities.data ? (
-            <Empty
-              icon="compass-outline"
-              title="No activities yet"
-              detail={owner && 'An activity is a tour that you run. Add one with the + above.'}
-            />
-          ) : (
-            <Awaiting of={activities} />
-          )
+          <EmptyList
+            of={activities}
+            icon="compass-outline"
+            title="No activities yet"
+            detail={owner && 'An activity is a tour that you run. Add one with the + above.'}
+          />
         }
       />
     </Page>

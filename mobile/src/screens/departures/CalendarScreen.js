@@ -5,11 +5,10 @@ import { count } from '#domain/words.js';
 import {
   AddButton,
   Age,
-  Awaiting,
   Button,
   Chips,
   DayGrid,
-  Empty,
+  EmptyList,
   Fact,
   optionsFrom,
   Page,
@@ -106,14 +105,13 @@ export function CalendarScreen({ navigation }) {
       {!wide && <Age of={departures} />}
     </>
   );
-  const empty = departures.data ? (
-    <Empty
+  const empty = (
+    <EmptyList
+      of={departures}
       icon="calendar-outline"
       title={`No departures ${weekly ? 'this week' : `on ${formatDay(date)}`}`}
       detail={owner && 'Add one with the + above.'}
     />
-  ) : (
-    <Awaiting of={departures} />
   );
 
   return (

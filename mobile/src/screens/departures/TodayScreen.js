@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { guestsAtJetty } from '#domain/boarding/aboard.js';
 import { isAhead } from '#domain/departures/ahead.js';
 import { formatDay } from '#domain/time.js';
-import { AddButton, Age, Awaiting, Button, Empty, Figures, Page } from '@/components';
+import { AddButton, Age, Button, EmptyList, Figures, Page } from '@/components';
 import { DeviceNotices } from '@/components/accounts/DeviceNotices';
 import { AtSeaNow } from '@/components/boarding/AtSeaNow';
 import { PickupsLink } from '@/components/boarding/PickupsLink';
@@ -92,12 +92,10 @@ export function TodayScreen({ navigation }) {
       )}
     </>
   );
-  const empty = trips.data ? (
-    <Empty icon="boat-outline" title="No departures today — add an activity">
+  const empty = (
+    <EmptyList of={trips} icon="boat-outline" title="No departures today — add an activity">
       {owner && <NextStep navigation={navigation} />}
-    </Empty>
-  ) : (
-    <Awaiting of={trips} />
+    </EmptyList>
   );
 
   return (

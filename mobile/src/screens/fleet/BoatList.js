@@ -6,11 +6,10 @@ import { tripName } from '#domain/words.js';
 import {
   AddButton,
   Age,
-  Awaiting,
   Button,
   Card,
   Chips,
-  Empty,
+  EmptyList,
   Fact,
   Meter,
   Page,
@@ -92,15 +91,12 @@ export function BoatList({ frame, navigation: { navigate } }) {
         items={boats.filter((boat) => !type || boat.type === type)}
         header={header}
         empty={
-          fleet.data ? (
-            <Empty
-              icon="boat-outline"
-              title="No boats yet"
-              detail={owner && 'Add your first with the + above.'}
-            />
-          ) : (
-            <Awaiting of={fleet} />
-          )
+          <EmptyList
+            of={fleet}
+            icon="boat-outline"
+            title="No boats yet"
+            detail={owner && 'Add your first with the + above.'}
+          />
         }
         render={(boat) => (
           <BoatCard

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { boatOn } from '#domain/bookings/seats.js';
 import { TRIPS_A_PAGE } from '#domain/fleet/boats.js';
-import { Age, Awaiting, Button, Empty, Page, Rows } from '@/components';
+import { Age, Button, EmptyList, Page, Rows } from '@/components';
 import { CrewFacts } from '@/components/crew/CrewFacts';
 import { TripCard } from '@/components/departures/TripCard';
 import { useBoat, useComingTrips } from '@/hooks/fleet';
@@ -28,15 +28,16 @@ export function PagedTrips({ boatId, title, usePage, words, render }) {
   const footer = trips?.length >= TRIPS_A_PAGE && (
     <Button label={words.on} onPress={() => setCursors([trips.at(-1).endAt, ...cursors])} />
   );
-  const none = <Empty icon="book-outline" title={cursors.length ? 'No more trips' : words.none} />;
+  const empty = (
+    <EmptyList
+      of={page}
+      icon="book-outline"
+      title={cursors.length ? 'No more trips' : words.none}
+    />
+  );
   return (
     <Page list title={title} subtitle={useBoat(boatId).data?.name}>
-      <Rows
-        key={cursors[0]}
-        items={trips}
-        empty={trips ? none : <Awaiting of={page} />}
-        {...{ header, footer, render }}
-      />
+      <Rows key={cursors[0]} items={trips} {...{ header, footer, empty, render }} />
     </Page>
   );
 }

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { guestsIn } from '#domain/fleet/reseating.js';
 import { count, tripName } from '#domain/words.js';
 import {
-  Awaiting,
   Button,
   Card,
-  Empty,
+  EmptyList,
   Fact,
   Figures,
   Option,
@@ -116,7 +115,8 @@ export function ReseatTripsScreen({ route, navigation }) {
     />
   );
   const empty = (
-    <Empty
+    <EmptyList
+      of={preview}
       icon="checkmark-done"
       title="No trips are affected"
       detail="This boat is in service for all of its coming trips."
@@ -129,7 +129,7 @@ export function ReseatTripsScreen({ route, navigation }) {
         items={trips}
         keyExtractor={({ departureId }) => departureId}
         header={header}
-        empty={preview.data ? empty : <Awaiting of={preview} />}
+        empty={empty}
         render={(plan) => (
           <TripPlan
             plan={plan}

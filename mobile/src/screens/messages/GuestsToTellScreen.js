@@ -2,7 +2,7 @@ import keyBy from 'lodash/keyBy.js';
 import union from 'lodash/union.js';
 import { useState } from 'react';
 import { count } from '#domain/words.js';
-import { Age, Awaiting, Empty, Fact, Page, Rows } from '@/components';
+import { Age, EmptyList, Fact, Page, Rows } from '@/components';
 import { useGuestsToTell } from '@/hooks/messages';
 import { GuestToTell } from './GuestToTell';
 
@@ -38,15 +38,12 @@ export function GuestsToTellScreen({ route }) {
           )
         }
         empty={
-          list.data ? (
-            <Empty
-              icon="checkmark-done"
-              title="Nobody to tell"
-              detail="Guests appear here when their trip changes, or when you send reminders."
-            />
-          ) : (
-            <Awaiting of={list} />
-          )
+          <EmptyList
+            of={list}
+            icon="checkmark-done"
+            title="Nobody to tell"
+            detail="Guests appear here when their trip changes, or when you send reminders."
+          />
         }
       />
     </Page>

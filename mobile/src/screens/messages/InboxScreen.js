@@ -1,4 +1,4 @@
-import { Age, Awaiting, Button, Empty, Page, Rows } from '@/components';
+import { Age, Button, EmptyList, Page, Rows } from '@/components';
 import { markNoticesRead, useNotices } from '@/hooks/notices';
 import { Notice } from './Notice';
 
@@ -25,15 +25,12 @@ export function InboxScreen() {
         header={<Age of={notices} />}
         render={(notice) => <Notice notice={notice} />}
         empty={
-          notices.data ? (
-            <Empty
-              icon="notifications-outline"
-              title="No notices"
-              detail="Changes to your trips appear here."
-            />
-          ) : (
-            <Awaiting of={notices} />
-          )
+          <EmptyList
+            of={notices}
+            icon="notifications-outline"
+            title="No notices"
+            detail="Changes to your trips appear here."
+          />
         }
       />
     </Page>

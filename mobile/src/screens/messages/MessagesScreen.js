@@ -1,18 +1,7 @@
 import { MAIL_PROBLEMS } from '#domain/messages/problems.js';
 import { formatInstant } from '#domain/time.js';
 import { tripName } from '#domain/words.js';
-import {
-  Age,
-  Awaiting,
-  Badge,
-  Button,
-  Card,
-  Empty,
-  Fact,
-  Headline,
-  Page,
-  Rows,
-} from '@/components';
+import { Age, Badge, Button, Card, EmptyList, Fact, Headline, Page, Rows } from '@/components';
 import { departureScreen } from '@/components/departures/with-manifest';
 import { NoMailNotice } from '@/components/messages/NoMailNotice';
 import { useSession } from '@/hooks/device';
@@ -63,15 +52,12 @@ function Messages({ departure }) {
         }
         render={(message) => <Message message={message} />}
         empty={
-          log.data ? (
-            <Empty
-              icon="mail-outline"
-              title="No emails yet"
-              detail="Tickets, reminders and changes that are emailed to guests appear here."
-            />
-          ) : (
-            <Awaiting of={log} />
-          )
+          <EmptyList
+            of={log}
+            icon="mail-outline"
+            title="No emails yet"
+            detail="Tickets, reminders and changes that are emailed to guests appear here."
+          />
         }
       />
     </Page>

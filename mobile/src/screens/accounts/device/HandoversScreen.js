@@ -1,7 +1,7 @@
 import lowerFirst from 'lodash/lowerFirst.js';
 import { formatInstant } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Awaiting, Button, Card, Empty, Fact, Page, Row, Rows, Text } from '@/components';
+import { Button, Card, EmptyList, Fact, Page, Row, Rows, Text } from '@/components';
 import { useSession } from '@/hooks/device';
 import { toast } from '@/hooks/feedback';
 import { acceptHandovers, dismissHandover, useHandovers } from '@/hooks/handovers';
@@ -58,15 +58,12 @@ export function HandoversScreen() {
         items={writes}
         render={(write) => <HandedOverWrite write={write} />}
         empty={
-          loaded.data ? (
-            <Empty
-              icon="checkmark-done-outline"
-              title="Nothing to review"
-              detail="Unsent work on a removed member’s phone arrives here when it finds signal."
-            />
-          ) : (
-            <Awaiting of={loaded} />
-          )
+          <EmptyList
+            of={loaded}
+            icon="checkmark-done-outline"
+            title="Nothing to review"
+            detail="Unsent work on a removed member’s phone arrives here when it finds signal."
+          />
         }
       />
     </Page>

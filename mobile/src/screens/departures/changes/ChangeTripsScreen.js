@@ -3,7 +3,7 @@ import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { formatDay, formatTime, formatWhen } from '#domain/time.js';
 import { count } from '#domain/words.js';
-import { Awaiting, Button, Chips, Empty, Option, Page, Row, Rows, Text } from '@/components';
+import { Button, Chips, EmptyList, Option, Page, Row, Rows, Text } from '@/components';
 import { departureScreen } from '@/components/departures/with-manifest';
 import { useTripChoices } from '@/hooks/departure-changes';
 import { useSession } from '@/hooks/device';
@@ -43,14 +43,13 @@ function Choosing({ subtitle, scopes, ...actions }) {
       />
     </Row>
   );
-  const empty = listed.data ? (
-    <Empty
+  const empty = (
+    <EmptyList
+      of={listed}
       icon="calendar-outline"
       title="No trips to change"
       detail="Completed and cancelled trips are not listed."
     />
-  ) : (
-    <Awaiting of={listed} />
   );
 
   return (
