@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { count } from '#domain/words.js';
 import { notSaved, useSlowWrites, useSync } from '@/hooks/sync';
 import { Icon, Row, Text, Touch } from './basics';
-import { corner, outline, space, TARGET, tones } from './theme';
+import { corner, space, TARGET, tinted, tones } from './theme';
 
 const HEIGHT = 28;
 
@@ -32,10 +32,6 @@ export function ConnectionNotice() {
   if (!notice) return null;
 
   const { tone, icon = tones[tone].icon, words } = notice;
-  const colours = {
-    ...outline(tones[tone].ink, corner.control),
-    backgroundColor: tones[tone].fill,
-  };
   const leadsOn = route.name !== 'WaitingWrites';
   const Frame = leadsOn ? Touch : View;
   return (
@@ -45,7 +41,7 @@ export function ConnectionNotice() {
       style={styles.target}
       onPress={() => navigation.navigate('WaitingWrites')}
     >
-      <Row style={[styles.line, colours]}>
+      <Row style={[styles.line, tinted(tone)]}>
         <Icon name={icon} size={16} tone={tone} />
         <Text kind="aside" tone={tone} style={styles.words}>
           {words}
@@ -59,6 +55,11 @@ export function ConnectionNotice() {
 const styles = StyleSheet.create({
   // A thumb's worth of target reaches into the gaps above and below, and takes no room there.
   target: { paddingVertical: (TARGET - HEIGHT) / 2, marginVertical: (HEIGHT - TARGET) / 2 },
-  line: { minHeight: HEIGHT, paddingHorizontal: space.tight },
+  line: {
+    minHeight: HEIGHT,
+    paddingHorizontal: space.tight,
+    borderWidth: 1,
+    borderRadius: corner.control,
+  },
   words: { flex: 1 },
 });

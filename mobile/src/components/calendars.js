@@ -78,7 +78,7 @@ export function DayCell({ text, note, spoken, tone, chosen, ringed, ...touch }) 
 
 export const WeekLine = (props) => <View style={styles.week} {...props} />;
 
-export const WeekdayNames = () => (
+const WeekdayNames = () => (
   <WeekLine aria-hidden>
     {weekdaysOf(useSession().company).map(({ label }) => (
       <Text key={label} kind="tiny" centre style={styles.cell}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Stack, Text, Touch } from './basics';
-import { centred, corner, outline, palette, space, TARGET, tones } from './theme';
+import { centred, corner, outline, palette, space, TARGET, tinted, tones } from './theme';
 
 export function Card(props) {
   const Frame = props.onPress ? Touch : View;
@@ -17,7 +17,7 @@ export const Section = ({ title, children, ...rest }) => (
 );
 
 export const Badge = ({ tone = 'grey', label }) => (
-  <View style={[styles.badge, { borderColor: tones[tone].ink, backgroundColor: tones[tone].fill }]}>
+  <View style={[styles.badge, tinted(tone)]}>
     <View style={[styles.dot, { backgroundColor: tones[tone].ink }]} />
     <Text kind="caption" tone={tone} style={styles.badgeText}>
       {label}
@@ -110,10 +110,7 @@ export function Callout({
 }) {
   const Body = onPress ? Touch : View;
   return (
-    <View
-      style={[styles.callout, { borderColor: tones[tone].ink, backgroundColor: tones[tone].fill }]}
-      {...rest}
-    >
+    <View style={[styles.callout, tinted(tone)]} {...rest}>
       <Row gap="none">
         <Body onPress={onPress} style={styles.calloutBody}>
           <Icon name={icon ?? tones[tone].icon} tone={tone} />
@@ -183,7 +180,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.line,
     overflow: 'hidden',
   },
-  held: { borderWidth: 1, borderColor: tones.blue.ink, backgroundColor: tones.blue.fill },
+  held: { borderWidth: 1, ...tinted('blue') },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     ...surface,

@@ -65,4 +65,8 @@ export const outline = (borderColor, borderRadius) => ({
   borderColor,
   borderRadius,
 });
+export const tinted = (tone) => ({
+  borderColor: tones[tone].ink,
+  backgroundColor: tones[tone].fill,
+});
 export const centred = { alignItems: 'center', justifyContent: 'center' };

@@ -3,6 +3,7 @@
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { guestsOn, whyNotChange } from '#domain/boarding/aboard.js';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { holdsInTheWay, seatsWithin } from '#domain/bookings/holds.js';
 import { isSameGuest } from '#domain/bookings/parties.js';
 import { boatOn, holdsSeats } from '#domain/bookings/seats.js';
@@ -74,7 +75,7 @@ export const whenItLeft = ({ castOffAt }, company) =>
 
 /** A boat that has left can be chosen only for a party that left on it. */
 export const askIfAboard = (boat, company) =>
-  !boat.lastLeg ||
+  !hasLeft(boat) ||
   ask({
     title: `${boat.name} ${whenItLeft(boat, company)}`,
     body: 'Choose it only for a party that left on it. Is this party aboard?',

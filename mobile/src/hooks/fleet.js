@@ -44,7 +44,7 @@ export function useFleet(range) {
     boats: useBoats(),
     departures: useDepartures(range),
     downtimes: useRead(fleet.downtimes()),
-    faults: useFaults(),
+    faults: useRead(fleet.faults()),
     datedItems: useDatedItems(),
   });
   return derived(reads, (lists) => ({ ...lists, atSea, company, now }));
@@ -73,7 +73,6 @@ export const reseat = online(fleet.reseat);
 export const useBoatReseating = (id) => useRead(fleet.boatReseating(id), { gcTime: 0 });
 export const reseatBoat = online(fleet.reseatBoat);
 
-export const useFaults = () => useRead(fleet.faults());
 export const resolveFault = online(fleet.resolveFault);
 export const reportFault = (fault, member) =>
   submit({

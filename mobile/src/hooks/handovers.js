@@ -1,5 +1,5 @@
 import * as handovers from '@/services/handovers';
-import { online, useRead } from './behaviours';
+import { online, useRead, workspace } from './behaviours';
 import { device, useSession } from './device';
 
 export const useHandovers = () => useRead(handovers.list(), { enabled: useSession().owner });
@@ -15,6 +15,6 @@ export async function acceptHandovers(writes) {
       refused++;
     });
   }
-  await device.state.getState().workspace?.cache.refresh([{ topic: 'handover' }]);
+  await workspace()?.cache.refresh([{ topic: 'handover' }]);
   return refused;
 }

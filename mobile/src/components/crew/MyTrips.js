@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { isAtSea } from '#domain/boarding/sailings.js';
 import { isOpen } from '#domain/bookings/seats.js';
-import { formatDay, formatHours } from '#domain/time.js';
 import { Card, ExpandableList, Fact, Headline, Section, Text } from '@/components';
-import { TripCard } from '@/components/departures/TripCard';
+import { datedHours, TripCard } from '@/components/departures/TripCard';
 import { useRosteredTrips, useRota, useWorksAlone } from '@/hooks/crew';
 import { useNow, useSession } from '@/hooks/device';
 import { CrewFacts } from './CrewFacts';
 
 export const comingDuties = (person, now) =>
   (person?.duties ?? []).filter(
-    ({ trip, boat }) => isOpen(trip) && (trip.endAt > now || boat.lastLeg === 'out'),
+    ({ trip, boat }) => isOpen(trip) && (trip.endAt > now || isAtSea(boat)),
   );
 
 /** All of a member's coming trips: in full for the days of the rota, and in brief after them. */
@@ -34,10 +34,10 @@ const Duty = ({ trip, boat }) => (
 
 function LaterDuty({ trip }) {
   const { navigate } = useNavigation();
-  const hours = formatHours(trip, useSession().company);
+  const { company } = useSession();
   return (
     <Card testID="trip-card" onPress={() => navigate('Departure', { id: trip.id })}>
-      <Headline over={`${formatDay(trip.date)} ${hours}`} name={trip.activityName} />
+      <Headline over={datedHours(trip, company)} name={trip.activityName} />
       <Fact icon="boat-outline">{trip.boatName}</Fact>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isAtSea } from '#domain/boarding/sailings.js';
 import { crewWarnings } from '#domain/crew/warnings.js';
 import { isOpen } from '#domain/bookings/seats.js';
 import { movedLabel } from '#domain/departures/moved.js';
@@ -11,7 +12,7 @@ const CREW_BADGES = { no_captain: 'No captain', short_crew: 'Short of crew' };
 /** Each is `[tone, label]`, the most urgent first. */
 export function badgesOf(trip, roster, company) {
   // A boat can be out on a trip that was cancelled meanwhile, or whose day is over.
-  const atSea = trip.boats.some((boat) => boat.lastLeg === 'out') && ['blue', 'At sea'];
+  const atSea = trip.boats.some(isAtSea) && ['blue', 'At sea'];
   if (trip.status === 'cancelled') return [['red', 'Cancelled'], atSea].filter(Boolean);
   if (!isOpen(trip)) return [atSea || ['grey', 'Completed']];
   const [crewWarning] = roster
@@ -27,13 +28,16 @@ export function badgesOf(trip, roster, company) {
   ].filter(Boolean);
 }
 
-export const tripHours = (trip, dated, company) =>
-  `${dated ? `${formatDay(trip.date)} ` : ''}${formatHours(trip, company)}`;
+export const datedHours = (trip, company) =>
+  `${formatDay(trip.date)} ${formatHours(trip, company)}`;
 
 export function TripHeadline({ trip, roster, dated }) {
   const { company } = useSession();
   return (
-    <Headline over={tripHours(trip, dated, company)} name={trip.activityName}>
+    <Headline
+      over={dated ? datedHours(trip, company) : formatHours(trip, company)}
+      name={trip.activityName}
+    >
       {badgesOf(trip, roster, company).map(([tone, label]) => (
         <Badge key={label} tone={tone} label={label} />
       ))}

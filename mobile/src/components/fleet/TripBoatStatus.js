@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { isOpen } from '#domain/bookings/seats.js';
 import { boatObstacles } from '#domain/fleet/obstacles.js';
 import { Button, Fact, Row } from '@/components';
@@ -17,7 +18,7 @@ export function TripBoatStatus({ departure, boat }) {
   const hasOtherBoats = useHasOtherBoats(boat.boatId);
 
   const place = { departureId: departure.id, boatId: boat.boatId };
-  const toSail = isOpen(departure) && !boat.lastLeg;
+  const toSail = isOpen(departure) && !hasLeft(boat);
   const canSwap = toSail && hasOtherBoats;
   const obstacles = toSail && fleet ? boatObstacles(boat.boatId, departure, fleet) : [];
   return (

@@ -5,7 +5,7 @@ import { hasLeft } from '#domain/boarding/sailings.js';
 import { isOpen } from '#domain/bookings/seats.js';
 import { formatTime } from '#domain/time.js';
 import { Button, Icon, Row, Stack, Text, Touch, useWide } from '@/components';
-import { corner, outline, palette, space, TARGET, tones } from '@/components/theme';
+import { corner, outline, palette, space, TARGET, tinted } from '@/components/theme';
 import { useDeparturesOn } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { useTallyWords } from './use-tally-words';
@@ -130,8 +130,8 @@ const styles = StyleSheet.create({
   inLine: { flexDirection: 'row', alignItems: 'center', padding: 6 },
   shared: { flex: 1 },
   chosen: { borderColor: palette.ink },
-  red: { borderColor: tones.red.ink, backgroundColor: tones.red.fill },
-  amber: { borderColor: tones.amber.ink, backgroundColor: tones.amber.fill },
+  red: tinted('red'),
+  amber: tinted('amber'),
   summary: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.hair },
   name: { flexShrink: 1 },
   count: { flexShrink: 0 },

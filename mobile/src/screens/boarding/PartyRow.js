@@ -23,7 +23,7 @@ import { BoardingControls } from '@/components/boarding/BoardingControls';
 import { bookingMark } from '@/components/boarding/PartyBadges';
 import { RebookButton } from '@/components/boarding/RebookButton';
 import { useBoarding } from '@/components/boarding/use-boarding';
-import { corner, outline, palette, space, TARGET, tones } from '@/components/theme';
+import { corner, outline, palette, space, TARGET, tinted } from '@/components/theme';
 import { useSession } from '@/hooks/device';
 
 function PartySheet({ party, departure, onAction, onClose }) {
@@ -162,8 +162,6 @@ export const PartyRow = memo(function PartyRow({ party, departure, under, onTap 
     </View>
   );
 });
-
-const tinted = (tone) => ({ borderColor: tones[tone].ink, backgroundColor: tones[tone].fill });
 
 const styles = StyleSheet.create({
   card: {

@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { newHoldSeries } from '#domain/bookings/schemas.js';
 import { boatOn, freeSeats, suggestBoat } from '#domain/bookings/seats.js';
 import { LIMITS } from '#domain/fields.js';
@@ -43,7 +44,7 @@ function HoldForm({ departure, navigation }) {
   const [chosenBoatId, setBoatId] = useState();
   const releaseAt = (minutes) => minutes && addMinutes(departure.startAt, -minutes);
   const releases = RELEASES.filter(({ value }) => releaseAt(value) > now);
-  const atJetty = departure.boats.filter((boat) => !boat.lastLeg);
+  const atJetty = departure.boats.filter((boat) => !hasLeft(boat));
 
   const form = useSchemaForm({
     schema,

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy.js';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { holdsOn, seatsToSell, seatsWithin } from '#domain/bookings/holds.js';
 import { boatOn, splitParty } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
@@ -16,7 +17,7 @@ export function useSeatChoice(departure, partySize, { picked, setPicked, boatId 
   const { company, deviceId } = useSession();
   const obstacleOf = useBoatObstacles(departure);
 
-  const atJetty = departure.boats.filter((boat) => !boat.lastLeg);
+  const atJetty = departure.boats.filter((boat) => !hasLeft(boat));
   const untroubled = atJetty.filter((boat) => !obstacleOf(boat.boatId));
   const roomOn = (boat) => seatsToSell(boat, deviceId);
   const preferred = atJetty.filter((boat) => boat.boatId === boatId);
@@ -37,7 +38,7 @@ export function useSeatChoice(departure, partySize, { picked, setPicked, boatId 
     choose: (wanted) => setPicked({ ...wanted, departureId: departure.id }),
     seats: boat ? [{ boatId: boat.boatId, partySize, holdId: hold?.id }] : (suggested ?? []),
     fits: !boat || partySize <= seatsWithin(boat, { holdId: hold?.id, deviceId }),
-    aboard: Boolean(boat?.lastLeg),
+    aboard: Boolean(boat) && hasLeft(boat),
     /** Asks about a boat that has left since it was chosen. */
     confirm: () => !boat || choice.aboard || askIfAboard(boat, company),
   };

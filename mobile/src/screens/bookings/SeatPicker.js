@@ -1,4 +1,5 @@
 import upperFirst from 'lodash/upperFirst.js';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { holdsInTheWay, keptSeats } from '#domain/bookings/holds.js';
 import { freeSeats } from '#domain/bookings/seats.js';
 import { count } from '#domain/words.js';
@@ -10,7 +11,7 @@ import { useBoatObstacles } from '@/hooks/fleet';
 
 function describeRoom(boat, { partySize, deviceId, obstacle, company }) {
   if (boat.outOfService) return { detail: `Out of service: ${boat.outOfService}`, tone: 'red' };
-  if (boat.lastLeg) return { detail: upperFirst(whenItLeft(boat, company)), tone: 'amber' };
+  if (hasLeft(boat)) return { detail: upperFirst(whenItLeft(boat, company)), tone: 'amber' };
   const [free, kept] = [freeSeats(boat), keptSeats(boat, deviceId)];
   const held = boat.seatsHeld - kept;
   const facts = [

@@ -1,4 +1,5 @@
 import capitalize from 'lodash/capitalize.js';
+import { hasLeft, isAtSea } from '#domain/boarding/sailings.js';
 import { absenceHours, absencesOn, dutiesOn } from '#domain/crew/roster.js';
 import { count } from '#domain/words.js';
 import { Badge, Headline } from '@/components';
@@ -11,11 +12,10 @@ export const asHours = (minutes) => Number((minutes / 60).toFixed(1));
 function stateToday(person, { today, company }, now) {
   if (!person.active) return { label: 'Removed' };
   const duties = dutiesOn(person, today);
-  if (person.duties.some(({ boat }) => boat.lastLeg === 'out'))
-    return { tone: 'blue', label: 'At sea' };
+  if (person.duties.some(({ boat }) => isAtSea(boat))) return { tone: 'blue', label: 'At sea' };
   const [absence] = absencesOn(person, today);
   if (absence) return { tone: 'amber', label: `Off ${absenceHours(absence, company)}` };
-  if (duties.some(({ trip, boat }) => !boat.lastLeg && trip.startAt <= now && now < trip.endAt))
+  if (duties.some(({ trip, boat }) => !hasLeft(boat) && trip.startAt <= now && now < trip.endAt))
     return { tone: 'blue', label: 'On a trip' };
   return duties.length
     ? { tone: 'blue', label: `${count(duties.length, 'trip')} today` }

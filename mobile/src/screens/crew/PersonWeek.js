@@ -8,6 +8,7 @@ import { formatDay, formatHours, weekdaysOf } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Card, DayCell, Fact, Headline, Stack, Text, useWide, WeekLine } from '@/components';
 import { CrewFacts } from '@/components/crew/CrewFacts';
+import { datedHours } from '@/components/departures/TripCard';
 import { useSession } from '@/hooks/device';
 import { asHours } from './MemberHeadline';
 
@@ -15,13 +16,8 @@ import { asHours } from './MemberHeadline';
 export const NAME_WIDTH = 180;
 
 export function DutyHeadline({ trip, boat }) {
-  const hours = formatHours(trip, useSession().company);
-  return (
-    <Headline
-      over={`${formatDay(trip.date)} ${hours}`}
-      name={`${trip.activityName} · ${boat.name}`}
-    />
-  );
+  const { company } = useSession();
+  return <Headline over={datedHours(trip, company)} name={`${trip.activityName} · ${boat.name}`} />;
 }
 
 /** One boat on one trip. An Owner's tap goes straight to its crew. */

@@ -1,4 +1,4 @@
-import { isAtSea } from '#domain/boarding/sailings.js';
+import { hasLeft, isAtSea } from '#domain/boarding/sailings.js';
 import { freeSeats, isOpen, seatsLeft } from '#domain/bookings/seats.js';
 import { leavesEarlier } from '#domain/departures/moved.js';
 import { because } from '#domain/messages/wording.js';
@@ -43,7 +43,7 @@ const TripBoat = ({ departure, boat }) => (
     >
       {boat.outOfService && <Badge tone="red" label="Out of service" />}
       {!boat.active && <Badge label="Inactive" />}
-      {boat.lastLeg &&
+      {hasLeft(boat) &&
         (isAtSea(boat) ? <Badge tone="blue" label="At sea" /> : <Badge label="Back ashore" />)}
     </Headline>
     <Meter value={boat.seatsBooked} held={boat.seatsHeld} of={boat.capacity} />

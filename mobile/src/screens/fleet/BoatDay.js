@@ -4,6 +4,7 @@ import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { hasLeft, isAtSea } from '#domain/boarding/sailings.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { boatState, gapsBetween, tripsOf } from '#domain/fleet/boats.js';
 import { boatObstacle, boatObstacles } from '#domain/fleet/obstacles.js';
@@ -20,8 +21,8 @@ const SHORTEST_TRIP_MIN = 15;
 
 /** What is amiss with a boat on a trip, if anything. */
 function troubleOn(trip, boatId, fleet) {
-  const { lastLeg } = boatOn(trip, boatId);
-  if (lastLeg) return lastLeg === 'out' && boatState(boatId, fleet) === 'overdue' && 'Overdue';
+  const boat = boatOn(trip, boatId);
+  if (hasLeft(boat)) return isAtSea(boat) && boatState(boatId, fleet) === 'overdue' && 'Overdue';
   return trip.endAt > fleet.now && boatObstacle(boatId, trip, fleet)?.message;
 }
 

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touch } from '@/components';
-import { corner, palette, space, TARGET, tones } from '@/components/theme';
+import { corner, palette, space, TARGET, tinted } from '@/components/theme';
 
 // The narrowest bars that have room for a name and for a pointer.
 const ROOM_FOR = { label: 64, pointer: 24 };
@@ -44,10 +44,7 @@ export function Ruler({ span }) {
 }
 
 function Bar({ bar: { tone, label, detail, note, spoken, onPress }, left, width, pressable }) {
-  const look = tone && [
-    styles.filled,
-    { borderColor: tones[tone].ink, backgroundColor: tones[tone].fill },
-  ];
+  const look = tone && [styles.filled, tinted(tone)];
   const words = { tone, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
   const live = pressable && width >= ROOM_FOR.pointer;
   const Frame = live ? Touch : View;

@@ -4,7 +4,7 @@ import { formatWhen } from '#domain/time.js';
 import { count } from '#domain/words.js';
 import { Button, Card, Icon, Row, Stack, Text, Touch } from '@/components';
 import { TellButtons } from '@/components/messages/TellButtons';
-import { centred, corner, outline, palette, space, TARGET, tones } from '@/components/theme';
+import { centred, corner, outline, palette, space, TARGET, tinted } from '@/components/theme';
 import { useSession } from '@/hooks/device';
 import { markTold } from '@/hooks/messages';
 import { dial } from '@/platform/phone-call';
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingHorizontal: space.tight,
   },
-  ticked: { borderColor: tones.green.ink, backgroundColor: tones.green.fill },
+  ticked: tinted('green'),
 });
