@@ -53,7 +53,7 @@ export function ConnectionNotice() {
 }
 
 const styles = StyleSheet.create({
-  // A thumb's worth of target reaches into the gaps above and below, and takes no room there.
+  // The negative margin gives the thin line a full-size touch target that takes no extra room.
   target: { paddingVertical: (TARGET - HEIGHT) / 2, marginVertical: (HEIGHT - TARGET) / 2 },
   line: {
     minHeight: HEIGHT,

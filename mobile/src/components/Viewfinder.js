@@ -82,7 +82,8 @@ function LiveCamera({
 
 /**
  * Calls `onCode` for each QR code in sight, and draws `children` over the picture. Without a camera
- * it gives the cause, its `purpose` and the `fallback`. On a hidden screen it would go on scanning.
+ * it gives the cause, its `purpose` and the `fallback`. It is removed from a hidden screen,
+ * where it would go on scanning.
  */
 export const Viewfinder = (props) => (use(InView) ? <LiveCamera {...props} /> : null);
 

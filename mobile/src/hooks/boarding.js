@@ -19,7 +19,7 @@ export function useAtSea() {
   const listed = useRead(boarding.atSea());
   const [rows, setRows] = useState([]);
   useWrites();
-  // The same array for as long as nothing changes, since planners index what they are given.
+  // The array keeps its identity until it changes, because the planners cache an index of it.
   const data = replaceEqualDeep(rows, scanner.boatsAtSea(useNow()));
   if (data !== rows) setRows(data);
   return { ...listed, data };

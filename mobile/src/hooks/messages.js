@@ -13,7 +13,7 @@ const concerns =
 
 /**
  * The guests of `{ changeId }` or `{ departureId }`, or with neither all whom no email has reached.
- * With no signal, a list that was never opened is cut from the last, which every device keeps.
+ * With no signal, a list that was never opened is filtered from that full one, which is always cached.
  */
 export function useGuestsToTell(which = {}) {
   const isNarrowed = Boolean(which.changeId || which.departureId);

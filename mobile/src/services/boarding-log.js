@@ -34,7 +34,7 @@ export function createBoardingLog(device) {
     );
   }
 
-  /** The server's list, but for the trips on which this device has counted since. */
+  /** The server's list, except that a trip with queued head counts is read from its manifest. */
   function boatsAtSea(now = device.now()) {
     const { cache, queue, view } = workspace();
     const listed = view(boarding.atSea());
@@ -55,7 +55,7 @@ export function createBoardingLog(device) {
   const undoCheckin = (party, checkin = lastCheckin(party)) =>
     enqueue('undoCheckIn', { ...subjectOf(party), checkinId: checkin.id });
 
-  /** Says how many of a party are aboard in all. None undoes its check-ins on that boat. */
+  /** Sets how many of a party are aboard in all. Zero undoes its check-ins on that boat. */
   async function setAboard(party, guests) {
     const boatId = boatIdOf(party);
     const tooHigh = party.checkins.filter(
@@ -118,7 +118,7 @@ export function createBoardingLog(device) {
       return addCount({ departureId: departure.id, boatId, boatName }, count, { otherTripIds });
     },
 
-    /** The first figure for a return that was not counted is that return, and no recount. */
+    /** A return closed as not counted has no figure to correct, so its first count is no recount. */
     recount(sailing, count) {
       const earlier = sailing[count.leg];
       const counted = earlier && earlier.guests !== null;

@@ -68,7 +68,7 @@ export const book = {
     },
   },
 
-  // Two copies of a booking can reach the server together, just as a seat comes free.
+  // A resend can race the first try, so that one is refused as full and the other is saved.
   isSaved: ({ parts }, body) =>
     Array.isArray(body.bookings) &&
     parts.every(({ id }) => body.bookings.some((booking) => booking.id === id)),
@@ -107,7 +107,7 @@ export const bookAgain = (booking, departure) => ({
     departure: tripFacts(departure),
     guest: wholeParty([booking]),
     parts: [pick(booking, 'id', 'boatId', 'partySize', 'ticketCode')],
-    // In time for its trip, even if that has ended since.
+    // Dated at the trip's start, because the server refuses a booking made after its trip has ended.
     createdAt: departure.startAt,
   },
 });

@@ -1,7 +1,7 @@
 import { closeUncounted } from '#domain/boarding/head-counts.js';
 import { countChange, setCounts } from './count-changes';
 
-/** Also takes `{ sailingId, closedAt, closedBy }`. */
+/** Takes the args of countChange, and `{ sailingId, closedAt, closedBy }`. */
 export const closeSailing = {
   ...countChange,
   request: ({ sailingId, closedAt }) => ({

@@ -2,7 +2,7 @@ import { addCount, closeBefore } from '#domain/boarding/head-counts.js';
 import { LEG_NAMES } from '#domain/boarding/sailings.js';
 import { countChange, setCounts } from './count-changes';
 
-/** Also takes `{ id, leg, guests, crew, countedAt, corrects, memberName }`. */
+/** Takes the args of countChange, and `{ id, leg, guests, crew, countedAt, corrects, memberName }`. */
 export const countHeads = {
   ...countChange,
   request: ({ departureId, boatId, id, leg, guests, crew, countedAt, corrects }) => ({

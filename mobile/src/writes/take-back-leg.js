@@ -3,8 +3,8 @@ import { LEG_NAMES } from '#domain/boarding/sailings.js';
 import { countChange, setCounts } from './count-changes';
 
 /**
- * Also takes `{ sailingId, leg, countIds, takenBackAt, takenBackBy, nextCastOff }`. A sailing that
- * it would reopen stays closed if the boat has a `nextCastOff`.
+ * Takes the args of countChange, and `{ sailingId, leg, countIds, takenBackAt, takenBackBy,
+ * nextCastOff }`. A sailing that it would reopen stays closed if the boat has a `nextCastOff`.
  */
 export const takeBackLeg = {
   ...countChange,

@@ -3,7 +3,7 @@ import { changeHolds } from './draft-holds';
 import { editBooking } from './edit-booking';
 
 function refill(holds, { hold, seats }) {
-  // A hold that this booking used up is no longer listed.
+  // An unlisted hold was either used up by this booking, and comes back, or has been released.
   if (!holds.some(({ id }) => id === hold.id))
     return seats === hold.seatsLeft ? [hold, ...holds] : holds;
   return holds.map((one) =>

@@ -77,7 +77,7 @@ function CountForm({ manifest, departure, boat, sailing, leg, earlier, navigatio
   const form = useSchemaForm({
     schema: countOrBlank,
     guarded: false,
-    // A figure that is offered gets accepted unseen, so only a first cast-off has one.
+    // People accept a filled-in figure without counting, so only a first cast-off gets one.
     values: sailing
       ? { guests: '', crew: '' }
       : { guests: aboard || '', crew: crewOf(boat).length || boat.minCrew },

@@ -124,7 +124,7 @@ export function LatestScan({ children, ...actions }) {
   return children;
 }
 
-// Every check-in on its trip reaches an earlier scan, and hardly any changes its words.
+// Each check-in on a trip redraws its earlier scans, so a line is skipped unless its words change.
 const ScanLine = memo(
   Callout,
   (last, next) => last.detail === next.detail && last.title === next.title,

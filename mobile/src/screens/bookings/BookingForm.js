@@ -17,10 +17,10 @@ import { useUntilItFits } from './use-until-it-fits';
  * With `earlier`, a booking write that was refused, this opens on what was typed and offers other
  * trips. `boatId` is suggested first, if the party fits it. `children` go above the fields.
  */
-export function BookingForm({ first, boatId, earlier, navigation, children }) {
+export function BookingForm({ initialDeparture, boatId, earlier, navigation, children }) {
   const { company, server } = useSession();
-  const trip = useTripChoice(first);
-  const departureId = earlier ? trip.departureId : first.id;
+  const trip = useTripChoice(initialDeparture);
+  const departureId = earlier ? trip.departureId : initialDeparture.id;
   const target = useManifest(departureId);
   const departure = target.data?.departure;
   const write = useBookingWrite(earlier);
@@ -56,7 +56,11 @@ export function BookingForm({ first, boatId, earlier, navigation, children }) {
     },
   });
   const partySize = Number(useWatch({ control: form.control, name: 'partySize' })) || 1;
-  const choice = useSeatChoice(departure ?? first, partySize, { picked, setPicked, boatId });
+  const choice = useSeatChoice(departure ?? initialDeparture, partySize, {
+    picked,
+    setPicked,
+    boatId,
+  });
 
   return (
     <FormPage

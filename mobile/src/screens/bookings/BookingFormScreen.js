@@ -8,7 +8,7 @@ function NewBooking({ departure, params, navigation }) {
   const [refused] = useState(useRefusedBooking(params.retry));
   return (
     <BookingForm
-      first={departure}
+      initialDeparture={departure}
       boatId={params.boatId}
       earlier={refused}
       navigation={navigation}

@@ -33,7 +33,7 @@ const Placement = ({ places }) =>
 
 /** Also restores a cancelled booking, since its old seats may have gone. */
 function MoveBooking({ booking: latest, departure: from, manifest, navigation }) {
-  // As they were on opening, because a queued change shows in them before the server has answered.
+  // Kept as it was on opening: a queued move shows in `latest` at once, and would change this screen.
   const [booking] = useState(latest);
   const { id, partySize } = booking;
   const seated = holdsSeats(booking);

@@ -17,7 +17,7 @@ function Rebook({ flags, departure, params, navigation }) {
   const { booking, detail } = flag;
   return (
     <BookingForm
-      first={departure}
+      initialDeparture={departure}
       earlier={{ args: { guest: booking, parts: [booking] } }}
       navigation={navigation}
     >

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 /**
- * The form, without its refusal once seats have come free for the party. When the server refuses,
- * this device still thinks that the party `fits`, so it must first have been seen not to.
+ * Hides a form's "Boat full" once seats come free. It waits for `fits` to go false and then true,
+ * because just after the server refuses, this device's older figures still say that the party fits.
  */
 export function useUntilItFits(form, fits) {
   const [seenFull, setSeenFull] = useState(false);

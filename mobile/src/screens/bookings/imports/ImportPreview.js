@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { count } from '#domain/words.js';
 import { Button, Fact, Page, Row } from '@/components';
 import { saveImport, useImportPreview } from '@/hooks/imports';
-import { IMPORT_SHEETS } from './import-sheets';
+import { IMPORT_DIALOGS } from './import-dialogs';
 import { ImportQuestions, ImportRefusal } from './ImportQuestions';
 import { ImportCounts, ImportRows, SaveProblemsButton } from './ImportRows';
 
-function Corrections({ layout, report, openSheet }) {
+function Corrections({ layout, report, openDialog }) {
   const labels = {
-    Sheets: layout.sheets.length > 1 && `Sheet: ${layout.sheet}`,
+    Worksheets: layout.sheets.length > 1 && `Sheet: ${layout.sheet}`,
     Columns: report && 'Columns',
     Activities: report?.activities.length > 0 && 'Activities',
     Statuses: report?.statuses.length > 0 && 'Statuses',
-    More: report && 'Options',
+    Options: report && 'Options',
   };
   const otherSheets = layout.sheets.filter((name) => name !== layout.sheet);
   const dropped = layout.columns.filter(({ field, samples }) => !field && samples.length > 0);
@@ -21,7 +21,7 @@ function Corrections({ layout, report, openSheet }) {
       <Row wrap>
         {Object.entries(labels).map(
           ([name, label]) =>
-            label && <Button grow key={name} label={label} onPress={() => openSheet(name)} />,
+            label && <Button grow key={name} label={label} onPress={() => openDialog(name)} />,
         )}
       </Row>
       {otherSheets.length > 0 && (
@@ -57,26 +57,26 @@ function SaveButton({
 
 export function ImportPreview({ file, onSaved, onDrop }) {
   const [options, setOptions] = useState({});
-  const [sheet, openSheet] = useState(null);
+  const [dialog, openDialog] = useState(null);
   const preview = useImportPreview(file.bytes, options);
   const report = preview.data;
   const layout = report?.layout ?? preview.error?.layout;
-  const OpenSheet = IMPORT_SHEETS[sheet];
+  const Dialog = IMPORT_DIALOGS[dialog];
 
   function change(changes) {
     setOptions({ ...options, ...changes });
-    openSheet(null);
+    openDialog(null);
   }
 
   const header = (
     <>
       {report && <ImportCounts report={report} />}
       {report ? (
-        <ImportQuestions {...{ report, options, change, openSheet }} />
+        <ImportQuestions {...{ report, options, change, openDialog }} />
       ) : (
-        <ImportRefusal {...{ preview, change, openSheet }} />
+        <ImportRefusal {...{ preview, change, openDialog }} />
       )}
-      {layout && <Corrections {...{ layout, report, openSheet }} />}
+      {layout && <Corrections {...{ layout, report, openDialog }} />}
       {report && <SaveProblemsButton report={report} />}
     </>
   );
@@ -93,12 +93,8 @@ export function ImportPreview({ file, onSaved, onDrop }) {
       footer={report && <SaveButton preview={preview} email={options.email} onPress={save} />}
     >
       <ImportRows {...{ report, header }} />
-      {OpenSheet && layout && (
-        <OpenSheet
-          {...{ layout, report, options }}
-          onDone={change}
-          onClose={() => openSheet(null)}
-        />
+      {Dialog && layout && (
+        <Dialog {...{ layout, report, options }} onDone={change} onClose={() => openDialog(null)} />
       )}
     </Page>
   );

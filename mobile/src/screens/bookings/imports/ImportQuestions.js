@@ -6,7 +6,7 @@ import { useSession } from '@/hooks/device';
 import { showPaywall } from '@/hooks/feedback';
 
 /** What stands in for a preview that the server could not give. */
-export function ImportRefusal({ preview, change, openSheet }) {
+export function ImportRefusal({ preview, change, openDialog }) {
   const { error } = preview;
   if (!error?.isFinal) return <Awaiting of={preview} />;
   const { unclearDate, layout, message } = error;
@@ -30,7 +30,7 @@ export function ImportRefusal({ preview, change, openSheet }) {
   }
   return (
     <Callout role="alert" tone={layout ? 'amber' : 'red'} title={message}>
-      {layout && <Button grow label="Match the columns" onPress={() => openSheet('Columns')} />}
+      {layout && <Button grow label="Match the columns" onPress={() => openDialog('Columns')} />}
     </Callout>
   );
 }
@@ -80,17 +80,17 @@ const Unknown = ({ named, noun, onPress }) =>
   );
 
 /** What the Owner can answer to turn problems into bookings. */
-export const ImportQuestions = ({ report, options, change, openSheet }) => (
+export const ImportQuestions = ({ report, options, change, openDialog }) => (
   <>
     <Unknown
       named={report.activities.filter(({ activityId }) => !activityId)}
       noun={['activity', 'activities']}
-      onPress={() => openSheet('Activities')}
+      onPress={() => openDialog('Activities')}
     />
     <Unknown
       named={report.statuses.filter(({ status }) => !status)}
       noun={['status', 'statuses']}
-      onPress={() => openSheet('Statuses')}
+      onPress={() => openDialog('Statuses')}
     />
     <MissingTrips
       trips={report.missingTrips}

@@ -1,4 +1,4 @@
-// The sheets in which the Owner corrects an import. Each gives `onDone` the options that change.
+// The dialogs in which the Owner corrects an import. Each gives `onDone` the options that change.
 import zipObject from 'lodash/zipObject.js';
 import { z } from 'zod';
 import { IMPORT_FIELDS, withField } from '#domain/bookings/imports/fields.js';
@@ -68,7 +68,7 @@ const Statuses = ({ report: { statuses: named }, options: { choices }, onDone, o
   />
 );
 
-const Sheets = ({ layout, onDone, onClose }) => (
+const Worksheets = ({ layout, onDone, onClose }) => (
   <ChoiceSheet
     items={[{ name: 'The sheet with the bookings', value: layout.sheet }]}
     options={layout.sheets.map((name) => ({ value: name, label: name }))}
@@ -77,16 +77,16 @@ const Sheets = ({ layout, onDone, onClose }) => (
   />
 );
 
-const moreOptions = z.object({
+const optionsSchema = z.object({
   source: text(LIMITS.name),
   email: z.boolean(),
   dateOrder: z.string().optional(),
 });
 
-function More({ options: { source = '', email = false, dateOrder }, onDone, onClose }) {
+function Options({ options: { source = '', email = false, dateOrder }, onDone, onClose }) {
   const { server } = useSession();
   const values = { source, email, dateOrder };
-  const form = useSchemaForm({ schema: moreOptions, values, guarded: false, save: onDone });
+  const form = useSchemaForm({ schema: optionsSchema, values, guarded: false, save: onDone });
   return (
     <Sheet
       title="Options"
@@ -121,4 +121,4 @@ function More({ options: { source = '', email = false, dateOrder }, onDone, onCl
   );
 }
 
-export const IMPORT_SHEETS = { Columns, Activities, Statuses, Sheets, More };
+export const IMPORT_DIALOGS = { Columns, Activities, Statuses, Worksheets, Options };
