@@ -1,3 +1,5 @@
+import { WALK_UP } from '#domain/bookings/details.js';
+import { boatPath } from '#testing/company.js';
 import { expect, loseSignal, manifestOf, test } from './support/fixtures.js';
 import { enterCount } from './support/head-counts.js';
 
@@ -47,4 +49,28 @@ test('a whole ride of walk-ups takes 12 taps, with no keyboard and no signal', a
     sailings: [{ checkedIn: 11, back: { guests: 11 }, problems: [] }],
   });
   expect(await owner.call('GET /flags')).toEqual([]);
+
+  // A colleague's walk-up is undone, and one is written down after the boat has left.
+  const ownersSale = await owner.book(next, 4, { guestName: WALK_UP });
+  await owner.call('POST /checkins', { bookingId: ownersSale.id });
+  await owner.call(`POST ${boatPath(next)}/head-counts`, { leg: 'out', guests: 6, crew: 1 });
+  const opening = open(owner, manifestOf(next), { camera: false });
+  await phone.tap('Back');
+  await expect(tally).toContainText('at sea');
+  await phone.tap(/^Undo check-in/, phone.id('party', '4 guests'));
+  await expect(phone.dialog).toContainText('4 seats stay booked, as a no-show');
+  await phone.agree('Undo it');
+  await phone.tap('Walk-up');
+  await expect(phone.dialog).toContainText(/left at(?!.*free)/);
+  await phone.tap('6 guests');
+  await phone.agree('They are aboard');
+
+  const office = await opening;
+  await office.tap(/^Undo check-in/, office.id('party', '2 guests'));
+  await expect(office.dialog).toContainText('frees 2 seats');
+  await office.agree('Undo it');
+  await expect(office.id('party', '4 guests')).toContainText('No-show');
+  await expect
+    .poll(async () => (await owner.reload(next)).boats)
+    .toMatchObject([{ seatsBooked: 10, guestsAboard: 6 }]);
 });

@@ -73,11 +73,13 @@ export function askIfBookedAlready(guest, { departure, bookings }) {
 export const whenItLeft = ({ castOffAt }, company) =>
   castOffAt ? `left at ${formatTimeOf(castOffAt, company)}` : 'has left';
 
-/** A boat that has left can be chosen only for a party that left on it. */
-export const askIfAboard = (boat, company) =>
+export const leftText = (boat, company) => `${boat.name} ${whenItLeft(boat, company)}`;
+
+/** True for a boat at the jetty. For one that has left, only if the person says that `who` sailed. */
+export const askIfAboard = (boat, company, who = 'this party') =>
   !hasLeft(boat) ||
   ask({
-    title: `${boat.name} ${whenItLeft(boat, company)}`,
-    body: 'Choose it only for a party that left on it. Is this party aboard?',
+    title: leftText(boat, company),
+    body: `Go on only if ${who} sailed with it.`,
     yes: 'They are aboard',
   });

@@ -167,7 +167,12 @@ export async function bookWalkUp(departure, boatId, partySize) {
   return viewBooking(departure.id, id);
 }
 
-export function undoWalkUp(party) {
+/** For an Owner, on a colleague's sale whose check-in has just been undone. */
+export const cancelWalkUp = (booking) =>
+  workspace().queue.add(bookings.edit([{ booking, edits: { status: 'cancelled' } }]));
+
+/** For the person who sold it. Its seats return to the holds that they came from. */
+export function withdrawWalkUp(party) {
   const { queue } = workspace();
   const refused = refusedWriteOf(queue.state.getState().writes, party.id);
   return refused

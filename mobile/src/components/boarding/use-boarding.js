@@ -3,38 +3,43 @@ import { hasLeft } from '#domain/boarding/sailings.js';
 import { isWalkUp } from '#domain/bookings/details.js';
 import { boatOn } from '#domain/bookings/seats.js';
 import { formatTimeOf } from '#domain/time.js';
+import { count } from '#domain/words.js';
 import { setAboard, undoCheckin } from '@/hooks/boarding';
-import { undoWalkUp } from '@/hooks/bookings';
+import { askIfAboard, leftText } from '@/hooks/booking-checks';
+import { cancelWalkUp, setNoShow, withdrawWalkUp } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
 import { ask } from '@/hooks/feedback';
 
 export const checkinText = ({ checkedInAt, memberName }, company) =>
   `Checked in at ${formatTimeOf(checkedInAt, company)} by ${memberName}`;
 
-export const leftText = (boat, company) =>
-  `${boat.name} left at ${formatTimeOf(boat.castOffAt, company)}`;
-
-/** True for a boat at the jetty. For one that has left, only if the person says that `who` sailed. */
-export const confirmAboard = async (who, boat, company) =>
-  !hasLeft(boat) ||
-  ask({
-    title: leftText(boat, company),
-    body: `Check in ${who} only if they sailed with it.`,
-    yes: 'They are aboard',
-  });
+/**
+ * One tap booked and boarded a walk-up, so its Undo also deals with the booking, as far as this
+ * person may. Gives what will happen in `words`, and `settle(party)` to do it.
+ */
+function walkUpOutcome({ partySize }, { isOwnSale, owner }) {
+  const words = `This also frees ${count(partySize, 'seat')}.`;
+  if (isOwnSale) return { words, settle: withdrawWalkUp };
+  if (owner) return { words, settle: cancelWalkUp };
+  return {
+    words: `Its ${count(partySize, 'seat stays', 'seats stay')} booked, as a no-show that an Owner can release.`,
+    settle: (party) => setNoShow(party, true),
+  };
+}
 
 /** Changes how many of a party are aboard, and asks first where a slip would falsify the log. */
 export function useBoarding(party, departure) {
-  const { member, company } = useSession();
+  const { member, company, owner } = useSession();
   const boat = boatOn(departure, boatIdOf(party));
   const last = lastCheckin(party);
 
-  async function confirmCorrection(title, yes) {
+  async function confirmCorrection(title, yes, consequence) {
     const doubts = [
       last.memberId !== member.id && `${checkinText(last, company)}.`,
       boat && hasLeft(boat) && `${leftText(boat, company)} with them on its list.`,
     ].filter(Boolean);
-    return doubts.length === 0 || ask({ title, body: doubts.join(' '), yes, danger: true });
+    const body = [...doubts, consequence].filter(Boolean).join(' ');
+    return doubts.length === 0 || ask({ title, body, yes, danger: true });
   }
 
   return {
@@ -42,16 +47,20 @@ export function useBoarding(party, departure) {
       const agreed =
         guests < party.guestsAboard
           ? confirmCorrection(`Only ${guests} of ${party.guestName}’s party?`, 'Lower the count')
-          : confirmAboard(party.guestName, boat, company);
+          : askIfAboard(boat, company, party.guestName);
       if (await agreed) await setAboard(party, guests);
     },
 
     async undo() {
-      if (!(await confirmCorrection(`Undo the check-in of ${party.guestName}?`, 'Undo it'))) return;
+      const emptiesWalkUp =
+        isWalkUp(party) && party.status === 'confirmed' && party.checkins.length === 1;
+      const walkUp = emptiesWalkUp
+        ? walkUpOutcome(party, { isOwnSale: last.memberId === member.id, owner })
+        : undefined;
+      const title = walkUp ? 'Undo this walk-up?' : `Undo the check-in of ${party.guestName}?`;
+      if (!(await confirmCorrection(title, 'Undo it', walkUp?.words))) return;
       await undoCheckin(party, last);
-      // One tap booked and boarded a walk-up, so one Undo frees its seats too.
-      if (isWalkUp(party) && party.checkins.length === 1 && last.memberId === member.id)
-        await undoWalkUp(party);
+      await walkUp?.settle(party);
     },
   };
 }

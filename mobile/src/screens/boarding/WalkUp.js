@@ -8,8 +8,8 @@ import { crewOf } from '#domain/crew/roster.js';
 import { count } from '#domain/words.js';
 import { Button, Callout, Chips, Fact, Sheet } from '@/components';
 import { NumberKeys } from '@/components/boarding/NumberKeys';
-import { confirmAboard, leftText } from '@/components/boarding/use-boarding';
 import { setAboard } from '@/hooks/boarding';
+import { askIfAboard, leftText } from '@/hooks/booking-checks';
 import { bookWalkUp } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
 
@@ -25,35 +25,49 @@ const likeliestBoat = ({ boats }, { member, deviceId }) =>
     (boat) => -keptSeats(boat, deviceId),
   )[0];
 
+/** A boat that has left has no seats for sale, though a party that is on it can be written down. */
+function BoatRoom({ boat, seats }) {
+  const { company, deviceId } = useSession();
+  if (seats === 0) {
+    const whyFull = boat.seatsHeld
+      ? `${count(boat.seatsHeld, 'seat')} held for someone else.`
+      : null;
+    return (
+      <Callout
+        title={`${boat.name} is ${boat.outOfService ? 'out of service' : 'full'}`}
+        detail={boat.outOfService ?? whyFull}
+      />
+    );
+  }
+  if (hasLeft(boat))
+    return (
+      <Callout title={leftText(boat, company)} detail="Add only a party that sailed with it." />
+    );
+  const kept = keptSeats(boat, deviceId);
+  return (
+    <Fact icon="boat-outline">
+      {`${boat.name}: ${count(seats, 'seat')} free${kept ? `, ${kept} of them kept on this phone` : ''}`}
+    </Fact>
+  );
+}
+
 function WalkUpSheet({ departure, boatId, onSell, onClose }) {
   const session = useSession();
-  const { company, deviceId } = session;
   // Chosen once, so that a sale elsewhere does not change the boat under the thumb.
   const [chosenId, setChosenId] = useState(
     () => boatId ?? likeliestBoat(departure, session).boatId,
   );
   const [most, setMost] = useState(FIRST_KEYS);
   const boat = boatOn(departure, chosenId) ?? departure.boats[0];
-  const [seats, kept] = [seatsToSell(boat, deviceId), keptSeats(boat, deviceId)];
+  const seats = seatsToSell(boat, session.deviceId);
   const options = departure.boats.map((each) => ({ value: each.boatId, label: each.name }));
-  const whyFull = boat.seatsHeld ? `${count(boat.seatsHeld, 'seat')} held for someone else.` : null;
 
   return (
     <Sheet title="Walk-up: how many?" onClose={onClose}>
       {options.length > 1 && !boatId && (
         <Chips label="Boat" options={options} value={boat.boatId} onChange={setChosenId} />
       )}
-      {hasLeft(boat) && <Fact tone="amber">{leftText(boat, company)}</Fact>}
-      {seats > 0 ? (
-        <Fact icon="boat-outline">
-          {`${boat.name}: ${count(seats, 'seat')} free${kept ? `, ${kept} of them kept on this phone` : ''}`}
-        </Fact>
-      ) : (
-        <Callout
-          title={`${boat.name} is ${boat.outOfService ? 'out of service' : 'full'}`}
-          detail={boat.outOfService ?? whyFull}
-        />
-      )}
+      <BoatRoom boat={boat} seats={seats} />
       <NumberKeys
         keys={range(1, Math.min(seats, most) + 1)}
         columns={4}
@@ -75,7 +89,7 @@ export function WalkUpButton({ departure, boatId, onBoarded, ...button }) {
 
   async function sell(boat, partySize) {
     close();
-    if (!(await confirmAboard('this party', boat, company))) return;
+    if (!(await askIfAboard(boat, company))) return;
     const party = await bookWalkUp(departure, boat.boatId, partySize);
     if (!party) return;
     await setAboard(party, partySize);
