@@ -87,7 +87,7 @@ test('the form asks about a boat that has left, a guest booked twice and a priva
   owner,
 }) => {
   const trip = await owner.addTrip({ boats: [6, 10], private: true });
-  await owner.book(trip, 2, { guestPhone: '07700 900456', source: 'Hotel Azul' });
+  const first = await owner.book(trip, 2, { guestPhone: '07700 900456', source: 'Hotel Azul' });
   await owner.call(`POST ${boatPath(trip)}/head-counts`, { leg: 'out', guests: 5, crew: 1 });
   const phone = await open(owner, manifestOf(trip));
   await typeBooking(phone, 'ana diaz', 3, { 'Phone (optional)': '+44 7700 900456' });
@@ -111,6 +111,15 @@ test('the form asks about a boat that has left, a guest booked twice and a priva
       guestNames: ['Bo Díaz', 'Cy Díaz'],
       source: 'Hotel Azul',
     });
+
+  await phone.visit(`departures/${trip.id}/bookings/${first.id}/move`);
+  await phone.choose(/Boat B/);
+  const boatB = `/departures/${trip.id}/boats/${trip.boats[1].boatId}`;
+  await owner.call(`POST ${boatB}/head-counts`, { leg: 'out', guests: 2, crew: 1 });
+  await expect(phone.page.getByRole('radio', { name: /Boat B\s*Left at/ })).toBeVisible();
+  await phone.tap('Move here');
+  await phone.agree('They are aboard');
+  await expect.poll(async () => (await owner.reload(trip)).boats[1].guestsAboard).toBe(2);
 });
 
 test('the 21st free booking opens the paywall, and is saved after subscribing', async ({

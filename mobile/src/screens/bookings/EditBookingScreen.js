@@ -1,11 +1,12 @@
 import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { party } from '#domain/bookings/schemas.js';
 import { boatOn, holdsSeats, spareSeats } from '#domain/bookings/seats.js';
 import { tripName } from '#domain/words.js';
 import { FormPage } from '@/components';
-import { requireSeats, seatsWanted } from '@/hooks/booking-checks';
+import { askIfAboard, requireSeats, seatsWanted } from '@/hooks/booking-checks';
 import { editBookings, markAsSailed, useOtherParts } from '@/hooks/bookings';
 import { useSession } from '@/hooks/device';
 import { useSchemaForm } from '@/hooks/form';
@@ -33,6 +34,9 @@ function EditBooking({ booking, departure, manifest, navigation }) {
       const moves = seated && boat.boatId !== booking.boatId;
       const edits = { ...changed, ...(moves && { boatId: boat.boatId }) };
       if (more.partySize > 0) requireSeats(departure, more, hasChoice ? undefined : ONLY_BOAT_FULL);
+      const sailed = moves && hasLeft(boat);
+      // The picker has not asked about a boat that left after it was chosen.
+      if (sailed && !hasLeft(chosen) && !(await askIfAboard(boat, company))) return;
       if (Object.keys(edits).length) {
         const shared = pick(changed, SAME_IN_EVERY_PART);
         const others = Object.keys(shared).length ? otherParts : [];
@@ -41,7 +45,7 @@ function EditBooking({ booking, departure, manifest, navigation }) {
           ...others.map((part) => ({ booking: part, edits: shared })),
         ]);
         if (!state) return;
-        if (moves && chosen.lastLeg) await markAsSailed(departure.id, booking.id);
+        if (sailed) await markAsSailed(departure.id, booking.id);
         toastSaveState(state);
       }
       navigation.goBack();

@@ -1,12 +1,20 @@
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
+import { hasLeft } from '#domain/boarding/sailings.js';
 import { boatOn, freeSeats, holdsSeats, suggestBoat } from '#domain/bookings/seats.js';
 import { pack } from '#domain/fleet/packing/pack.js';
 import { count } from '#domain/words.js';
 import { Awaiting, Button, Callout, Fact, Option, Page } from '@/components';
-import { askIfPrivate, requireSeats, seatsWanted, whoIsAboard } from '@/hooks/booking-checks';
+import {
+  askIfAboard,
+  askIfPrivate,
+  requireSeats,
+  seatsWanted,
+  whoIsAboard,
+} from '@/hooks/booking-checks';
 import { editBookings, markAsSailed, useOtherParts } from '@/hooks/bookings';
 import { useManifest } from '@/hooks/departures';
+import { useSession } from '@/hooks/device';
 import { bookingScreen } from './booking-screen';
 import { toastSaveState } from './party-fields';
 import { HeldSeatsNotice, SeatPicker } from './SeatPicker';
@@ -36,6 +44,7 @@ function MoveBooking({ booking: latest, departure: from, manifest, navigation })
   // Kept as it was on opening: a queued move shows in `latest` at once, and would change this screen.
   const [booking] = useState(latest);
   const { id, partySize } = booking;
+  const { company } = useSession();
   const seated = holdsSeats(booking);
   const verb = seated ? 'Move' : 'Restore';
 
@@ -70,9 +79,12 @@ function MoveBooking({ booking: latest, departure: from, manifest, navigation })
     for (const change of changes)
       requireSeats(departure, seatsWanted(change.booking, change.edits));
     if (!staysOnTrip && !(await askIfPrivate(departure))) return;
+    const sailed = !wholeParty && hasLeft(boat);
+    // The picker has not asked about a boat that left after it was chosen.
+    if (sailed && !hasLeft(chosen) && !(await askIfAboard(boat, company))) return;
     const state = await editBookings(changes);
     if (!state) return;
-    if (!wholeParty && boat.lastLeg && chosen.lastLeg) await markAsSailed(departureId, id);
+    if (sailed) await markAsSailed(departureId, id);
     toastSaveState(state);
     navigation.popTo('Booking', { id, departureId });
   }
