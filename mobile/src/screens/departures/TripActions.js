@@ -5,14 +5,14 @@ import { heldByLabel } from '#domain/departures/changes.js';
 import { Button, Fact, Section } from '@/components';
 import { HoldSeatsButton } from '@/components/bookings/TripHolds';
 import { TripMessageActions } from '@/components/messages/TripMessageActions';
-import { chooseTrips } from '@/hooks/departure-changes';
+import { chooseTrips, listTripChoices } from '@/hooks/departure-changes';
 import { cancelDeparture } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
 import { ask } from '@/hooks/feedback';
 import { finishChange, losingHolds, paragraphs, steppingOff, whoIsTold } from './changes/outcome';
 
 function Changes({ departure }) {
-  const { id, status, seatsBooked } = departure;
+  const { id, status, seatsBooked, seriesId } = departure;
   const navigation = useNavigation();
   const { today, server } = useSession();
   const obstacle = whyNotChangeable(departure, today);
@@ -25,7 +25,16 @@ function Changes({ departure }) {
     });
   }
 
+  async function cancelSeries() {
+    chooseTrips((await listTripChoices({ seriesId })).map((trip) => trip.id));
+    navigation.navigate('ChangePreview', { kind: 'cancel' });
+  }
+
   async function cancel() {
+    const [alternative] = [
+      seatsBooked > 0 && { label: 'Rebook its guests', start: rebook },
+      seriesId && { label: 'Cancel the whole series', start: cancelSeries },
+    ].filter(Boolean);
     const answer = await ask({
       title: 'Cancel this departure?',
       body: paragraphs(
@@ -35,10 +44,10 @@ function Changes({ departure }) {
         'This cannot be undone.',
       ),
       yes: 'Cancel departure',
-      or: seatsBooked > 0 ? 'Rebook its guests' : undefined,
+      or: alternative?.label,
       danger: true,
     });
-    if (answer === 'or') rebook();
+    if (answer === 'or') await alternative.start();
     else if (answer) finishChange(navigation, await cancelDeparture(id), 'Departure cancelled');
   }
 
