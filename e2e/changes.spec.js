@@ -89,11 +89,19 @@ test('half-hourly rides come from one form despite a lost reply, and go again in
   await expect(phone.id('figure-trips')).toContainText('17');
   expect(await listed(owner, 0, 40)).toHaveLength(493);
 
-  const before = await phone.taps();
   await openFirstTrip(phone);
   await phone.tap('Change this and later trips');
   await phone.choose('Whole series');
-  await phone.tap('Cancel trips');
+  await expect(phone.id('ticked')).toContainText('493 of 493 trips');
+  await phone.tap('Back');
+  await phone.tap('Back');
+
+  // Through the calendar. A later day costs a tap, and saves one by opening on the Trip tab.
+  const before = await phone.taps();
+  await phone.tab('Calendar');
+  await openFirstTrip(phone);
+  await phone.tap('Cancel departure');
+  await phone.agree('Cancel the whole series');
   await phone.tap('Cancel 493 trips');
   await expect(phone.id('toast', '493 trips cancelled')).toBeVisible();
   expect((await phone.taps()) - before).toBeLessThanOrEqual(6);
@@ -121,6 +129,11 @@ test('a late ride shifts those that follow, in 6 taps', async ({ open, owner }) 
     '10:15',
     '12:00',
   ]);
+
+  await phone.visit('day-board');
+  await expect(phone.id('boat-day'), 'each narrow bar has its seats').toContainText(
+    /4 trips(0\/10){4}/,
+  );
 });
 
 test('a new meeting point reaches scheduled trips and their guests, in 7 taps', async ({

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text, Touch } from '@/components';
 import { corner, palette, space, TARGET, tinted } from '@/components/theme';
 
-// The narrowest bars that have room for a name and for a pointer.
-const ROOM_FOR = { label: 64, pointer: 24 };
+// The narrowest bars that have room for a name, for a pointer, and for text turned on its side.
+const ROOM_FOR = { label: 64, pointer: 24, sideways: 12 };
 const DIGIT_WIDTH = 7.2;
 const HOUR_LABEL_WIDTH = 7 * DIGIT_WIDTH;
 
@@ -43,14 +43,23 @@ export function Ruler({ span }) {
   );
 }
 
+/** What a bar has room for: its detail, or else the mark of a note, or else its detail `sideways`. */
+function figureFor({ detail, note }, width, padding) {
+  const fits = (text, length) => DIGIT_WIDTH * text.length <= length - 2 * padding - 2;
+  if (!detail) return null;
+  if (fits(detail, width)) return { text: detail };
+  if (note) return fits('!', width) ? { text: '!' } : null;
+  const turns = width >= ROOM_FOR.sideways && width < ROOM_FOR.label && fits(detail, TARGET);
+  return turns ? { text: detail, sideways: true } : null;
+}
+
 function Bar({ bar: { tone, label, detail, note, spoken, onPress }, left, width, pressable }) {
   const look = tone && [styles.filled, tinted(tone)];
   const words = { tone, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
   const live = pressable && width >= ROOM_FOR.pointer;
   const Frame = live ? Touch : View;
   const named = width >= ROOM_FOR.label;
-  const room = width - 2 - (named ? 2 * space.hair : 0);
-  const figure = [detail, note && '!'].find((text) => text && DIGIT_WIDTH * text.length <= room);
+  const figure = figureFor({ detail, note }, width, named ? space.hair : 0);
   return (
     <Frame
       {...(live && { 'aria-label': spoken, onPress })}
@@ -62,8 +71,8 @@ function Bar({ bar: { tone, label, detail, note, spoken, onPress }, left, width,
         </Text>
       )}
       {figure && (
-        <Text kind="tiny" {...words}>
-          {figure}
+        <Text kind="tiny" {...words} style={figure.sideways && styles.sideways}>
+          {figure.text}
         </Text>
       )}
     </Frame>
@@ -110,4 +119,10 @@ const styles = StyleSheet.create({
   },
   named: { paddingHorizontal: space.hair },
   unnamed: { alignItems: 'center' },
+  sideways: {
+    width: TARGET,
+    maxWidth: TARGET,
+    textAlign: 'center',
+    transform: [{ rotate: '-90deg' }],
+  },
 });
