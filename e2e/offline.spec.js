@@ -38,7 +38,10 @@ test('two offline devices book the last seats, and the loser is moved without re
   ]);
 });
 
-test('a reply lost after the commit still gives one booking', async ({ open, owner }) => {
+test('a reply lost after the commit still gives one booking, and a change that keeps failing is shown', async ({
+  open,
+  owner,
+}) => {
   const trip = await owner.addTrip({ boats: [4] });
   const phone = await open(owner, manifestOf(trip));
   await phone.context.route('**/bookings', (route) => route.fetch().then(() => route.abort()), {
@@ -50,6 +53,13 @@ test('a reply lost after the commit still gives one booking', async ({ open, own
   expect((await repeat).ok()).toBe(true);
   await expect(phone.id('party')).toHaveText([/^Whole Boat(?!.*(Pending|Not saved))/]);
   expect((await owner.manifest(trip)).bookings).toHaveLength(1);
+
+  await phone.context.route('**/checkins', (route) =>
+    route.fulfill({ status: 500, headers: { 'Server-Time': String(Date.now()) }, json: {} }),
+  );
+  await phone.tap('Check in Whole Boat');
+  await phone.id('connection-notice', '1 change not saved').click();
+  await expect(phone.id('waiting-write')).toContainText(/server fault.*Whole Boat.*Stop trying/);
 });
 
 test('a phone that has had no signal for two days boards the guests of each', async ({

@@ -24,12 +24,15 @@ function RebookButton({ departure, parts, navigation }) {
   );
 }
 
-const DismissButton = ({ write, sync }) => (
+const DismissButton = ({ write, sync, label = 'Dismiss' }) => (
   <Button
     grow
     kind="danger"
-    label="Dismiss"
-    confirm={{ title: 'Dismiss this change for good?', body: sync.describe(write) }}
+    label={label}
+    confirm={{
+      title: 'Dismiss this change for good?',
+      body: `${sync.describe(write)}\n\nIt will never be saved.`,
+    }}
     onPress={() => sync.dismiss(write.id)}
   />
 );
@@ -94,7 +97,7 @@ function WriteCard({ write, sync, navigation }) {
             The server fails on this change. It is still tried, and only changes to the same booking
             or sailing wait for it. Tell whoever runs the server.
           </Fact>
-          <DismissButton {...{ write, sync }} />
+          <DismissButton label="Stop trying" {...{ write, sync }} />
         </>
       )}
     </Card>
