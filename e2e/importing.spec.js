@@ -1,10 +1,19 @@
 import { text } from 'node:stream/consumers';
 import times from 'lodash/times.js';
+import { workbook } from '#testing/imports.js';
 import { expect, test } from './support/fixtures.js';
 
 async function download(phone, button) {
   const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
   return text(await file.createReadStream());
+}
+
+async function upload(phone, file) {
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.tap('Choose a file'),
+  ]);
+  await chooser.setFiles(file);
 }
 
 test('400 bookings and their trips go in within ten taps, and come out again', async ({
@@ -27,11 +36,7 @@ test('400 bookings and their trips go in within ten taps, and come out again', a
 
   await phone.tab('Settings');
   await phone.text('Import bookings').click();
-  const [chooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.tap('Choose a file'),
-  ]);
-  await chooser.setFiles({
+  await upload(phone, {
     name: 'list.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\n')),
@@ -56,7 +61,7 @@ test('400 bookings and their trips go in within ten taps, and come out again', a
   expect((await download(phone, 'Export as CSV')).split('\r\n')).toHaveLength(1 + 40);
 });
 
-test('pasted cells are asked about where a column or a date is unclear', async ({
+test('pasted cells are asked about where a column or a date is unclear, and a workbook about its sheets', async ({
   owner,
   open,
 }) => {
@@ -77,4 +82,18 @@ test('pasted cells are asked about where a column or a date is unclear', async (
   expect((await owner.manifest(trip)).bookings).toMatchObject([
     { guestName: 'Bo Lind', partySize: 3, source: 'Palm Hotel' },
   ]);
+
+  const sheetOf = (name) => [
+    ['Date', 'Time', 'Name', 'Pax'],
+    [trip.date, trip.time, name, 1],
+  ];
+  const buffer = await workbook({ Direct: sheetOf('Cy'), Agents: sheetOf('Di') });
+  await phone.tap('Done');
+  await phone.visit('import');
+  await upload(phone, { name: 'season.xlsx', mimeType: 'application/octet-stream', buffer });
+  await phone.tap('Import 1 row');
+  await phone.tap('Import another sheet');
+  await phone.tap('Sheet: Direct');
+  await phone.choose('Agents');
+  await expect(phone.id('import-row')).toContainText(/new\s*Di/);
 });

@@ -3,10 +3,11 @@ import { count } from '#domain/words.js';
 import { Button, Callout, Page } from '@/components';
 import { ImportCounts, ImportRows, SaveProblemsButton } from './ImportRows';
 
-export function ImportResult({ file, result }) {
+export function ImportResult({ file, result, onAnotherSheet }) {
   const { goBack } = useNavigation();
-  const { counts, tripsAdded } = result;
+  const { counts, tripsAdded, layout } = result;
   const notes = [
+    layout.sheets.length > 1 && `From the sheet “${layout.sheet}” only.`,
     tripsAdded > 0 && `${count(tripsAdded, 'trip')} added.`,
     counts.problem > 0 && `${count(counts.problem, 'row')} did not go in. Mend and import again.`,
   ];
@@ -20,6 +21,7 @@ export function ImportResult({ file, result }) {
       />
       <ImportCounts report={result} />
       <SaveProblemsButton report={result} />
+      {layout.sheets.length > 1 && <Button label="Import another sheet" onPress={onAnotherSheet} />}
     </>
   );
   return (

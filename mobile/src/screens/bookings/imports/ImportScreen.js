@@ -19,7 +19,7 @@ export function ImportScreen() {
     save: ({ cells }) => setFile({ name: 'Pasted cells', bytes: cells }),
   });
 
-  if (result) return <ImportResult {...{ file, result }} />;
+  if (result) return <ImportResult {...{ file, result }} onAnotherSheet={() => setResult(null)} />;
   if (file) return <ImportPreview file={file} onSaved={setResult} onDrop={() => setFile(null)} />;
   return (
     <Page title="Import bookings">

@@ -68,11 +68,12 @@ const Statuses = ({ report: { statuses: named }, options: { choices }, onDone, o
   />
 );
 
+/** Another sheet has other columns, so choosing it drops the matches made for this one. */
 const Worksheets = ({ layout, onDone, onClose }) => (
   <ChoiceSheet
     items={[{ name: 'The sheet with the bookings', value: layout.sheet }]}
     options={layout.sheets.map((name) => ({ value: name, label: name }))}
-    onDone={([sheet]) => onDone({ choices: { sheet } })}
+    onDone={([sheet]) => (sheet === layout.sheet ? onClose() : onDone({ choices: { sheet } }))}
     onClose={onClose}
   />
 );
