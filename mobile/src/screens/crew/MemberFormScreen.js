@@ -15,13 +15,16 @@ const demotion = ({ name }) => ({
 });
 
 function MemberForm({ record: person, navigation }) {
-  const { owner } = useSession();
+  const { owner, member } = useSession();
+  const staffEditsSelf = !owner && person?.id === member.id;
   const form = useSchemaForm({
     schema: person ? memberChanges : newMember,
     values: person ?? { name: '', phone: '', role: 'deckhand' },
     async save(values, changed) {
       if (person && changed.role === 'deckhand' && !(await ask(demotion(person)))) return;
-      await (owner ? saveMember(person?.id, person ? changed : values) : saveOwnDetails(changed));
+      await (staffEditsSelf
+        ? saveOwnDetails(changed)
+        : saveMember(person?.id, person ? changed : values));
       navigation.goBack();
     },
   });
