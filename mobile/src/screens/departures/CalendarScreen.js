@@ -17,6 +17,7 @@ import {
   Stack,
   useWide,
 } from '@/components';
+import { PickupsLink } from '@/components/boarding/PickupsLink';
 import { useRota } from '@/hooks/crew';
 import { useCalendar, useDepartures } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
@@ -133,7 +134,10 @@ export function CalendarScreen({ navigation }) {
       {wide && weekly && departures.data ? (
         <WeekColumns {...{ groups, roster }} />
       ) : (
-        <TripList {...{ groups, roster, header, empty }} />
+        <TripList
+          {...{ groups, roster, header, empty }}
+          footer={!weekly && <PickupsLink date={date} />}
+        />
       )}
     </Page>
   );
