@@ -5,11 +5,10 @@ import { count } from '#domain/words.js';
 import {
   AddButton,
   Age,
-  Awaiting,
   Button,
   Chips,
   DayGrid,
-  Empty,
+  EmptyList,
   Fact,
   optionsFrom,
   Page,
@@ -18,6 +17,7 @@ import {
   Stack,
   useWide,
 } from '@/components';
+import { PickupsLink } from '@/components/boarding/PickupsLink';
 import { useRota } from '@/hooks/crew';
 import { useCalendar, useDepartures } from '@/hooks/departures';
 import { useSession } from '@/hooks/device';
@@ -106,14 +106,13 @@ export function CalendarScreen({ navigation }) {
       {!wide && <Age of={departures} />}
     </>
   );
-  const empty = departures.data ? (
-    <Empty
+  const empty = (
+    <EmptyList
+      of={departures}
       icon="calendar-outline"
       title={`No departures ${weekly ? 'this week' : `on ${formatDay(date)}`}`}
       detail={owner && 'Add one with the + above.'}
     />
-  ) : (
-    <Awaiting of={departures} />
   );
 
   return (
@@ -135,7 +134,10 @@ export function CalendarScreen({ navigation }) {
       {wide && weekly && departures.data ? (
         <WeekColumns {...{ groups, roster }} />
       ) : (
-        <TripList {...{ groups, roster, header, empty }} />
+        <TripList
+          {...{ groups, roster, header, empty }}
+          footer={!weekly && <PickupsLink date={date} />}
+        />
       )}
     </Page>
   );
