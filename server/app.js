@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createSessions } from './accounts/sessions.js';
 import { jobs, routes } from './areas.js';
-import { createBookingBatches } from './bookings/saving.js';
+import { createBookingBatches } from './bookings/batches.js';
 import { offerTasks } from './commands/channel.js';
 import { createBackups } from './db/backups/backups.js';
 import { openDatabase } from './db/database.js';

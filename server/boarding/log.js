@@ -41,8 +41,7 @@ export const PARTY_LOG = `${VOUCHERS}, (
   from checkins c where c.departure_id = b.departure_id and c.booking_id = b.id and not c.undone
   having count(*) > 0) as log`;
 
-export const withPartyLog = ({ log, vouchers = [], ...booking }) =>
-  withBoarding({ ...booking, vouchers }, log);
+export const withPartyLog = ({ log, ...booking }) => withBoarding(booking, log);
 
 /** Each departure's `checkins`, `stepsAshore` and `headCounts`, beside the departure itself. */
 export async function getLogs({ db }, departures) {

@@ -1,7 +1,9 @@
+import map from 'lodash/map.js';
 import snakeCase from 'lodash/snakeCase.js';
 import { DETAILS } from '#domain/bookings/details.js';
 import { BOOKING_FIELDS } from '#domain/bookings/booking.js';
 import { searchText } from '#domain/bookings/search.js';
+import { sessionsUnchangedSql } from '#server/accounts/sessions.js';
 import { queueMailSql } from '#server/messages/queries.js';
 
 const COLUMN_OF = BOOKING_FIELDS.map((field) => [field, snakeCase(field)]);
@@ -22,27 +24,43 @@ export function toRow(booking, more) {
   return row;
 }
 
-// With $4, it gives up on a lock long before that could be a deadlock.
 // The key is looked up row by row: as `not exists`, the plan would read all of applied_writes.
-export const INSERT_BOOKINGS = `
+const insertSql = (condition) => `
   with b as (
     insert into bookings (${INSERTED})
     select ${INSERTED} from json_populate_recordset(null::bookings, $3)
-    where (select not $4 or set_config('lock_timeout', '50ms', true) is not null)
+    where ${condition}
       and (select key from applied_writes where member_id = created_by and key = write_key) is null
     on conflict do nothing
     returning *
   ), mail as (${queueMailSql('b', '$1::text is not null')})
   select company_id || ticket_code as saved from b`;
 
+export const INSERT_BOOKINGS = insertSql('true');
+
+// It gives up on a lock long before that could be a deadlock.
+const INSERT_AS_SESSIONS = insertSql(`(select ${sessionsUnchangedSql('$4', '$5')}
+  and set_config('lock_timeout', '50ms', true) is not null)`);
+
+function whichWentIn(rows, inserted) {
+  const saved = new Set(map(inserted, 'saved'));
+  return rows.map((row) => saved.delete(row.company_id + row.ticket_code));
+}
+
 /**
  * Seats, bookings, tickets and emails in one statement. Says of each row whether it went in, which
  * it does not if its id, key or ticket code is known already.
  */
-export async function insertRows({ db, mailer }, rows, { mail = true, impatient = false } = {}) {
-  const values = [mail ? 'ticket' : null, Boolean(mailer), JSON.stringify(rows), impatient];
-  const saved = new Set((await db.rows(INSERT_BOOKINGS, values)).map((row) => row.saved));
-  return rows.map((row) => saved.delete(row.company_id + row.ticket_code));
+export async function insertRows({ db, deps }, rows, { mail = true } = {}) {
+  const values = [mail ? 'ticket' : null, Boolean(deps.mailer), JSON.stringify(rows)];
+  return whichWentIn(rows, await db.rows(INSERT_BOOKINGS, values));
+}
+
+/** The same, but none goes in unless all the `sessions` that made them are still as given. */
+export async function insertRowsAs({ db, mailer }, rows, sessions) {
+  const values = ['ticket', Boolean(mailer), JSON.stringify(rows)];
+  values.push(map(sessions, 'tokenHash'), map(sessions, 'version'));
+  return whichWentIn(rows, await db.rows(INSERT_AS_SESSIONS, values));
 }
 
 export const EDITABLE = [

@@ -8,6 +8,7 @@ import { sameBoatOrSuggested } from '#domain/bookings/seats.js';
 import { subscribed } from '#server/accounts/plan/allowance.js';
 import { getDeparture } from '#server/departures/view.js';
 import { conflict, found } from '#server/http/refusals.js';
+import { bookInBatch } from './batches.js';
 import { bookParty } from './booking.js';
 import { changeBookings } from './editing.js';
 import { listHistory } from './queries.js';
@@ -31,6 +32,9 @@ async function changeOne(ctx, edits, options) {
   return getBooking(ctx, ctx.params.id);
 }
 
+/** One statement makes a booking, unless there is a monthly limit to count or a hold to draw on. */
+const isOneStatement = (ctx) => subscribed(ctx) && !ctx.body.holdId && !ctx.body.ticketCode;
+
 export const routes = [
   {
     call: 'POST /bookings',
@@ -40,8 +44,8 @@ export const routes = [
     body: schemas.newBooking,
     status: 201,
     reply: replies.booking,
-    // One statement does it all, unless there is a monthly limit to count or a hold to draw on.
-    unlocked: (ctx) => subscribed(ctx) && !ctx.body.holdId && !ctx.body.ticketCode,
+    unlocked: isOneStatement,
+    shortcut: (ctx) => isOneStatement(ctx) && bookInBatch(ctx, ctx.body),
     async handle(ctx) {
       const answer = await bookParty(ctx, ctx.body, [{ id: ctx.body.id, writeKey: ctx.writeKey }]);
       return Array.isArray(answer) ? answer[0] : answer;

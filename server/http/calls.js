@@ -2,7 +2,7 @@
 // comes here the same way whether it is a request of its own or one of a batch.
 import { isOwner } from '#domain/crew/roster.js';
 import { keepAnswers, keepRefusal, onlyOnce, writeKeyOf } from './idempotency.js';
-import { forbidden, invalid } from './refusals.js';
+import { forbidden, invalid, Refusal } from './refusals.js';
 
 /**
  * @typedef {object} Call With `req` and `res` too, if it is a request of its own.
@@ -96,6 +96,20 @@ function prepare(call, deps) {
 export function runCall(call, deps) {
   const { ctx, resultOf } = prepare(call, deps);
   return perform(call.route, ctx).then(resultOf, (error) => keepRefusal(ctx, error));
+}
+
+/**
+ * Like runCall, by the route's `shortcut`. Its session may be out of date, so it refuses nothing:
+ * where it gives no result it has changed nothing, and the call must be run in full.
+ */
+export async function tryShortcut(call, deps) {
+  try {
+    const { ctx, resultOf } = prepare(call, deps);
+    const reply = await inFairShare(ctx, 'unlocked', () => call.route.shortcut(ctx));
+    return reply && resultOf({ status: ctx.status, reply });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
 }
 
 /**

@@ -2,7 +2,7 @@
 import express from 'express';
 import { z } from 'zod';
 import { id } from '#domain/fields.js';
-import { requireRole, runCall } from './calls.js';
+import { requireRole, runCall, tryShortcut } from './calls.js';
 import { unauthenticated } from './refusals.js';
 
 /** Fills in what a description leaves out. Parts of a path are ids unless it says otherwise. */
@@ -17,18 +17,37 @@ export function completeRoute(route) {
 
 export const bearerToken = (req) => /^Bearer (.+)$/i.exec(req.headers.authorization)?.[1];
 
+function requireAccess(route, session) {
+  if (session) requireRole(route, session);
+  else if (route.access !== 'anyone') throw unauthenticated();
+  return session;
+}
+
+function sessionOf(req, route, { sessions }) {
+  if (route.access === 'anyone') return;
+  const token = bearerToken(req);
+  return (route.shortcut && sessions.recall(token)) || sessions.find(token);
+}
+
 // Comes before the body is read, so that a stranger cannot make the server take in a large one.
 const admit = (route, deps) => async (req, _res, next) => {
-  if (route.access !== 'anyone') req.session = await deps.sessions.find(bearerToken(req));
-  await (req.session ? deps.limits.member(req.session.member.id) : deps.limits.visitor(req.ip));
-  if (req.session) requireRole(route, req.session);
-  else if (route.access !== 'anyone') throw unauthenticated();
+  const session = await sessionOf(req, route, deps);
+  await (session ? deps.limits.member(session.member.id) : deps.limits.visitor(req.ip));
+  req.session = requireAccess(route, session);
   next();
 };
 
 function readBody({ rawBody, body, bodyLimit: limit }) {
   if (rawBody) return [express.raw({ limit, type: () => true })];
   return body ? [express.json({ limit })] : [];
+}
+
+async function run(call, deps) {
+  if (!call.route.shortcut) return runCall(call, deps);
+  const result = await tryShortcut(call, deps);
+  if (result) return result;
+  const session = requireAccess(call.route, await deps.sessions.find(bearerToken(call.req)));
+  return runCall({ ...call, session }, deps);
 }
 
 const respond = (route, deps) => async (req, res) => {
@@ -43,7 +62,7 @@ const respond = (route, deps) => async (req, res) => {
     req,
     res,
   };
-  const { status, reply, publish } = await runCall(call, deps);
+  const { status, reply, publish } = await run(call, deps);
   if (!res.headersSent) res.status(status).json(reply);
   publish?.();
 };

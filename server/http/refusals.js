@@ -18,7 +18,7 @@ export const unauthenticated = (message = 'Sign in to go on.') =>
   new Refusal(401, 'unauthenticated', message);
 export const departureClosed = () =>
   conflict('departure_closed', 'This departure is cancelled or completed.');
-export const crewChanged = () =>
+const crewChanged = () =>
   conflict('crew_conflict', 'The rota has changed meanwhile. Look at it again.', { warnings: [] });
 
 /** `fields` gives each wrong field's message under its path. */
