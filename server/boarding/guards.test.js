@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { isNoShow } from '#domain/boarding/aboard.js';
 import { sailingList } from '#domain/boarding/manifest.js';
 import { atTheJetty, minutesAgo } from '#testing/boarding.js';
 import { boatPath, bookingFor, refused, signUp } from '#testing/company.js';
@@ -262,9 +263,13 @@ describe('a trip that one of its two boats has finished', () => {
 
   test('is delayed only for those, and cannot take the others to another day', async () => {
     const { trip } = await halfSailed();
+    const noShows = async () => named((await owner.manifest(trip)).bookings.filter(isNoShow));
+    for (const { id, guestsAboard } of (await owner.manifest(trip)).bookings)
+      if (!guestsAboard) await owner.call(`PUT /bookings/${id}/no-show`, { noShow: true });
     expect(await postpone(trip)).toMatchObject(refused(409, 'departure_closed'));
     expect(await postpone(trip, owner.today)).toMatchObject(OK);
     expect(await toTell(trip)).toEqual(['Waiting 2']);
     expect(await aboard(trip)).toEqual([4, 0]);
+    expect(await noShows()).toEqual(['Only counted 1']);
   });
 });

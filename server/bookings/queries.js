@@ -81,10 +81,11 @@ export const updateBookings = ({ db, company }, bookings) =>
     { prepare: false },
   );
 
-export const clearNoShows = ({ db }, departureIds) =>
-  db.rows('update bookings set no_show = false where departure_id = any($1) and no_show', [
-    departureIds,
-  ]);
+export const clearNoShows = ({ db }, departureIds, exceptIds) =>
+  db.rows(
+    'update bookings set no_show = false where departure_id = any($1) and no_show and id <> all($2)',
+    [departureIds, exceptIds],
+  );
 
 /** Each entry is `{ id, changes }`. */
 export const insertHistory = ({ db, company, member }, entries) =>

@@ -108,19 +108,44 @@ test('guests are counted by source, whatever its case, and a split party once', 
   ]);
 });
 
+async function sail({ call }, departure, hoursAgo) {
+  const now = Date.now();
+  for (const [leg, hours] of Object.entries(hoursAgo)) {
+    const countedAt = toIso(now - hours * HOUR);
+    await call(`POST ${boatPath(departure)}/head-counts`, { leg, guests: 0, crew: 1, countedAt });
+  }
+}
+
 test('crew hours leave out cancelled trips, and give the time that was logged too', async () => {
   const captain = await owner.addCasual('captain', 'Cass');
   const called = await owner.addTrip({ activityId, boats: [boats[0]], date: owner.day(2) });
   for (const each of [trip, charter, called])
     await owner.call(`PUT ${boatPath(each)}/crew`, { captainId: captain.id, deckhandIds: [] });
   await owner.call(`POST /departures/${called.id}/cancel`);
-  const now = Date.now();
-  for (const [leg, hoursAgo] of Object.entries({ out: 2, back: 0.5 })) {
-    const countedAt = toIso(now - hoursAgo * HOUR);
-    await owner.call(`POST ${boatPath(trip)}/head-counts`, { leg, guests: 0, crew: 1, countedAt });
-  }
+  await sail(owner, trip, { out: 2, back: 0.5 });
   expect((await owner.exported('crew')).split('\r\n').slice(1)).toEqual([
     'Cass,Captain,2,2,4,1.5',
     'Olive Owner,Owner,0,0,0,0',
   ]);
+});
+
+test('a boat that had done the trip before it was cancelled still counts', async () => {
+  const office = await company();
+  const both = await office.addTrip({ activityId: office.activityId, boats: office.boats });
+  for (const [boat, guestName] of ['Sailed', 'Stayed'].entries()) {
+    await office.book(both, 2, { boat, guestName });
+    const crew = { captainId: (await office.addCasual('captain', guestName)).id, deckhandIds: [] };
+    await office.call(`PUT ${boatPath(both, boat)}/crew`, crew);
+  }
+  await sail(office, both, { out: 3, back: 1 });
+  await office.call(`POST /departures/${both.id}/cancel`);
+
+  expect(Papa.parse(await office.exported('bookings'), { header: true }).data).toMatchObject([
+    { 'Guest name': 'Sailed', Status: 'Confirmed' },
+    { 'Guest name': 'Stayed', Status: 'Cancelled' },
+  ]);
+  expect(await office.exported('sources')).toMatch(/\nNo source,1,2,0,0,0$/);
+  expect(await office.exported('crew')).toMatch(
+    /Sailed,Captain,1,1,2,2\r\nStayed,Captain,0,0,0,0$/,
+  );
 });

@@ -1,3 +1,4 @@
+import { hasFinishedSql, isCancelledSql } from '#server/boarding/sailings/finished.js';
 import { BOOKING_COLUMNS } from '../view.js';
 
 const inRange =
@@ -18,7 +19,7 @@ export const listBookingsIn = inRange(`
     from departures d join activities a on a.id = d.activity_id where ${TRIPS}
   )
   select ${BOOKING_COLUMNS}, d.date, d.time, d.activity, d.trip_boats, d.meeting_point, d.private,
-    d.cancelled as trip_cancelled, boat.name as boat_name, ${BOARDED} as boarded
+    ${isCancelledSql('b')} as cancelled, boat.name as boat_name, ${BOARDED} as boarded
   from d join bookings b on b.departure_id = d.id join boats boat on boat.id = b.boat_id
   order by d.start_at, d.id, b.guest_name, b.party_id, b.id is distinct from b.party_id, b.id`);
 
@@ -27,7 +28,7 @@ export const countBySource = inRange(`
     sum(b.party_size) as guests, sum(b.children) as children, sum(b.infants) as infants,
     sum(${BOARDED})::integer as boarded
   from departures d join bookings b on b.departure_id = d.id
-  where ${TRIPS} and not d.cancelled and b.status = 'confirmed'
+  where ${TRIPS} and not ${isCancelledSql('b')}
   group by lower(b.source) order by guests desc, source`);
 
 // Someone on two boats of one departure made one trip. A sailing whose return was not counted has no length.
@@ -41,7 +42,8 @@ export const countCrewWork = inRange(`
         from sailings s join head_counts h on h.id = s.id and h.company_id = s.company_id
         where s.departure_id = d.id and s.boat_id = p.boat_id and h.closed_at is null)) as logged
     from departures d join crew_places p on p.departure_id = d.id
-    where ${TRIPS} and not d.cancelled group by d.id, p.member_id
+    where ${TRIPS} and (not d.cancelled or ${hasFinishedSql('p.boat_id')})
+    group by d.id, p.member_id
   ) trip on trip.member_id = m.id
   where m.company_id = $1 and (m.active or trip.member_id is not null)
   group by m.id order by m.name, m.id`);

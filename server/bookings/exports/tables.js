@@ -22,11 +22,10 @@ export async function bookingsCsv(ctx, { from, to }) {
   let parties = 0;
   const numberOf = memoize(() => ++parties);
   function rowOf(booking) {
-    const isCancelled = booking.tripCancelled || booking.status === 'cancelled';
     const shown = extended(booking, {
       boat: booking.boatName,
       guestNames: writeList(booking.guestNames),
-      status: isCancelled ? 'Cancelled' : 'Confirmed',
+      status: booking.cancelled ? 'Cancelled' : 'Confirmed',
       partyKey: numberOf(partyKey(booking)),
       tripBoats: writeList(booking.tripBoats),
       private: booking.private ? 'Yes' : 'No',

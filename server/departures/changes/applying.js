@@ -45,7 +45,7 @@ const rowFor = (ctx, edit, { weatherFlag }) =>
     : { ...edit.after, weatherByHand: weatherFlag };
 
 /** Gives the crew places that were filled on boats that joined. */
-async function editTrips(ctx, { edits, change }) {
+async function editTrips(ctx, { edits, change, sailedIds }) {
   const [retimed, cancelled] = [edits.filter(isRetimed), edits.filter(isCancelled)];
   const [leaving, joining] = [placesIn(edits, boatsLeaving), placesIn(edits, boatsJoining)];
   const newDates = retimed.map(({ before, after }) => ({ departure: before, date: after.date }));
@@ -62,7 +62,7 @@ async function editTrips(ctx, { edits, change }) {
   await holdBoats(ctx, idsOf(retimed));
   await insertTripBoats(ctx, joining);
 
-  await clearNoShows(ctx, idsOf(retimed));
+  await clearNoShows(ctx, idsOf(retimed), sailedIds);
   await settleTrips(ctx, uniq(map([...leaving, ...joining], 'departureId')));
   return addUsualCrew(ctx, joining, { tell: false });
 }
