@@ -63,6 +63,7 @@ export async function openWorkspace(setup, { connection, send, token, member, on
     closed || cache.keep(policy.alwaysCached({ member, writes: writes(), bodyOf }));
 
   function catchUp() {
+    queue.endRests();
     queue.flush();
     return cache.refreshAll();
   }

@@ -111,6 +111,11 @@ export function createWriteQueue({ onAdded = ignore, onAnswers = ignore, ...setu
   /** Gives whether all that can be sent has been answered. If not, it tries again by itself. */
   const flush = () => (sending ??= sendAll().finally(() => (sending = undefined)));
 
+  function endRests() {
+    restTimers.forEach((timer) => clearTimeout(timer));
+    restTimers.clear();
+  }
+
   // Always with a new key, or the server would repeat its refusal of the write that this replaces.
   const fromDraft = ({ kind, args }, id) => ({
     version: writeKinds.version,
@@ -126,6 +131,7 @@ export function createWriteQueue({ onAdded = ignore, onAnswers = ignore, ...setu
     state,
     find,
     flush,
+    endRests,
     whenSent: () => sending,
     load: stored.load,
 
@@ -162,7 +168,8 @@ export function createWriteQueue({ onAdded = ignore, onAnswers = ignore, ...setu
 
     stop() {
       stopped = true;
-      [retry, ...restTimers.values()].forEach((timer) => clearTimeout(timer));
+      clearTimeout(retry);
+      endRests();
     },
   };
 }

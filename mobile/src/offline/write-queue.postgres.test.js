@@ -125,7 +125,10 @@ test('a write that keeps drawing a 500 is shown, and holds up only its own booki
   expect((await owner.manifest(trip)).bookings).toMatchObject([{ guestName: 'Lucky' }]);
 
   await sql('alter table bookings drop constraint a_bug');
-  await phone.settle();
+  const { queue, catchUp: syncNow } = phone.workspace();
+  await queue.whenSent();
+  syncNow();
+  await queue.whenSent();
   expect(await owner.call(`GET /bookings/${id}`)).toMatchObject({ notes: 'Edited' });
 });
 
