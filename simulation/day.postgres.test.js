@@ -1,5 +1,6 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { removeScratchFolders } from '#testing/scratch.js';
+import * as KINDS from '@/writes/kinds';
 import { simulateDay } from './day.js';
 import { startDeployment } from './deployment.js';
 import { PLANS_REWRITE_THE_LOG } from './old-log.js';
@@ -10,13 +11,10 @@ afterAll(() => deployment.close().then(removeScratchFolders));
 // Devices report each request that an outage fails.
 vi.spyOn(console, 'info').mockImplementation(() => {});
 
-const lists = import.meta.glob('../mobile/src/writes/kinds-*.js', { eager: true });
-const KINDS = Object.values(lists).flatMap(Object.keys);
-
 test('a day of faults and of every kind of write breaks no promise', async () => {
   const counts = {};
   const events = [
-    ...KINDS.map((kind) => `queued: ${kind}`),
+    ...Object.keys(KINDS).map((kind) => `queued: ${kind}`),
     ...['postpone', 'cancel', 'reseat'].map((change) => `office: ${change} made`),
     ...['lost replies', 'device crashes', 'database restarts'],
   ];

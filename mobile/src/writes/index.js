@@ -1,7 +1,4 @@
-import * as boarding from './kinds-boarding';
-import * as bookings from './kinds-bookings';
-import * as fleet from './kinds-fleet';
-import * as messages from './kinds-messages';
+import * as KINDS from './kinds';
 import { upgrade, VERSION } from './upgrade';
 
 /**
@@ -19,9 +16,6 @@ import { upgrade, VERSION } from './upgrade';
  *   is refused: its args with the later writes that edit it, or null if they cancel it.
  * @property {(args, body) => boolean} [isSaved] Whether a read shows a refused write saved after all.
  */
-
-// These names are stored on devices, so changing one, or its args, needs a step in upgrade.js.
-export const KINDS = { ...boarding, ...bookings, ...fleet, ...messages };
 
 /** What the queue is told about writes, so that it need know no kind. */
 export const writeKinds = {

@@ -1,2 +1,0 @@
-export { markTold } from './mark-told';
-export { readNotices } from './read-notices';

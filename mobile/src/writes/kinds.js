@@ -1,0 +1,20 @@
+// These names are stored on devices, so changing one, or its args, needs a step in upgrade.js.
+export { book } from './book';
+export { checkIn } from './check-in';
+export { clearDaysOff } from './clear-days-off';
+export { closeSailing } from './close-sailing';
+export { countHeads } from './count-heads';
+export { editBooking } from './edit-booking';
+export { editParty } from './edit-party';
+export { linkVoucher, unlinkVoucher } from './link-voucher';
+export { markDaysOff } from './mark-days-off';
+export { markTold } from './mark-told';
+export { noShow } from './no-show';
+export { readNotices } from './read-notices';
+export { releaseHold } from './release-hold';
+export { releaseSeats } from './release-seats';
+export { reportFault } from './report-fault';
+export { takeBackLeg } from './take-back-leg';
+export { undoCheckIn } from './undo-check-in';
+export { weeklyDaysOff } from './weekly-days-off';
+export { withdrawBooking } from './withdraw-booking';
