@@ -33,5 +33,8 @@ test('installed outside the checkout, it serves the app and takes a booking', as
   await typeBooking(phone, 'Bo Lind', 3);
   await phone.tap('Save');
   await expect.poll(async () => (await owner.reload(trip)).seatsBooked).toBe(3);
+  // Only a server that has just started is sure to have none.
+  await phone.visit('settings');
+  await expect(phone.id('backups')).toContainText('No backup has been made yet');
   expect(await server.stop()).toBe(0);
 });

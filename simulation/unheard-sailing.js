@@ -6,7 +6,9 @@ import { noSignal } from '#testing/device.js';
  * parties and postpones the trip. Its sister boat is still out when the signal returns.
  */
 export async function sailUnheard({ owner, office, phones: [, phone] }) {
-  const [trip, other] = [await office.addTrip({ inPlay: false }), await office.addTrip()];
+  // Out of play, or someone might send the moved party ashore and so undo the overload.
+  const trip = await office.addTrip({ inPlay: false });
+  const other = await office.addTrip({ inPlay: false });
   const [sister, { boatId }] = trip.boats;
   const moved = await owner.book(trip, 8, { boat: 1 });
   await phone.settle();
