@@ -81,7 +81,8 @@ function activeCheckins(checkins, trip) {
 const ASHORE = { checkins: [], aboard: [], checkedInAt: null, checkedInBy: null, guestsAboard: 0 };
 
 function boarded(party, ownCheckins, trip) {
-  if (!ownCheckins?.length) return extended(party, ASHORE);
+  // A party that stays ashore stays the same object, so that a device has nothing to compare or redraw.
+  if (!ownCheckins?.length) return party.aboard?.length === 0 ? party : extended(party, ASHORE);
   const checkins = activeCheckins(ownCheckins, trip);
   const aboard = Object.entries(groupBy(checkins, 'boatId')).map(([boatId, onBoat]) => ({
     boatId,

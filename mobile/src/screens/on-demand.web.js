@@ -5,13 +5,19 @@ import { centred } from '@/components/theme';
 
 const NOT_FETCHED = { code: 'offline', message: 'The rest of the app needs a signal to download.' };
 
+const fetchScreens = () =>
+  import('./SignedInNavigator').then(
+    (module) => ({ Navigator: module.SignedInNavigator }),
+    () => ({ error: NOT_FETCHED }),
+  );
+
+// Once they are stored they cost no signal, so the browser compiles them while the cache is read.
+if (navigator.serviceWorker?.controller) fetchScreens();
+
 export function SignedInNavigator(props) {
   const [{ Navigator, error }, setState] = useState({});
   useEffect(() => {
-    import('./SignedInNavigator').then(
-      (module) => setState({ Navigator: module.SignedInNavigator }),
-      () => setState({ error: NOT_FETCHED }),
-    );
+    fetchScreens().then(setState);
   }, []);
 
   if (Navigator) return <Navigator {...props} />;

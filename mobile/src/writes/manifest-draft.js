@@ -35,10 +35,12 @@ function withStatus(departure, { at, timeZone }) {
   return { ...departure, closesAt, status: over ? 'completed' : 'scheduled' };
 }
 
+const withVouchers = (booking) => (booking.vouchers ? booking : { vouchers: [], ...booking });
+
 export function manifestOf({ counted, ...draft }) {
   const manifest = manifestFrom({
     ...draft,
-    bookings: [...draft.bookings.values()].map((booking) => ({ vouchers: [], ...booking })),
+    bookings: [...draft.bookings.values()].map(withVouchers),
     checkins: [...draft.checkins.values()],
   });
   const aboard = placesAboard(partiesOf(manifest));
