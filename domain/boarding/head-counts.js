@@ -6,43 +6,55 @@ import { endOfDay, noLaterThan } from '../time.js';
 import { hasLeft, sailingsFrom } from './sailings.js';
 
 const NOT_CLOSED = { closedAt: null, closedBy: null, nextCastOffId: null };
-const UNMARKED = { takenBackAt: null, takenBackBy: null, ...NOT_CLOSED };
+const UNMARKED = { takenBackAt: null, takenBackBy: null, reopenedAt: null, ...NOT_CLOSED };
 
 export const addCount = ({ headCounts }, count) =>
   unionBy(headCounts, [{ ...count, corrects: count.corrects ?? null, ...UNMARKED }], 'id');
 
-function close(log, isChosen, closure) {
-  const ids = sailingsFrom(log)
-    .filter((sailing) => sailing.open && isChosen(sailing))
-    .map(({ id }) => id);
-  return log.headCounts.map((count) => (ids.includes(count.id) ? { ...count, ...closure } : count));
+const openSailings = (log) => sailingsFrom(log).filter((sailing) => sailing.open);
+
+const close = ({ headCounts }, chosen, closure) =>
+  headCounts.map((count) =>
+    chosen.some(({ id }) => id === count.id) ? { ...count, ...closure } : count,
+  );
+
+/**
+ * Closes the cast-off that the Owner saw, with the `reopenedAt` that it had then. So a closing that
+ * arrives late hides neither a later cast-off, nor a boat that its crew have since said is still out.
+ */
+export function closeUncounted(log, { sailingId, reopenedAt, closedAt, closedBy }) {
+  const isAsSeen = (count) =>
+    count.id === sailingId &&
+    !count.takenBackAt &&
+    (reopenedAt === undefined || reopenedAt === (count.reopenedAt ?? null));
+  const counts = openSailings(log).flatMap((sailing) => sailing.counts);
+  return close(log, counts.filter(isAsSeen), { closedAt, closedBy });
 }
 
-const hasCount = (sailing, countId) => sailing.counts.some(({ id }) => id === countId);
-
-export const closeUncounted = (log, { sailingId, closedAt, closedBy }) =>
-  close(log, (sailing) => hasCount(sailing, sailingId), { closedAt, closedBy });
-
 /** A boat that casts off has come back from wherever it was, on this trip or another. */
-export const closeBefore = (log, { id, boatId, countedAt }) =>
-  close(
-    log,
+export function closeBefore(log, { id, boatId, countedAt }) {
+  const earlier = openSailings(log).filter(
     (sailing) =>
-      sailing.boatId === boatId && sailing.castOffAt < countedAt && !hasCount(sailing, id),
-    { closedAt: countedAt, nextCastOffId: id },
+      sailing.boatId === boatId &&
+      sailing.castOffAt < countedAt &&
+      !sailing.counts.some((count) => count.id === id),
   );
+  return close(log, earlier, { closedAt: countedAt, nextCastOffId: id });
+}
 
 /**
  * Only the counts that it names go, so a colleague's true cast-off outlives a late take-back.
  * A cast-off takes its return with it, and reopens any sailing that it had closed.
  */
-export function takeBack({ headCounts }, { leg, countIds, takenBackAt, takenBackBy }) {
+export function takeBack({ headCounts }, mark) {
+  const { leg, countIds, takenBackAt, takenBackBy, reopenedAt = takenBackAt } = mark;
   return headCounts.map((count) => {
     const named = countIds.includes(count.id) && !count.takenBackAt;
     if (named && (leg === 'out' || count.leg === 'back'))
       return { ...count, takenBackAt, takenBackBy };
-    const reopens = leg === 'out' ? countIds.includes(count.nextCastOffId) : named;
-    return reopens && count.closedAt ? { ...count, ...NOT_CLOSED } : count;
+    if (named) return { ...count, ...NOT_CLOSED, reopenedAt };
+    const reopens = leg === 'out' && countIds.includes(count.nextCastOffId);
+    return reopens ? { ...count, ...NOT_CLOSED } : count;
   });
 }
 

@@ -15,6 +15,7 @@ import { addMinutes, minutesOf } from '../time.js';
  * @property {?string} corrects For a recount, a count of the same leg.
  * @property {?string} takenBackAt
  * @property {?string} closedAt On a cast-off whose return was not counted.
+ * @property {?string} reopenedAt On a cast-off, when its return was last taken back.
  *
  * @typedef {object} Sailing A boat's way from Cast off to Back ashore.
  * @property {string} id That of its first count.

@@ -41,7 +41,13 @@ export const takenBackLeg = z.object({
   takenBackAt: instant.optional(),
 });
 
-export const uncountedReturn = z.object({ closedAt: instant.optional() });
+export const uncountedReturn = z.object({
+  closedAt: instant.optional(),
+  reopenedAt: explained(
+    instant.nullable(),
+    'The cast-off’s, as last seen. If it differs, nothing is closed',
+  ),
+});
 
 export const voucher = z.object({
   code: z

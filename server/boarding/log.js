@@ -23,7 +23,8 @@ const headCountsOn = (departureId) => `(
     'memberName', (select name from members where id = h.member_id), 'corrects', h.corrects,
     'checkedIn', h.checked_in,
     'takenBackAt', iso(h.taken_back_at), 'takenBackBy', h.taken_back_by,
-    'closedAt', iso(h.closed_at), 'closedBy', h.closed_by, 'nextCastOffId', h.next_cast_off_id
+    'closedAt', iso(h.closed_at), 'closedBy', h.closed_by, 'nextCastOffId', h.next_cast_off_id,
+    'reopenedAt', iso(h.reopened_at)
   ) order by h.counted_at, h.id), '[]')
   from head_counts h join boats counted on counted.id = h.boat_id
   where h.departure_id = ${departureId})`;

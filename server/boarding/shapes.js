@@ -69,6 +69,7 @@ export const loggedCount = z.object({
   takenBackBy: z.string().nullable(),
   closedAt: instant.nullable().meta({ description: 'On a cast-off whose return was not counted' }),
   closedBy: z.string().nullable(),
+  reopenedAt: instant.nullable().meta({ description: 'When its return was last taken back' }),
 });
 
 export const headCount = loggedCount

@@ -147,6 +147,7 @@ export function createBoardingLog(device) {
     closeUncounted: (sailing) =>
       changeCounts('closeSailing', sailing, {
         sailingId: sailing.id,
+        reopenedAt: sailing.counts.find(({ id }) => id === sailing.id).reopenedAt ?? null,
         closedAt: device.now(),
         closedBy: identity().member.name,
       }),

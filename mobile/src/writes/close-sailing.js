@@ -1,12 +1,12 @@
 import { closeUncounted } from '#domain/boarding/head-counts.js';
 import { countChange, setCounts } from './count-changes';
 
-/** Takes the args of countChange, and `{ sailingId, closedAt, closedBy }`. */
+/** Takes the args of countChange, and `{ sailingId, reopenedAt, closedAt, closedBy }`. */
 export const closeSailing = {
   ...countChange,
-  request: ({ sailingId, closedAt }) => ({
+  request: ({ sailingId, reopenedAt, closedAt }) => ({
     call: `POST /sailings/${sailingId}/close`,
-    body: { closedAt },
+    body: { reopenedAt, closedAt },
   }),
   described: ({ boatName }) => `Return not counted: ${boatName}`,
   applied: {

@@ -73,6 +73,8 @@ export async function takeBackLeg(ctx, sailingId, { leg, countIds, takenBackAt }
     countIds: countIds ?? (await allCountIds(ctx, first)),
     takenBackAt: loggedAt(takenBackAt),
     takenBackBy: ctx.member.name,
+    // As the device gave it, since a closing that it has queued behind this quotes it.
+    reopenedAt: takenBackAt,
   };
   const write = (log) => markCounts(ctx, takeBack(log, mark));
   for (const { departureId } of await listTripsClosedBy(ctx, first.boatId, mark.countIds))
@@ -80,9 +82,10 @@ export async function takeBackLeg(ctx, sailingId, { leg, countIds, takenBackAt }
   await changeCounts(ctx, first, write);
 }
 
-export async function closeSailing(ctx, sailingId, { closedAt }) {
+export async function closeSailing(ctx, sailingId, { closedAt, reopenedAt }) {
   const closure = {
     sailingId,
+    reopenedAt,
     closedAt: loggedAt(closedAt),
     closedBy: ctx.member.name,
   };

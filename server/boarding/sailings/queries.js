@@ -65,9 +65,10 @@ export const listTripsClosedBy = ({ db }, boatId, countIds) =>
 export const markCounts = ({ db, company }, headCounts) =>
   db.rows(
     `update head_counts h set taken_back_at = t."takenBackAt", taken_back_by = t."takenBackBy",
-       closed_at = t."closedAt", closed_by = t."closedBy", next_cast_off_id = t."nextCastOffId"
+       closed_at = t."closedAt", closed_by = t."closedBy", next_cast_off_id = t."nextCastOffId",
+       reopened_at = t."reopenedAt"
      from json_to_recordset($2) as t(id uuid, "takenBackAt" timestamptz, "takenBackBy" text,
-       "closedAt" timestamptz, "closedBy" text, "nextCastOffId" uuid)
+       "closedAt" timestamptz, "closedBy" text, "nextCastOffId" uuid, "reopenedAt" timestamptz)
      where h.company_id = $1 and h.id = t.id`,
     [company.id, JSON.stringify(headCounts)],
   );

@@ -181,3 +181,20 @@ test.each([
   expect(await atSea(rides[0])).toMatchObject([{ guests: 5 }]);
   expect(await flagsOn(rides[0])).toEqual([]);
 });
+
+test('a closing that arrives late leaves open a sailing that was reopened, or begun afresh, since', async () => {
+  const close = ({ id }, reopenedAt) => owner.call(`POST /sailings/${id}/close`, { reopenedAt });
+  const trip = await owner.addTrip();
+  const mistaken = await castOff(trip, 0);
+  await takeBack(mistaken, 'out');
+  const real = await castOff(trip, 5);
+  await close(mistaken, null);
+  expect(await atSea(trip)).toMatchObject([{ id: real.id }]);
+
+  await close(real, null);
+  await takeBack(real, 'back');
+  await close(real, null);
+  expect(await atSea(trip)).toHaveLength(1);
+  await close(real, (await sailingOn(trip)).out.reopenedAt);
+  expect(await atSea(trip)).toEqual([]);
+});

@@ -33,7 +33,9 @@ alter table head_counts
   -- On a cast-off whose return was not counted: when it was closed, and by which Owner or cast-off.
   add closed_at timestamptz,
   add closed_by text,
-  add next_cast_off_id uuid;
+  add next_cast_off_id uuid,
+  -- On a cast-off: when its return was last taken back, by that device's own clock.
+  add reopened_at timestamptz;
 
 -- The rest is what domain/boarding works out from the log, stored at each write for SQL to read.
 
