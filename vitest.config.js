@@ -20,6 +20,8 @@ export default defineConfig({
     // Loading the server and the embedded database afresh for each file would take most of the time.
     isolate: false,
     execArgv: QUICK_START,
+    // The long forms of the kill and property tests.
+    provide: { soak: Boolean(process.env.SOAK) },
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 10_000 } },

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
-import { expect, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
 import { partiesOf, partyStatus } from '#domain/boarding/aboard.js';
 import { sailingList } from '#domain/boarding/manifest.js';
 import { signUp } from '#testing/company.js';
@@ -75,5 +75,5 @@ async function predictsTheServer(seed) {
 test('what a device predicts with no signal is what the server holds after the replay', () =>
   fc.assert(fc.asyncProperty(fc.noShrink(fc.nat()), predictsTheServer), {
     seed: 1,
-    numRuns: import.meta.env.MODE === 'soak' ? 30 : 3,
+    numRuns: inject('soak') ? 30 : 3,
   }));

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { expect, test, vi } from 'vitest';
+import { expect, inject, test, vi } from 'vitest';
 import { startServer } from '#server/app.js';
 import { readSettings } from '#server/settings.js';
 import { refused, signUp } from '#testing/company.js';
@@ -58,7 +58,7 @@ test.each(['database', 'database/PG_VERSION'])(
 );
 
 // Each new embedded database costs seconds, so this second kind of damage is left to the long run.
-test.runIf(import.meta.env.MODE === 'soak')(
+test.runIf(inject('soak'))(
   'damage that shows only while it serves is logged, fails /health, and is restored over',
   async () => {
     const settings = readSettings({ DATA_DIR: copyOfSound(), PORT: 0 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import pick from 'lodash/pick.js';
-import { expect, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
 import { tally } from '#domain/boarding/aboard.js';
 import { DAY } from '#domain/time.js';
 import { signUp } from '#testing/company.js';
@@ -148,6 +148,6 @@ test('two offline devices end with the same counts, in any order of replay', asy
       fc.array(fc.nat(2), { minLength: 6 }),
       check,
     ),
-    { seed: 1, numRuns: import.meta.env.MODE === 'soak' ? 12 : 4 },
+    { seed: 1, numRuns: inject('soak') ? 12 : 4 },
   );
 });

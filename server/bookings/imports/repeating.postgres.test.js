@@ -2,13 +2,13 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
-import { expect, test } from 'vitest';
+import { expect, inject, test } from 'vitest';
 import { signUp } from '#testing/company.js';
 import { importFile } from '#testing/imports.js';
 import { createRandom } from '#testing/random.js';
 import { testServer } from '#testing/server.js';
 
-const DAYS = import.meta.env.MODE === 'soak' ? 150 : 10;
+const DAYS = inject('soak') ? 150 : 10;
 const TIMES = ['09:00', '14:00'];
 
 test('over a seller’s changing files, the bookings are the rows that went in, and a repeat changes none', async () => {

@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import times from 'lodash/times.js';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, inject, onTestFinished, test, vi } from 'vitest';
 import { bookingFor, signUp } from '#testing/company.js';
 import { freePort } from '#testing/scratch.js';
 import { WRONG_SEATS } from '#testing/seat-audit.js';
 import { spawnServer } from '#testing/server-process.js';
 import { emptyDatabase, testServer } from '#testing/server.js';
 
-const KILLS = import.meta.env.MODE === 'soak' ? 20 : 3;
+const KILLS = inject('soak') ? 20 : 3;
 
 test('every commit is synced to disk, and a failed sync ends the process', async () => {
   const { sql } = await testServer();
