@@ -11,7 +11,7 @@ import { noSignal, openDevice } from '#testing/device.js';
 import { rowsOf } from '#testing/full-company.js';
 import { scratchFolder } from '#testing/scratch.js';
 import { testServer } from '#testing/server.js';
-import * as KINDS from '@/writes/kinds';
+import { KINDS } from '@/writes';
 import { VERSION } from '@/writes/upgrade';
 import { workOffline } from './offline-work.js';
 import { recordedRelease, VERSIONS } from './stored.js';

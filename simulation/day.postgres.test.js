@@ -1,6 +1,6 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { removeScratchFolders } from '#testing/scratch.js';
-import * as KINDS from '@/writes/kinds';
+import { KINDS } from '@/writes';
 import { simulateDay } from './day.js';
 import { startDeployment } from './deployment.js';
 import { PLANS_REWRITE_THE_LOG } from './old-log.js';

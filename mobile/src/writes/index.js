@@ -1,4 +1,4 @@
-import * as KINDS from './kinds';
+import * as kinds from './kinds';
 import { upgrade, VERSION } from './upgrade';
 
 /**
@@ -16,6 +16,8 @@ import { upgrade, VERSION } from './upgrade';
  *   is refused: its args with the later writes that edit it, or null if they cancel it.
  * @property {(args, body) => boolean} [isSaved] Whether a read shows a refused write saved after all.
  */
+
+export const KINDS = { ...kinds };
 
 /** What the queue is told about writes, so that it need know no kind. */
 export const writeKinds = {
