@@ -63,12 +63,28 @@ for (const version of VERSIONS) {
   });
 }
 
+async function takeInNewRelease({ page, context }) {
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('ServiceWorker.enable');
+  await expect(async () => {
+    const { isNew, isWaiting } = await page.evaluate(async () => {
+      // As when the phone is taken out of a pocket.
+      document.dispatchEvent(new Event('visibilitychange'));
+      const { active, waiting } = await navigator.serviceWorker.getRegistration();
+      return { isNew: active !== window.firstWorker, isWaiting: Boolean(waiting) };
+    });
+    // If a request crosses the handover, Chromium keeps the old worker for up to five more minutes.
+    if (isWaiting) await devTools.send('ServiceWorker.stopAllWorkers');
+    expect(isNew).toBe(true);
+  }).toPass({ intervals: [500], timeout: 60_000 });
+}
+
 test('a new release is offered on Today, not during a scan, and keeps unsent work', async ({
   open,
 }) => {
   const { folder, url } = await hostWebApp();
   const { phone } = await openOnStorageOf(VERSIONS.at(-1), open, url);
-  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await phone.page.waitForFunction(() => (window.firstWorker = navigator.serviceWorker.controller));
   await phone.tab('Scan');
 
   for (const [name, old, fresh] of [
@@ -78,13 +94,7 @@ test('a new release is offered on Today, not during a scan, and keeps unsent wor
     const file = path.join(folder, name);
     fs.writeFileSync(file, fs.readFileSync(file, 'utf8').replace(old, fresh));
   }
-  // As when the phone is taken out of a pocket.
-  await phone.page.evaluate(() => {
-    const waking = setInterval(() => document.dispatchEvent(new Event('visibilitychange')), 500);
-    return new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = resolve)).then(
-      () => clearInterval(waking),
-    );
-  });
+  await takeInNewRelease(phone);
   await expect(phone.button('Restart')).toBeHidden();
 
   await phone.tab('Today');
