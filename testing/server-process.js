@@ -8,6 +8,12 @@ const CLI = path.join(import.meta.dirname, '../server/cli.js');
 /** Optimising the embedded database's code costs a short-lived process more than it saves. */
 export const QUICK_START = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
 
+const TEST_FLAGS = [
+  ...QUICK_START,
+  '--import',
+  new URL('cheap-passwords.js', import.meta.url).href,
+];
+
 const children = new Set();
 process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
 
@@ -25,7 +31,7 @@ export const runCli = (settings, ...args) =>
   });
 
 /** A server in a process of its own; by default `boat-tours serve`. */
-export async function spawnServer(settings, args = [CLI, 'serve'], nodeFlags = QUICK_START) {
+export async function spawnServer(settings, args = [CLI, 'serve'], nodeFlags = TEST_FLAGS) {
   const child = spawn(process.execPath, [...nodeFlags, ...args], { env: environment(settings) });
   children.add(child);
   const ended = once(child, 'close').finally(() => children.delete(child));
