@@ -90,7 +90,7 @@ async function workInOffice({ phones, office, random, counts, note }, done) {
  */
 export async function simulateDay(
   deployment,
-  { seed, operations, idempotency = true, outages = true, goesOn, counts = {} },
+  { seed, operations, idempotency = true, outages = true, goesOn, onFaults, counts = {} },
 ) {
   const note = (what) => (counts[what] = (counts[what] ?? 0) + 1);
   const random = createRandom(seed);
@@ -139,7 +139,9 @@ export async function simulateDay(
     const settleAll = () => Promise.all(phones.map((phone) => phone.settle()));
     await settleAll().then(settleAll);
     for (const { ledger } of phones) ledger.forEach(({ state }) => note(`${state} writes`));
-    return await audit({ ...day, lateHolds });
+    const faults = await audit({ ...day, lateHolds });
+    if (faults.length) await onFaults?.(day);
+    return faults;
   } finally {
     phones.forEach((phone) => phone.stop());
   }

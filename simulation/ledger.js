@@ -32,7 +32,8 @@ export function watchWrites(phone, onNew) {
       const earlier = ledger.get(write.id);
       if (!earlier) onNew(write);
       const first = earlier?.first ?? write;
-      ledger.set(write.id, { ...write, first: first.key === write.key ? write : first });
+      const madeAt = earlier?.madeAt ?? new Date();
+      ledger.set(write.id, { ...write, madeAt, first: first.key === write.key ? write : first });
     }
     return store(key, json);
   };
