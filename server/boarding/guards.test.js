@@ -163,6 +163,16 @@ describe.each([
   });
 });
 
+test('reseating a boat logs nobody off the boat beside it', async () => {
+  const trip = await owner.addTrip({ boats: [10, 4, 10] });
+  await admit(await owner.book(trip, 4), { boatId: trip.boats[1].boatId });
+  expect(await reseat(trip)).toMatchObject(OK);
+  expect((await owner.reload(trip)).boats).toMatchObject([
+    { guestsAboard: 4 },
+    { guestsAboard: 0, seatsBooked: 4 },
+  ]);
+});
+
 test('guests stay aboard through a delay, and a boat at sea is not taken off its trip', async () => {
   const trip = await owner.addTrip({ boats: [10, 10] });
   await board(trip, 4);

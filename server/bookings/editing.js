@@ -58,10 +58,10 @@ function mailFor({ changes, changed }) {
 /**
  * Edits, moves, cancels or restores any number of bookings, each given as its `id` and the fields
  * to change. Seats are judged once all have changed, so parties can swap boats. `ashore` says that
- * guests who lose their seats by it have stepped off.
+ * guests who lose their seats by it have stepped off, and `logged` that the caller has logged who did.
  */
 export async function changeBookings(ctx, wanted, options = {}) {
-  const { mail = true, announce = true } = options;
+  const { mail = true, announce = true, logged = false } = options;
   const bookings = keyBy(await getBookings(ctx, map(wanted, 'id')), 'id');
   const edits = wanted
     .map((fields) => {
@@ -75,7 +75,7 @@ export async function changeBookings(ctx, wanted, options = {}) {
     .filter(({ changes }) => Object.keys(changes).length);
   if (edits.length === 0) return;
 
-  await stepPartiesAshore(ctx, edits, options);
+  if (!logged) await stepPartiesAshore(ctx, edits, options);
   await updateBookings(ctx, map(edits, 'changed'));
   await recordHistory(ctx, edits);
 

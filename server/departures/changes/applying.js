@@ -72,7 +72,7 @@ async function moveParties(ctx, { parties, moves, unseated }) {
   await changeBookings(
     ctx,
     moves.map(({ id, departureId, boatId }) => ({ id, departureId, boatId })),
-    { ashore: true, mail: false, announce: false },
+    { logged: true, mail: false, announce: false },
   );
   await replaceUnseated(
     ctx,

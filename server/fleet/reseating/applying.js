@@ -66,7 +66,7 @@ export async function reseatTrips(ctx, boatId, previews, choice) {
   );
   await insertTripBoats(ctx, gather(plans, sparesOf));
   const moves = plans.flatMap((plan) => plan.moves.map(idAndBoat));
-  await changeBookings(ctx, moves, { ashore: true, announce: false });
+  await changeBookings(ctx, moves, { logged: true, announce: false });
   await moveHolds(
     ctx,
     plans.flatMap((plan) => plan.holdMoves.map(idAndBoat)),
