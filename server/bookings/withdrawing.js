@@ -1,5 +1,5 @@
 import { isWalkUp } from '#domain/bookings/details.js';
-import { boatOn, isOpen, spareSeats } from '#domain/bookings/seats.js';
+import { boatOn, spareSeats } from '#domain/bookings/seats.js';
 import { findRecord, getRecord } from '#server/db/records.js';
 import { getDeparture } from '#server/departures/view.js';
 import { forbidden } from '#server/http/refusals.js';
@@ -11,9 +11,10 @@ async function refillHolds(ctx, booking) {
   const departure = await getDeparture(ctx, booking.departureId);
   const hold = await findRecord(ctx, 'holds', booking.holdId);
   const boat = hold.departureId === departure.id && boatOn(departure, hold.boatId);
-  if (!boat || !isOpen(departure)) return;
+  if (!boat) return;
 
-  let owed = Math.min(booking.seatsFromHold, spareSeats(boat));
+  const justFreed = booking.boatId === boat.boatId ? booking.partySize : 0;
+  let owed = Math.min(booking.seatsFromHold, Math.max(justFreed, spareSeats(boat)));
   const refills = (await listDrawnHolds(ctx, hold)).map(({ id, seatsTaken }) => {
     const seats = Math.min(owed, seatsTaken);
     owed -= seats;

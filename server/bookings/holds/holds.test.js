@@ -225,6 +225,15 @@ describe('a device’s hold', async () => {
     expect(await boatOf(trip)).toMatchObject({ seatsBooked: 1, seatsHeld: 3 });
   });
 
+  test('gets them back on a crowded boat too, since the device may have sold them again', async () => {
+    const { trip, sale } = await keepFour();
+    const { id } = await deckhand.call('POST /bookings', sale(4, { guestName: 'Walk-up' }));
+    const unbooked = bookingFor(trip, 10, { bookingId: randomUUID(), guests: 10, admitted: true });
+    await owner.call('POST /checkins', unbooked);
+    await deckhand.call(`POST /bookings/${id}/withdraw`);
+    expect((await deckhand.request('POST /bookings', sale(4))).status).toBe(201);
+  });
+
   test.each([
     ['departure_closed', ({ trip }) => owner.call(`POST /departures/${trip.id}/cancel`)],
     [

@@ -149,9 +149,10 @@ create index on holds (series_id) where not released;
 
 create or replace function count_held_seats() returns trigger language plpgsql as $$
 begin
+  -- Seats that come back to a hold were its own, so only one that is new to a boat asks for them.
   perform take_seats(array(
     select (new.company_id, new.departure_id, boat_id, 0, sum(gain),
-      case when sum(gain) > 0 then now() end, true)::seat_change
+      case when boat_id is distinct from old.boat_id then now() end, true)::seat_change
     from (values (new.boat_id, new.seats_left), (old.boat_id, -old.seats_left)) versions(boat_id, gain)
     group by boat_id having sum(gain) <> 0));
   return null;
