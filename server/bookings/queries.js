@@ -13,14 +13,10 @@ const INSERTED = [
   ...['search_text', 'company_id', 'created_by', 'created_at', 'seats_from_hold', 'write_key'],
 ];
 
-// V8 keeps a copied object fast, and not one that is given many fields in turn.
-const BLANK_ROW = Object.fromEntries(INSERTED.map((column) => [column, undefined]));
-
 /** A booking under its columns' names, with `more` columns. */
 export function toRow(booking, more) {
-  const row = Object.assign({ ...BLANK_ROW }, more);
+  const row = { search_text: searchText(booking), ...more };
   for (const [field, column] of COLUMN_OF) row[column] = booking[field] ?? undefined;
-  row.search_text = searchText(booking);
   return row;
 }
 

@@ -31,10 +31,8 @@ const holdsManyRows = (value) => value?.length > (Array.isArray(value) ? 200 : 5
 
 function toRecords({ fields, rows }) {
   const names = fields.map((field) => fieldName(field.name));
-  // V8 keeps a copied object fast, and not one that is given many fields in turn.
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
   return rows.map((row) => {
-    const record = { ...blank };
+    const record = {};
     names.forEach((name, index) => (record[name] = row[index]));
     return record;
   });
