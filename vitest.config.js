@@ -15,8 +15,8 @@ export default defineConfig({
     },
   },
   test: {
-    // These tests wait a lot, so even two cores have room for two of them.
-    maxWorkers: Math.max(2, os.availableParallelism() - 1),
+    // These tests wait a lot, so no core is kept free as it is by default.
+    maxWorkers: os.availableParallelism(),
     // Loading the server and the embedded database afresh for each file would take most of the time.
     isolate: false,
     execArgv: QUICK_START,
