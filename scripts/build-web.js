@@ -21,6 +21,8 @@ await generateSW({
   globDirectory: output,
   globPatterns: ['**/*'],
   globIgnores: ['metadata.json'],
+  // Stored under their own addresses, scripts are compiled by Chromium then, and not at the first start.
+  dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 10_000_000,
   swDest: path.join(output, 'service-worker.js'),
   navigateFallback: 'index.html',

@@ -11,7 +11,7 @@ const fetchScreens = () =>
     () => ({ error: NOT_FETCHED }),
   );
 
-// Once they are stored they cost no signal, so the browser compiles them while the cache is read.
+// Once they are stored they cost no signal, so they need not wait for a first drawing.
 if (navigator.serviceWorker?.controller) fetchScreens();
 
 export function SignedInNavigator(props) {
