@@ -33,8 +33,8 @@ async function allowance({ db, settings }, company) {
   return DAILY_MAIL_LIMIT - (await outbox.countSentToday(db, company.id));
 }
 
-/** Sends a few of a company's messages, and gives how many it tried. */
-async function sendSome(deps, company) {
+/** Sends up to `atOnce` of a company's messages, and gives how many it tried. */
+async function sendSome(deps, company, atOnce) {
   const { backoff } = deps.mailer;
   if (backoff.isWaiting(company.id)) return 0;
   const allowed = await allowance(deps, company);
@@ -42,7 +42,7 @@ async function sendSome(deps, company) {
     backoff.failed(company.id, OVER_LIMIT);
     return 0;
   }
-  const most = Math.min(allowed, backoff.isFlowing(company.id) ? MOST_CONNECTIONS : 1);
+  const most = Math.min(allowed, backoff.isFlowing(company.id) ? atOnce : 1);
   const messages = await outbox.claimDue(deps.db, company.id, most);
   await Promise.all(messages.map((message) => deliver(deps, company, message)));
   return messages.length;
@@ -61,12 +61,13 @@ export const jobs = [
     every: 500,
     when: (settings) => Boolean(settings.SMTP_URL),
     async run(deps) {
+      // Drawing tickets takes time from bookings, so a busy server sends less and then pauses.
+      const busy = await isBusy();
       let tried = 0;
       // A few from each company, so that one's backlog does not hold up another's ticket.
       for (const company of await outbox.listSenders(deps.db))
-        tried += await sendSome(deps, company);
-      // Drawing tickets takes time from bookings, so a busy server pauses after each round.
-      return tried > 0 && !(await isBusy());
+        tried += await sendSome(deps, company, busy ? 1 : MOST_CONNECTIONS);
+      return tried > 0 && !busy;
     },
   },
 ];
