@@ -8,6 +8,9 @@ const inRange =
 
 const TRIPS = 'd.company_id = $1 and d.date between $2 and $3';
 
+// Trip by trip, or the planner may read a whole table to find one week's rows.
+const ofTrip = (table) => `lateral (select * from ${table} where departure_id = d.id offset 0)`;
+
 const BOARDED = `(select coalesce(sum(guests), 0) from parties_aboard
   where departure_id = d.id and booking_id = b.id)`;
 
@@ -27,7 +30,7 @@ export const countBySource = inRange(`
   select min(b.source) as source, count(distinct coalesce(b.party_id, b.id)) as parties,
     sum(b.party_size) as guests, sum(b.children) as children, sum(b.infants) as infants,
     sum(${BOARDED})::integer as boarded
-  from departures d join bookings b on b.departure_id = d.id
+  from departures d, ${ofTrip('bookings')} b
   where ${TRIPS} and not ${isCancelledSql('b')}
   group by lower(b.source) order by guests desc, source`);
 
@@ -41,7 +44,7 @@ export const countCrewWork = inRange(`
       max((select sum(s.back_at - s.cast_off_at)
         from sailings s join head_counts h on h.id = s.id and h.company_id = s.company_id
         where s.departure_id = d.id and s.boat_id = p.boat_id and h.closed_at is null)) as logged
-    from departures d join crew_places p on p.departure_id = d.id
+    from departures d, ${ofTrip('crew_places')} p
     where ${TRIPS} and (not d.cancelled or ${hasFinishedSql('p.boat_id')})
     group by d.id, p.member_id
   ) trip on trip.member_id = m.id
