@@ -8,7 +8,9 @@ import { prepareBooking } from './saving.js';
 
 // While one waits for the disk, the other can run.
 const STATEMENTS_AT_ONCE = 2;
-const LOCK_TIMED_OUT = '55P03';
+
+// PostgreSQL's classes of error for bad data, a broken constraint, a deadlock and a lock's time-out.
+const ROLLED_BACK = /^(22|23|40|55)/;
 
 export function createBookingBatches(deps) {
   const running = new Set();
@@ -17,7 +19,7 @@ export function createBookingBatches(deps) {
     const statement = insertRowsAs(deps, map(entries, 'row'), uniq(map(entries, 'session')))
       .catch((error) => {
         // After any other failure the bookings may have been saved, so they must not be tried again.
-        if (!asRefusal(error) && error.code !== LOCK_TIMED_OUT) throw error;
+        if (!asRefusal(error) && !ROLLED_BACK.test(error.code)) throw error;
         return entries.map(() => false);
       })
       .finally(() => running.delete(statement));

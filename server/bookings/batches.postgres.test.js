@@ -49,6 +49,11 @@ test('a full boat saves none of its batch, and then refuses only the party that 
   expect((await owner.reload(trip)).seatsBooked).toBe(5);
 });
 
+test('a booking that the database fails on does not fail the others of its batch', async () => {
+  const { save } = await desk();
+  expect(await Promise.all([save(2), save(-1)])).toEqual([undefined, undefined]);
+});
+
 test('a locked boat holds up only its own bookings', async () => {
   const [locked, free] = [await desk(), await desk()];
   let waiting;
